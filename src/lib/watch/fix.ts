@@ -1,0 +1,36 @@
+import type { LatLon } from '../geo/geodesy';
+
+export const FIX_INTERVAL_MS = 5_000;
+export const MAX_ACCURACY_M = 50;
+export const MAX_FIX_AGE_MS = 15_000;
+
+/** A position as the receiver reports it. Any value can be implausible. */
+export interface RawFix extends LatLon {
+  readonly timeMs: number;
+  readonly accuracyM: number | null;
+  readonly speedMs: number | null;
+}
+
+/** A fix that is accurate enough to be counted, drawn and recorded. */
+export interface Fix extends RawFix {
+  readonly accuracyM: number;
+}
+
+export interface TimedPosition extends LatLon {
+  readonly timeMs: number;
+}
+
+/** Every comparison is false for NaN, so non-finite coordinates are rejected too. */
+export function isWellFormedFix(fix: RawFix): boolean {
+  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && Number.isFinite(fix.timeMs);
+}
+
+/** Returns null if the accuracy is missing, not positive or above `MAX_ACCURACY_M`. A negative speed is unknown. */
+export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMs }: RawFix): Fix | null {
+  if (accuracyM === null || !(accuracyM > 0 && accuracyM <= MAX_ACCURACY_M)) return null;
+  return { timeMs, lat, lon, accuracyM, speedMs: speedMs !== null && speedMs >= 0 ? speedMs : null };
+}
+
+export function isFresh(fixTimeMs: number, nowMs: number): boolean {
+  return nowMs - fixTimeMs <= MAX_FIX_AGE_MS;
+}

@@ -1,0 +1,175 @@
+// Everything that the app needs from the phone. `index.ts` passes the real adapters and `dev/index.tsx` passes fakes.
+// A method rejects when its library fails: the caller decides what a failure means.
+import type { SqlConnection } from '../lib/db/connection';
+import type { RawFix } from '../lib/watch/fix';
+import type { AlarmKind } from '../lib/watch/types';
+import type { AlarmSoundId, SoundId } from '../lib/sounds';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Device time since the epoch. It can step in either direction. */
+  getTimeMs(): number;
+}
+
+/** `askable`: a request shows the system prompt. `blocked`: only the system settings can grant it. */
+export type PermissionState = 'granted' | 'askable' | 'blocked';
+
+export interface LocationAccess {
+  readonly isServiceEnabled: boolean;
+  readonly foreground: PermissionState;
+  readonly background: PermissionState;
+  readonly isPrecise: boolean;
+}
+
+export interface BackgroundFixListener {
+  onFixes(fixes: readonly RawFix[]): Promise<void>;
+  onError(error: Error): Promise<void>;
+}
+
+export interface FixSource {
+  getAccess(): Promise<LocationAccess>;
+  requestForegroundAccess(): Promise<void>;
+  requestBackgroundAccess(): Promise<void>;
+  /** Defines the background task. Called once, while the entry module loads. */
+  setBackgroundListener(listener: BackgroundFixListener): void;
+  /** Idempotent; foreground only. `title` and `body` label Android's foreground service. */
+  startBackgroundUpdates(serviceText: { title: string; body: string }): Promise<void>;
+  /** Idempotent. */
+  stopBackgroundUpdates(): Promise<void>;
+  /** Delivers fixes only while the app is in the foreground. */
+  subscribeToFixes(listener: (fix: RawFix) => void): Promise<Unsubscribe>;
+}
+
+export interface Heading {
+  /** Null while the phone cannot determine the declination. */
+  readonly trueDeg: number | null;
+  readonly magneticDeg: number;
+  readonly isCalibrated: boolean;
+}
+
+export interface Compass {
+  /** Without a magnetometer it rejects or never calls `listener`. */
+  subscribeToHeading(listener: (heading: Heading) => void): Promise<Unsubscribe>;
+}
+
+export type NotificationKind = AlarmKind | 'test' | 'watchdog' | 'status' | 'reminder';
+
+export interface NotificationOptions {
+  /** A notification replaces the scheduled or presented one with the same `id`, and sounds again. */
+  readonly id: string;
+  readonly title: string;
+  /** An alarm sound uses the alarm stream and vibrates. Null is silent. */
+  readonly sound: SoundId | null;
+  /** Null presents the notification at once. With `repeats`, `delayS` is also the period and is at least 60. */
+  readonly trigger: { readonly delayS: number; readonly repeats: boolean } | null;
+}
+
+export interface NotificationLabels {
+  readonly acknowledgeAction: string;
+  readonly soundChannels: Readonly<Record<SoundId, string>>;
+  readonly statusChannel: string;
+}
+
+/**
+ * Local notifications. Every kind but `status` and `reminder` has the acknowledge action. `status` is persistent, and
+ * `watchdog` plays the long version of its sound.
+ */
+export interface AlarmNotifier {
+  /** Creates or renames the channels and the action. They outlive the process. */
+  configure(labels: NotificationLabels): Promise<void>;
+  schedule(kind: NotificationKind, body: string, options: NotificationOptions): Promise<void>;
+  /** Removes the notification, scheduled or presented. An unknown `id` is no error. */
+  cancel(id: string): Promise<void>;
+  /** Removes the presented notification and keeps its schedule. An unknown `id` is no error. */
+  dismiss(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Called once, while the entry module loads. */
+  setAcknowledgeListener(listener: () => Promise<void>): void;
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<void>;
+  /** False if the user has blocked or silenced the channel of `soundId`, or notification sounds on iOS. */
+  isSoundEnabled(soundId: AlarmSoundId): Promise<boolean>;
+}
+
+export interface SoundPlayer {
+  /** Idempotent: starts the loop, or resumes it after an interruption. Rejects if the sound cannot play. */
+  playLoop(soundId: AlarmSoundId): Promise<void>;
+  stopLoop(): Promise<void>;
+  /** Plays a chime or a preview. It replaces the previous one and leaves the loop alone. */
+  playOnce(soundId: SoundId): Promise<void>;
+  stopOnce(): Promise<void>;
+}
+
+/** Levels from 0 to 1. `alarm` is the level at which notifications sound; null where it cannot be read (iOS). */
+export interface VolumeLevels {
+  readonly media: number;
+  readonly alarm: number | null;
+}
+
+export interface VolumeControl {
+  getLevels(): Promise<VolumeLevels>;
+  setLevels(levels: VolumeLevels): Promise<void>;
+  /** True if the mute switch is on, or the ringer mode is silent or vibrate. */
+  isMuted(): Promise<boolean>;
+}
+
+export interface Haptics {
+  vibrateAlarm(): Promise<void>;
+  vibrateConfirmation(): Promise<void>;
+}
+
+export interface StepSource {
+  getPermission(): Promise<PermissionState | 'unavailable'>;
+  requestPermission(): Promise<void>;
+  /** Steps in the last `windowMs`, excluding any that were reported late. 0 without permission or a pedometer. */
+  countRecentSteps(windowMs: number): Promise<number>;
+  /** Releases the sensor that `countRecentSteps` subscribed to. */
+  stop(): void;
+}
+
+export interface BatteryStatus {
+  /** Null if unknown. */
+  readonly levelPct: number | null;
+  readonly isCharging: boolean;
+}
+
+export interface PowerSource {
+  getBatteryStatus(): Promise<BatteryStatus>;
+  /** `isOptimised`: Android's battery optimisation applies to this app. */
+  getPowerSaving(): Promise<{ isOptimised: boolean; isLowPowerMode: boolean }>;
+}
+
+export type SystemSettingsPage = 'app' | 'location' | 'notifications' | 'batteryOptimisation' | 'lowPower' | 'sound';
+
+export interface SystemServices {
+  readonly appVersion: string;
+  /** Opens the closest page that the platform allows. */
+  openSettings(page: SystemSettingsPage): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** The user's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): readonly string[];
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
+  hideSplashScreen(): void;
+}
+
+export interface LanguageStorage {
+  read(): Promise<string | null>;
+  write(language: string): Promise<void>;
+}
+
+export interface Devices {
+  readonly clock: Clock;
+  readonly fixSource: FixSource;
+  readonly compass: Compass;
+  readonly notifier: AlarmNotifier;
+  readonly soundPlayer: SoundPlayer;
+  readonly volume: VolumeControl;
+  readonly haptics: Haptics;
+  readonly stepSource: StepSource;
+  readonly power: PowerSource;
+  readonly system: SystemServices;
+  readonly languageStorage: LanguageStorage;
+  openDatabase(): Promise<SqlConnection>;
+}
