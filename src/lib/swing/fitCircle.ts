@@ -1,0 +1,60 @@
+import type { PlanePoint } from '../geo/geodesy';
+import { RADIANS_PER_DEGREE, computeDirectionRad, computePlaneDistanceM } from './plane';
+import { computeCovariance, computeMean, computePrincipalAxes, fitGradient } from './statistics';
+
+export interface CircleFit {
+  readonly centre: PlanePoint;
+  readonly fitRadiusM: number;
+  readonly sweepDeg: number;
+  /** Root mean square of the radial errors. */
+  readonly residualM: number;
+  /** Error of the centre, along its worst direction, per metre of radial error. It is large for a short arc. */
+  readonly dilution: number;
+}
+
+const MAX_ITERATION_COUNT = 8;
+const CONVERGED_STEP_M = 0.02;
+
+/** Kåsa's method: on a circle, `(x² + y²) / 2` is linear in `x` and `y`, and its gradient is the centre. */
+function fitCentreAlgebraically(points: readonly PlanePoint[]): PlanePoint {
+  return fitGradient(points.map(({ x, y }) => ({ x, y, value: (x * x + y * y) / 2 })));
+}
+
+/** Returns the unit vector from `centre` to each point, with the distance as `value`. */
+function computeRadials(points: readonly PlanePoint[], centre: PlanePoint): (PlanePoint & { value: number })[] {
+  return points.map((point) => {
+    const distanceM = computePlaneDistanceM(centre, point);
+    return { x: (point.x - centre.x) / distanceM, y: (point.y - centre.y) / distanceM, value: distanceM };
+  });
+}
+
+/** Gauss-Newton on the radial errors. The algebraic fit alone shrinks the circle of a short, noisy arc. */
+function refineCentre(points: readonly PlanePoint[], initialCentre: PlanePoint): PlanePoint {
+  let centre = initialCentre;
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
+    const step = fitGradient(computeRadials(points, centre));
+    centre = { x: centre.x + step.x, y: centre.y + step.y };
+    if (!(Math.hypot(step.x, step.y) > CONVERGED_STEP_M)) break;
+  }
+  return centre;
+}
+
+/** Returns 360° minus the largest angular gap between the points. */
+function computeSweepDeg(points: readonly PlanePoint[], centre: PlanePoint): number {
+  const anglesRad = points.map((point) => computeDirectionRad(centre, point)).sort((a, b) => a - b);
+  const wrappedFirstRad = Math.min(...anglesRad) + 2 * Math.PI;
+  const gapsRad = anglesRad.map((angleRad, index) => (anglesRad[index + 1] ?? wrappedFirstRad) - angleRad);
+  return 360 - Math.max(...gapsRad) / RADIANS_PER_DEGREE;
+}
+
+/** Least-squares circle. Returns null if the points determine none, as when they are identical or collinear. */
+export function fitCircle(points: readonly PlanePoint[]): CircleFit | null {
+  const centre = refineCentre(points, fitCentreAlgebraically(points));
+  const radials = computeRadials(points, centre);
+  const dilution = 1 / Math.sqrt(computePrincipalAxes(computeCovariance(radials)).minor);
+  if (!Number.isFinite(dilution)) return null;
+
+  const fitRadiusM = computeMean(radials, ({ value }) => value);
+  const residualM = Math.sqrt(computeMean(radials, ({ value }) => (value - fitRadiusM) ** 2));
+  return { centre, fitRadiusM, sweepDeg: computeSweepDeg(points, centre), residualM, dilution };
+}

@@ -1,0 +1,21 @@
+import type { PlanePoint } from '../geo/geodesy';
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function computePlaneDistanceM(from: PlanePoint, to: PlanePoint): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** Returns the direction in radians, anticlockwise from east. */
+export function computeDirectionRad(from: PlanePoint, to: PlanePoint): number {
+  return Math.atan2(to.y - from.y, to.x - from.x);
+}
+
+export function offsetPoint(origin: PlanePoint, directionRad: number, distanceM: number): PlanePoint {
+  return { x: origin.x + distanceM * Math.cos(directionRad), y: origin.y + distanceM * Math.sin(directionRad) };
+}
+
+/** Returns the equivalent angle in [-π, π]. */
+export function wrapAngle(angleRad: number): number {
+  return Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
+}
