@@ -9,7 +9,8 @@ export type AlarmKind = (typeof ALARM_KINDS)[number];
 
 export type WatchStatus = 'active' | 'paused' | 'suspended' | 'blind' | 'alarm' | 'ended';
 export type WatchMode = 'simple' | 'classic';
-export type BlindCause = 'noFix' | 'poorAccuracy' | 'permissionRevoked' | 'locationOff';
+export type AccessProblem = 'permissionRevoked' | 'locationOff';
+export type BlindCause = 'noFix' | 'poorAccuracy' | AccessProblem;
 export type PauseReason = 'pause' | 'weighAnchor';
 
 export interface Circle {
