@@ -1,0 +1,1 @@
+export { PlotChartView as default } from '../../src/features/chart/plot/PlotChartView';

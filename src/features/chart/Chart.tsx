@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { LatLon } from '../../lib/geo/geodesy';
+import { usePalette } from '../../theme/ThemeContext';
+import type { Size } from './camera/mercator';
+import { ChartContent } from './ChartContent';
+import { ChartErrorBoundary } from './ChartErrorBoundary';
+import type { ChartScene } from './chartScene';
+import type { ChartUnits } from './scaleBar';
+
+export interface ChartLabels {
+  readonly description: string;
+  readonly attribution: string;
+  /** `value` is a round number in the display unit. */
+  readonly formatScale: (value: number) => string;
+}
+
+export interface ChartProps {
+  readonly scene: ChartScene;
+  readonly labels: ChartLabels;
+  readonly units: ChartUnits;
+  /** Lets the user drag the anchor marker, or move it with a tap. */
+  readonly onMoveCentre?: (position: LatLon) => void;
+  readonly onPressAnchorage?: (id: string) => void;
+  /** Each change fits the camera to the scene again, also after a pan or zoom. */
+  readonly fitRequestCount?: number;
+  /** False passes all touches to the parent, such as a scroll view. */
+  readonly isInteractive?: boolean;
+  /** Height of the strip at the top that controls cover. */
+  readonly topInset?: number;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** Fills its parent. */
+export function Chart(props: ChartProps): ReactElement {
+  const { labels, topInset = 0, style } = props;
+  const [size, setSize] = useState<Size | null>(null);
+  const viewport = useMemo(() => size && { ...size, topInset }, [size, topInset]);
+
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A hidden or collapsed chart has no area, and keeps its camera.
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  };
+
+  return (
+    <View
+      testID="chart"
+      accessible
+      role="img"
+      aria-label={labels.description}
+      onLayout={onLayout}
+      style={[styles.chart, { backgroundColor: usePalette().water }, style]}
+    >
+      <ChartErrorBoundary>{viewport && <ChartContent {...props} viewport={viewport} />}</ChartErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flex: 1, overflow: 'hidden' },
+});

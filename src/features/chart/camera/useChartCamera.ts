@@ -1,0 +1,30 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Camera } from './mercator';
+import { updateCameraFit, type FitInput } from './refitPolicy';
+
+interface ChartCamera {
+  /** Where the view has to go. Its identity changes with each refit. */
+  readonly targetCamera: Camera;
+  /** Where the view is, as it last reported. */
+  readonly camera: Camera;
+  readonly onCameraChange: (camera: Camera, isGesture: boolean) => void;
+}
+
+export function useChartCamera({ scene, viewport, fitRequestCount }: FitInput, isFrozen: boolean): ChartCamera {
+  const [fit, setFit] = useState(() => updateCameraFit(null, { scene, viewport, fitRequestCount }));
+  const [camera, setCamera] = useState(fit.camera);
+
+  const nextFit = useMemo(
+    () => (isFrozen ? fit : updateCameraFit(fit, { scene, viewport, fitRequestCount })),
+    [isFrozen, fit, scene, viewport, fitRequestCount],
+  );
+  if (nextFit !== fit) setFit(nextFit);
+
+  const onCameraChange = useCallback((reportedCamera: Camera, isGesture: boolean) => {
+    setCamera(reportedCamera);
+    if (isGesture) setFit((current) => (current.isOverridden ? current : { ...current, isOverridden: true }));
+  }, []);
+
+  return { targetCamera: nextFit.camera, camera, onCameraChange };
+}

@@ -1,0 +1,72 @@
+import type { Feature, FeatureCollection, LineString, Point, Polygon, Position } from 'geojson';
+
+import { computeDestination, type LatLon } from '../../../lib/geo/geodesy';
+import { unwrapLongitude } from '../../../lib/track/longitude';
+import type { Circle } from '../../../lib/watch/types';
+
+/** At the maximum zoom, the edges of a 50 m circle deviate from it by less than a pixel. */
+const CIRCLE_VERTEX_COUNT = 180;
+
+/** Split by how often they change: with the log, every few minutes, and with each fix. */
+export const SOURCE_IDS = ['anchorages', 'olderTrack', 'scene'] as const;
+export type SourceId = (typeof SOURCE_IDS)[number];
+
+export type FeatureRole =
+  | 'accuracy'
+  | 'alarmPosition'
+  | 'alarmRing'
+  | 'anchor'
+  | 'anchorage'
+  | 'armedCircle'
+  | 'boatDot'
+  | 'centreDot'
+  | 'circle'
+  | 'creep'
+  | 'halo'
+  | 'hull'
+  | 'manoeuvre'
+  | 'offerConnector'
+  | 'offeredCircle'
+  | 'olderTrack'
+  | 'recentTrack'
+  | 'rode'
+  | 'start';
+
+export interface FeatureProperties {
+  readonly role: FeatureRole;
+  readonly opacity?: number;
+}
+
+export type ChartFeature = Feature<Point | LineString | Polygon, FeatureProperties>;
+export type ChartCollection = FeatureCollection<ChartFeature['geometry'], FeatureProperties>;
+export type ChartSources = Readonly<Record<SourceId, ChartCollection>>;
+
+/** Longitudes continue past ±180°, or a map would draw a line that crosses the antimeridian round the world. */
+function toCoordinates(positions: readonly LatLon[]): Position[] {
+  return positions.map(({ lat, lon }) => [unwrapLongitude(lon, positions[0]!.lon), lat]);
+}
+
+export function createCollection(features: ChartFeature[]): ChartCollection {
+  return { type: 'FeatureCollection', features };
+}
+
+export function createPoint(role: FeatureRole, { lat, lon }: LatLon): ChartFeature {
+  return { type: 'Feature', properties: { role }, geometry: { type: 'Point', coordinates: [lon, lat] } };
+}
+
+export function createLine(role: FeatureRole, positions: readonly LatLon[], opacity = 1): ChartFeature {
+  const geometry: LineString = { type: 'LineString', coordinates: toCoordinates(positions) };
+  return { type: 'Feature', properties: { role, opacity }, geometry };
+}
+
+export function createPolygon(role: FeatureRole, outline: readonly LatLon[]): ChartFeature {
+  const geometry: Polygon = { type: 'Polygon', coordinates: [toCoordinates([...outline, ...outline.slice(0, 1)])] };
+  return { type: 'Feature', properties: { role }, geometry };
+}
+
+export function createCircle(role: FeatureRole, { centre, radiusM }: Circle): ChartFeature {
+  const outline = Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
+    computeDestination(centre, radiusM, (-360 * index) / CIRCLE_VERTEX_COUNT),
+  );
+  return createPolygon(role, outline);
+}
