@@ -1,0 +1,18 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlConnection } from '../../lib/db/connection';
+
+const DATABASE_NAME = 'swingroom.db';
+
+export async function openDatabase(): Promise<SqlConnection> {
+  // A cached connection is shared on Android, and releasing either JavaScript object closes it for both.
+  const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  return {
+    async run(sql, parameters = []) {
+      await database.runAsync(sql, [...parameters]);
+    },
+    query: (sql, parameters = []) => database.getAllAsync(sql, [...parameters]),
+    runScript: (sql) => database.execAsync(sql),
+    close: () => database.closeAsync(),
+  };
+}

@@ -1,0 +1,32 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { nativeApplicationVersion } from 'expo-application';
+import { setStringAsync } from 'expo-clipboard';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import type { SystemServices } from '../devices';
+import { openSettings } from './systemSettings';
+
+/** An unknown state counts as online. Only Android reports reachability without a request of our own. */
+function isOnline({ isConnected, isInternetReachable }: NetInfoState): boolean {
+  return isConnected !== false && !(Platform.OS === 'android' && isInternetReachable === false);
+}
+
+/** Call it while the entry module loads: it keeps the splash screen visible until `hideSplashScreen`. */
+export function createSystemServices(): SystemServices {
+  SplashScreen.preventAutoHideAsync().catch((error: unknown) => console.warn('Splash screen was not kept', error));
+  // By default the library polls a Google server on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    appVersion: nativeApplicationVersion ?? '',
+    openSettings,
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    subscribeToConnectivity: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
+    hideSplashScreen: () => SplashScreen.hide(),
+  };
+}
