@@ -7,7 +7,7 @@ import { Resvg } from '@resvg/resvg-js';
 const ASSET_DIRECTORY = path.join(__dirname, '../assets');
 const CANVAS_SIZE = 1024;
 /** Fits the mark into the circle of 66 dp that every mask leaves of a 108 dp adaptive icon. */
-const ADAPTIVE_SCALE = 0.66;
+const ADAPTIVE_SCALE = 0.63;
 
 /** Returns `assets/<name>.svg`, centred on the canvas and scaled by `scale`. */
 function readLayer(name: string, scale = 1): string {
