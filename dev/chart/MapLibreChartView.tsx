@@ -1,1 +1,83 @@
-export { PlotChartView as default } from '../../src/features/chart/plot/PlotChartView';
+import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+
+import { useTransitionDuration } from '../../src/features/chart/camera/useTransitionDuration';
+import type { ChartViewProps } from '../../src/features/chart/ChartViewContext';
+import { toLatLon, type ChartCollection, type SourceId } from '../../src/features/chart/overlay/features';
+import { ICON_IMAGE_SCALE } from '../../src/features/chart/overlay/icons';
+import { PALETTES } from '../../src/theme/palettes';
+import { useThemeName } from '../../src/theme/ThemeContext';
+import { applyLayers, createMap } from './createMap';
+import { buildDemoBayLayers } from './demoBayLayers';
+import { loadIconImages, setMarkImages } from './mapImages';
+
+function useSourceData(map: MapLibreMap | null, id: SourceId, collection: ChartCollection): void {
+  useEffect(() => {
+    map?.getSource<GeoJSONSource>(id)?.setData(collection);
+  }, [map, id, collection]);
+}
+
+/** Draws the chart in a browser, over a fictional bay. */
+export default function MapLibreChartView(props: ChartViewProps): ReactElement {
+  const { sources, layers, targetCamera, size, isInteractive, onCameraChange, onPress } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  /** Null until the style and the icons have loaded. */
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+
+  const getTargetCamera = useEffectEvent(() => targetCamera);
+  const reportPress = useEffectEvent(({ lngLat }: MapMouseEvent) => onPress(toLatLon(lngLat.toArray())));
+  const reportCamera = useEffectEvent((source: MapLibreMap, isGesture: boolean) =>
+    onCameraChange({ centre: toLatLon(source.getCenter().toArray()), zoom: source.getZoom() }, isGesture),
+  );
+
+  useEffect(() => {
+    const newMap = createMap(containerRef.current!, getTargetCamera());
+    newMap.on('click', (event) => reportPress(event));
+    newMap.on('move', ({ originalEvent }) => reportCamera(newMap, originalEvent !== undefined));
+
+    let isRemoved = false;
+    Promise.all([loadIconImages(), newMap.once('style.load')]).then(([icons]) => {
+      if (isRemoved) return;
+      for (const [name, image] of icons) newMap.addImage(name, image, { sdf: true, pixelRatio: ICON_IMAGE_SCALE });
+      setMap(newMap);
+    }, console.error);
+    return () => {
+      isRemoved = true;
+      setMap(null);
+      newMap.remove();
+    };
+  }, []);
+
+  const themeName = useThemeName();
+  useEffect(() => {
+    if (map) setMarkImages(map, themeName);
+  }, [map, themeName]);
+  useEffect(() => {
+    if (map) applyLayers(map, [...buildDemoBayLayers(PALETTES[themeName]), ...layers]);
+  }, [map, themeName, layers]);
+
+  useSourceData(map, 'anchorages', sources.anchorages);
+  useSourceData(map, 'olderTrack', sources.olderTrack);
+  useSourceData(map, 'scene', sources.scene);
+
+  const durationMs = useTransitionDuration();
+  const moveCamera = useEffectEvent(() =>
+    map?.easeTo({ center: targetCamera.centre, zoom: targetCamera.zoom, duration: durationMs }),
+  );
+  useEffect(() => {
+    moveCamera();
+  }, [map, targetCamera]);
+
+  return (
+    <div
+      ref={containerRef}
+      data-testid="chart-maplibre"
+      style={{
+        position: 'absolute',
+        width: size.width,
+        height: size.height,
+        pointerEvents: isInteractive ? 'auto' : 'none',
+      }}
+    />
+  );
+}

@@ -1,3 +1,76 @@
-import type { LatLon } from '../../src/lib/geo/geodesy';
+import type { Feature, FeatureCollection, Position } from 'geojson';
+
+import { projectToLatLon, type LatLon, type PlanePoint } from '../../src/lib/geo/geodesy';
 
 export const DEMO_ANCHOR: LatLon = { lat: 54.4701, lon: 11.9851 };
+export const DEMO_BAY_NAME = 'Demo Bay';
+
+/** Control points of a fictional island, in metres east and north of the anchor, with the land on the left. */
+// prettier-ignore
+const COAST: readonly (readonly [number, number])[] = [
+  [-900, -620], [-640, -470], [-470, -440], [-380, -300], [-270, -230], [-215, -130], [-140, -75], [-112, -10],
+  [-100, 45], [-68, 95], [-28, 116], [25, 102], [85, 112], [140, 120], [185, 85], [260, 70], [340, 130], [470, 110],
+  [600, -20], [760, -60], [900, 120], [1250, 330], [1400, 900], [950, 1300], [500, 1250], [100, 1700], [-700, 1600],
+  [-1000, 1050], [-1600, 700], [-1700, 0], [-1300, -300], [-1200, -640],
+];
+const SMOOTHING_PASS_COUNT = 4;
+
+/** Each band reaches this far from the coast, give or take the ripple. */
+const DEPTH_BANDS = [
+  { kind: 'shoal', widthM: 31, rippleM: 7 },
+  { kind: 'shallows', widthM: 13, rippleM: 3 },
+];
+
+export type DemoMarkKind = 'anchorage' | 'portBuoy' | 'starboardBuoy';
+
+const MARKS: readonly (PlanePoint & { readonly kind: DemoMarkKind })[] = [
+  { kind: 'anchorage', x: 105, y: 42 },
+  { kind: 'portBuoy', x: -70, y: -115 },
+  { kind: 'starboardBuoy', x: 135, y: -95 },
+  { kind: 'portBuoy', x: -110, y: -380 },
+  { kind: 'starboardBuoy', x: 150, y: -360 },
+];
+
+function getCyclic(ring: readonly PlanePoint[], index: number): PlanePoint {
+  return ring.at(index % ring.length)!;
+}
+
+/** Chaikin's corner cutting. */
+function smoothRing(ring: readonly PlanePoint[], passCount: number): readonly PlanePoint[] {
+  if (passCount === 0) return ring;
+  const cutRing = ring.flatMap(({ x, y }, index) => {
+    const next = getCyclic(ring, index + 1);
+    return [0.25, 0.75].map((share) => ({ x: x + (next.x - x) * share, y: y + (next.y - y) * share }));
+  });
+  return smoothRing(cutRing, passCount - 1);
+}
+
+function offsetSeaward(ring: readonly PlanePoint[], widthM: number, rippleM: number): PlanePoint[] {
+  return ring.map(({ x, y }, index) => {
+    const [previous, next] = [getCyclic(ring, index - 1), getCyclic(ring, index + 1)];
+    const direction = Math.atan2(next.y - previous.y, next.x - previous.x);
+    const distanceM = widthM + rippleM * Math.sin(index * 1.7 + widthM);
+    return { x: x + distanceM * Math.sin(direction), y: y - distanceM * Math.cos(direction) };
+  });
+}
+
+function toPosition(point: PlanePoint): Position {
+  const { lat, lon } = projectToLatLon(DEMO_ANCHOR, point);
+  return [lon, lat];
+}
+
+function createArea(kind: string, controlPoints: readonly PlanePoint[]): Feature {
+  const ring = smoothRing(controlPoints, SMOOTHING_PASS_COUNT).map(toPosition);
+  return { type: 'Feature', properties: { kind }, geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]!]] } };
+}
+
+export function buildDemoBay(): FeatureCollection {
+  const coast = COAST.map(([x, y]) => ({ x, y }));
+  const bands = DEPTH_BANDS.map(({ kind, widthM, rippleM }) => createArea(kind, offsetSeaward(coast, widthM, rippleM)));
+  const marks = MARKS.map<Feature>((mark) => ({
+    type: 'Feature',
+    properties: { kind: mark.kind },
+    geometry: { type: 'Point', coordinates: toPosition(mark) },
+  }));
+  return { type: 'FeatureCollection', features: [...bands, createArea('land', coast), ...marks] };
+}

@@ -1,4 +1,4 @@
-import { Suspense, useContext, useState, type ReactElement } from 'react';
+import { createElement, Suspense, useContext, useState, type ReactElement } from 'react';
 
 import type { LatLon } from '../../lib/geo/geodesy';
 import { AnchorHandle } from './AnchorHandle';
@@ -18,9 +18,9 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
   const { scene, labels, units, viewport, onMoveCentre, onPressAnchorage } = props;
   const { fitRequestCount = 0, isInteractive = true } = props;
 
-  const MapView = useContext(ChartViewContext);
+  const mapView = useContext(ChartViewContext);
   const [hasMapFailed, setHasMapFailed] = useState(false);
-  const hasMap = MapView !== null && !hasMapFailed;
+  const hasMap = mapView !== null && !hasMapFailed;
 
   const anchor = getAnchorPosition(scene);
   const isAnchorMovable = onMoveCentre !== undefined && anchor !== undefined;
@@ -53,9 +53,7 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
     <>
       {hasMap ? (
         <ChartErrorBoundary onError={() => setHasMapFailed(true)}>
-          <Suspense fallback={<PlotChartView {...viewProps} />}>
-            <MapView {...viewProps} />
-          </Suspense>
+          <Suspense fallback={<PlotChartView {...viewProps} />}>{createElement(mapView, viewProps)}</Suspense>
         </ChartErrorBoundary>
       ) : (
         <PlotChartView {...viewProps} />

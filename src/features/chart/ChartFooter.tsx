@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'none',
   },
-  scaleText: { ...TEXT_STYLES.credit, marginLeft: 6, marginBottom: -SPACING.xs },
-  bar: { height: SPACING.sm, borderWidth: 1, borderTopWidth: 0 },
+  scaleText: { ...TEXT_STYLES.credit, marginLeft: 6, marginBottom: -2 },
+  bar: { height: 6, borderWidth: 1, borderTopWidth: 0 },
   attribution: { ...TEXT_STYLES.credit, flex: 1, textAlign: 'right' },
 });

@@ -10,6 +10,8 @@ const CIRCLE_VERTEX_COUNT = 180;
 /** Split by how often they change: with the log, every few minutes, and with each fix. */
 export const SOURCE_IDS = ['anchorages', 'olderTrack', 'scene'] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
+/** How far a map may simplify a shape. The default of 0.375 gives a circle visible corners. */
+export const SOURCE_TOLERANCE_PX = 0.02;
 
 export type FeatureRole =
   | 'accuracy'
@@ -69,4 +71,8 @@ export function createCircle(role: FeatureRole, { centre, radiusM }: Circle): Ch
     computeDestination(centre, radiusM, (-360 * index) / CIRCLE_VERTEX_COUNT),
   );
   return createPolygon(role, outline);
+}
+
+export function toLatLon([lon, lat]: Position): LatLon {
+  return { lat: lat!, lon: unwrapLongitude(lon!, 0) };
 }

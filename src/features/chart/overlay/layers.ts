@@ -1,9 +1,11 @@
-import type { Palette } from '../../../theme/palettes';
+import { PALETTES, type ThemeName } from '../../../theme/palettes';
 import type { FeatureRole, SourceId } from './features';
 import { ICON_SIZE_PX, type IconName } from './icons';
 import type { ChartLayer, CircleLayer, LayerBase, LineLayer } from './layerTypes';
 
 const SOURCE_BY_ROLE: Partial<Record<FeatureRole, SourceId>> = { anchorage: 'anchorages', olderTrack: 'olderTrack' };
+
+const STALE_GREY = '#868b90';
 
 export interface LayerState {
   readonly isAlarming: boolean;
@@ -67,11 +69,13 @@ function createMarker(role: FeatureRole, { icon, radius, color, iconColor, outli
 }
 
 /** Returns the same layers in the same order for every argument; only their colours differ. */
-export function buildChartLayers(palette: Palette, { isAlarming, isStale, hasOffer }: LayerState): ChartLayer[] {
+export function buildChartLayers(themeName: ThemeName, { isAlarming, isStale, hasOffer }: LayerState): ChartLayer[] {
+  const palette = PALETTES[themeName];
   const { primary, onPrimary, danger, success, warning, surface, secondaryText, text, track, water } = palette;
   const circleColor = isAlarming ? danger : primary;
   const anchorColor = hasOffer ? success : circleColor;
-  const boatColor = isStale ? palette.outline : text;
+  const staleColor = themeName === 'night' ? palette.outline : STALE_GREY;
+  const boatColor = isStale ? staleColor : text;
   const byAge: Partial<LineLayer['paint']> = { 'line-opacity': ['get', 'opacity'] };
 
   return [
@@ -79,14 +83,14 @@ export function buildChartLayers(palette: Palette, { isAlarming, isStale, hasOff
     createFill('offeredCircle', success, 0.1),
     createFill('accuracy', boatColor, 0.1),
     createStroke('accuracy', boatColor, 1, { 'line-opacity': 0.18 }),
-    createStroke('armedCircle', secondaryText, 1.5, { 'line-opacity': 0.8, 'line-dasharray': [1.5, 3] }),
+    createStroke('armedCircle', secondaryText, 1.5, { 'line-opacity': 0.55 }),
     createStroke('olderTrack', track, 1, byAge),
-    createStroke('manoeuvre', warning, 2, { 'line-dasharray': [2, 2.5] }),
+    createStroke('manoeuvre', warning, 1.75, { 'line-dasharray': [1.5, 2] }),
     createStroke('recentTrack', track, 1.75, byAge),
     createStroke('circle', circleColor, 2),
-    createStroke('alarmRing', danger, 1.6, { 'line-dasharray': [3, 4] }),
-    createStroke('offeredCircle', success, 2.25, { 'line-dasharray': [0.5, 2.25] }),
-    createStroke('rode', secondaryText, 1.5, { 'line-dasharray': [0.5, 3] }),
+    createStroke('alarmRing', danger, 1.6, { 'line-dasharray': [2.2, 3.3] }),
+    createStroke('offeredCircle', success, 2.25, { 'line-dasharray': [0.1, 2] }),
+    createStroke('rode', secondaryText, 1.75, { 'line-dasharray': [0.1, 2.5] }),
     createStroke('offerConnector', success, 2),
     ...createMarker('anchorage', {
       icon: 'anchor',
@@ -104,6 +108,8 @@ export function buildChartLayers(palette: Palette, { isAlarming, isStale, hasOff
       outlineColor: water,
     }),
     createDisc('halo', anchorColor, 26, { 'circle-opacity': 0.2 }),
+    // A new watch is centred on the boat, whose dot must not hide the anchor symbol.
+    createDisc('boatDot', boatColor, 7.5, { 'circle-stroke-color': surface, 'circle-stroke-width': 2.5 }),
     createDisc('centreDot', circleColor, 5.5),
     ...createMarker('anchor', {
       icon: 'anchor',
@@ -114,7 +120,6 @@ export function buildChartLayers(palette: Palette, { isAlarming, isStale, hasOff
     }),
     createFill('hull', boatColor, 1),
     createStroke('hull', surface, 1.5),
-    createDisc('boatDot', boatColor, 6.5, { 'circle-stroke-color': surface, 'circle-stroke-width': 2.5 }),
     { ...createStroke('creep', water, 6.5), id: 'creep-casing' },
     createStroke('creep', warning, 3),
   ];

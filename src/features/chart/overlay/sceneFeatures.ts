@@ -4,7 +4,7 @@ import type { ChartBoat, ChartScene } from '../chartScene';
 import { createCircle, createLine, createPoint, createPolygon, type ChartFeature } from './features';
 import { buildRecentTrackFeatures } from './trackFeatures';
 
-const MIN_HULL_LENGTH_PX = 28;
+const MIN_HULL_LENGTH_PX = 32;
 const HULL_STATION_COUNT = 16;
 const ARROW_HEAD_LENGTH_PX = 11;
 const ARROW_HEAD_ANGLE_DEG = 32;
@@ -12,7 +12,7 @@ const ARROW_HEAD_ANGLE_DEG = 32;
 /** The starboard side from bow to transom, in boat lengths from the middle of the boat. */
 const HULL_SIDE = Array.from({ length: HULL_STATION_COUNT + 1 }, (_, index) => {
   const fraction = index / HULL_STATION_COUNT;
-  return { ahead: 0.5 - fraction, abeam: 0.19 * Math.sin(2.3 * fraction ** 0.85) };
+  return { ahead: 0.5 - fraction, abeam: 0.2 * Math.sin(2.3 * fraction ** 0.8) };
 });
 const HULL_OUTLINE = [
   ...HULL_SIDE.map(({ ahead, abeam }) => ({ ahead, abeam: -abeam })),

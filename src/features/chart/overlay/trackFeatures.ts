@@ -11,7 +11,7 @@ interface Fade {
   readonly halfLifeMs: number;
 }
 
-const OLDER_FADE: Fade = { from: 0.5, to: 0.2, halfLifeMs: 30 * 60_000 };
+const OLDER_FADE: Fade = { from: 0.4, to: 0.17, halfLifeMs: 30 * 60_000 };
 const RECENT_FADE: Fade = { from: 1, to: OLDER_FADE.from, halfLifeMs: 3 * 60_000 };
 
 /** Consecutive lines share a vertex, except across a gap in the positions. */

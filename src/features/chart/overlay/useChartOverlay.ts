@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { usePalette } from '../../../theme/ThemeContext';
+import { useThemeName } from '../../../theme/ThemeContext';
 import type { ChartAnchorage, ChartScene } from '../chartScene';
 import { selectDrawnAnchorages } from './anchorages';
 import { createCollection, createPoint, type ChartSources } from './features';
@@ -42,13 +42,13 @@ export function useChartOverlay(scene: ChartScene, zoom: number, isAnchorMovable
     [anchorages, olderTrack, sceneCollection],
   );
 
-  const palette = usePalette();
+  const themeName = useThemeName();
   const isAlarming = scene.isAlarming ?? false;
   const isStale = scene.boat?.isStale ?? false;
   const hasOffer = scene.offeredCircle !== undefined;
   const layers = useMemo(
-    () => buildChartLayers(palette, { isAlarming, isStale, hasOffer }),
-    [palette, isAlarming, isStale, hasOffer],
+    () => buildChartLayers(themeName, { isAlarming, isStale, hasOffer }),
+    [themeName, isAlarming, isStale, hasOffer],
   );
 
   return { sources, layers, drawnAnchorages };

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { projectToOffset, type Camera, type PixelOffset } from '../camera/mercator';
-import type { ChartCollection, ChartFeature } from '../overlay/features';
+import { toLatLon, type ChartCollection, type ChartFeature } from '../overlay/features';
 import { ICON_PATHS, ICON_SIZE_PX, ICON_STROKE_WIDTH_PX } from '../overlay/icons';
 import { getLayerRole, type ChartLayer } from '../overlay/layerTypes';
 import { formatPolyline } from './svgPath';
@@ -82,7 +82,7 @@ export const PlotLayer = memo(function PlotLayer({ layer, collection, camera, ex
   return (
     <G testID={`chart-${layer.id}`} fill="none" strokeLinecap="round" strokeLinejoin="round">
       {features.map((feature, index) => {
-        const offsets = listCoordinates(feature).map(([lon, lat]) => projectToOffset(camera, { lat: lat!, lon: lon! }));
+        const offsets = listCoordinates(feature).map((position) => projectToOffset(camera, toLatLon(position)));
         const { x, y } = offsets[0]!;
         const isCulled = feature.geometry.type === 'Point' && Math.max(Math.abs(x), Math.abs(y)) > extentPx;
         return isCulled ? null : renderFeature(layer, feature, offsets, index);

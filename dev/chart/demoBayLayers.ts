@@ -1,0 +1,27 @@
+import type { FilterSpecification, LayerSpecification } from 'maplibre-gl';
+
+import type { Palette } from '../../src/theme/palettes';
+
+export const DEMO_BAY_SOURCE_ID = 'demoBay';
+
+function selectKind(kind: string): { source: string; filter: FilterSpecification } {
+  return { source: DEMO_BAY_SOURCE_ID, filter: ['==', ['get', 'kind'], kind] };
+}
+
+export function buildDemoBayLayers({ water, shallowWater, land, coastline }: Palette): LayerSpecification[] {
+  return [
+    { id: 'water', type: 'background', paint: { 'background-color': water } },
+    { id: 'shoal', type: 'fill', ...selectKind('shoal'), paint: { 'fill-color': shallowWater, 'fill-opacity': 0.45 } },
+    { id: 'shallows', type: 'fill', ...selectKind('shallows'), paint: { 'fill-color': shallowWater } },
+    { id: 'land', type: 'fill', ...selectKind('land'), paint: { 'fill-color': land } },
+    { id: 'coastline', type: 'line', ...selectKind('land'), paint: { 'line-color': coastline, 'line-width': 1 } },
+    {
+      id: 'marks',
+      type: 'symbol',
+      source: DEMO_BAY_SOURCE_ID,
+      minzoom: 14,
+      filter: ['==', ['geometry-type'], 'Point'],
+      layout: { 'icon-image': ['get', 'kind'], 'icon-allow-overlap': true },
+    },
+  ];
+}

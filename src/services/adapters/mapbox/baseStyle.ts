@@ -1,0 +1,117 @@
+import { PALETTES, type ThemeName } from '../../../theme/palettes';
+
+/**
+ * The style is inline and has no sources, so it loads without a network and the overlay always has a style to draw on.
+ * The base map is added to it layer by layer, which also lets a theme change recolour it without a reload.
+ */
+export const ROOT_STYLE = {
+  version: 8,
+  glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
+  sources: {},
+  layers: [],
+};
+
+export const STREETS_SOURCE = { id: 'streets', url: 'mapbox://mapbox.mapbox-streets-v8' };
+
+export const SEAMARK_SOURCE = {
+  id: 'seamarks',
+  tileUrlTemplates: ['https://tiles.openseamap.org/seamark/{z}/{x}/{y}.png'],
+  tileSize: 256,
+  maxZoomLevel: 18,
+  attribution: '<a href="https://www.openseamap.org">© OpenSeaMap</a>',
+};
+
+/** A layer in the form of the Mapbox style specification. */
+export interface BaseLayer {
+  readonly id: string;
+  readonly type: 'background' | 'fill' | 'line' | 'symbol' | 'raster';
+  readonly source?: string;
+  readonly 'source-layer'?: string;
+  readonly minzoom?: number;
+  readonly filter?: ['==', ['geometry-type'], string];
+  readonly layout?: Record<string, unknown>;
+  readonly paint: Record<string, unknown>;
+}
+
+/** The layers that show whether any vector tile has arrived. */
+export const PROBE_LAYER_IDS = ['water', 'roads'];
+
+function buildSeamarkLayers(themeName: ThemeName): BaseLayer[] {
+  const { outline, secondaryText, border } = PALETTES.night;
+  const isNight = themeName === 'night';
+  const isDark = themeName === 'dark';
+  // Two layers, because a native layer keeps a paint property that is no longer passed.
+  return [
+    {
+      id: 'seamarks',
+      type: 'raster',
+      source: SEAMARK_SOURCE.id,
+      layout: { visibility: isNight ? 'none' : 'visible' },
+      // The symbols have black outlines and text. Lifting black keeps them visible on dark water, in their true hues.
+      paint: { 'raster-brightness-min': isDark ? 0.4 : 0, 'raster-brightness-max': isDark ? 0.85 : 1 },
+    },
+    {
+      id: 'seamarks-night',
+      type: 'raster',
+      source: SEAMARK_SOURCE.id,
+      layout: { visibility: isNight ? 'visible' : 'none' },
+      // Maps luminance to reds, inverted so that black text is legible and its white halo is dim.
+      paint: {
+        'raster-color': ['interpolate', ['linear'], ['raster-value'], 0, secondaryText, 0.5, outline, 1, border],
+        'raster-color-range': [0, 1],
+      },
+    },
+  ];
+}
+
+/** Vector tiles contain only the water, so the background is the land. Without tiles it has to look like water. */
+export function buildBaseLayers(themeName: ThemeName, hasTiles: boolean): BaseLayer[] {
+  const { land, water, coastline, secondaryText } = PALETTES[themeName];
+  const from = (sourceLayer: string): Pick<BaseLayer, 'source' | 'source-layer'> => ({
+    source: STREETS_SOURCE.id,
+    'source-layer': sourceLayer,
+  });
+
+  return [
+    { id: 'land', type: 'background', paint: { 'background-color': hasTiles ? land : water } },
+    { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': water } },
+    { id: 'coastline', type: 'line', ...from('water'), paint: { 'line-color': coastline, 'line-width': 1 } },
+    {
+      id: 'pier-areas',
+      type: 'fill',
+      ...from('structure'),
+      filter: ['==', ['geometry-type'], 'Polygon'],
+      paint: { 'fill-color': land },
+    },
+    { id: 'piers', type: 'line', ...from('structure'), paint: { 'line-color': coastline, 'line-width': 1.5 } },
+    {
+      id: 'roads',
+      type: 'line',
+      ...from('road'),
+      minzoom: 10,
+      paint: { 'line-color': coastline, 'line-opacity': 0.4, 'line-width': 1 },
+    },
+    {
+      id: 'buildings',
+      type: 'fill',
+      ...from('building'),
+      minzoom: 14,
+      paint: { 'fill-color': coastline, 'fill-opacity': 0.3 },
+    },
+    {
+      id: 'place-names',
+      type: 'symbol',
+      ...from('place_label'),
+      minzoom: 4,
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': ['DIN Pro Medium', 'Arial Unicode MS Regular'],
+        'text-size': 12,
+        'text-padding': 16,
+        'symbol-sort-key': ['get', 'symbolrank'],
+      },
+      paint: { 'text-color': secondaryText, 'text-halo-color': land, 'text-halo-width': 1 },
+    },
+    ...buildSeamarkLayers(themeName),
+  ];
+}
