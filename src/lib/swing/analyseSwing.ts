@@ -1,9 +1,26 @@
-import { fitCircle } from './fitCircle';
+// Locates the anchor and detects creep from the boat's track. docs/swing-and-creep.md explains the method.
+import { createTimedFit, detectCentreShift, type TimedFit } from './detectCentreShift';
+import { detectRodeTrend } from './detectRodeTrend';
+import type { CircleFit } from './fitCircle';
+import { FIT_WINDOW_MS, fitRecentSwing, fitSlowSwing, isChainSlack, isOfferableFit } from './locateAnchor';
+import { MINUTE_MS, reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock } from './track';
 import type { CreepDetection, SwingContext, SwingEstimate, SwingSample } from './types';
 
+const MIN_ELAPSED_MS = 30 * MINUTE_MS;
+/** One tidal cycle. */
+const BLOCK_RETENTION_MS = 750 * MINUTE_MS;
+const FIT_RETENTION_MS = 120 * MINUTE_MS;
+/** Time to let out chain and fall back on it. */
+const SETTLING_DURATION_MS = 15 * MINUTE_MS;
+
+/** Plain JSON. Each series has a retention time, so the size is bounded. */
 export interface SwingHistory {
+  /** Earlier samples are ignored. */
   readonly startTimeMs: number;
-  readonly samples: readonly SwingSample[];
+  readonly points: readonly SwingSample[];
+  readonly blocks: readonly TrackBlock[];
+  /** The valid 60-minute fits. */
+  readonly fits: readonly TimedFit[];
 }
 
 export interface SwingAnalysis {
@@ -12,25 +29,66 @@ export interface SwingAnalysis {
   readonly creep: CreepDetection | null;
 }
 
-const WINDOW_MS = 3_600_000;
-const MIN_ELAPSED_MS = 1_800_000;
-
 export function createSwingHistory(startTimeMs: number): SwingHistory {
-  return { startTimeMs, samples: [] };
+  return { startTimeMs, points: [], blocks: [], fits: [] };
 }
 
+/** For a possible change of chain length, which invalidates the whole history and the next minutes of the track. */
 export function restartSwingHistory(_history: SwingHistory, timeMs: number): SwingHistory {
-  return createSwingHistory(timeMs);
+  return createSwingHistory(timeMs + SETTLING_DURATION_MS);
 }
 
-export function analyseSwing(
+function appendSamples(history: SwingHistory, samples: readonly SwingSample[], timeMs: number): SwingHistory {
+  const points = reduceToPoints(samples.filter((sample) => sample.timeMs >= history.startTimeMs));
+  return {
+    startTimeMs: history.startTimeMs,
+    points: selectAfter([...history.points, ...points], timeMs - FIT_WINDOW_MS),
+    blocks: selectAfter([...history.blocks, ...reduceToBlocks(points)], timeMs - BLOCK_RETENTION_MS),
+    fits: selectAfter(history.fits, timeMs - FIT_RETENTION_MS),
+  };
+}
+
+function toEstimate(fit: CircleFit | null, blocks: readonly TrackBlock[]): SwingEstimate | null {
+  if (!fit) return null;
+  const { centre, fitRadiusM, sweepDeg, residualM } = fit;
+  return { centre, fitRadiusM, sweepDeg, residualM, isOfferable: isOfferableFit(fit, blocks) };
+}
+
+/** Prefers an offerable estimate, then the recent one. */
+function selectEstimate(
   history: SwingHistory,
+  recentFit: CircleFit | null,
+  context: SwingContext,
+): SwingEstimate | null {
+  const recent = toEstimate(recentFit, history.blocks);
+  if (recent?.isOfferable) return recent;
+  // A watch can start above the anchor, and that position is not on the circle.
+  const settledBlocks = selectAfter(history.blocks, history.startTimeMs + SETTLING_DURATION_MS);
+  const slow = toEstimate(fitSlowSwing(settledBlocks, context), history.blocks);
+  return slow?.isOfferable ? slow : (recent ?? slow);
+}
+
+/** Call it every 5 minutes with the chronological samples since the last call. */
+export function analyseSwing(
+  previousHistory: SwingHistory,
   newSamples: readonly SwingSample[],
   context: SwingContext,
 ): SwingAnalysis {
-  const samples = [...history.samples, ...newSamples].filter(({ timeMs }) => timeMs > context.timeMs - WINDOW_MS);
-  const fit =
-    context.timeMs - history.startTimeMs >= MIN_ELAPSED_MS && samples.length >= 20 ? fitCircle(samples) : null;
-  const isValid = fit && fit.sweepDeg >= 90 && fit.residualM <= 5 && fit.fitRadiusM >= 8 * Math.max(1, fit.residualM);
-  return { history: { ...history, samples }, estimate: isValid ? { ...fit, isOfferable: true } : null, creep: null };
+  const { timeMs } = context;
+  const history = appendSamples(previousHistory, newSamples, timeMs);
+  if (newSamples.length === 0 || timeMs - history.startTimeMs < MIN_ELAPSED_MS) {
+    return { history, estimate: null, creep: null };
+  }
+
+  const canLocateAnchor = !isChainSlack(history.blocks, timeMs);
+  const recentFit = canLocateAnchor ? fitRecentSwing(history.points, context) : null;
+  const estimate = canLocateAnchor ? selectEstimate(history, recentFit, context) : null;
+  const timedFit = recentFit && createTimedFit(recentFit, history.points, timeMs);
+  const creep = (timedFit && detectCentreShift(history.fits, timedFit)) ?? detectRodeTrend(history.blocks);
+
+  if (creep) {
+    // The history describes an anchor that has since moved. Clearing it makes the next detection need new movement.
+    return { history: createSwingHistory(timeMs), estimate: estimate && { ...estimate, isOfferable: false }, creep };
+  }
+  return { history: timedFit ? { ...history, fits: [...history.fits, timedFit] } : history, estimate, creep };
 }

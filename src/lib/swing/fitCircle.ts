@@ -1,6 +1,12 @@
 import type { PlanePoint } from '../geo/geodesy';
 import { RADIANS_PER_DEGREE, computeDirectionRad, computePlaneDistanceM } from './plane';
-import { computeCovariance, computeMean, computePrincipalAxes, fitGradient } from './statistics';
+import {
+  computeCovariance,
+  computeMean,
+  computePrincipalAxes,
+  computeStandardDeviation,
+  fitGradient,
+} from './statistics';
 
 export interface CircleFit {
   readonly centre: PlanePoint;
@@ -8,12 +14,15 @@ export interface CircleFit {
   readonly sweepDeg: number;
   /** Root mean square of the radial errors. */
   readonly residualM: number;
-  /** Error of the centre, along its worst direction, per metre of radial error. It is large for a short arc. */
-  readonly dilution: number;
+  /** Standard error of the centre in its worst direction. It is large for a short or noisy arc. */
+  readonly uncertaintyM: number;
 }
 
 const MAX_ITERATION_COUNT = 8;
 const CONVERGED_STEP_M = 0.02;
+/** GPS error is correlated over about 5 minutes, so an hour holds 12 independent errors however many points it has. */
+const INDEPENDENT_ERROR_COUNT = 12;
+export const SECTOR_WIDTH_DEG = 15;
 
 /** Kåsa's method: on a circle, `(x² + y²) / 2` is linear in `x` and `y`, and its gradient is the centre. */
 function fitCentreAlgebraically(points: readonly PlanePoint[]): PlanePoint {
@@ -51,10 +60,24 @@ function computeSweepDeg(points: readonly PlanePoint[], centre: PlanePoint): num
 export function fitCircle(points: readonly PlanePoint[]): CircleFit | null {
   const centre = refineCentre(points, fitCentreAlgebraically(points));
   const radials = computeRadials(points, centre);
+  // The centre moves this many metres per metre of radial error.
   const dilution = 1 / Math.sqrt(computePrincipalAxes(computeCovariance(radials)).minor);
   if (!Number.isFinite(dilution)) return null;
 
-  const fitRadiusM = computeMean(radials, ({ value }) => value);
-  const residualM = Math.sqrt(computeMean(radials, ({ value }) => (value - fitRadiusM) ** 2));
-  return { centre, fitRadiusM, sweepDeg: computeSweepDeg(points, centre), residualM, dilution };
+  const residualM = computeStandardDeviation(radials.map(({ value }) => value));
+  return {
+    centre,
+    fitRadiusM: computeMean(radials, ({ value }) => value),
+    sweepDeg: computeSweepDeg(points, centre),
+    residualM,
+    uncertaintyM: (residualM * dilution) / Math.sqrt(INDEPENDENT_ERROR_COUNT),
+  };
+}
+
+/** Returns the indices of the sectors around `centre` that contain a point. */
+export function listVisitedSectors(points: readonly PlanePoint[], centre: PlanePoint): number[] {
+  const sectorWidthRad = SECTOR_WIDTH_DEG * RADIANS_PER_DEGREE;
+  return [
+    ...new Set(points.map((point) => Math.floor((computeDirectionRad(centre, point) + Math.PI) / sectorWidthRad))),
+  ];
 }

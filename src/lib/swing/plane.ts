@@ -19,3 +19,12 @@ export function offsetPoint(origin: PlanePoint, directionRad: number, distanceM:
 export function wrapAngle(angleRad: number): number {
   return Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
 }
+
+/** Returns the component of `vector` along `directionRad`. */
+export function projectOntoDirection(vector: PlanePoint, directionRad: number): number {
+  return vector.x * Math.cos(directionRad) + vector.y * Math.sin(directionRad);
+}
+
+export function subtractPoints(to: PlanePoint, from: PlanePoint): PlanePoint {
+  return { x: to.x - from.x, y: to.y - from.y };
+}

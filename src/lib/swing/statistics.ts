@@ -18,6 +18,11 @@ export function computeMedian(values: readonly number[]): number {
   return computeMean(sorted.slice((sorted.length - 1) >> 1, (sorted.length >> 1) + 1), (value) => value);
 }
 
+export function computeStandardDeviation(values: readonly number[]): number {
+  const mean = computeMean(values, (value) => value);
+  return Math.sqrt(computeMean(values, (value) => (value - mean) ** 2));
+}
+
 export function computeCentroid(points: readonly PlanePoint[]): PlanePoint {
   return { x: computeMean(points, ({ x }) => x), y: computeMean(points, ({ y }) => y) };
 }

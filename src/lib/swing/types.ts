@@ -21,6 +21,7 @@ export interface SwingEstimate {
   readonly isOfferable: boolean;
 }
 
+/** `from` and `to` are two anchor estimates or, in steady wind, two mean positions of the boat. */
 export interface CreepDetection {
   readonly from: PlanePoint;
   readonly to: PlanePoint;

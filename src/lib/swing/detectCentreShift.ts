@@ -1,0 +1,48 @@
+// Creep of a swinging boat: the centre of the fitted circle moves.
+import { listVisitedSectors, type CircleFit } from './fitCircle';
+import { MIN_SECTOR_COUNT } from './locateAnchor';
+import { computePlaneDistanceM } from './plane';
+import { MINUTE_MS, selectAfter } from './track';
+import type { CreepDetection, SwingSample } from './types';
+
+const MIN_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_DISPLACEMENT_M = 5;
+const MIN_DISPLACEMENT_RESIDUALS = 2;
+
+export interface TimedFit extends CircleFit {
+  readonly timeMs: number;
+  /** The sectors visited in the 30 minutes before `timeMs`, which no fit that this is compared with shares. */
+  readonly sectors: readonly number[];
+}
+
+export function createTimedFit(fit: CircleFit, points: readonly SwingSample[], timeMs: number): TimedFit {
+  return { ...fit, timeMs, sectors: listVisitedSectors(selectAfter(points, timeMs - MIN_INTERVAL_MS), fit.centre) };
+}
+
+/** Different arcs have different errors, so only a repeat of the same arc shows that the centre has moved. */
+function coverSameArc(earlier: TimedFit, latest: TimedFit): boolean {
+  return latest.sectors.filter((sector) => earlier.sectors.includes(sector)).length >= MIN_SECTOR_COUNT;
+}
+
+/** A rising load straightens the chain: the radius grows, and the centre moves back by as much. */
+function computeExplainedShiftM(earlier: TimedFit, latest: TimedFit): number {
+  return Math.hypot(earlier.uncertaintyM, latest.uncertaintyM) + Math.abs(latest.fitRadiusM - earlier.fitRadiusM);
+}
+
+function hasCentreMoved(earlier: TimedFit, latest: TimedFit): boolean {
+  const specifiedLimitM = Math.max(MIN_DISPLACEMENT_M, MIN_DISPLACEMENT_RESIDUALS * latest.residualM);
+  const limitM = Math.max(specifiedLimitM, computeExplainedShiftM(earlier, latest));
+  return computePlaneDistanceM(earlier.centre, latest.centre) > limitM && coverSameArc(earlier, latest);
+}
+
+/**
+ * Compares `latest` with each fit from at least 30 minutes earlier, newest first. The newest alone would miss a single
+ * slip, which takes an hour to pass through the fit window.
+ */
+export function detectCentreShift(earlierFits: readonly TimedFit[], latest: TimedFit): CreepDetection | null {
+  const earlier = earlierFits
+    .filter(({ timeMs }) => latest.timeMs - timeMs >= MIN_INTERVAL_MS)
+    .reverse()
+    .find((fit) => hasCentreMoved(fit, latest));
+  return earlier ? { from: earlier.centre, to: latest.centre, durationMs: latest.timeMs - earlier.timeMs } : null;
+}

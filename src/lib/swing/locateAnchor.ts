@@ -1,0 +1,96 @@
+// Circle fits to the track, and the conditions under which the centre of a fit is the anchor.
+import type { PlanePoint } from '../geo/geodesy';
+import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit } from './fitCircle';
+import { computePlaneDistanceM } from './plane';
+import { computeCentroid, computeMean } from './statistics';
+import { MINUTE_MS, selectAfter, type TrackBlock } from './track';
+import type { SwingContext, SwingSample } from './types';
+import { measureYaw } from './yaw';
+
+export const FIT_WINDOW_MS = 60 * MINUTE_MS;
+const MIN_SWEEP_DEG = 90;
+const MAX_RESIDUAL_M = 5;
+export const MIN_SECTOR_COUNT = MIN_SWEEP_DEG / SECTOR_WIDTH_DEG;
+
+const PHONE_OFFSET_BOAT_LENGTHS = 0.75;
+const MIN_RADIUS_RESIDUALS = 9;
+const MIN_RADIUS_SCOPE_RATIO = 0.9;
+
+const RECENT_YAW_DURATION_MS = 15 * MINUTE_MS;
+const MIN_YAW_RATIO = 0.8;
+
+const CELL_SIZE_M = 10;
+const MIN_CELL_COUNT = 10;
+const MIN_SLOW_SWEEP_DEG = 120;
+
+const MAX_OFFER_UNCERTAINTY_M = 4;
+/** Half an hour, which averages out the GPS wander. */
+const OVERSHOOT_BLOCK_COUNT = 6;
+const MAX_OVERSHOOT_M = 5;
+
+function meetsSpecifiedLimits({ sweepDeg, residualM }: CircleFit): boolean {
+  return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
+}
+
+/** A cluster of fixes fits a small circle, and so does a boat that turns about its bow with the phone aft. */
+function isWiderThanBoatAndNoise({ fitRadiusM, residualM }: CircleFit, { boatLengthM }: SwingContext): boolean {
+  return fitRadiusM >= PHONE_OFFSET_BOAT_LENGTHS * boatLengthM + MIN_RADIUS_RESIDUALS * residualM;
+}
+
+/** A radius below the known scope means that the boat circles a point on its chain. */
+function reachesScope({ fitRadiusM }: CircleFit, { scopeM }: SwingContext): boolean {
+  return scopeM === null || fitRadiusM >= MIN_RADIUS_SCOPE_RATIO * scopeM;
+}
+
+function isValidFit(fit: CircleFit, context: SwingContext): boolean {
+  return meetsSpecifiedLimits(fit) && isWiderThanBoatAndNoise(fit, context) && reachesScope(fit, context);
+}
+
+/** When the wind drops, the yaw fades, the chain settles on the seabed and the boat no longer swings on its anchor. */
+export function isChainSlack(blocks: readonly TrackBlock[], timeMs: number): boolean {
+  const recent = selectAfter(blocks, timeMs - RECENT_YAW_DURATION_MS);
+  const earlier = blocks.filter((block) => block.timeMs <= timeMs - FIT_WINDOW_MS);
+  if (recent.length === 0 || earlier.length === 0) return false;
+  const getStrengthM = (block: TrackBlock): number => measureYaw([block]).strengthM;
+  return computeMean(recent, getStrengthM) < MIN_YAW_RATIO * computeMean(earlier, getStrengthM);
+}
+
+/** Returns the fit to the last hour, if valid. The arc must be travelled, since any three clusters lie on a circle. */
+export function fitRecentSwing(points: readonly SwingSample[], context: SwingContext): CircleFit | null {
+  const fit = fitCircle(points);
+  if (!fit || !isValidFit(fit, context)) return null;
+  return listVisitedSectors(points, fit.centre).length >= MIN_SECTOR_COUNT ? fit : null;
+}
+
+/** Returns one centroid per grid cell, so that hours at one position weigh no more than minutes. */
+function mergeByCell(points: readonly PlanePoint[]): PlanePoint[] {
+  const cells = new Map<string, PlanePoint[]>();
+  for (const point of points) {
+    const key = `${Math.round(point.x / CELL_SIZE_M)},${Math.round(point.y / CELL_SIZE_M)}`;
+    const cell = cells.get(key);
+    if (cell) cell.push(point);
+    else cells.set(key, [point]);
+  }
+  return [...cells.values()].map(computeCentroid);
+}
+
+/** Returns the fit to a swing of several hours, if valid. It needs a longer arc, since the load varies along it. */
+export function fitSlowSwing(blocks: readonly TrackBlock[], context: SwingContext): CircleFit | null {
+  const cells = mergeByCell(blocks);
+  const fit = cells.length >= MIN_CELL_COUNT ? fitCircle(cells) : null;
+  return fit && fit.sweepDeg >= MIN_SLOW_SWEEP_DEG && isValidFit(fit, context) ? fit : null;
+}
+
+/** The boat cannot have stayed outside the circle of an anchor that holds. */
+function containsTrack({ centre, fitRadiusM }: CircleFit, blocks: readonly TrackBlock[]): boolean {
+  const overshootsM = blocks.map((block) => computePlaneDistanceM(centre, block) - fitRadiusM);
+  for (let end = OVERSHOOT_BLOCK_COUNT; end <= overshootsM.length; end += 1) {
+    const meanOvershootM = computeMean(overshootsM.slice(end - OVERSHOOT_BLOCK_COUNT, end), (value) => value);
+    if (meanOvershootM > MAX_OVERSHOOT_M) return false;
+  }
+  return true;
+}
+
+export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[]): boolean {
+  return fit.uncertaintyM <= MAX_OFFER_UNCERTAINTY_M && containsTrack(fit, blocks);
+}
