@@ -23,6 +23,8 @@ export function createMap(container: HTMLElement, { centre, zoom }: Camera): Map
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     dragRotate: false,
+    // MapLibre reports both clicks of a double click, and each would move the anchor.
+    doubleClickZoom: false,
     keyboard: false,
     attributionControl: false,
     fadeDuration: 0,

@@ -12,7 +12,7 @@ import type { ChartUnits } from './scaleBar';
 export interface ChartLabels {
   readonly description: string;
   readonly attribution: string;
-  /** `value` is a round number in the display unit. */
+  /** `value` is 1, 2 or 5 times a power of ten, in the display unit. It can be below 1. */
   readonly formatScale: (value: number) => string;
 }
 

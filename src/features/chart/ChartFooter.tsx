@@ -8,6 +8,8 @@ import { computeScaleBar, type ChartUnits } from './scaleBar';
 
 /** A view puts its own logo and attribution button above this strip. */
 export const FOOTER_HEIGHT = 36;
+/** Below this zoom the scale differs too much across the view for one bar to describe it. */
+const MIN_SCALE_ZOOM = 5;
 const MAX_FONT_SCALE = 1.3;
 
 interface Props {
@@ -22,12 +24,14 @@ export function ChartFooter({ camera, units, formatScale, attribution }: Props):
   const { value, widthPx } = computeScaleBar(computeMetresPerPixel(camera), units);
   return (
     <View style={styles.footer}>
-      <View testID="chart-scale">
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.scaleText, { color }]}>
-          {formatScale(value)}
-        </Text>
-        <View style={[styles.bar, { width: widthPx, borderColor: color }]} />
-      </View>
+      {camera.zoom >= MIN_SCALE_ZOOM && (
+        <View testID="chart-scale">
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.scaleText, { color }]}>
+            {formatScale(value)}
+          </Text>
+          <View style={[styles.bar, { width: widthPx, borderColor: color }]} />
+        </View>
+      )}
       {attribution !== null && (
         <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.attribution, { color }]}>
           {attribution}

@@ -5,14 +5,14 @@ import { createCircle, createLine, createPoint, createPolygon, type ChartFeature
 import { buildRecentTrackFeatures } from './trackFeatures';
 
 const MIN_HULL_LENGTH_PX = 32;
-const HULL_STATION_COUNT = 16;
+const HULL_STATION_COUNT = 32;
 const ARROW_HEAD_LENGTH_PX = 11;
 const ARROW_HEAD_ANGLE_DEG = 32;
 
 /** The starboard side from bow to transom, in boat lengths from the middle of the boat. */
 const HULL_SIDE = Array.from({ length: HULL_STATION_COUNT + 1 }, (_, index) => {
   const fraction = index / HULL_STATION_COUNT;
-  return { ahead: 0.5 - fraction, abeam: 0.2 * Math.sin(2.3 * fraction ** 0.8) };
+  return { ahead: 0.5 - fraction ** 1.25, abeam: 0.2 * Math.sin(2.3 * fraction) };
 });
 const HULL_OUTLINE = [
   ...HULL_SIDE.map(({ ahead, abeam }) => ({ ahead, abeam: -abeam })),

@@ -1,0 +1,157 @@
+import {
+  Camera,
+  Images,
+  MapView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+  Style,
+  mockCommands,
+} from '@rnmapbox/maps';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createMapboxChartView } from '../../src/services/adapters/mapbox/createMapboxChartView';
+import { PALETTES } from '../../src/theme/palettes';
+import { renderChart } from '../features/chart/fixtures';
+
+jest.mock('@rnmapbox/maps', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const mockCommands = { setCamera: jest.fn(), queryRenderedFeaturesInRect: jest.fn() };
+  const createComponent = () =>
+    jest.fn(function MockComponent({ ref, children }) {
+      useImperativeHandle(ref, () => mockCommands);
+      return children;
+    });
+  const names = ['Camera', 'Images', 'MapView', 'RasterSource', 'ShapeSource', 'Style', 'VectorSource'];
+  return {
+    ...Object.fromEntries(names.map((name) => [name, createComponent()])),
+    mockCommands,
+    setAccessToken: jest.fn(),
+    setTelemetryEnabled: jest.fn(),
+  };
+});
+
+const getProps = (component) => component.mock.lastCall[0];
+const getBackgroundColor = () => getProps(Style).json.layers[0].paint['background-color'];
+const createMapState = (isGestureActive) => ({
+  properties: { center: [12, 54], zoom: 10 },
+  gestures: { isGestureActive },
+});
+
+async function renderMap(props = {}) {
+  const update = renderChart({ view: createMapboxChartView('pk.token'), ...props });
+  await act(async () => {});
+  return update;
+}
+
+async function failLoading(renderedFeatures) {
+  mockCommands.queryRenderedFeaturesInRect.mockResolvedValue({ features: renderedFeatures });
+  getProps(MapView).onMapLoadingError();
+  await act(async () => getProps(MapView).onMapIdle(createMapState(false)));
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setAccessToken.mockResolvedValue('pk.token');
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(false);
+});
+
+describe('start-up', () => {
+  it('does not start Mapbox before a chart mounts', () => {
+    createMapboxChartView('pk.token');
+    expect(setAccessToken).not.toHaveBeenCalled();
+  });
+
+  it('shows the plot, and no map, until the token is set', async () => {
+    setAccessToken.mockReturnValue(new Promise(() => {}));
+    await renderMap();
+    expect(screen.getByTestId('chart-plot')).toBeOnTheScreen();
+    expect(MapView).not.toHaveBeenCalled();
+  });
+
+  it('shows the plot, and no map, if the token cannot be set', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    setAccessToken.mockRejectedValue(new Error('Refused'));
+    await renderMap();
+    logError.mockRestore();
+    expect(screen.getByTestId('chart-plot')).toBeOnTheScreen();
+    expect(MapView).not.toHaveBeenCalled();
+  });
+
+  it('turns telemetry off before the map mounts', async () => {
+    await renderMap();
+    expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+    expect(setTelemetryEnabled.mock.invocationCallOrder[0]).toBeLessThan(MapView.mock.invocationCallOrder[0]);
+  });
+});
+
+describe('the map', () => {
+  it('has a style that needs no network', async () => {
+    await renderMap();
+    expect(JSON.parse(getProps(MapView).styleJSON).sources).toEqual({});
+  });
+
+  it('stays flat and north up', async () => {
+    await renderMap();
+    expect(getProps(MapView)).toMatchObject({ projection: 'mercator', rotateEnabled: false, pitchEnabled: false });
+  });
+
+  it('keeps the overlay precise at zoom 22', async () => {
+    await renderMap();
+    expect([getProps(Camera).maxZoomLevel, getProps(ShapeSource).maxZoomLevel]).toEqual([22, 22]);
+  });
+
+  it('bundles every icon that a layer names', async () => {
+    await renderMap();
+    const iconNames = getProps(Style).json.layers.flatMap((layer) => layer.layout?.['icon-image'] ?? []);
+    expect(new Set(Object.keys(getProps(Images).images))).toEqual(new Set(iconNames));
+  });
+
+  it('follows a change of theme', async () => {
+    const update = await renderMap();
+    update({ themeName: 'night' });
+    expect(getBackgroundColor()).toBe(PALETTES.night.land);
+  });
+
+  it('moves the centre to a pressed position', async () => {
+    const onMoveCentre = jest.fn();
+    await renderMap({ onMoveCentre });
+    getProps(MapView).onPress({ geometry: { coordinates: [181, 54] } });
+    expect(onMoveCentre).toHaveBeenCalledWith({ lat: 54, lon: -179 });
+  });
+});
+
+describe('after a loading error', () => {
+  it('shows water, not land, if no tile is cached', async () => {
+    await renderMap();
+    await failLoading([]);
+    expect(getBackgroundColor()).toBe(PALETTES.light.water);
+  });
+
+  it('shows land again once tiles are drawn', async () => {
+    await renderMap();
+    await failLoading([]);
+    await failLoading([{ type: 'Feature' }]);
+    expect(getBackgroundColor()).toBe(PALETTES.light.land);
+  });
+});
+
+describe('the camera', () => {
+  it('returns to the same fit after a pan and a fit request', async () => {
+    const update = await renderMap();
+    const { defaultSettings } = getProps(Camera);
+    act(() => getProps(MapView).onCameraChanged(createMapState(true)));
+    update({ fitRequestCount: 1 });
+    expect(mockCommands.setCamera.mock.calls).toEqual([
+      [{ ...defaultSettings, animationMode: 'easeTo', animationDuration: 300 }],
+    ]);
+  });
+
+  it('does not animate with reduced motion', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+    const update = await renderMap();
+    update({ fitRequestCount: 1 });
+    expect(mockCommands.setCamera).toHaveBeenCalledWith(expect.objectContaining({ animationMode: 'none' }));
+  });
+});

@@ -1,0 +1,130 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercator';
+import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
+import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { appendToDisplayTrack, createDisplayTrack } from '../../../src/lib/track/displayTrack';
+import { ANCHOR, createBoat, getPosition, LABELS, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
+
+function createRecordingView() {
+  const view = jest.fn(() => null);
+  return { view, getProps: () => view.mock.lastCall[0] };
+}
+
+const fireGesture = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Chart', () => {
+  it('is a labelled image', () => {
+    renderChart();
+    expect(screen.getByRole('img', { name: LABELS.description })).toBeOnTheScreen();
+  });
+
+  it('draws the plot when there is no map', () => {
+    renderChart();
+    expect(screen.getByTestId('chart-circle-line')).toBeOnTheScreen();
+  });
+
+  it('labels the scale bar in the display unit', () => {
+    renderChart({ units: 'feet' });
+    expect(screen.getByText('100 units')).toBeOnTheScreen();
+  });
+
+  it('credits the sources of a map', () => {
+    renderChart({ view: createRecordingView().view });
+    expect(screen.getByText(LABELS.attribution)).toBeOnTheScreen();
+  });
+
+  it('logs the error and draws the plot when the map throws', () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const error = new Error('No graphics context');
+    renderChart({
+      view: () => {
+        throw error;
+      },
+    });
+    expect(screen.getByTestId('chart-circle-line')).toBeOnTheScreen();
+    expect(logError).toHaveBeenCalledWith(expect.any(String), error);
+  });
+
+  it('changes only the scene source when a fix arrives', () => {
+    const { view, getProps } = createRecordingView();
+    const track = createDisplayTrack(Array.from({ length: 500 }, (_, index) => ({ ...ANCHOR, timeMs: index * 5_000 })));
+    const update = renderChart({ view, scene: { ...WATCH_SCENE, track } });
+    const before = getProps();
+    update({ scene: { ...WATCH_SCENE, track: appendToDisplayTrack(track, { ...ANCHOR, timeMs: 2_500_000 }) } });
+    const { sources } = getProps();
+    expect(Object.keys(sources).filter((id) => sources[id] !== before.sources[id])).toEqual(['scene']);
+  });
+
+  it('does not refit after the user has panned', () => {
+    const { view, getProps } = createRecordingView();
+    const update = renderChart({ view });
+    const { targetCamera, onCameraChange } = getProps();
+    act(() => onCameraChange({ centre: getPosition(500, 0), zoom: 17 }, true));
+    update({ scene: { ...WATCH_SCENE, boat: createBoat(200, 0) } });
+    expect(getProps().targetCamera).toBe(targetCamera);
+  });
+
+  it.each([
+    ['on', 105, [['bay']]],
+    ['away from', 0, []],
+  ])('handles a press %s an anchorage', (_name, x, expectedCalls) => {
+    const { view, getProps } = createRecordingView();
+    const onPressAnchorage = jest.fn();
+    const anchorages = [{ id: 'bay', position: getPosition(100, 0) }];
+    renderChart({ view, onPressAnchorage, scene: { boat: createBoat(0, 0), anchorages } });
+    getProps().onPress(getPosition(x, 0));
+    expect(onPressAnchorage.mock.calls).toEqual(expectedCalls);
+  });
+});
+
+describe('moving the centre', () => {
+  it('has no handle without onMoveCentre', () => {
+    renderChart();
+    expect(screen.queryByTestId('chart-anchor-handle')).toBeNull();
+  });
+
+  it('follows a drag of the handle', async () => {
+    const { view, getProps } = createRecordingView();
+    const onMoveCentre = jest.fn();
+    renderChart({ view, onMoveCentre });
+    await fireGesture('chart-anchor-pan', [{}, {}, { translationX: 40, translationY: -20 }]);
+    const metresPerPixel = computeMetresPerPixel(getProps().targetCamera);
+    const expected = getPosition(40 * metresPerPixel, 20 * metresPerPixel);
+    expect(computeDistanceM(onMoveCentre.mock.lastCall[0], expected)).toBeLessThan(0.01);
+  });
+
+  it('holds the camera still during a drag', async () => {
+    const { view, getProps } = createRecordingView();
+    const update = renderChart({ view, onMoveCentre: jest.fn() });
+    const { targetCamera } = getProps();
+    act(() => getByGestureTestId('chart-anchor-pan').handlers.onBegin());
+    update({ scene: { ...WATCH_SCENE, circle: { centre: getPosition(60, 0), radiusM: 50 } } });
+    expect(getProps().targetCamera).toBe(targetCamera);
+  });
+
+  it('follows a tap on the plot', async () => {
+    const onMoveCentre = jest.fn();
+    renderChart({ onMoveCentre });
+    const point = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 };
+    await fireGesture('chart-plot-tap', [point, point]);
+    expect(computeDistanceM(onMoveCentre.mock.lastCall[0], ANCHOR)).toBeLessThan(0.01);
+  });
+
+  it('ignores a pan of the plot', async () => {
+    const onMoveCentre = jest.fn();
+    renderChart({ onMoveCentre });
+    await fireGesture('chart-plot-pan', [{}, {}, { translationX: 40 }]);
+    expect(onMoveCentre).not.toHaveBeenCalled();
+  });
+});
+
+describe('TrackThumbnail', () => {
+  it('scales a track that leaves the circle to fit', () => {
+    render(<TrackThumbnail circle={WATCH_SCENE.circle} points={[ANCHOR, getPosition(0, 300)]} size={100} />);
+    expect(JSON.stringify(screen.toJSON())).toContain('M50.0 50.0L50.0 8.0');
+  });
+});

@@ -1,0 +1,33 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Chart } from '../../../src/features/chart/Chart';
+import { ChartViewContext } from '../../../src/features/chart/ChartViewContext';
+import { projectToLatLon } from '../../../src/lib/geo/geodesy';
+import { ThemeContext } from '../../../src/theme/ThemeContext';
+
+export const ANCHOR = { lat: 54.47, lon: 11.98 };
+export const VIEWPORT = { width: 390, height: 520, topInset: 100 };
+export const LABELS = { description: 'Chart', attribution: '© OpenSeaMap', formatScale: (value) => `${value} units` };
+
+/** Returns the position `x` metres east and `y` metres north of the anchor. */
+export const getPosition = (x, y) => projectToLatLon(ANCHOR, { x, y });
+export const createBoat = (x, y) => ({ position: getPosition(x, y), accuracyM: 5, lengthM: 10, isStale: false });
+
+export const WATCH_SCENE = { boat: createBoat(30, 0), circle: { centre: ANCHOR, radiusM: 50 }, alarmRadiusM: 60 };
+
+/** Renders and lays out a chart. Returns a function that renders it again with changed props. */
+export function renderChart(initialProps = {}) {
+  const createTree = ({ view = null, themeName = 'light', ...props }) => (
+    <GestureHandlerRootView>
+      <ThemeContext value={themeName}>
+        <ChartViewContext value={view}>
+          <Chart scene={WATCH_SCENE} labels={LABELS} units="metres" {...props} />
+        </ChartViewContext>
+      </ThemeContext>
+    </GestureHandlerRootView>
+  );
+  render(createTree(initialProps));
+  fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: VIEWPORT } });
+  return (props) => screen.rerender(createTree({ ...initialProps, ...props }));
+}
