@@ -1,25 +1,18 @@
 // Everything that the app needs from the phone. `index.ts` passes the real adapters and `dev/index.tsx` passes fakes.
 // A method rejects when its library fails: the caller decides what a failure means.
 import type { SqlConnection } from '../lib/db/connection';
+import type { BatteryStatus, LocationAccess, PermissionState, PowerSaving, VolumeLevels } from '../lib/readiness';
 import type { RawFix } from '../lib/watch/fix';
 import type { AlarmKind } from '../lib/watch/types';
 import type { AlarmSoundId, SoundId } from '../lib/sounds';
+
+export type { BatteryStatus, LocationAccess, PermissionState, PowerSaving, VolumeLevels };
 
 export type Unsubscribe = () => void;
 
 export interface Clock {
   /** Device time since the epoch. It can step in either direction. */
   getTimeMs(): number;
-}
-
-/** `askable`: a request shows the system prompt. `blocked`: only the system settings can grant it. */
-export type PermissionState = 'granted' | 'askable' | 'blocked';
-
-export interface LocationAccess {
-  readonly isServiceEnabled: boolean;
-  readonly foreground: PermissionState;
-  readonly background: PermissionState;
-  readonly isPrecise: boolean;
 }
 
 export interface BackgroundFixListener {
@@ -102,12 +95,6 @@ export interface SoundPlayer {
   stopOnce(): Promise<void>;
 }
 
-/** Levels from 0 to 1. `alarm` is the level at which notifications sound; null where it cannot be read (iOS). */
-export interface VolumeLevels {
-  readonly media: number;
-  readonly alarm: number | null;
-}
-
 export interface VolumeControl {
   getLevels(): Promise<VolumeLevels>;
   setLevels(levels: VolumeLevels): Promise<void>;
@@ -129,16 +116,9 @@ export interface StepSource {
   stop(): void;
 }
 
-export interface BatteryStatus {
-  /** Null if unknown. */
-  readonly levelPct: number | null;
-  readonly isCharging: boolean;
-}
-
 export interface PowerSource {
   getBatteryStatus(): Promise<BatteryStatus>;
-  /** `isOptimised`: Android's battery optimisation applies to this app. */
-  getPowerSaving(): Promise<{ isOptimised: boolean; isLowPowerMode: boolean }>;
+  getPowerSaving(): Promise<PowerSaving>;
 }
 
 export type SystemSettingsPage = 'app' | 'location' | 'notifications' | 'batteryOptimisation' | 'lowPower' | 'sound';

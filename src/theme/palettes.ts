@@ -143,3 +143,7 @@ export function getToneColors(palette: Palette, tone: Tone): { foreground: strin
   if (tone === 'neutral') return { foreground: palette.secondaryText, background: palette.surface };
   return { foreground: palette[tone], background: palette[`${tone}Tint`] };
 }
+
+export function isDarkTheme(themeName: ThemeName): boolean {
+  return themeName === 'dark' || themeName === 'night';
+}

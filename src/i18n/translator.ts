@@ -1,0 +1,103 @@
+import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
+
+import { getCompassPoint } from '../lib/geo/compass';
+import { normaliseBearing } from '../lib/geo/geodesy';
+import { convertFromMetres, type Units } from '../lib/units';
+import { LANGUAGES, type Language, type Messages } from './languages';
+import type { ResolvedLocale } from './resolveLocale';
+
+type LeafPaths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string | { other: string } ? Key : `${Key}.${LeafPaths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type MessageKey = LeafPaths<Messages>;
+
+const DATE_FORMATS = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  day: { weekday: 'short', day: 'numeric', month: 'short' },
+  date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Turns values into text for one language and one unit system. */
+export interface Translator {
+  readonly language: Language;
+  readonly units: Units;
+  readonly lengthUnit: string;
+  t(key: MessageKey, values?: Readonly<Record<string, string | number>>): string;
+  /** At most one decimal. */
+  formatNumber(value: number): string;
+  formatPercent(valuePct: number): string;
+  /** A whole number of the user's units, without the unit. */
+  formatLengthValue(lengthM: number): string;
+  formatLength(lengthM: number): string;
+  /** With up to one decimal, for values that the user typed. */
+  formatExactLength(lengthM: number): string;
+  formatBearing(bearingDeg: number): string;
+  formatDirection(bearingDeg: number): string;
+  /** The two largest units, or seconds below a minute. */
+  formatDuration(durationMs: number): string;
+  formatCountdown(remainingMs: number): string;
+  formatDate(timeMs: number, format: keyof typeof DATE_FORMATS): string;
+}
+
+export function createTranslator({ language, formatTag }: ResolvedLocale, units: Units): Translator {
+  const { messages, pluralizer } = LANGUAGES[language];
+  const i18n = new I18n({ [language]: messages }, { locale: language });
+  i18n.pluralization.register(language, createPluralizer({ pluralizer, includeZero: false }));
+  const t: Translator['t'] = (key, values) => i18n.t(key, values);
+
+  // Units are appended as text: on iOS the unit style of `Intl.NumberFormat` can convert metres to miles.
+  const appendUnit = (value: string | number, unit: string): string => `${value}${NO_BREAK_SPACE}${unit}`;
+  const numberFormat = new Intl.NumberFormat(formatTag, { maximumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(formatTag, { style: 'percent' });
+  const dateFormats: Partial<Record<keyof typeof DATE_FORMATS, Intl.DateTimeFormat>> = {};
+  const lengthUnit = t(`units.${units}`);
+  const formatLengthValue = (lengthM: number): string =>
+    numberFormat.format(Math.round(convertFromMetres(lengthM, units)));
+
+  return {
+    language,
+    units,
+    lengthUnit,
+    t,
+    formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (valuePct) => percentFormat.format(valuePct / 100),
+    formatLengthValue,
+    formatLength: (lengthM) => appendUnit(formatLengthValue(lengthM), lengthUnit),
+    formatExactLength: (lengthM) => appendUnit(numberFormat.format(convertFromMetres(lengthM, units)), lengthUnit),
+    formatBearing: (bearingDeg) => `${String(normaliseBearing(Math.round(bearingDeg))).padStart(3, '0')}°`,
+    formatDirection: (bearingDeg) => t(`compass.${getCompassPoint(bearingDeg)}`),
+    formatDuration: (durationMs) =>
+      splitDuration(durationMs)
+        .map(([count, unit]) => appendUnit(count, t(`units.${unit}`)))
+        .join(' '),
+    formatCountdown(remainingMs) {
+      const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
+      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    },
+    formatDate(timeMs, format) {
+      dateFormats[format] ??= new Intl.DateTimeFormat(formatTag, DATE_FORMATS[format]);
+      return dateFormats[format].format(timeMs);
+    },
+  };
+}
+
+function splitDuration(durationMs: number): [count: number, unit: 'seconds' | 'minutes' | 'hours' | 'days'][] {
+  const seconds = Math.max(0, Math.floor(durationMs / 1000));
+  const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  if (minutes === 0) return [[seconds, 'seconds']];
+  if (hours === 0) return [[minutes, 'minutes']];
+  if (hours < 24)
+    return [
+      [hours, 'hours'],
+      [minutes % 60, 'minutes'],
+    ];
+  return [
+    [Math.floor(hours / 24), 'days'],
+    [hours % 24, 'hours'],
+  ];
+}

@@ -1,0 +1,46 @@
+// An anchor drop is the mark that "Anchor down" sets, with the fall-back that follows it. No alarm rule applies yet.
+import { computeDistanceM } from './geo/geodesy';
+import { clampToRange, LIMITS } from './limits';
+import { FIX_INTERVAL_MS, type Fix } from './watch/fix';
+import type { WatchRecord } from './watch/types';
+
+export const DROP_REMINDER_DELAY_MS = 10 * 60_000;
+/** Background location stops after this time, so that a forgotten mark does not drain the battery. */
+export const MAX_DROP_RECORDING_MS = 30 * 60_000;
+
+export interface AnchorDrop {
+  readonly dropFix: Fix;
+  /** Starts with `dropFix`. */
+  readonly fixes: readonly Fix[];
+}
+
+export function isDropRecording({ dropFix }: AnchorDrop, nowMs: number): boolean {
+  return nowMs - dropFix.timeMs < MAX_DROP_RECORDING_MS;
+}
+
+/** Returns `drop` itself if `fix` is too early to be recorded. */
+export function appendDropFix(drop: AnchorDrop, fix: Fix): AnchorDrop {
+  const lastFix = drop.fixes.at(-1) ?? drop.dropFix;
+  if (fix.timeMs - lastFix.timeMs < FIX_INTERVAL_MS / 2 || !isDropRecording(drop, fix.timeMs)) return drop;
+  return { ...drop, fixes: [...drop.fixes, fix] };
+}
+
+/** The distance run from the mark plus a boat length, as in Classic mode, rounded up to 5 m. */
+export function suggestRadiusM(drop: AnchorDrop, currentFix: Fix, boatLengthM: number): number {
+  // The median of three neighbours ignores a single bad fix and keeps the run at which the anchor was set.
+  const distancesM = drop.fixes.map((fix) => computeDistanceM(drop.dropFix, fix));
+  const mediansM = distancesM
+    .slice(2)
+    .map((_, index) => distancesM.slice(index, index + 3).sort((a, b) => a - b)[1] ?? 0);
+  const runM = Math.max(computeDistanceM(drop.dropFix, currentFix), ...mediansM);
+  return clampToRange(Math.ceil((runM + boatLengthM) / 5) * 5, LIMITS.radiusM);
+}
+
+/** The log rows of the manoeuvre, all before `startedAtMs`. */
+export function listDropRecords({ dropFix, fixes }: AnchorDrop, startedAtMs: number): WatchRecord[] {
+  const circle = { centre: { lat: dropFix.lat, lon: dropFix.lon }, radiusM: 0 };
+  return [
+    { type: 'change', kind: 'anchorDropped', timeMs: Math.min(dropFix.timeMs, startedAtMs), circle },
+    ...fixes.filter((fix) => fix.timeMs < startedAtMs).map((fix) => ({ type: 'trackPoint' as const, fix })),
+  ];
+}

@@ -1,0 +1,112 @@
+// Decides, from what the phone reports, whether an alarm would be raised and heard.
+
+/** `askable`: a request shows the system prompt. `blocked`: only the system settings can grant it. */
+export type PermissionState = 'granted' | 'askable' | 'blocked';
+
+export interface LocationAccess {
+  readonly isServiceEnabled: boolean;
+  readonly foreground: PermissionState;
+  readonly background: PermissionState;
+  readonly isPrecise: boolean;
+}
+
+export interface BatteryStatus {
+  /** Null if unknown. */
+  readonly levelPct: number | null;
+  readonly isCharging: boolean;
+}
+
+export interface PowerSaving {
+  /** Android's battery optimisation applies to this app. */
+  readonly isOptimised: boolean;
+  readonly isLowPowerMode: boolean;
+}
+
+/** Levels from 0 to 1. `alarm` is the level at which notifications sound; null where it cannot be read (iOS). */
+export interface VolumeLevels {
+  readonly media: number;
+  readonly alarm: number | null;
+}
+
+/** A field is null if the phone failed to report it. */
+export interface PhoneStatus {
+  readonly access: LocationAccess | null;
+  readonly notificationPermission: PermissionState | null;
+  readonly isNotificationSoundEnabled: boolean | null;
+  readonly motionPermission: PermissionState | 'unavailable' | null;
+  readonly powerSaving: PowerSaving | null;
+  readonly battery: BatteryStatus | null;
+  readonly volume: VolumeLevels | null;
+  readonly isMuted: boolean | null;
+}
+
+export type AccessGap = 'serviceOff' | 'foreground' | 'approximate' | 'background';
+
+/** The first thing that the user must change before a watch can start. */
+export function findAccessGap(access: LocationAccess): AccessGap | null {
+  if (!access.isServiceEnabled) return 'serviceOff';
+  if (access.foreground !== 'granted') return 'foreground';
+  if (!access.isPrecise) return 'approximate';
+  if (access.background !== 'granted') return 'background';
+  return null;
+}
+
+export type ReadinessProblem =
+  | AccessGap
+  | 'notificationsRefused'
+  | 'notificationsSilent'
+  | 'optimised'
+  | 'lowPower'
+  | 'notCharging'
+  | 'volumeLow'
+  | 'muted'
+  | 'unknown';
+
+export interface ReadinessCheck {
+  readonly id: 'location' | 'notifications' | 'powerSaving' | 'charger' | 'volume' | 'mute';
+  readonly problem: ReadinessProblem | null;
+}
+
+const MIN_VOLUME_LEVEL = 0.5;
+
+export function getReadinessChecks(status: PhoneStatus, isVolumeOverridden: boolean): ReadinessCheck[] {
+  const { access, powerSaving, battery, volume, isMuted } = status;
+  return [
+    { id: 'location', problem: access ? findAccessGap(access) : 'unknown' },
+    { id: 'notifications', problem: findNotificationProblem(status) },
+    { id: 'powerSaving', problem: powerSaving ? findPowerSavingProblem(powerSaving) : 'unknown' },
+    { id: 'charger', problem: battery ? findChargerProblem(battery) : 'unknown' },
+    { id: 'volume', problem: volume ? findVolumeProblem(volume, isVolumeOverridden) : 'unknown' },
+    { id: 'mute', problem: findMuteProblem(isMuted) },
+  ];
+}
+
+export function countProblems(checks: readonly ReadinessCheck[]): number {
+  return checks.filter((check) => check.problem !== null).length;
+}
+
+function findNotificationProblem(status: PhoneStatus): ReadinessProblem | null {
+  if (status.notificationPermission === null || status.isNotificationSoundEnabled === null) return 'unknown';
+  if (status.notificationPermission !== 'granted') return 'notificationsRefused';
+  return status.isNotificationSoundEnabled ? null : 'notificationsSilent';
+}
+
+function findPowerSavingProblem({ isOptimised, isLowPowerMode }: PowerSaving): ReadinessProblem | null {
+  if (isOptimised) return 'optimised';
+  return isLowPowerMode ? 'lowPower' : null;
+}
+
+function findChargerProblem({ isCharging }: BatteryStatus): ReadinessProblem | null {
+  return isCharging ? null : 'notCharging';
+}
+
+function findVolumeProblem({ media, alarm }: VolumeLevels, isVolumeOverridden: boolean): ReadinessProblem | null {
+  // The watchdog sounds with no JavaScript running, so the override cannot raise the alarm level for it.
+  const lowestLevel = Math.min(alarm ?? 1, isVolumeOverridden ? 1 : media);
+  return lowestLevel < MIN_VOLUME_LEVEL ? 'volumeLow' : null;
+}
+
+function findMuteProblem(isMuted: boolean | null): ReadinessProblem | null {
+  if (isMuted === null) return 'unknown';
+  return isMuted ? 'muted' : null;
+}

@@ -1,0 +1,52 @@
+import { resolveLocale } from '../i18n/resolveLocale';
+import { createTranslator } from '../i18n/translator';
+import { createDatabase } from '../lib/db/database';
+import { DEFAULT_SETTINGS } from '../lib/settings';
+import { createStores } from '../store/stores';
+import type { Devices } from './devices';
+import { createFaultService } from './faultService';
+import { createForegroundService, type ForegroundService } from './foregroundService';
+import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
+import type { ServiceContext } from './serviceContext';
+import { createSettingsService, type SettingsService } from './settingsService';
+import { createWatchService, type WatchService } from './watch/watchService';
+
+export interface Services extends ServiceContext {
+  readonly settings: SettingsService;
+  readonly watch: WatchService;
+  readonly phoneStatus: PhoneStatusService;
+  readonly foreground: ForegroundService;
+}
+
+/** Call it while the entry module loads: the background tasks must be defined before their first event. */
+export function createServices(devices: Devices): Services {
+  const translator = createTranslator(
+    resolveLocale('system', devices.system.getLanguageTags()),
+    DEFAULT_SETTINGS.units,
+  );
+  const stores = createStores(devices.clock.getTimeMs(), translator);
+  const faults = createFaultService(stores.fault);
+  const context = { devices, stores, faults, database: createDatabase(() => devices.openDatabase()) };
+
+  const settings = createSettingsService(context);
+  const watch = createWatchService(context, settings);
+  const phoneStatus = createPhoneStatusService(context);
+  const foreground = createForegroundService(context, watch, phoneStatus);
+
+  // A failure here leaves the watchdog unpostponed, so it sounds.
+  async function runTask(work: () => Promise<void>): Promise<void> {
+    await faults.runReported('storage', work);
+  }
+  devices.fixSource.setBackgroundListener({
+    onFixes: (fixes) => runTask(() => watch.handleBackgroundFixes(fixes)),
+    onError: (error) => runTask(() => watch.handleLocationError(error)),
+  });
+  devices.notifier.setAcknowledgeListener(() =>
+    runTask(async () => {
+      await watch.sendCommand({ type: 'acknowledge' });
+      await watch.setTestAlarm(false);
+    }),
+  );
+
+  return { ...context, settings, watch, phoneStatus, foreground };
+}

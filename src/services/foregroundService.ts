@@ -1,0 +1,92 @@
+// What runs only while the app has a user interface.
+import { isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
+import type { Unsubscribe } from './devices';
+import type { PhoneStatusService } from './phoneStatusService';
+import type { ServiceContext } from './serviceContext';
+import type { WatchService } from './watch/watchService';
+
+export interface ForegroundService {
+  /** Restores the running watch. Rejects if the database cannot be read. */
+  openApp(): Promise<void>;
+  /** Call it whenever the app returns to the foreground. */
+  refreshApp(): Promise<void>;
+  /** Call it once a second. */
+  handleTick(): Promise<void>;
+  /** Keeps connectivity current, and passes each change of settings on to the watch and the notifications. */
+  subscribeToChanges(): Unsubscribe;
+  /** Keeps the position current while no watch runs. Needs foreground location permission. */
+  subscribeToPosition(): Unsubscribe;
+}
+
+export function createForegroundService(
+  { devices, stores, faults: { reportFault, runReported } }: ServiceContext,
+  watch: WatchService,
+  phoneStatus: PhoneStatusService,
+): ForegroundService {
+  function configureNotifications(): Promise<boolean> {
+    const { t } = stores.settings.getState().translator;
+    const getChannelName = (soundKey: `sounds.${'siren' | 'horn' | 'bell'}`): string =>
+      t('notification.alarmChannel', { sound: t(soundKey) });
+    return runReported('notification', () =>
+      devices.notifier.configure({
+        acknowledgeAction: t('alarm.acknowledge'),
+        soundChannels: {
+          siren: getChannelName('sounds.siren'),
+          horn: getChannelName('sounds.horn'),
+          bell: getChannelName('sounds.bell'),
+          chime: t('notification.warningChannel'),
+        },
+        statusChannel: t('notification.statusChannel'),
+      }),
+    );
+  }
+
+  async function refreshApp(): Promise<void> {
+    stores.device.setState({ nowMs: devices.clock.getTimeMs() });
+    await watch.resumeWatch();
+    await phoneStatus.refreshStatus();
+  }
+
+  function handleFix(rawFix: RawFix): void {
+    if (!isWellFormedFix(rawFix)) return;
+    const currentFix = { ...rawFix, timeMs: Math.min(rawFix.timeMs, devices.clock.getTimeMs()) };
+    const fix = toUsableFix(currentFix);
+    stores.device.setState(fix ? { fix, isSignalWeak: false } : { isSignalWeak: true });
+    void runReported('storage', () => watch.handleForegroundFix(currentFix));
+  }
+
+  return {
+    refreshApp,
+    async openApp() {
+      await watch.resumeWatch();
+      await configureNotifications();
+      // Neither delays the first screen.
+      void phoneStatus.refreshStatus();
+      void runReported('storage', () => watch.loadTrack());
+    },
+    handleTick() {
+      stores.device.setState({ nowMs: devices.clock.getTimeMs() });
+      return watch.handleTick();
+    },
+    subscribeToChanges() {
+      const unsubscribeFromConnectivity = devices.system.subscribeToConnectivity((isOnline) =>
+        stores.device.setState({ isOnline }),
+      );
+      const unsubscribeFromSettings = stores.settings.subscribe((model, previousModel) => {
+        if (model.translator.language !== previousModel.translator.language) void configureNotifications();
+        void runReported('storage', refreshApp);
+      });
+      return () => {
+        unsubscribeFromConnectivity();
+        unsubscribeFromSettings();
+      };
+    },
+    subscribeToPosition() {
+      const subscription = devices.fixSource.subscribeToFixes(handleFix).catch((error: unknown) => {
+        reportFault('location', error);
+        return null;
+      });
+      return () => void subscription.then((unsubscribe) => unsubscribe?.());
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { isLanguage, type LanguagePreference } from '../i18n/languages';
+import { resolveLocale } from '../i18n/resolveLocale';
+import { createTranslator } from '../i18n/translator';
+import { readSettings, writeSettings } from '../lib/db/settingsRepository';
+import type { Settings } from '../lib/settings';
+import type { ServiceContext } from './serviceContext';
+
+export interface SettingsService {
+  /** Rejects if the database cannot be read. */
+  loadSettings(): Promise<void>;
+  /** Applies `changes` at once, and rejects if they could not also be saved. */
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+  setLanguage(preference: LanguagePreference): Promise<void>;
+}
+
+export function createSettingsService({ devices, database, stores, faults }: ServiceContext): SettingsService {
+  function publishSettings(settings: Settings, languagePreference: LanguagePreference): void {
+    const current = stores.settings.getState();
+    const isTextUnchanged =
+      settings.units === current.settings.units && languagePreference === current.languagePreference;
+    const translator = isTextUnchanged
+      ? current.translator
+      : createTranslator(resolveLocale(languagePreference, devices.system.getLanguageTags()), settings.units);
+    stores.settings.setState({ settings, languagePreference, translator });
+  }
+
+  return {
+    async loadSettings() {
+      // The language comes first, so that a database failure is explained in it.
+      await faults.runReported('storage', async () => {
+        const language = await devices.languageStorage.read();
+        publishSettings(stores.settings.getState().settings, isLanguage(language) ? language : 'system');
+      });
+      publishSettings(await readSettings(database), stores.settings.getState().languagePreference);
+    },
+    updateSettings(changes) {
+      const current = stores.settings.getState();
+      const settings = { ...current.settings, ...changes };
+      publishSettings(settings, current.languagePreference);
+      return writeSettings(database, settings);
+    },
+    setLanguage(preference) {
+      publishSettings(stores.settings.getState().settings, preference);
+      return devices.languageStorage.write(preference);
+    },
+  };
+}

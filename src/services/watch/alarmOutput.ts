@@ -1,0 +1,80 @@
+// Sounds an alarm on two independent paths. The notification uses the alarm stream and outlives the process; the audio
+// loop ignores a muted notification channel. Either can fail without affecting the other.
+import { ALARM_PERIOD_MS, DEFAULT_ALARM_SOUND_ID, type AlarmSoundId } from '../../lib/sounds';
+import type { NotificationKind } from '../devices';
+import type { ServiceContext } from '../serviceContext';
+import { createVolumeOverride } from './volumeOverride';
+
+const ALARM_NOTIFICATION_ID = 'alarm';
+
+export interface SoundingAlarm {
+  readonly id: string;
+  readonly kind: NotificationKind;
+  readonly title: string;
+  readonly body: string;
+}
+
+export interface AlarmOutput {
+  /** Idempotent: makes the phone sound `alarm`, or fall silent if it is null. Never rejects. */
+  applyAlarmOutput(alarm: SoundingAlarm | null, nowMs: number): Promise<void>;
+}
+
+export function createAlarmOutput(context: ServiceContext): AlarmOutput {
+  const { notifier, soundPlayer, haptics } = context.devices;
+  const { runReported } = context.faults;
+  const volumeOverride = createVolumeOverride(context);
+  /** False in a new runtime: an earlier one may have left an alarm sounding. */
+  let isKnownSilent = false;
+  let lastPost: { readonly key: string; readonly timeMs: number } | null = null;
+  let failedSoundId: AlarmSoundId | null = null;
+
+  async function playLoop(soundId: AlarmSoundId): Promise<void> {
+    if (soundId !== DEFAULT_ALARM_SOUND_ID && soundId !== failedSoundId) {
+      if (await runReported('sound', () => soundPlayer.playLoop(soundId))) return;
+      failedSoundId = soundId;
+    }
+    await soundPlayer.playLoop(DEFAULT_ALARM_SOUND_ID);
+  }
+
+  async function postAlarm(
+    { id, kind, title, body }: SoundingAlarm,
+    sound: AlarmSoundId,
+    nowMs: number,
+  ): Promise<void> {
+    const key = `${id} ${title}`;
+    // Half a second of tolerance keeps a 10 s rhythm when two 5 s fixes arrive slightly early.
+    if (lastPost?.key === key && nowMs - lastPost.timeMs < ALARM_PERIOD_MS - 500) return;
+    const [isPosted] = await Promise.all([
+      runReported('notification', () =>
+        notifier.schedule(kind, body, { id: ALARM_NOTIFICATION_ID, title, sound, trigger: null }),
+      ),
+      runReported('sound', () => haptics.vibrateAlarm()),
+    ]);
+    if (isPosted) lastPost = { key, timeMs: nowMs };
+  }
+
+  async function startSounding(alarm: SoundingAlarm, nowMs: number): Promise<void> {
+    const { soundId, isVolumeOverridden } = context.stores.settings.getState().settings;
+    isKnownSilent = false;
+    await Promise.all([
+      isVolumeOverridden && runReported('sound', () => volumeOverride.raiseVolume()),
+      postAlarm(alarm, soundId, nowMs),
+      // Asserted on every event, because a call or a Bluetooth disconnect pauses the player.
+      runReported('sound', () => playLoop(soundId)),
+    ]);
+  }
+
+  async function stopSounding(): Promise<void> {
+    if (isKnownSilent) return;
+    lastPost = null;
+    failedSoundId = null;
+    const results = await Promise.all([
+      runReported('notification', () => notifier.cancel(ALARM_NOTIFICATION_ID)),
+      runReported('sound', () => soundPlayer.stopLoop()),
+      runReported('sound', () => volumeOverride.restoreVolume()),
+    ]);
+    isKnownSilent = results.every(Boolean);
+  }
+
+  return { applyAlarmOutput: (alarm, nowMs) => (alarm ? startSounding(alarm, nowMs) : stopSounding()) };
+}

@@ -1,0 +1,67 @@
+import { appendDropFix, DROP_REMINDER_DELAY_MS, isDropRecording, type AnchorDrop } from '../../lib/anchorDrop';
+import { defineAppValue } from '../../lib/db/appValues';
+import { isWellFormedFix, toUsableFix, type Fix, type RawFix } from '../../lib/watch/fix';
+import type { ServiceContext } from '../serviceContext';
+
+export const ANCHOR_DROP = defineAppValue<AnchorDrop>('anchorDrop');
+export const DROP_REMINDER_ID = 'reminder';
+
+/** Records an anchor drop while no watch runs. The caller serialises the calls. */
+export interface DropRecorder {
+  markDrop(fix: Fix): Promise<void>;
+  recordFixes(fixes: readonly RawFix[]): Promise<void>;
+  /** Schedules the reminder and the background fixes of the current drop again. Foreground only. */
+  resumeDrop(): Promise<void>;
+  clearDrop(): Promise<void>;
+}
+
+export function createDropRecorder({
+  devices,
+  database,
+  stores,
+  faults: { runReported },
+}: ServiceContext): DropRecorder {
+  const { clock, fixSource, notifier } = devices;
+
+  async function saveDrop(drop: AnchorDrop): Promise<void> {
+    stores.watch.setState({ drop });
+    await runReported('storage', () => ANCHOR_DROP.write(database, drop));
+  }
+
+  async function resumeDrop(): Promise<void> {
+    const { drop } = stores.watch.getState();
+    if (!drop || !isDropRecording(drop, clock.getTimeMs())) return;
+    const { t } = stores.settings.getState().translator;
+
+    const delayS = Math.ceil((drop.dropFix.timeMs + DROP_REMINDER_DELAY_MS - clock.getTimeMs()) / 1000);
+    if (delayS > 0) {
+      const trigger = { delayS, repeats: false };
+      const options = { id: DROP_REMINDER_ID, title: t('drop.reminderTitle'), sound: 'chime' as const, trigger };
+      await runReported('notification', () => notifier.schedule('reminder', t('drop.reminderBody'), options));
+    }
+    await runReported('location', async () => {
+      // Without background permission, the fixes of the open app are recorded.
+      if ((await fixSource.getAccess()).background !== 'granted') return;
+      await fixSource.startBackgroundUpdates({ title: t('drop.notWatching'), body: t('drop.recording') });
+    });
+  }
+
+  return {
+    resumeDrop,
+    async markDrop(fix) {
+      await saveDrop({ dropFix: fix, fixes: [fix] });
+      await resumeDrop();
+    },
+    async recordFixes(rawFixes) {
+      const { drop } = stores.watch.getState();
+      if (!drop) return;
+      const fixes = rawFixes.filter(isWellFormedFix).flatMap((rawFix) => toUsableFix(rawFix) ?? []);
+      const extendedDrop = fixes.reduce(appendDropFix, drop);
+      if (extendedDrop !== drop) await saveDrop(extendedDrop);
+    },
+    async clearDrop() {
+      await ANCHOR_DROP.remove(database);
+      stores.watch.setState({ drop: null });
+    },
+  };
+}

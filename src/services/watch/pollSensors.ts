@@ -1,0 +1,27 @@
+// Sensors are polled when a fix arrives, because no timer or subscription is reliable on a locked phone.
+import { findAccessGap } from '../../lib/readiness';
+import { STEP_WINDOW_MS } from '../../lib/watch/rules/carried';
+import type { ServiceContext } from '../serviceContext';
+import type { WatchRunner } from './watchRunner';
+
+export async function pollSteps({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+  await faults.runReported('sensor', async () => {
+    const recentStepCount = await devices.stepSource.countRecentSteps(STEP_WINDOW_MS);
+    if (recentStepCount > 0) await runner.processEvent({ type: 'steps', recentStepCount });
+  });
+}
+
+export async function pollBattery({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+  await faults.runReported('sensor', async () => {
+    const { levelPct, isCharging } = await devices.power.getBatteryStatus();
+    if (levelPct !== null) await runner.processEvent({ type: 'battery', levelPct, isCharging });
+  });
+}
+
+export async function pollLocationAccess({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+  await faults.runReported('location', async () => {
+    const gap = findAccessGap(await devices.fixSource.getAccess());
+    const problem = gap && (gap === 'serviceOff' ? 'locationOff' : 'permissionRevoked');
+    await runner.processEvent({ type: 'locationAccess', problem });
+  });
+}

@@ -1,0 +1,39 @@
+import { defineAppValue } from '../../lib/db/appValues';
+import type { VolumeLevels } from '../devices';
+import type { ServiceContext } from '../serviceContext';
+
+/** Stored, because the process that raised the volume may be dead by the time the alarm is acknowledged. */
+const VOLUME_BEFORE_ALARM = defineAppValue<VolumeLevels>('volumeBeforeAlarm');
+
+export interface VolumeOverride {
+  raiseVolume(): Promise<void>;
+  restoreVolume(): Promise<void>;
+}
+
+export function createVolumeOverride({ devices: { volume }, database, faults }: ServiceContext): VolumeOverride {
+  /** `unknown` in a new runtime: an earlier one may have left the volume raised. */
+  let state: 'unknown' | 'raised' | 'restored' = 'unknown';
+  let originalLevels: VolumeLevels | null = null;
+
+  return {
+    async raiseVolume() {
+      if (state === 'raised') return;
+      const levels = await volume.getLevels();
+      await volume.setLevels({ media: 1, alarm: 1 });
+      state = 'raised';
+      originalLevels = levels;
+      await faults.runReported('storage', async () => {
+        originalLevels = (await VOLUME_BEFORE_ALARM.read(database)) ?? levels;
+        await VOLUME_BEFORE_ALARM.write(database, originalLevels);
+      });
+    },
+    async restoreVolume() {
+      if (state === 'restored') return;
+      const levels = originalLevels ?? (await VOLUME_BEFORE_ALARM.read(database));
+      if (levels) await volume.setLevels(levels);
+      state = 'restored';
+      originalLevels = null;
+      if (levels) await faults.runReported('storage', () => VOLUME_BEFORE_ALARM.remove(database));
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
+import { listPendingAlarms } from '../../lib/watch/selectors';
+import type { Alarm, WatchState } from '../../lib/watch/types';
+import type { ServiceContext } from '../serviceContext';
+
+/** A warning notifies and chimes once, when it is raised, and its notification goes when it ends. Never rejects. */
+export async function applyWarningOutput(
+  { devices: { notifier, soundPlayer }, stores, faults: { runReported } }: ServiceContext,
+  previousState: WatchState,
+  state: WatchState,
+): Promise<void> {
+  const previousWarnings = listWarnings(previousState);
+  const warnings = listWarnings(state);
+
+  for (const { kind } of subtractWarnings(previousWarnings, warnings)) {
+    await runReported('notification', () => notifier.cancel(kind));
+  }
+  for (const { kind, sound } of subtractWarnings(warnings, previousWarnings)) {
+    const description = describeAlarm(kind, state, stores.settings.getState().translator);
+    const options = { id: kind, title: description.title, sound: sound === 'chime' ? sound : null, trigger: null };
+    await runReported('notification', () => notifier.schedule(kind, joinAlarmText(description), options));
+    if (sound === 'chime') await runReported('sound', () => soundPlayer.playOnce(sound));
+  }
+}
+
+function listWarnings(state: WatchState): Alarm[] {
+  return listPendingAlarms(state).filter((alarm) => alarm.sound !== 'repeating');
+}
+
+function subtractWarnings(warnings: readonly Alarm[], excluded: readonly Alarm[]): Alarm[] {
+  return warnings.filter((warning) => !excluded.some(({ id }) => id === warning.id));
+}

@@ -1,0 +1,64 @@
+import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
+import type { Translator } from '../../i18n/translator';
+import { getDisplayedAlarm } from '../../lib/watch/selectors';
+import type { WatchState } from '../../lib/watch/types';
+import type { ServiceContext } from '../serviceContext';
+import { createAlarmOutput, type SoundingAlarm } from './alarmOutput';
+import { createStatusNotification } from './statusNotification';
+import { applyWarningOutput } from './warningOutput';
+import { createWatchdog } from './watchdog';
+
+/** Everything that the phone does for a watch. No method rejects: a failure is reported as a fault. */
+export interface WatchOutputs {
+  /** Sounds the alarm of `state`, or else the test alarm if it is on. `state` is null when no watch runs. */
+  applySound(state: WatchState | null): Promise<void>;
+  applyWarnings(previousState: WatchState, state: WatchState): Promise<void>;
+  applyNotifications(state: WatchState, shouldPostponeWatchdog: boolean): Promise<void>;
+  /** Leaves no sound, notification, location task or sensor running. */
+  releaseOutputs(): Promise<void>;
+}
+
+export function createWatchOutputs(context: ServiceContext): WatchOutputs {
+  const { devices, stores } = context;
+  const { runReported } = context.faults;
+  const alarmOutput = createAlarmOutput(context);
+  const status = createStatusNotification(context);
+  const watchdog = createWatchdog(context);
+
+  function applySound(state: WatchState | null): Promise<void> {
+    const { translator } = stores.settings.getState();
+    const alarm = state && selectSoundingAlarm(state, translator);
+    // A real alarm ends the test, so that acknowledging it leaves the phone silent.
+    if (alarm && stores.watch.getState().isTestAlarmSounding) stores.watch.setState({ isTestAlarmSounding: false });
+    const testAlarm = stores.watch.getState().isTestAlarmSounding ? createTestAlarm(translator) : null;
+    return alarmOutput.applyAlarmOutput(alarm ?? testAlarm, state?.nowMs ?? devices.clock.getTimeMs());
+  }
+
+  return {
+    applySound,
+    applyWarnings: (previousState, state) => applyWarningOutput(context, previousState, state),
+    async applyNotifications(state, shouldPostponeWatchdog) {
+      await runReported('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
+      await runReported('notification', () => status.updateStatus(state));
+    },
+    async releaseOutputs() {
+      await applySound(null);
+      await runReported('location', () => devices.fixSource.stopBackgroundUpdates());
+      await runReported('notification', () => devices.notifier.cancelAll());
+      await runReported('sensor', async () => devices.stepSource.stop());
+      watchdog.resetWatchdog();
+      status.resetStatus();
+    },
+  };
+}
+
+function selectSoundingAlarm(state: WatchState, translator: Translator): SoundingAlarm | null {
+  const alarm = getDisplayedAlarm(state);
+  if (alarm?.sound !== 'repeating') return null;
+  const description = describeAlarm(alarm.kind, state, translator);
+  return { id: alarm.id, kind: alarm.kind, title: description.title, body: joinAlarmText(description) };
+}
+
+function createTestAlarm({ t }: Translator): SoundingAlarm {
+  return { id: 'test', kind: 'test', title: t('alarm.testTitle'), body: t('alarm.testBody') };
+}

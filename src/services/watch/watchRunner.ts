@@ -1,0 +1,68 @@
+import { appendToDisplayTrack } from '../../lib/track/displayTrack';
+import { reduceWatch, type WatchEvent } from '../../lib/watch/reduceWatch';
+import type { WatchState, WatchTransition } from '../../lib/watch/types';
+import type { ServiceContext } from '../serviceContext';
+import type { WatchOutputs } from './watchOutputs';
+import { createWatchRecorder } from './watchRecorder';
+
+/** Runs one watch in this runtime. The caller serialises the calls. */
+export interface WatchRunner {
+  getState(): WatchState;
+  /** Resolves to whether the event held a fix that the engine evaluated. */
+  processEvent(event: WatchEvent): Promise<boolean>;
+  /** True once the end of the watch is in the database. */
+  isFinished(): boolean;
+}
+
+export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs, savedState: WatchState): WatchRunner {
+  const recorder = createWatchRecorder(context, savedState);
+  let state = savedState;
+  let isSaved = true;
+  let hasEvaluatedEarlierFix = false;
+
+  function publishTransition({ records }: WatchTransition): void {
+    if (state.endedAtMs !== null) return context.stores.watch.setState({ watch: null, track: null });
+    let { track } = context.stores.watch.getState();
+    for (const record of records) {
+      if (track && record.type === 'trackPoint') track = appendToDisplayTrack(track, record.fix);
+    }
+    context.stores.watch.setState({ watch: state, track });
+  }
+
+  return {
+    getState: () => state,
+    isFinished: () => state.endedAtMs !== null && isSaved,
+    async processEvent(event) {
+      const previousState = state;
+      const transition = reduceWatch(previousState, event, context.devices.clock.getTimeMs());
+      state = transition.state;
+      const hasEvaluatedFix = state.lastFixTimeMs !== previousState.lastFixTimeMs;
+
+      // Sound comes first, so that a storage failure never suppresses an alarm.
+      await outputs.applySound(state);
+      await outputs.applyWarnings(previousState, state);
+
+      const isEndUnsaved = state.endedAtMs !== null && !isSaved;
+      if (isEndUnsaved || hasStoredChange(previousState, state)) isSaved = await recorder.saveTransition(transition);
+
+      if (state.endedAtMs === null) {
+        // With failing writes and a new runtime for each fix, the outside count would restart for ever in silence.
+        const canDetectDrag = isSaved || hasEvaluatedEarlierFix;
+        await outputs.applyNotifications(state, hasEvaluatedFix && canDetectDrag);
+      } else if (previousState.endedAtMs === null) {
+        await outputs.releaseOutputs();
+      }
+      hasEvaluatedEarlierFix ||= hasEvaluatedFix;
+
+      publishTransition(transition);
+      return hasEvaluatedFix;
+    },
+  };
+}
+
+/** Every record comes with a change of state. The passing of time alone is not worth a write. */
+function hasStoredChange(previousState: WatchState, state: WatchState): boolean {
+  return (Object.keys(state) as (keyof WatchState)[]).some(
+    (key) => key !== 'nowMs' && state[key] !== previousState[key],
+  );
+}

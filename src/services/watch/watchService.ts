@@ -1,0 +1,162 @@
+// The one way into the watch, for screens, the location task and notification actions alike. It needs no React and no
+// timer, and it rebuilds itself from SQLite, because Android can start a new runtime for every fix.
+import { Mutex } from 'async-mutex';
+
+import { isDropRecording } from '../../lib/anchorDrop';
+import { readRunningWatch } from '../../lib/db/watchRepository';
+import { DEFAULT_SETUP } from '../../lib/lastSetup';
+import { selectWatchSettings } from '../../lib/settings';
+import type { Fix, RawFix } from '../../lib/watch/fix';
+import type { WatchEvent } from '../../lib/watch/reduceWatch';
+import { hasFreshFix } from '../../lib/watch/selectors';
+import type { WatchSetup } from '../../lib/watch/types';
+import type { ServiceContext } from '../serviceContext';
+import type { SettingsService } from '../settingsService';
+import { beginWatch, LAST_SETUP, startLocationUpdates, type StartRefusal } from './beginWatch';
+import { ANCHOR_DROP, createDropRecorder } from './dropRecorder';
+import { loadLiveTrack } from './loadLiveTrack';
+import { pollBattery, pollLocationAccess, pollSteps } from './pollSensors';
+import { createWatchOutputs } from './watchOutputs';
+import { createWatchRunner, type WatchRunner } from './watchRunner';
+
+export type WatchCommand = Exclude<WatchEvent, { type: 'tick' | 'fixes' | 'steps' | 'battery' | 'locationAccess' }>;
+
+/** Every method but `stopAllOutputs` rejects while the database cannot be read. The watchdog then sounds. */
+export interface WatchService {
+  /** Call it when the app opens or returns to the foreground, and when the settings change. */
+  resumeWatch(): Promise<void>;
+  /** Loads the running watch's track for the chart. */
+  loadTrack(): Promise<void>;
+  handleBackgroundFixes(fixes: readonly RawFix[]): Promise<void>;
+  handleForegroundFix(fix: RawFix): Promise<void>;
+  handleLocationError(error: Error): Promise<void>;
+  /** Evaluates deadlines sooner than the next fix would. No alarm depends on it. */
+  handleTick(): Promise<void>;
+  startWatch(setup: WatchSetup): Promise<'started' | StartRefusal>;
+  sendCommand(command: WatchCommand): Promise<void>;
+  markDrop(fix: Fix): Promise<void>;
+  clearDrop(): Promise<void>;
+  setTestAlarm(isSounding: boolean): Promise<void>;
+  /** Silences the phone and stops location updates, for when the watch cannot be read and so cannot be stopped. */
+  stopAllOutputs(): Promise<void>;
+}
+
+export function createWatchService(context: ServiceContext, settingsService: SettingsService): WatchService {
+  const { devices, database, stores, faults } = context;
+  const queue = new Mutex();
+  const outputs = createWatchOutputs(context);
+  const dropRecorder = createDropRecorder(context);
+  let isRestored = false;
+  let runner: WatchRunner | null = null;
+
+  function runQueued<Result>(work: () => Promise<Result>): Promise<Result> {
+    return queue.runExclusive(async () => {
+      if (!isRestored) await restoreWatch();
+      const result = await work();
+      if (runner?.isFinished()) runner = null;
+      return result;
+    });
+  }
+
+  async function restoreWatch(): Promise<void> {
+    await settingsService.loadSettings();
+    const watch = await readRunningWatch(database);
+    const drop = await ANCHOR_DROP.read(database);
+    const lastSetup = (await LAST_SETUP.read(database)) ?? DEFAULT_SETUP;
+    runner = watch && createWatchRunner(context, outputs, watch);
+    stores.watch.setState({ watch, drop, lastSetup });
+    isRestored = true;
+  }
+
+  /** Null after Stop, even while the runner still retries saving the end of the watch. */
+  function getActiveRunner(): WatchRunner | null {
+    return runner?.getState().endedAtMs === null ? runner : null;
+  }
+
+  /** With no watch running, keeps only what an anchor drop still needs. */
+  async function releaseOrphans(): Promise<void> {
+    const { drop } = stores.watch.getState();
+    if (!drop) return outputs.releaseOutputs();
+    if (isDropRecording(drop, devices.clock.getTimeMs())) return;
+    await faults.runReported('location', () => devices.fixSource.stopBackgroundUpdates());
+  }
+
+  async function resumeWatch(): Promise<void> {
+    const active = getActiveRunner();
+    if (!active) {
+      await releaseOrphans();
+      return dropRecorder.resumeDrop();
+    }
+    const settings = selectWatchSettings(stores.settings.getState().settings);
+    await active.processEvent({ type: 'changeSettings', settings });
+    await pollLocationAccess(context, active);
+    // A force-stop or a revoked permission removes the location task and the scheduled notifications.
+    await faults.runReported('location', () => startLocationUpdates(context));
+    await outputs.applyNotifications(active.getState(), true);
+  }
+
+  async function handleBackgroundFixes(fixes: readonly RawFix[]): Promise<void> {
+    const active = getActiveRunner();
+    if (!active) {
+      await dropRecorder.recordFixes(fixes);
+      return releaseOrphans();
+    }
+    if (!(await active.processEvent({ type: 'fixes', fixes }))) return;
+    await pollSteps(context, active);
+    await pollBattery(context, active);
+  }
+
+  async function handleTick(): Promise<void> {
+    await runner?.processEvent({ type: 'tick' });
+    const active = getActiveRunner();
+    if (!active) return outputs.applySound(null);
+    if (!hasFreshFix(active.getState())) await pollLocationAccess(context, active);
+  }
+
+  async function startWatch(setup: WatchSetup): Promise<'started' | StartRefusal> {
+    if (getActiveRunner()) return 'started';
+    // Retries saving the end of the previous watch, if that failed.
+    await runner?.processEvent({ type: 'tick' });
+    const state = await beginWatch(context, setup).catch(async (error: unknown) => {
+      await releaseOrphans();
+      throw error;
+    });
+    if (typeof state === 'string') return state;
+    runner = createWatchRunner(context, outputs, state);
+    await outputs.applyNotifications(state, true);
+    return 'started';
+  }
+
+  return {
+    resumeWatch: () => runQueued(resumeWatch),
+    loadTrack: () => loadLiveTrack(context, runQueued),
+    handleBackgroundFixes: (fixes) => runQueued(() => handleBackgroundFixes(fixes)),
+    handleForegroundFix: (fix) => runQueued(() => dropRecorder.recordFixes([fix])),
+    handleTick: () => runQueued(handleTick),
+    startWatch: (setup) => runQueued(() => startWatch(setup)),
+    handleLocationError: (error) =>
+      runQueued(async () => {
+        faults.reportFault('location', error);
+        if (runner) await pollLocationAccess(context, runner);
+      }),
+    sendCommand: (command) =>
+      runQueued(async () => {
+        await runner?.processEvent(command);
+      }),
+    markDrop: (fix) =>
+      runQueued(async () => {
+        if (!getActiveRunner()) await dropRecorder.markDrop(fix);
+      }),
+    clearDrop: () =>
+      runQueued(async () => {
+        await dropRecorder.clearDrop();
+        if (!getActiveRunner()) await releaseOrphans();
+      }),
+    setTestAlarm: (isSounding) =>
+      runQueued(() => {
+        stores.watch.setState({ isTestAlarmSounding: isSounding });
+        return outputs.applySound(getActiveRunner()?.getState() ?? null);
+      }),
+    stopAllOutputs: () => queue.runExclusive(() => outputs.releaseOutputs()),
+  };
+}

@@ -1,0 +1,70 @@
+// Read models for the screens. Only services write to them.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LanguagePreference } from '../i18n/languages';
+import type { Translator } from '../i18n/translator';
+import type { AnchorDrop } from '../lib/anchorDrop';
+import { DEFAULT_SETUP, type LastSetup } from '../lib/lastSetup';
+import type { PhoneStatus } from '../lib/readiness';
+import { DEFAULT_SETTINGS, type Settings } from '../lib/settings';
+import type { DisplayTrack } from '../lib/track/displayTrack';
+import type { Fix } from '../lib/watch/fix';
+import type { WatchState } from '../lib/watch/types';
+
+export interface SettingsModel {
+  readonly settings: Settings;
+  readonly languagePreference: LanguagePreference;
+  readonly translator: Translator;
+}
+
+export interface WatchModel {
+  /** The running watch. */
+  readonly watch: WatchState | null;
+  /** Null until a screen needs it; the background task never loads it. */
+  readonly track: DisplayTrack | null;
+  readonly drop: AnchorDrop | null;
+  readonly lastSetup: LastSetup;
+  readonly isTestAlarmSounding: boolean;
+}
+
+export interface DeviceModel {
+  readonly nowMs: number;
+  /** The latest usable fix while no watch runs. A running watch holds its own. */
+  readonly fix: Fix | null;
+  readonly isSignalWeak: boolean;
+  readonly isOnline: boolean;
+  readonly status: PhoneStatus | null;
+}
+
+export type FaultKind = 'storage' | 'sound' | 'notification' | 'location' | 'sensor';
+
+export interface FaultModel {
+  /** Failures that the user has not yet dismissed. */
+  readonly faults: readonly FaultKind[];
+}
+
+export interface Stores {
+  readonly settings: StoreApi<SettingsModel>;
+  readonly watch: StoreApi<WatchModel>;
+  readonly device: StoreApi<DeviceModel>;
+  readonly fault: StoreApi<FaultModel>;
+}
+
+export function createStores(nowMs: number, translator: Translator): Stores {
+  return {
+    settings: createStore<SettingsModel>(() => ({
+      settings: DEFAULT_SETTINGS,
+      languagePreference: 'system',
+      translator,
+    })),
+    watch: createStore<WatchModel>(() => ({
+      watch: null,
+      track: null,
+      drop: null,
+      lastSetup: DEFAULT_SETUP,
+      isTestAlarmSounding: false,
+    })),
+    device: createStore<DeviceModel>(() => ({ nowMs, fix: null, isSignalWeak: false, isOnline: true, status: null })),
+    fault: createStore<FaultModel>(() => ({ faults: [] })),
+  };
+}

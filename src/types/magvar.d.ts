@@ -1,0 +1,3 @@
+declare module 'magvar' {
+  export function magvar(latitudeDeg: number, longitudeDeg: number): number;
+}

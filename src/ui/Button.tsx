@@ -1,0 +1,99 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { Palette } from '../theme/palettes';
+import { usePalette } from '../theme/ThemeContext';
+import { RADII, SPACING } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Variant = 'primary' | 'secondary' | 'danger' | 'destructive';
+
+interface ButtonColors {
+  readonly background: string;
+  readonly border: string;
+  readonly text: string;
+}
+
+interface Props {
+  readonly label: string;
+  readonly onPress: () => void;
+  /** `danger` leads to a confirmation; `destructive` is the confirmation. Colours are for a coloured background. */
+  readonly variant?: Variant | ButtonColors;
+  readonly icon?: IconName;
+  readonly accessibilityLabel?: string;
+  readonly isDisabled?: boolean;
+  readonly isBusy?: boolean;
+}
+
+function getColors(palette: Palette, variant: Variant): ButtonColors {
+  switch (variant) {
+    case 'primary':
+      return { background: palette.primary, border: palette.primary, text: palette.onPrimary };
+    case 'secondary':
+      return { background: palette.surface, border: palette.border, text: palette.text };
+    case 'danger':
+      return { background: palette.surface, border: palette.border, text: palette.danger };
+    case 'destructive':
+      return { background: palette.danger, border: palette.danger, text: palette.onPrimary };
+  }
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  accessibilityLabel,
+  isDisabled,
+  isBusy,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const colors = typeof variant === 'string' ? getColors(palette, variant) : variant;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors.background, borderColor: colors.border }]}
+    >
+      {isBusy ? <ActivityIndicator color={colors.text} /> : icon && <Icon name={icon} size={20} color={colors.text} />}
+      <Text variant="action" color={colors.text} isCentred>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Shares a line between buttons, and wraps when their labels need more width. */
+export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
+  const buttons = Children.toArray(children);
+  return (
+    <View style={styles.row}>
+      {buttons.map((button, index) => (
+        <View key={index} style={[styles.cell, { minWidth: `${60 / buttons.length}%` }]}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '../theme/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly icon?: IconName;
+  readonly color?: string;
+  readonly accessibilityLabel?: string;
+}
+
+export function LinkButton({ label, onPress, icon, color, accessibilityLabel }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.link}>
+      {icon && <Icon name={icon} size={20} color={color ?? palette.primary} />}
+      <Text variant="strong" color={color ?? palette.primary}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, maxWidth: '100%' },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { usePalette } from '../theme/ThemeContext';
+import { TEXT_STYLES, type TextVariant } from '../theme/tokens';
+
+/** Text that is already large grows less with the system's text size, so that it stays on screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  display: 1.3,
+  headline: 1.4,
+  title: 1.6,
+  value: 1.6,
+};
+
+interface Props extends TextProps {
+  readonly variant?: TextVariant;
+  readonly color?: string;
+  readonly isSecondary?: boolean;
+  readonly isCentred?: boolean;
+}
+
+export function Text({ variant = 'body', color, isSecondary, isCentred, style, ...textProps }: Props): ReactElement {
+  const palette = usePalette();
+  const defaultColor = isSecondary || variant === 'label' ? palette.secondaryText : palette.text;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      {...textProps}
+      style={[
+        TEXT_STYLES[variant],
+        { color: color ?? defaultColor, flexShrink: 1 },
+        isCentred && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
