@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface Props {
   readonly text: string;
   readonly tone: Tone;
-  readonly icon: IconName;
+  readonly icon?: IconName;
   /** A control at the end of the line. */
   readonly children?: ReactNode;
 }
@@ -19,7 +19,7 @@ export function Banner({ text, tone, icon, children }: Props): ReactElement {
   const { foreground, background } = getToneColors(usePalette(), tone);
   return (
     <View style={[styles.banner, { backgroundColor: background, borderColor: `${foreground}40` }]}>
-      <Icon name={icon} size={20} color={foreground} />
+      {icon && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="badge" color={foreground} style={styles.text}>
         {text}
       </Text>
@@ -30,6 +30,7 @@ export function Banner({ text, tone, icon, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   banner: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

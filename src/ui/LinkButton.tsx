@@ -11,15 +11,16 @@ interface Props {
   readonly onPress: () => void;
   readonly icon?: IconName;
   readonly color?: string;
+  readonly isCompact?: boolean;
   readonly accessibilityLabel?: string;
 }
 
-export function LinkButton({ label, onPress, icon, color, accessibilityLabel }: Props): ReactElement {
+export function LinkButton({ label, onPress, icon, color, isCompact, accessibilityLabel }: Props): ReactElement {
   const palette = usePalette();
   return (
     <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.link}>
-      {icon && <Icon name={icon} size={20} color={color ?? palette.primary} />}
-      <Text variant="strong" color={color ?? palette.primary}>
+      {icon && <Icon name={icon} size={isCompact ? 16 : 20} color={color ?? palette.primary} />}
+      <Text variant={isCompact ? 'badge' : 'strong'} color={color ?? palette.primary}>
         {label}
       </Text>
     </Touchable>

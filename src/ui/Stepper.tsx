@@ -7,7 +7,7 @@ import { SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface Props {
+export interface StepperProps {
   readonly label: string;
   readonly value: number;
   /** Shown between the buttons. */
@@ -17,7 +17,7 @@ interface Props {
   readonly onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, valueText, range, step, onChange }: Props): ReactElement {
+export function Stepper({ label, value, valueText, range, step, onChange }: StepperProps): ReactElement {
   const { t } = useTranslator();
   return (
     <View style={styles.stepper}>

@@ -6,7 +6,7 @@ export function useReducedMotion(): boolean {
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription?.remove();
+    return () => subscription.remove();
   }, []);
   return isReduced;
 }

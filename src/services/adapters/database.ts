@@ -2,11 +2,9 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlConnection } from '../../lib/db/connection';
 
-const DATABASE_NAME = 'swingroom.db';
-
-export async function openDatabase(): Promise<SqlConnection> {
+export async function openDatabase(fileName = 'swingroom.db'): Promise<SqlConnection> {
   // A cached connection is shared on Android, and releasing either JavaScript object closes it for both.
-  const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
   return {
     async run(sql, parameters = []) {
       await database.runAsync(sql, [...parameters]);

@@ -1,6 +1,6 @@
 import { clearAlarm, endSilence, setAcknowledged } from '../draft';
 import { listPendingAlarms } from '../selectors';
-import { ALARM_KINDS, type AlarmKind, type WatchDraft } from '../types';
+import { ALARM_KINDS, type AlarmKind, type WatchDraft, type WatchState } from '../types';
 import { acknowledgeBattery } from './battery';
 import { settleDrag } from './drag';
 
@@ -14,29 +14,19 @@ export function acknowledgeAlarms(draft: WatchDraft): void {
   }
 }
 
-function applyAcknowledgement(draft: WatchDraft, kind: AlarmKind): void {
-  switch (kind) {
-    case 'drag':
-      startSilence(draft, kind);
-      return settleDrag(draft);
-    case 'creep':
-      startSilence(draft, kind);
-      return clearAlarm(draft, kind);
-    case 'blind':
-      return startSilence(draft, kind);
-    case 'battery':
-      return acknowledgeBattery(draft);
-    case 'suspended':
-      // The notice stays acknowledged for the whole suspension; the request to re-centre returns.
-      if (draft.suspension?.isRecentreRequested) startSilence(draft, kind);
-      return;
-    case 'approach':
-      return clearAlarm(draft, kind);
-  }
+/** For the other kinds an acknowledgement holds: the condition alone does not bring the alarm back. */
+export function isSilencedTemporarily(state: WatchState, kind: AlarmKind): boolean {
+  if (kind === 'suspended') return state.suspension?.isRecentreRequested ?? false;
+  return kind === 'drag' || kind === 'creep' || kind === 'blind';
 }
 
-function startSilence(draft: WatchDraft, kind: AlarmKind): void {
-  draft.silencedUntilMs = { ...draft.silencedUntilMs, [kind]: draft.nowMs + SILENCE_DURATION_MS };
+function applyAcknowledgement(draft: WatchDraft, kind: AlarmKind): void {
+  if (isSilencedTemporarily(draft, kind)) {
+    draft.silencedUntilMs = { ...draft.silencedUntilMs, [kind]: draft.nowMs + SILENCE_DURATION_MS };
+  }
+  if (kind === 'drag') settleDrag(draft);
+  if (kind === 'battery') acknowledgeBattery(draft);
+  if (kind === 'creep' || kind === 'approach') clearAlarm(draft, kind);
 }
 
 export function expireSilences(draft: WatchDraft, timeMs: number): void {

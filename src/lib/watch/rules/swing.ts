@@ -6,7 +6,7 @@ import { computeScopeM } from '../geometry';
 import type { WatchDraft, WatchState } from '../types';
 
 export const ANALYSIS_INTERVAL_MS = 5 * 60_000;
-const MIN_OFFER_OFFSET_M = 5;
+export const MIN_OFFER_OFFSET_M = 5;
 const MIN_REPEAT_OFFER_SHIFT_M = 10;
 
 /** Centimetres keep the stored state short. */

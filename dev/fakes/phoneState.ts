@@ -1,0 +1,57 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type {
+  BatteryStatus,
+  Heading,
+  LocationAccess,
+  PermissionState,
+  PowerSaving,
+  VolumeLevels,
+} from '../../src/services/devices';
+
+/** Everything about the fake phone that a scenario or a test can set. */
+export interface PhoneState {
+  readonly access: LocationAccess;
+  readonly notificationPermission: PermissionState;
+  readonly isNotificationSoundEnabled: boolean;
+  readonly motionPermission: PermissionState | 'unavailable';
+  /** What the user answers to any permission prompt. */
+  readonly promptAnswer: 'granted' | 'blocked';
+  readonly powerSaving: PowerSaving;
+  readonly battery: BatteryStatus;
+  readonly volume: VolumeLevels;
+  readonly isMuted: boolean;
+  readonly isOnline: boolean;
+  /** Null for a phone without a compass. */
+  readonly heading: Heading | null;
+  readonly languageTags: readonly string[];
+  readonly storageFault: 'none' | 'write' | 'open';
+  readonly clipboardText: string;
+}
+
+export type PhoneStore = StoreApi<PhoneState>;
+
+export const FULL_ACCESS: LocationAccess = {
+  isServiceEnabled: true,
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+};
+
+/** A phone that passes every readiness check. */
+export const READY_PHONE_STATE: PhoneState = {
+  access: FULL_ACCESS,
+  notificationPermission: 'granted',
+  isNotificationSoundEnabled: true,
+  motionPermission: 'granted',
+  promptAnswer: 'granted',
+  powerSaving: { isOptimised: false, isLowPowerMode: false },
+  battery: { levelPct: 86, isCharging: true },
+  volume: { media: 0.4, alarm: 0.7 },
+  isMuted: false,
+  isOnline: true,
+  heading: { trueDeg: 315, magneticDeg: 310, isCalibrated: true },
+  languageTags: ['en-GB'],
+  storageFault: 'none',
+  clipboardText: '',
+};

@@ -1,0 +1,34 @@
+import { getLocales } from 'expo-localization';
+
+import type { SqlConnection } from '../../src/lib/db/connection';
+import { createDatabase } from '../../src/lib/db/database';
+import { writeSettings } from '../../src/lib/db/settingsRepository';
+import { DEFAULT_SETTINGS } from '../../src/lib/settings';
+import { openDatabase } from '../../src/services/adapters/database';
+import { createLanguageStorage } from '../../src/services/adapters/languageStorage';
+import { createSoundPlayer } from '../../src/services/adapters/soundPlayer';
+import { createFakePhone } from '../fakes/fakePhone';
+import { startSimulation, type Simulation } from './simulation';
+import { loadSnapshot } from './snapshot';
+
+/** Its own file, so that on a development build simulated nights never enter the real log. */
+const DATABASE_NAME = 'swingroom-simulated.db';
+
+/** Sound, SQLite and the language store are the real adapters: they work in a browser too. */
+export async function loadSimulation(): Promise<Simulation> {
+  const snapshot = await loadSnapshot();
+  const connection = await openDatabase(DATABASE_NAME);
+  // A browser allows one connection, so every simulated process shares it.
+  const openSharedConnection = async (): Promise<SqlConnection> => ({ ...connection, close: async () => undefined });
+  if (snapshot.isFirstLaunch) {
+    await writeSettings(createDatabase(openSharedConnection), { ...DEFAULT_SETTINGS, isOnboarded: true });
+  }
+
+  const phone = createFakePhone(snapshot.timeMs, {
+    soundPlayer: createSoundPlayer(),
+    languageStorage: createLanguageStorage(),
+    openDatabase: openSharedConnection,
+  });
+  phone.state.setState({ languageTags: getLocales().map((locale) => locale.languageTag) });
+  return startSimulation(phone, snapshot);
+}

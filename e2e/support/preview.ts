@@ -1,0 +1,61 @@
+import { expect, test as baseTest, type Page } from '@playwright/test';
+
+const FIRST_BUNDLE_TIMEOUT_MS = 150_000;
+
+/** The running preview: the app, and the panel that steers its simulation. */
+export class Preview {
+  readonly app;
+  readonly panel;
+
+  constructor(readonly page: Page) {
+    this.app = page.getByTestId('app');
+    this.panel = page.getByTestId('dev-panel');
+  }
+
+  async open() {
+    await this.page.goto('/', { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    await expect(this.app.getByTestId('chart')).toBeVisible({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
+  }
+
+  async selectScenario(label: string) {
+    await this.panel.getByRole('radio', { name: label, exact: true }).click();
+    await expect(this.panel).toHaveAttribute('aria-busy', 'false', { timeout: 90_000 });
+  }
+
+  async setSpeed(speed: number) {
+    await this.panel.getByRole('radio', { name: `${speed}×`, exact: true }).click();
+  }
+
+  /** The last match is the topmost: a sheet follows the screen that it covers. */
+  getButton(name: string | RegExp) {
+    return this.app.getByRole('button', { name, exact: true }).last();
+  }
+
+  async press(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async choose(name: string) {
+    await this.app.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async typeText(name: string, text: string) {
+    await this.app.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+
+  async waitForText(text: string | RegExp, timeout = 120_000) {
+    await expect(this.app.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout });
+  }
+}
+
+/** Each test opens the preview with empty storage, and fails on an uncaught error. */
+export const test = baseTest.extend<{ preview: Preview }>({
+  preview: async ({ page }, runTest) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    const preview = new Preview(page);
+    await preview.open();
+    await runTest(preview);
+    expect(pageErrors).toEqual([]);
+  },
+});

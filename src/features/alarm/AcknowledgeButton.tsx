@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { RADII, SPACING } from '../../theme/tokens';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useSendCommand } from '../watch/useSendCommand';
+import type { AlarmColors } from './useAlarmColors';
+
+interface Props {
+  readonly hint: string;
+  readonly colors: AlarmColors;
+}
+
+/** The largest target in the app, in the inverse of the Alarm screen's colours. */
+export function AcknowledgeButton({ hint, colors }: Props): ReactElement {
+  const { t } = useTranslator();
+  const sendCommand = useSendCommand();
+  return (
+    <Touchable
+      aria-label={t('alarm.acknowledge')}
+      accessibilityHint={hint}
+      onPress={() => sendCommand({ type: 'acknowledge' })}
+      style={[styles.button, { backgroundColor: colors.foreground }]}
+    >
+      <Text variant="headline" color={colors.background} isCentred>
+        {t('alarm.acknowledge')}
+      </Text>
+      <Text variant="strong" color={colors.background} isCentred>
+        {hint}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 100,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.md,
+    borderRadius: RADII.sheet,
+  },
+});

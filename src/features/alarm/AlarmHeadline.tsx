@@ -1,0 +1,76 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { toDeviceTimeMs } from '../../lib/watch/clock';
+import type { Alarm, AlarmKind } from '../../lib/watch/types';
+import { useServices } from '../../services/ServicesContext';
+import { useWatch } from '../../store/hooks';
+import { SPACING } from '../../theme/tokens';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+
+const ICONS: Readonly<Record<AlarmKind, IconName>> = {
+  drag: 'alert',
+  creep: 'alert',
+  blind: 'crosshairs-off',
+  battery: 'battery-alert-variant-outline',
+  suspended: 'walk',
+  approach: 'radius-outline',
+};
+
+/** Below this window height the icon gives way to the chart. */
+const MIN_HEIGHT_FOR_ICON = 700;
+
+export function AlarmHeadline({
+  alarm,
+  color,
+}: {
+  readonly alarm: Alarm;
+  readonly color: string;
+}): ReactElement | null {
+  const translator = useTranslator();
+  const { stores } = useServices();
+  const { height } = useSafeAreaFrame();
+  const text = useWatch((watch) => {
+    const { title, figure, body } = describeAlarm(alarm.kind, watch, translator);
+    const time = translator.formatDate(toDeviceTimeMs(watch, alarm.raisedAtMs), 'time');
+    return { title, body, value: figure?.value, suffix: figure?.suffix, since: translator.t('alarm.since', { time }) };
+  });
+
+  // Announced once per alarm; a live region would repeat itself with every fix.
+  useEffect(() => {
+    const { watch } = stores.watch.getState();
+    if (!watch) return;
+    const description = describeAlarm(alarm.kind, watch, translator);
+    AccessibilityInfo.announceForAccessibility(`${description.title}. ${joinAlarmText(description)}`);
+  }, [alarm.id, alarm.kind, stores, translator]);
+
+  if (!text) return null;
+  return (
+    <View style={styles.headline}>
+      {height >= MIN_HEIGHT_FOR_ICON && <Icon name={ICONS[alarm.kind]} size={48} color={color} />}
+      <Text variant="headline" role="heading" color={color} isCentred>
+        {text.title}
+      </Text>
+      {text.value !== undefined && (
+        <Text variant="hero" color={color} isCentred>
+          {text.value}
+          <Text variant="value" color={color}>{` ${text.suffix}`}</Text>
+        </Text>
+      )}
+      <Text variant="strong" color={color} isCentred>
+        {text.body}
+      </Text>
+      <Text variant="caption" color={color} isCentred>
+        {text.since}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', gap: SPACING.xs / 2 },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { hasFreshFix } from '../../lib/watch/selectors';
+import { useWatch } from '../../store/hooks';
+import { PositionButton } from '../position/PositionButton';
+
+/** The position for a radio call. A stale one states its age. */
+export function AlarmPosition({ color }: { readonly color: string }): ReactElement | null {
+  const { t, formatDuration } = useTranslator();
+  const props = useWatch((watch) => ({
+    position: watch.fix,
+    label: hasFreshFix(watch)
+      ? undefined
+      : t('gps.stale', { age: formatDuration(watch.nowMs - watch.fixReceivedAtMs) }),
+  }));
+  return props && <PositionButton {...props} color={color} />;
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useSettings } from '../../store/hooks';
+import { usePalette } from '../../theme/ThemeContext';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { IconButton } from '../../ui/IconButton';
+import { useUpdateSettings } from '../settings/useUpdateSettings';
+import type { LabelledChartProps } from './LabelledChart';
+import { NoticeBanners } from './NoticeBanners';
+
+export type ChartFrameProps = Pick<LabelledChartProps, 'fitRequestCount' | 'topInset'>;
+
+interface Props {
+  readonly renderChart: (frameProps: ChartFrameProps) => ReactNode;
+  /** Over the chart, at the top left. */
+  readonly header: ReactNode;
+  /** The first of the square buttons on the right. */
+  readonly menuButton?: ReactNode;
+  /** The dock's instruments and fields. They scroll if they do not fit. */
+  readonly dock: ReactNode;
+  /** The dock's buttons, always visible. */
+  readonly actions: ReactNode;
+  /** Open sheets. */
+  readonly children?: ReactNode;
+}
+
+/** The chart above and the instrument dock below. */
+export function ChartLayout({ renderChart, header, menuButton, dock, actions, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslator();
+  const [fitRequestCount, setFitRequestCount] = useState(0);
+
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.water }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, { minHeight: insets.top + 2 * MIN_TARGET_SIZE }]}>
+          {renderChart({ fitRequestCount, topInset: insets.top + MIN_TARGET_SIZE })}
+          <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+            <View style={[styles.column, styles.fill]}>
+              {header}
+              <NoticeBanners />
+            </View>
+            <View style={styles.column}>
+              {menuButton}
+              <IconButton
+                icon="crosshairs-gps"
+                label={t('chart.locate')}
+                onPress={() => setFitRequestCount(fitRequestCount + 1)}
+              />
+              <NightModeButton />
+            </View>
+          </View>
+        </View>
+        <View style={[styles.dock, { backgroundColor: palette.background, borderColor: palette.border }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={[styles.content, styles.instruments]}
+          >
+            {dock}
+          </ScrollView>
+          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{actions}</View>
+        </View>
+      </KeyboardAvoidingView>
+      {children}
+    </View>
+  );
+}
+
+function NightModeButton(): ReactElement {
+  const { t } = useTranslator();
+  const { isNightMode } = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <IconButton
+      icon={isNightMode ? 'white-balance-sunny' : 'weather-night'}
+      label={t(isNightMode ? 'chart.nightOff' : 'chart.nightOn')}
+      onPress={() => updateSettings({ isNightMode: !isNightMode })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  column: { gap: SPACING.sm, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  dock: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, borderTopWidth: 1 },
+  scroll: { flexGrow: 0 },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    gap: SPACING.sm,
+  },
+  instruments: { paddingTop: 14, paddingBottom: 10 },
+});

@@ -1,0 +1,3 @@
+export function useAnchorages(): undefined {
+  return undefined;
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { AnchorDrop } from '../../lib/anchorDrop';
+import { computeDistanceM } from '../../lib/geo/geodesy';
+import type { Fix } from '../../lib/watch/fix';
+import { SPACING } from '../../theme/tokens';
+import { Banner } from '../../ui/Banner';
+import { Figure } from '../../ui/StatTile';
+import { Text } from '../../ui/Text';
+
+/** The fall-back from the anchor mark. It states that no alarm is set, because the chart looks much like a watch. */
+export function DropDock({ drop, fix }: { readonly drop: AnchorDrop; readonly fix: Fix | null }): ReactElement {
+  const { t, formatDate, formatLengthValue, lengthUnit } = useTranslator();
+  const distanceM = computeDistanceM(drop.dropFix, fix ?? drop.fixes.at(-1) ?? drop.dropFix);
+  return (
+    <>
+      <Banner tone="warning" icon="bell-off-outline" text={t('drop.notWatching')} />
+      <View style={styles.row}>
+        <Figure variant="display" label={t('drop.distance')} value={formatLengthValue(distanceM)} unit={lengthUnit} />
+        <View style={styles.details}>
+          <Text variant="strong">{t('drop.markedAt', { time: formatDate(drop.dropFix.timeMs, 'time') })}</Text>
+          <Text variant="caption" isSecondary>
+            {t('drop.hint')}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl, paddingTop: SPACING.xs },
+  details: { flex: 1, minWidth: '45%' },
+});

@@ -1,0 +1,79 @@
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { Section } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { FieldError, NumberField } from '../../ui/NumberField';
+import { TestAlarmButton } from '../readiness/TestAlarmButton';
+import { UnitsControl } from '../settings/UnitsControl';
+import { useBoatLengthInput } from '../settings/useBoatLengthInput';
+import { OnboardingStep, type StepProps } from './OnboardingStep';
+import { PermissionsStep } from './PermissionsStep';
+
+function WelcomeStep(props: StepProps): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <OnboardingStep
+      {...props}
+      icon="anchor"
+      title={t('onboarding.welcomeTitle')}
+      body={t('onboarding.welcomeBody')}
+      nextLabel={t('onboarding.accept')}
+    >
+      <Section>
+        <ListRow icon="lifebuoy" title={t('about.seamanshipTitle')} detail={t('about.seamanship')} />
+      </Section>
+    </OnboardingStep>
+  );
+}
+
+function BoatStep(props: StepProps): ReactElement {
+  const { t } = useTranslator();
+  const { input, saveBoatLength } = useBoatLengthInput();
+
+  function saveAndContinue(): void {
+    if (saveBoatLength()) props.onNext();
+  }
+
+  return (
+    <OnboardingStep
+      {...props}
+      onNext={saveAndContinue}
+      icon="sail-boat"
+      title={t('onboarding.boatTitle')}
+      body={t('onboarding.boatBody')}
+      nextLabel={t('common.continue')}
+    >
+      <UnitsControl />
+      <View>
+        <NumberField input={input} />
+      </View>
+      <FieldError input={input} />
+    </OnboardingStep>
+  );
+}
+
+function AlarmTestStep(props: StepProps): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <OnboardingStep
+      {...props}
+      icon="bell-ring-outline"
+      title={t('onboarding.testTitle')}
+      body={t('onboarding.testBody')}
+      nextLabel={t('onboarding.finish')}
+    >
+      <View>
+        <TestAlarmButton />
+      </View>
+    </OnboardingStep>
+  );
+}
+
+export const ONBOARDING_STEPS: readonly ComponentType<StepProps>[] = [
+  WelcomeStep,
+  BoatStep,
+  PermissionsStep,
+  AlarmTestStep,
+];

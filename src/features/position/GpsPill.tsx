@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { findAccessGap } from '../../lib/readiness';
+import { isFresh } from '../../lib/watch/fix';
+import { useDeviceModel } from '../../store/hooks';
+import type { DeviceModel } from '../../store/stores';
+import type { Tone } from '../../theme/palettes';
+import { StatusPill } from '../../ui/StatusPill';
+
+export function GpsPill(): ReactElement {
+  const translator = useTranslator();
+  return <StatusPill {...useDeviceModel((model) => describeSignal(model, translator))} />;
+}
+
+function describeSignal(
+  { fix, nowMs, isSignalWeak, status }: DeviceModel,
+  { t, formatLength, formatDuration }: Translator,
+): { label: string; tone: Tone } {
+  if (fix && isFresh(fix.timeMs, nowMs))
+    return { label: t('gps.accuracy', { accuracy: formatLength(fix.accuracyM) }), tone: 'success' };
+  const gap = status?.access && findAccessGap(status.access);
+  if (gap === 'serviceOff' || gap === 'foreground') return { label: t('gps.off'), tone: 'danger' };
+  if (isSignalWeak) return { label: t('gps.weak'), tone: 'warning' };
+  if (fix) return { label: t('gps.stale', { age: formatDuration(nowMs - fix.timeMs) }), tone: 'neutral' };
+  return { label: t('gps.waiting'), tone: 'warning' };
+}

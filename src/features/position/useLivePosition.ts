@@ -1,0 +1,25 @@
+import { isFresh, type Fix } from '../../lib/watch/fix';
+import { useDeviceModel, useSettings } from '../../store/hooks';
+import type { ChartBoat } from '../chart/chartScene';
+
+export interface LivePosition {
+  /** The latest usable fix, of any age. */
+  readonly fix: Fix | null;
+  /** `fix` if it is recent enough to start from. */
+  readonly freshFix: Fix | null;
+  readonly boat: ChartBoat | undefined;
+}
+
+/** The position while no watch runs. */
+export function useLivePosition(): LivePosition {
+  const { boatLengthM } = useSettings();
+  const { fix, isStale } = useDeviceModel((model) => ({
+    fix: model.fix,
+    isStale: !model.fix || !isFresh(model.fix.timeMs, model.nowMs),
+  }));
+  return {
+    fix,
+    freshFix: isStale ? null : fix,
+    boat: fix ? { position: fix, accuracyM: fix.accuracyM, lengthM: boatLengthM, isStale } : undefined,
+  };
+}

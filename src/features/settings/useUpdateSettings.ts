@@ -1,0 +1,9 @@
+import type { Settings } from '../../lib/settings';
+import { useServices } from '../../services/ServicesContext';
+import { useRunAction } from '../../ui/useRunAction';
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const { settings } = useServices();
+  const runAction = useRunAction();
+  return (changes) => runAction(settings.updateSettings(changes), 'common.saveFailed');
+}

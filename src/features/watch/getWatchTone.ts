@@ -1,0 +1,20 @@
+import { getCentreDistanceM, isBoatOutside } from '../../lib/watch/geometry';
+import { getApproachDistanceM } from '../../lib/watch/rules/approach';
+import { getWatchStatus, hasFreshFix } from '../../lib/watch/selectors';
+import type { WatchState } from '../../lib/watch/types';
+import type { Tone } from '../../theme/palettes';
+
+/** A stale position is neutral: it never looks safe. */
+export function getStatusTone(watch: WatchState): Tone {
+  const status = getWatchStatus(watch);
+  if (status === 'alarm') return 'danger';
+  if (status !== 'active') return 'warning';
+  if (!hasFreshFix(watch)) return 'neutral';
+  return isBoatOutside(watch) ? 'danger' : 'success';
+}
+
+export function getMarginTone(watch: WatchState): Tone {
+  if (!hasFreshFix(watch) || watch.pause || watch.suspension) return 'neutral';
+  if (isBoatOutside(watch)) return 'danger';
+  return getCentreDistanceM(watch) > getApproachDistanceM(watch) ? 'warning' : 'success';
+}

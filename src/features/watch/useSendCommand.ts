@@ -1,0 +1,9 @@
+import { useServices } from '../../services/ServicesContext';
+import type { WatchCommand } from '../../services/watch/watchService';
+import { useRunAction } from '../../ui/useRunAction';
+
+export function useSendCommand(): (command: WatchCommand) => void {
+  const { watch } = useServices();
+  const runAction = useRunAction();
+  return (command) => runAction(watch.sendCommand(command));
+}

@@ -1,0 +1,94 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getDisplayedAlarm } from '../lib/watch/selectors';
+import { AboutScreen } from '../screens/AboutScreen';
+import { AlarmScreen } from '../screens/AlarmScreen';
+import { CentreOfferScreen } from '../screens/CentreOfferScreen';
+import { EditCircleScreen } from '../screens/EditCircleScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { LicencesScreen } from '../screens/LicencesScreen';
+import { LogEntryScreen } from '../screens/LogEntryScreen';
+import { LogListScreen } from '../screens/LogListScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SetWatchScreen } from '../screens/SetWatchScreen';
+import { useWatchModel } from '../store/hooks';
+import { isDarkTheme } from '../theme/palettes';
+import { usePalette, useThemeName } from '../theme/ThemeContext';
+import { ToastProvider } from '../ui/Toast';
+import { useReducedMotion } from '../ui/useReducedMotion';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/**
+ * The watch state decides which routes exist. A route that stops existing leaves the stack, so the Alarm and the Centre
+ * Offer close only when the engine says so, and no other code navigates away from them.
+ */
+export function RootNavigator(): ReactElement {
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const { background } = usePalette();
+  const baseTheme = isDarkTheme(useThemeName()) ? DarkTheme : DefaultTheme;
+  const theme = useMemo(() => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }), [baseTheme, background]);
+  const isMotionReduced = useReducedMotion();
+  const [routeName, setRouteName] = useState<string>();
+  const updateRouteName = (): void => setRouteName(navigationRef.getCurrentRoute()?.name);
+
+  const { isWatchRunning, hasAlarm, hasOffer } = useWatchModel(({ watch }) => ({
+    isWatchRunning: watch !== null,
+    hasAlarm: watch !== null && getDisplayedAlarm(watch) !== null,
+    hasOffer: watch !== null && watch.offer !== null,
+  }));
+  const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle';
+
+  useEffect(() => {
+    const modalName = hasAlarm ? 'Alarm' : isOfferDue && 'CentreOffer';
+    if (!modalName || routeName === undefined || routeName === modalName) return;
+    Keyboard.dismiss();
+    navigationRef.navigate(modalName, undefined, { pop: true });
+  }, [hasAlarm, isOfferDue, navigationRef, routeName]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={updateRouteName}
+      onStateChange={updateRouteName}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenLayout={({ children }) => <ToastProvider>{children}</ToastProvider>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        {/* The swipe back would compete with the radius slider and with dragging the anchor. */}
+        {isWatchRunning ? (
+          <Stack.Screen name="EditCircle" component={EditCircleScreen} options={{ gestureEnabled: false }} />
+        ) : (
+          <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
+        )}
+        <Stack.Screen name="LogList" component={LogListScreen} />
+        <Stack.Screen name="LogEntry" component={LogEntryScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
+        {hasOffer && !hasAlarm && (
+          <Stack.Screen
+            name="CentreOffer"
+            component={CentreOfferScreen}
+            options={{ presentation: 'transparentModal', animation: 'fade' }}
+          />
+        )}
+        {hasAlarm && (
+          <Stack.Screen
+            name="Alarm"
+            component={AlarmScreen}
+            options={{ presentation: 'fullScreenModal', animation: 'none', gestureEnabled: false }}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

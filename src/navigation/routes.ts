@@ -1,0 +1,20 @@
+export type RootStackParamList = {
+  Home: undefined;
+  SetWatch: undefined;
+  EditCircle: undefined;
+  LogList: undefined;
+  LogEntry: { logEntryId: string; isEditing?: boolean };
+  Settings: undefined;
+  About: undefined;
+  Licences: undefined;
+  CentreOffer: undefined;
+  Alarm: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

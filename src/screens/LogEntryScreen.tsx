@@ -1,0 +1,3 @@
+export function LogEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogListScreen(): null {
+  return null;
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ReadinessSheet } from '../features/readiness/ReadinessSheet';
+import { useReadinessSummary } from '../features/readiness/ReadinessSummary';
+import { AlarmRulesSection } from '../features/settings/AlarmRulesSection';
+import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
+import { getThemeChoice, LanguageSheet, SoundSheet, ThemeSheet } from '../features/settings/choiceSheets';
+import { UnitsControl } from '../features/settings/UnitsControl';
+import { useUpdateSettings } from '../features/settings/useUpdateSettings';
+import { LANGUAGES } from '../i18n/languages';
+import { useTranslator } from '../i18n/TranslatorContext';
+import { useSettings } from '../store/hooks';
+import { SPACING } from '../theme/tokens';
+import { Section } from '../ui/Card';
+import { NavigationRow, SwitchRow } from '../ui/ListRow';
+import { Screen, ScreenContent } from '../ui/Screen';
+
+const SHEETS = {
+  boat: BoatLengthSheet,
+  readiness: ReadinessSheet,
+  sound: SoundSheet,
+  theme: ThemeSheet,
+  language: LanguageSheet,
+};
+
+export function SettingsScreen(): ReactElement {
+  const { t, formatExactLength, language } = useTranslator();
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  const readinessSummary = useReadinessSummary();
+  const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
+  const OpenSheet = sheetName && SHEETS[sheetName];
+
+  return (
+    <Screen title={t('settings.title')} onBack={navigation.goBack}>
+      <ScreenContent>
+        <Section title={t('settings.boatSection')}>
+          <NavigationRow
+            icon="sail-boat"
+            title={t('settings.boatLength')}
+            value={formatExactLength(settings.boatLengthM)}
+            onPress={() => setSheetName('boat')}
+          />
+          <View style={styles.controlRow}>
+            <UnitsControl />
+          </View>
+        </Section>
+        <Section title={t('settings.alarmSection')}>
+          <NavigationRow
+            icon="shield-check-outline"
+            title={t('readiness.title')}
+            detail={readinessSummary?.text}
+            onPress={() => setSheetName('readiness')}
+          />
+          <NavigationRow
+            icon="bell-ring-outline"
+            title={t('settings.sound')}
+            value={t(`sounds.${settings.soundId}`)}
+            onPress={() => setSheetName('sound')}
+          />
+          <SwitchRow
+            icon="volume-high"
+            title={t('settings.volumeOverride')}
+            detail={t('settings.volumeOverrideHint')}
+            isOn={settings.isVolumeOverridden}
+            onChange={(isOn) => updateSettings({ isVolumeOverridden: isOn })}
+          />
+        </Section>
+        <AlarmRulesSection />
+        <Section title={t('settings.appSection')}>
+          <NavigationRow
+            icon="theme-light-dark"
+            title={t('settings.theme')}
+            value={t(`settings.${getThemeChoice(settings)}`)}
+            onPress={() => setSheetName('theme')}
+          />
+          <NavigationRow
+            icon="translate"
+            title={t('settings.language')}
+            value={LANGUAGES[language].name}
+            onPress={() => setSheetName('language')}
+          />
+          <NavigationRow
+            icon="information-outline"
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Section>
+      </ScreenContent>
+      {OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controlRow: { paddingVertical: SPACING.md },
+});

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { TranslatorContext } from '../i18n/TranslatorContext';
+import { useSettingsModel } from '../store/hooks';
+import { isDarkTheme, PALETTES, type ThemeName } from '../theme/palettes';
+import { ThemeContext } from '../theme/ThemeContext';
+import { ToastProvider } from '../ui/Toast';
+
+export function AppProviders({ children }: { readonly children: ReactNode }): ReactElement {
+  const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const translator = useSettingsModel((model) => model.translator);
+  const themeName = useSettingsModel(({ settings: { theme, isNightMode } }): ThemeName => {
+    if (isNightMode) return 'night';
+    return theme === 'system' ? systemTheme : theme;
+  });
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: PALETTES[themeName].background }]}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeContext value={themeName}>
+          <TranslatorContext value={translator}>
+            <StatusBar style={isDarkTheme(themeName) ? 'light' : 'dark'} />
+            <ToastProvider>{children}</ToastProvider>
+          </TranslatorContext>
+        </ThemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,69 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+
+import { useSendCommand } from '../features/watch/useSendCommand';
+import { describeAlarm } from '../i18n/describeWatch';
+import { useTranslator } from '../i18n/TranslatorContext';
+import { getDisplayedAlarm } from '../lib/watch/selectors';
+import { useWatch, useWatchModel } from '../store/hooks';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Message } from '../ui/Message';
+import { Page } from '../ui/Page';
+
+interface State {
+  readonly hasCrashed: boolean;
+}
+
+/** The watch runs outside React, so it survives a crash of the screens. */
+export class CrashBoundary extends Component<{ readonly children: ReactNode }, State> {
+  override state: State = { hasCrashed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasCrashed ? (
+      <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const sendCommand = useSendCommand();
+  const isWatchRunning = useWatchModel((model) => model.watch !== null);
+  const alarmTitle = useWatch((watch) => {
+    const alarm = getDisplayedAlarm(watch);
+    return alarm && describeAlarm(alarm.kind, watch, translator).title;
+  });
+
+  return (
+    <Page
+      footer={
+        <>
+          {alarmTitle !== null && (
+            <>
+              <Banner tone="danger" icon="alert" text={alarmTitle} />
+              <Button
+                label={t('alarm.acknowledge')}
+                variant="destructive"
+                onPress={() => sendCommand({ type: 'acknowledge' })}
+              />
+            </>
+          )}
+          <Button label={t('common.retry')} variant="primary" onPress={onRetry} />
+        </>
+      }
+    >
+      <Message
+        icon="lifebuoy"
+        title={t('failure.crashTitle')}
+        body={t(isWatchRunning ? 'failure.crashWatching' : 'failure.crashNotWatching')}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,32 @@
+import { registerRootComponent } from 'expo';
+
+import { createPhoneDevices } from '../src/services/adapters/phoneDevices';
+import { createTestPhone } from './support/testPhone';
+
+const mockLoadMapbox = jest.fn();
+jest.mock('@rnmapbox/maps', () => mockLoadMapbox());
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('../src/services/adapters/phoneDevices', () => ({ createPhoneDevices: jest.fn() }));
+
+let setBackgroundListener;
+
+beforeAll(async () => {
+  const phone = await createTestPhone();
+  setBackgroundListener = jest.spyOn(phone.fixSource, 'setBackgroundListener');
+  jest.mocked(createPhoneDevices).mockReturnValue(phone);
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.token';
+  jest.requireActual('../index');
+});
+
+test('defines the location task while the entry module loads', () => {
+  expect(setBackgroundListener).toHaveBeenCalledTimes(1);
+});
+
+test('does not load Mapbox before a chart mounts', () => {
+  expect(mockLoadMapbox).not.toHaveBeenCalled();
+});
+
+test('hands the app a map when a token is set', () => {
+  const [[renderRoot]] = jest.mocked(registerRootComponent).mock.calls;
+  expect(renderRoot().props.chartView).not.toBeNull();
+});

@@ -1,0 +1,39 @@
+import initSqlJs, { type Database } from 'sql.js';
+
+import type { SqlConnection, SqlValue } from '../../src/lib/db/connection';
+
+const sqlJsPromise = initSqlJs();
+
+/** Real SQLite in memory. Its content outlives each connection, like a file. */
+export interface MemoryDatabase {
+  openConnection(): Promise<SqlConnection>;
+  /** Reads past the app's own queue, for assertions. */
+  selectRows<Row = Record<string, SqlValue>>(sql: string, parameters?: readonly SqlValue[]): Row[];
+  exportFile(): Uint8Array;
+}
+
+export async function createMemoryDatabase(file?: Uint8Array): Promise<MemoryDatabase> {
+  const database: Database = new (await sqlJsPromise).Database(file);
+
+  function selectRows<Row>(sql: string, parameters: readonly SqlValue[] = []): Row[] {
+    const statement = database.prepare(sql, [...parameters]);
+    try {
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    selectRows,
+    exportFile: () => database.export(),
+    openConnection: async () => ({
+      run: async (sql, parameters) => void selectRows(sql, parameters),
+      query: async (sql, parameters) => selectRows(sql, parameters),
+      runScript: async (sql) => void database.exec(sql),
+      close: async () => undefined,
+    }),
+  };
+}

@@ -1,0 +1,80 @@
+// The whole app, rendered on a test phone. Importing this module gives each test of the file Jest's fake timers.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '../../App';
+import { writeSettings } from '../../src/lib/db/settingsRepository';
+import { DEFAULT_SETTINGS } from '../../src/lib/settings';
+import { createTestPhone } from './testPhone';
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Lets the services' promises and React's updates finish. */
+export async function flushUpdates() {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+/** Renders the app in the phone's current process. */
+export async function launchApp(phone, chartView = null) {
+  render(<App services={phone.getServices()} chartView={chartView} />);
+  await flushUpdates();
+}
+
+/** Opens the app past its first run, with a fix at `CENTRE` unless `hasFix` is false. */
+export async function openApp({ settings = {}, phoneState = {}, hasFix = true, chartView = null } = {}) {
+  const phone = await createTestPhone();
+  await writeSettings(phone.getServices().database, { ...DEFAULT_SETTINGS, isOnboarded: true, ...settings });
+  phone.state.setState(phoneState);
+  await launchApp(phone, chartView);
+  if (hasFix) await feedFixes(phone, 1, 0);
+  return phone;
+}
+
+/** Opens the app and starts a 40 m Simple watch as a user would. */
+export async function openAppWithWatch(options = {}) {
+  const phone = await openApp(options);
+  await press('Set anchor watch');
+  await slide('Room to swing', 40);
+  await press('Start');
+  return phone;
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+export async function slide(name, value) {
+  fireEvent(screen.getByLabelText(name), 'valueChange', value);
+  await flushUpdates();
+}
+
+export async function typeText(name, text) {
+  fireEvent.changeText(screen.getByLabelText(name), text);
+  await flushUpdates();
+}
+
+export async function feedFixes(phone, count, distanceM, overrides = {}) {
+  await act(() => phone.feedFixes(count, distanceM, overrides));
+  await flushUpdates();
+}
+
+/** Lets time pass with the app open and no fix arriving. */
+export async function waitSeconds(phone, durationS) {
+  for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) {
+    phone.passTime(1000);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+}
+
+export async function returnToForeground() {
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.calls.findLast(([type]) => type === 'change');
+  await act(async () => listener('active'));
+  await flushUpdates();
+}
+
+/** A chart draws nothing until it has a size. */
+export async function layOutChart() {
+  fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 390, height: 520 } } });
+  await flushUpdates();
+}

@@ -1,0 +1,120 @@
+// The real services and real SQLite on a fake phone, with no user interface and no timer.
+import { createFakePhone, type FakePhone } from '../../dev/fakes/fakePhone';
+import { computeDestination, type LatLon } from '../../src/lib/geo/geodesy';
+import { FIX_INTERVAL_MS, type Fix, type RawFix } from '../../src/lib/watch/fix';
+import type { WatchSetup, WatchState } from '../../src/lib/watch/types';
+import { createServices, type Services } from '../../src/services/createServices';
+import {
+  createRecordingSoundPlayer,
+  recordSoundedNotifications,
+  type RecordingSoundPlayer,
+  type SoundedNotification,
+} from '../fakes/recordingSound';
+import { createMemoryDatabase, type MemoryDatabase } from '../fakes/sqlJsDatabase';
+
+export const CENTRE: LatLon = { lat: 54.47, lon: 11.98 };
+export const START_TIME_MS = Date.UTC(2026, 6, 21, 18, 0);
+/** With the default 10 m boat and 5 m accuracy, the alarm radius is 50 m. */
+export const SETUP: WatchSetup = {
+  mode: 'simple',
+  circle: { centre: CENTRE, radiusM: 40 },
+  bearingDeg: null,
+  chainM: null,
+  depthM: null,
+};
+export const INSIDE_M = 10;
+export const OUTSIDE_M = 60;
+
+export interface TestPhone extends FakePhone {
+  readonly soundPlayer: RecordingSoundPlayer;
+  readonly sqlite: MemoryDatabase;
+  readonly soundedNotifications: SoundedNotification[];
+  /** The services of the current process. It starts one if none is running. */
+  getServices(): Services;
+  getWatch(): WatchState | null;
+  /** Only the database and the operating system's notifications and location task survive. */
+  killProcess(): void;
+  /** From now on the process dies after each event, as on a locked Android phone whose app was evicted. */
+  enterHeadlessMode(): void;
+  /** A fix `distanceM` east of `CENTRE`, dated now. */
+  createFix(distanceM: number, overrides?: Partial<RawFix>): Fix;
+  deliverFixes(fixes: readonly RawFix[]): Promise<void>;
+  /** Delivers `count` fixes, each after 5 s. */
+  feedFixes(count: number, distanceM: number, overrides?: Partial<RawFix>): Promise<void>;
+  /** Lets time pass. Only scheduled notifications fire. */
+  passTime(durationMs: number): void;
+  pressAcknowledge(): Promise<void>;
+  startWatch(setup?: WatchSetup): Promise<void>;
+}
+
+export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPhone> {
+  const sqlite = await createMemoryDatabase(databaseFile);
+  const soundPlayer = createRecordingSoundPlayer(() => devices.clock.getElapsedMs());
+  let language: string | null = null;
+  const devices = createFakePhone(START_TIME_MS, {
+    soundPlayer,
+    openDatabase: sqlite.openConnection,
+    languageStorage: { read: async () => language, write: async (tag) => void (language = tag) },
+  });
+  let services: Services | null = null;
+  let isHeadless = false;
+
+  async function runInProcess(work: () => Promise<void>): Promise<void> {
+    phone.getServices();
+    await work();
+    if (isHeadless) phone.killProcess();
+  }
+
+  const phone: TestPhone = {
+    ...devices,
+    soundPlayer,
+    sqlite,
+    soundedNotifications: recordSoundedNotifications(devices.notifier, devices.clock),
+    getServices: () => (services ??= createServices(phone)),
+    getWatch: () => phone.getServices().stores.watch.getState().watch,
+    killProcess() {
+      services = null;
+      soundPlayer.interruptLoop();
+    },
+    enterHeadlessMode() {
+      isHeadless = true;
+      phone.killProcess();
+    },
+    createFix: (distanceM, overrides) =>
+      ({
+        ...computeDestination(CENTRE, distanceM, 90),
+        timeMs: devices.clock.getTimeMs(),
+        accuracyM: 5,
+        speedMs: 0.1,
+        ...overrides,
+      }) as Fix,
+    deliverFixes: (fixes) => runInProcess(() => devices.fixSource.deliverFixes(fixes)),
+    async feedFixes(count, distanceM, overrides) {
+      for (let index = 0; index < count; index += 1) {
+        phone.passTime(FIX_INTERVAL_MS);
+        await phone.deliverFixes([phone.createFix(distanceM, overrides)]);
+      }
+    },
+    passTime(durationMs) {
+      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 1000) {
+        devices.clock.advanceTime(Math.min(1000, remainingMs));
+        devices.notifier.presentDueNotifications();
+      }
+    },
+    pressAcknowledge: () => runInProcess(() => devices.notifier.pressAcknowledge()),
+    async startWatch(setup = SETUP) {
+      const { foreground, stores, watch } = phone.getServices();
+      await foreground.openApp();
+      stores.device.setState({ fix: phone.createFix(0, setup.circle.centre) });
+      const result = await watch.startWatch(setup);
+      if (result !== 'started') throw new Error(`startWatch was refused: ${result}`);
+    },
+  };
+  return phone;
+}
+
+export async function createWatchingPhone(): Promise<TestPhone> {
+  const phone = await createTestPhone();
+  await phone.startWatch();
+  return phone;
+}
