@@ -3,10 +3,10 @@ import { createTimedFit, detectCentreShift, type TimedFit } from './detectCentre
 import { detectRodeTrend } from './detectRodeTrend';
 import type { CircleFit } from './fitCircle';
 import { FIT_WINDOW_MS, fitRecentSwing, fitSlowSwing, isChainSlack, isOfferableFit } from './locateAnchor';
-import { MINUTE_MS, reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock } from './track';
+import { MINUTE_MS, reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock, type MeanPoint } from './track';
 import type { CreepDetection, SwingContext, SwingEstimate, SwingSample } from './types';
 
-const MIN_ELAPSED_MS = 30 * MINUTE_MS;
+export const MIN_ELAPSED_MS = 30 * MINUTE_MS;
 /** One tidal cycle. */
 const BLOCK_RETENTION_MS = 750 * MINUTE_MS;
 const FIT_RETENTION_MS = 120 * MINUTE_MS;
@@ -17,7 +17,7 @@ const SETTLING_DURATION_MS = 15 * MINUTE_MS;
 export interface SwingHistory {
   /** Earlier samples are ignored. */
   readonly startTimeMs: number;
-  readonly points: readonly SwingSample[];
+  readonly points: readonly MeanPoint[];
   readonly blocks: readonly TrackBlock[];
   /** The valid 60-minute fits. */
   readonly fits: readonly TimedFit[];
@@ -48,10 +48,10 @@ function appendSamples(history: SwingHistory, samples: readonly SwingSample[], t
   };
 }
 
-function toEstimate(fit: CircleFit | null, blocks: readonly TrackBlock[]): SwingEstimate | null {
+function toEstimate(fit: CircleFit | null, { blocks }: SwingHistory, context: SwingContext): SwingEstimate | null {
   if (!fit) return null;
   const { centre, fitRadiusM, sweepDeg, residualM } = fit;
-  return { centre, fitRadiusM, sweepDeg, residualM, isOfferable: isOfferableFit(fit, blocks) };
+  return { centre, fitRadiusM, sweepDeg, residualM, isOfferable: isOfferableFit(fit, blocks, context) };
 }
 
 /** Prefers an offerable estimate, then the recent one. */
@@ -60,11 +60,11 @@ function selectEstimate(
   recentFit: CircleFit | null,
   context: SwingContext,
 ): SwingEstimate | null {
-  const recent = toEstimate(recentFit, history.blocks);
+  const recent = toEstimate(recentFit, history, context);
   if (recent?.isOfferable) return recent;
   // A watch can start above the anchor, and that position is not on the circle.
   const settledBlocks = selectAfter(history.blocks, history.startTimeMs + SETTLING_DURATION_MS);
-  const slow = toEstimate(fitSlowSwing(settledBlocks, context), history.blocks);
+  const slow = toEstimate(fitSlowSwing(settledBlocks, context), history, context);
   return slow?.isOfferable ? slow : (recent ?? slow);
 }
 
@@ -84,7 +84,7 @@ export function analyseSwing(
   const recentFit = canLocateAnchor ? fitRecentSwing(history.points, context) : null;
   const estimate = canLocateAnchor ? selectEstimate(history, recentFit, context) : null;
   const timedFit = recentFit && createTimedFit(recentFit, history.points, timeMs);
-  const creep = (timedFit && detectCentreShift(history.fits, timedFit)) ?? detectRodeTrend(history.blocks);
+  const creep = (timedFit && detectCentreShift(history.fits, timedFit, context)) ?? detectRodeTrend(history.blocks);
 
   if (creep) {
     // The history describes an anchor that has since moved. Clearing it makes the next detection need new movement.

@@ -3,11 +3,12 @@ import { listVisitedSectors, type CircleFit } from './fitCircle';
 import { MIN_SECTOR_COUNT } from './locateAnchor';
 import { computePlaneDistanceM } from './plane';
 import { MINUTE_MS, selectAfter } from './track';
-import type { CreepDetection, SwingSample } from './types';
+import type { CreepDetection, SwingContext, SwingSample } from './types';
 
-const MIN_INTERVAL_MS = 30 * MINUTE_MS;
+export const MIN_INTERVAL_MS = 30 * MINUTE_MS;
 const MIN_DISPLACEMENT_M = 5;
 const MIN_DISPLACEMENT_RESIDUALS = 2;
+const MIN_RADIUS_BOAT_LENGTHS = 2;
 
 export interface TimedFit extends CircleFit {
   readonly timeMs: number;
@@ -24,24 +25,39 @@ function coverSameArc(earlier: TimedFit, latest: TimedFit): boolean {
   return latest.sectors.filter((sector) => earlier.sectors.includes(sector)).length >= MIN_SECTOR_COUNT;
 }
 
-/** A rising load straightens the chain: the radius grows, and the centre moves back by as much. */
-function computeExplainedShiftM(earlier: TimedFit, latest: TimedFit): number {
-  return Math.hypot(earlier.uncertaintyM, latest.uncertaintyM) + Math.abs(latest.fitRadiusM - earlier.fitRadiusM);
+/** The change of radius counts as error: a rising load straightens the chain, and the centre moves back by as much. */
+function exceedsFitError(earlier: TimedFit, latest: TimedFit): boolean {
+  const uncertaintyM = Math.hypot(earlier.uncertaintyM, latest.uncertaintyM);
+  const radiusChangeM = Math.abs(latest.fitRadiusM - earlier.fitRadiusM);
+  return computePlaneDistanceM(earlier.centre, latest.centre) > uncertaintyM + radiusChangeM;
+}
+
+/** In a calm the boat draws small circles around points on its chain, and these move while the anchor holds. */
+function isFullSwing({ fitRadiusM }: TimedFit, { boatLengthM }: SwingContext): boolean {
+  return fitRadiusM >= MIN_RADIUS_BOAT_LENGTHS * boatLengthM;
+}
+
+export function exceedsSpecifiedShift(earlier: CircleFit, latest: CircleFit): boolean {
+  const limitM = Math.max(MIN_DISPLACEMENT_M, MIN_DISPLACEMENT_RESIDUALS * latest.residualM);
+  return computePlaneDistanceM(earlier.centre, latest.centre) > limitM;
 }
 
 function hasCentreMoved(earlier: TimedFit, latest: TimedFit): boolean {
-  const specifiedLimitM = Math.max(MIN_DISPLACEMENT_M, MIN_DISPLACEMENT_RESIDUALS * latest.residualM);
-  const limitM = Math.max(specifiedLimitM, computeExplainedShiftM(earlier, latest));
-  return computePlaneDistanceM(earlier.centre, latest.centre) > limitM && coverSameArc(earlier, latest);
+  return exceedsSpecifiedShift(earlier, latest) && exceedsFitError(earlier, latest) && coverSameArc(earlier, latest);
 }
 
 /**
  * Compares `latest` with each fit from at least 30 minutes earlier, newest first. The newest alone would miss a single
  * slip, which takes an hour to pass through the fit window.
  */
-export function detectCentreShift(earlierFits: readonly TimedFit[], latest: TimedFit): CreepDetection | null {
+export function detectCentreShift(
+  earlierFits: readonly TimedFit[],
+  latest: TimedFit,
+  context: SwingContext,
+): CreepDetection | null {
+  if (!isFullSwing(latest, context)) return null;
   const earlier = earlierFits
-    .filter(({ timeMs }) => latest.timeMs - timeMs >= MIN_INTERVAL_MS)
+    .filter((fit) => latest.timeMs - fit.timeMs >= MIN_INTERVAL_MS && isFullSwing(fit, context))
     .reverse()
     .find((fit) => hasCentreMoved(fit, latest));
   return earlier ? { from: earlier.centre, to: latest.centre, durationMs: latest.timeMs - earlier.timeMs } : null;

@@ -5,16 +5,16 @@ import { BLOCK_DURATION_MS, computeMeanSample, type TrackBlock } from './track';
 import type { CreepDetection, SwingSample } from './types';
 import { measureYaw, type Yaw } from './yaw';
 
-/** Windows of 1 to 3 hours: a fast creep shows in a short one, a slow creep in a long one. */
-const WINDOW_BLOCK_COUNTS = [12, 18, 27, 36];
+/** Windows of 1 to 3 hours: a fast creep shows in a short one, a slow creep in a long one. Multiples of 3. */
+const WINDOW_BLOCK_COUNTS = [12, 15, 18, 24, 30, 36];
 const MAX_MISSING_BLOCK_COUNT = 2;
 
-const MIN_DISPLACEMENT_M = 10;
-const MIN_DISPLACEMENT_SCATTERS = 2;
+const MIN_DISPLACEMENT_M = 8;
+const MIN_DISPLACEMENT_SCATTERS = 2.5;
 const MAX_SCATTER_M = 3;
 const MIN_ALONG_ACROSS_RATIO = 2;
-const MIN_YAW_ANISOTROPY = 0.4;
-const MAX_AXIS_TURN_RAD = 12 * RADIANS_PER_DEGREE;
+const MIN_YAW_ANISOTROPY = 0.3;
+const MAX_AXIS_TURN_RAD = 15 * RADIANS_PER_DEGREE;
 const MAX_YAW_GROWTH_RATIO = 1.4;
 const MIN_EARLIER_TRACK_DISTANCE_M = 8;
 

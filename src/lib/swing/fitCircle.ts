@@ -1,5 +1,5 @@
 import type { PlanePoint } from '../geo/geodesy';
-import { RADIANS_PER_DEGREE, computeDirectionRad, computePlaneDistanceM } from './plane';
+import { RADIANS_PER_DEGREE, computeDirectionRad } from './plane';
 import {
   computeCovariance,
   computeMean,
@@ -7,6 +7,11 @@ import {
   computeStandardDeviation,
   fitGradient,
 } from './statistics';
+
+export interface FitPoint extends PlanePoint {
+  /** For a mean of several samples, their root mean square distance from it. The mean of an arc lies inside the arc. */
+  readonly spreadM?: number;
+}
 
 export interface CircleFit {
   readonly centre: PlanePoint;
@@ -29,16 +34,16 @@ function fitCentreAlgebraically(points: readonly PlanePoint[]): PlanePoint {
   return fitGradient(points.map(({ x, y }) => ({ x, y, value: (x * x + y * y) / 2 })));
 }
 
-/** Returns the unit vector from `centre` to each point, with the distance as `value`. */
-function computeRadials(points: readonly PlanePoint[], centre: PlanePoint): (PlanePoint & { value: number })[] {
+/** Returns the unit vector from `centre` to each point, with the root mean square distance of its samples as `value`. */
+function computeRadials(points: readonly FitPoint[], centre: PlanePoint): (PlanePoint & { value: number })[] {
   return points.map((point) => {
-    const distanceM = computePlaneDistanceM(centre, point);
+    const distanceM = Math.hypot(point.x - centre.x, point.y - centre.y, point.spreadM ?? 0);
     return { x: (point.x - centre.x) / distanceM, y: (point.y - centre.y) / distanceM, value: distanceM };
   });
 }
 
 /** Gauss-Newton on the radial errors. The algebraic fit alone shrinks the circle of a short, noisy arc. */
-function refineCentre(points: readonly PlanePoint[], initialCentre: PlanePoint): PlanePoint {
+function refineCentre(points: readonly FitPoint[], initialCentre: PlanePoint): PlanePoint {
   let centre = initialCentre;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
     const step = fitGradient(computeRadials(points, centre));
@@ -57,7 +62,7 @@ function computeSweepDeg(points: readonly PlanePoint[], centre: PlanePoint): num
 }
 
 /** Least-squares circle. Returns null if the points determine none, as when they are identical or collinear. */
-export function fitCircle(points: readonly PlanePoint[]): CircleFit | null {
+export function fitCircle(points: readonly FitPoint[]): CircleFit | null {
   const centre = refineCentre(points, fitCentreAlgebraically(points));
   const radials = computeRadials(points, centre);
   // The centre moves this many metres per metre of radial error.

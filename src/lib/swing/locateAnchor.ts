@@ -2,9 +2,9 @@
 import type { PlanePoint } from '../geo/geodesy';
 import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit } from './fitCircle';
 import { computePlaneDistanceM } from './plane';
-import { computeCentroid, computeMean } from './statistics';
-import { MINUTE_MS, selectAfter, type TrackBlock } from './track';
-import type { SwingContext, SwingSample } from './types';
+import { computeCentroid, computeMean, computeMedian } from './statistics';
+import { MINUTE_MS, selectAfter, type TrackBlock, type MeanPoint } from './track';
+import type { SwingContext } from './types';
 import { measureYaw } from './yaw';
 
 export const FIT_WINDOW_MS = 60 * MINUTE_MS;
@@ -13,28 +13,29 @@ const MAX_RESIDUAL_M = 5;
 export const MIN_SECTOR_COUNT = MIN_SWEEP_DEG / SECTOR_WIDTH_DEG;
 
 const PHONE_OFFSET_BOAT_LENGTHS = 0.75;
-const MIN_RADIUS_RESIDUALS = 9;
+const MIN_RADIUS_RESIDUALS = 7;
 const MIN_RADIUS_SCOPE_RATIO = 0.9;
 
 const RECENT_YAW_DURATION_MS = 15 * MINUTE_MS;
-const MIN_YAW_RATIO = 0.8;
+const MIN_YAW_RATIO = 0.85;
 
 const CELL_SIZE_M = 10;
 const MIN_CELL_COUNT = 10;
 const MIN_SLOW_SWEEP_DEG = 120;
 
+const MIN_OFFER_RADIUS_RESIDUALS = 10;
 const MAX_OFFER_UNCERTAINTY_M = 4;
 /** Half an hour, which averages out the GPS wander. */
 const OVERSHOOT_BLOCK_COUNT = 6;
 const MAX_OVERSHOOT_M = 5;
 
-function meetsSpecifiedLimits({ sweepDeg, residualM }: CircleFit): boolean {
+export function meetsSpecifiedLimits({ sweepDeg, residualM }: CircleFit): boolean {
   return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
 }
 
 /** A cluster of fixes fits a small circle, and so does a boat that turns about its bow with the phone aft. */
-function isWiderThanBoatAndNoise({ fitRadiusM, residualM }: CircleFit, { boatLengthM }: SwingContext): boolean {
-  return fitRadiusM >= PHONE_OFFSET_BOAT_LENGTHS * boatLengthM + MIN_RADIUS_RESIDUALS * residualM;
+function isWiderThanBoatAndNoise(fit: CircleFit, { boatLengthM }: SwingContext, residualCount: number): boolean {
+  return fit.fitRadiusM >= PHONE_OFFSET_BOAT_LENGTHS * boatLengthM + residualCount * fit.residualM;
 }
 
 /** A radius below the known scope means that the boat circles a point on its chain. */
@@ -43,7 +44,11 @@ function reachesScope({ fitRadiusM }: CircleFit, { scopeM }: SwingContext): bool
 }
 
 function isValidFit(fit: CircleFit, context: SwingContext): boolean {
-  return meetsSpecifiedLimits(fit) && isWiderThanBoatAndNoise(fit, context) && reachesScope(fit, context);
+  return (
+    meetsSpecifiedLimits(fit) &&
+    isWiderThanBoatAndNoise(fit, context, MIN_RADIUS_RESIDUALS) &&
+    reachesScope(fit, context)
+  );
 }
 
 /** When the wind drops, the yaw fades, the chain settles on the seabed and the boat no longer swings on its anchor. */
@@ -52,11 +57,11 @@ export function isChainSlack(blocks: readonly TrackBlock[], timeMs: number): boo
   const earlier = blocks.filter((block) => block.timeMs <= timeMs - FIT_WINDOW_MS);
   if (recent.length === 0 || earlier.length === 0) return false;
   const getStrengthM = (block: TrackBlock): number => measureYaw([block]).strengthM;
-  return computeMean(recent, getStrengthM) < MIN_YAW_RATIO * computeMean(earlier, getStrengthM);
+  return computeMean(recent, getStrengthM) < MIN_YAW_RATIO * computeMedian(earlier.map(getStrengthM));
 }
 
 /** Returns the fit to the last hour, if valid. The arc must be travelled, since any three clusters lie on a circle. */
-export function fitRecentSwing(points: readonly SwingSample[], context: SwingContext): CircleFit | null {
+export function fitRecentSwing(points: readonly MeanPoint[], context: SwingContext): CircleFit | null {
   const fit = fitCircle(points);
   if (!fit || !isValidFit(fit, context)) return null;
   return listVisitedSectors(points, fit.centre).length >= MIN_SECTOR_COUNT ? fit : null;
@@ -91,6 +96,10 @@ function containsTrack({ centre, fitRadiusM }: CircleFit, blocks: readonly Track
   return true;
 }
 
-export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[]): boolean {
-  return fit.uncertaintyM <= MAX_OFFER_UNCERTAINTY_M && containsTrack(fit, blocks);
+export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[], context: SwingContext): boolean {
+  return (
+    isWiderThanBoatAndNoise(fit, context, MIN_OFFER_RADIUS_RESIDUALS) &&
+    fit.uncertaintyM <= MAX_OFFER_UNCERTAINTY_M &&
+    containsTrack(fit, blocks)
+  );
 }

@@ -1,4 +1,5 @@
 // Reduces samples to the two series that the analysis reads: 20-second points and 5-minute blocks.
+import type { PlanePoint } from '../geo/geodesy';
 import { computePlaneDistanceM, subtractPoints } from './plane';
 import { computeCentroid, computeCovariance, computeMean, computeMedian, type Covariance } from './statistics';
 import type { SwingSample } from './types';
@@ -11,7 +12,15 @@ const POINT_DURATION_MS = 20_000;
 const MIN_BLOCK_POINT_COUNT = 5;
 /** A multipath spike lasts up to 20 s, or 4 samples, so it cannot move the median of 9. */
 const MEDIAN_SAMPLE_COUNT = 9;
-const MAX_MEDIAN_DISTANCE_M = 6;
+const MIN_SPIKE_M = 6;
+/** A fast boat is also far from the median where it turns. */
+const MIN_SPIKE_STEPS = 3;
+
+/** The boat's mean position over 20 seconds. */
+export interface MeanPoint extends SwingSample {
+  /** Root mean square distance of the samples from their mean. */
+  readonly spreadM: number;
+}
 
 /** The boat's mean position over 5 minutes. */
 export interface TrackBlock extends SwingSample {
@@ -20,7 +29,7 @@ export interface TrackBlock extends SwingSample {
 }
 
 /** Two decimals keep the stored history short. */
-export function roundToHundredths(value: number): number {
+function roundToHundredths(value: number): number {
   // Adding 0 turns -0, which JSON cannot hold, into 0.
   return Math.round(value * 100) / 100 + 0;
 }
@@ -35,13 +44,19 @@ export function selectAfter<Item extends { readonly timeMs: number }>(items: rea
   return items.filter(({ timeMs }) => timeMs > startMs);
 }
 
+function listSteps(points: readonly PlanePoint[]): PlanePoint[] {
+  return points.slice(1).map((point, index) => subtractPoints(point, points[index] ?? point));
+}
+
 function removeSpikes(samples: readonly SwingSample[]): SwingSample[] {
+  const medianStepM = samples.length > 1 ? computeMedian(listSteps(samples).map(({ x, y }) => Math.hypot(x, y))) : 0;
+  const maxDistanceM = Math.max(MIN_SPIKE_M, MIN_SPIKE_STEPS * medianStepM);
   return samples.filter((sample, index) => {
     const centredStart = index - (MEDIAN_SAMPLE_COUNT - 1) / 2;
     const start = Math.max(0, Math.min(centredStart, samples.length - MEDIAN_SAMPLE_COUNT));
     const neighbours = samples.slice(start, start + MEDIAN_SAMPLE_COUNT);
     const median = { x: computeMedian(neighbours.map(({ x }) => x)), y: computeMedian(neighbours.map(({ y }) => y)) };
-    return computePlaneDistanceM(median, sample) <= MAX_MEDIAN_DISTANCE_M;
+    return computePlaneDistanceM(median, sample) <= maxDistanceM;
   });
 }
 
@@ -59,20 +74,21 @@ function splitByDuration(samples: readonly SwingSample[], durationMs: number): S
   return groups;
 }
 
+function createPoint(samples: readonly SwingSample[]): MeanPoint {
+  const { xx, yy } = computeCovariance(samples);
+  return { ...computeMeanSample(samples), spreadM: roundToHundredths(Math.sqrt(xx + yy)) };
+}
+
 function createBlock(points: readonly SwingSample[]): TrackBlock {
-  const steps = points.flatMap((point, index) => {
-    const previous = points[index - 1];
-    return previous ? [subtractPoints(point, previous)] : [];
-  });
-  const { xx, xy, yy } = computeCovariance(steps);
+  const { xx, xy, yy } = computeCovariance(listSteps(points));
   return {
     ...computeMeanSample(points),
     steps: { xx: roundToHundredths(xx), xy: roundToHundredths(xy), yy: roundToHundredths(yy) },
   };
 }
 
-export function reduceToPoints(samples: readonly SwingSample[]): SwingSample[] {
-  return splitByDuration(removeSpikes(samples), POINT_DURATION_MS).map(computeMeanSample);
+export function reduceToPoints(samples: readonly SwingSample[]): MeanPoint[] {
+  return splitByDuration(removeSpikes(samples), POINT_DURATION_MS).map(createPoint);
 }
 
 export function reduceToBlocks(points: readonly SwingSample[]): TrackBlock[] {

@@ -1,0 +1,127 @@
+import { simulateNight } from '../../../dev/simulator/simulateNight';
+import { WEATHER_KINDS } from '../../../dev/simulator/weather';
+import { restartSwingHistory } from '../../../src/lib/swing/analyseSwing';
+import { computePlaneDistanceM } from '../../../src/lib/swing/plane';
+import {
+  addNoise,
+  analyseTrack,
+  computeRamp,
+  convertNightToTrack,
+  createOscillation,
+  createSweep,
+  createTrack,
+  getErrorM,
+} from './tracks';
+
+const yaw = createOscillation(24, 3);
+const swing = createOscillation(150, 10);
+
+/** The anchor moves east, which is downwind. */
+const createSlip = (distanceM, startMinute, durationMinutes) => (minute) => ({
+  x: distanceM * computeRamp(minute, startMinute, durationMinutes),
+  y: 0,
+});
+
+const listCreeps = (motion, endMinute) => analyseTrack(addNoise(createTrack(motion), 1), endMinute).creeps;
+
+describe('in steady wind', () => {
+  test.each([8, 15, 25])('detects a creep of %d m/h within 20 m', (speedMh) => {
+    const [creep] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(5 * speedMh, 60, 300) }, 360);
+    expect(((creep.minute - 60) * speedMh) / 60).toBeLessThan(20);
+  });
+
+  test('reports the direction and speed of the creep', () => {
+    const [{ from, to, durationMs }] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(60, 0, 240) }, 240);
+    expect(to.y - from.y).toBeCloseTo(0, 0);
+    expect((to.x - from.x) / (durationMs / 3_600_000)).toBeCloseTo(15, 0);
+  });
+
+  test('does not detect again after the anchor has stopped', () => {
+    expect(listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(16, 60, 60) }, 420)).toHaveLength(1);
+  });
+
+  test('detects again after further displacement of the same size', () => {
+    const [first, second] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(60, 60, 240) }, 300);
+    expect(((second.minute - first.minute) * 15) / 60).toBeGreaterThan(computePlaneDistanceM(first.from, first.to));
+  });
+
+  test('ignores one step along the rode', () => {
+    const getRadiusM = (minute) => 30 + 15 * computeRamp(minute, 120, 3);
+    expect(listCreeps({ getAngleDeg: yaw, getRadiusM }, 360)).toEqual([]);
+  });
+
+  test('ignores a swing to the opposite side', () => {
+    const turn = createSweep(180, 25, 120);
+    expect(listCreeps({ getAngleDeg: (minute) => turn(minute) + yaw(minute) }, 360)).toEqual([]);
+  });
+
+  test('ignores a chain that straightens as the yaw grows', () => {
+    const getLoad = (minute) => computeRamp(minute, 60, 90);
+    const getAngleDeg = (minute) => yaw(minute) * (0.5 + getLoad(minute));
+    expect(listCreeps({ getAngleDeg, getRadiusM: (minute) => 25 + 15 * getLoad(minute) }, 300)).toEqual([]);
+  });
+
+  test('ignores a return to an earlier position', () => {
+    const getRadiusM = (minute) => 60 - 15 * computeRamp(minute, 30, 2) + 15 * computeRamp(minute, 240, 60);
+    expect(listCreeps({ getAngleDeg: yaw, getRadiusM }, 420)).toEqual([]);
+  });
+
+  test('ignores the drift of a position with no yaw', () => {
+    expect(analyseTrack(addNoise(createSlip(20, 0, 120), 1), 180).creeps).toEqual([]);
+  });
+
+  test('ignores a change of side during a gap', () => {
+    const track = createTrack({ getAngleDeg: (minute) => yaw(minute) + (minute > 200 ? 180 : 0) });
+    expect(analyseTrack((minute) => (minute <= 60 || minute > 660 ? track(minute) : null), 780).creeps).toEqual([]);
+  });
+});
+
+describe('while swinging', () => {
+  test('detects a single slip of 8 m once', () => {
+    expect(listCreeps({ getAngleDeg: swing, getAnchor: createSlip(8, 60, 1) }, 300)).toHaveLength(1);
+  });
+
+  test('ignores a displacement below 5 m', () => {
+    expect(listCreeps({ getAngleDeg: swing, getAnchor: createSlip(4, 60, 1) }, 300)).toEqual([]);
+  });
+
+  test('ignores a shift of the centre that a change of radius explains', () => {
+    const getRadiusM = (minute) => 30 + 8 * computeRamp(minute, 60, 1);
+    expect(listCreeps({ getAngleDeg: swing, getRadiusM, getAnchor: createSlip(-8, 60, 1) }, 300)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['yawing', yaw],
+  ['swinging', swing],
+])('after a restart of a %s boat', (_name, getAngleDeg) => {
+  function analyseWithMoreChain(startMinute) {
+    const getRadiusM = (minute) => 30 + 20 * computeRamp(minute, startMinute, 4);
+    const track = addNoise(createTrack({ getAngleDeg, getRadiusM }), 1);
+    const history = restartSwingHistory(analyseTrack(track, 120).history, 120 * 60_000);
+    return analyseTrack(track, 360, { history, startMinute: 120 });
+  }
+
+  test.each([115, 120, 130])('chain let out from minute %d gives no creep', (startMinute) => {
+    expect(analyseWithMoreChain(startMinute).creeps).toEqual([]);
+  });
+
+  test.each([115, 120, 130])('chain let out from minute %d gives no wrong offer', (startMinute) => {
+    expect(analyseWithMoreChain(startMinute).offers.filter((offer) => getErrorM(offer) > 2)).toEqual([]);
+  });
+});
+
+describe('on simulated nights', () => {
+  test.each(WEATHER_KINDS)('detects no creep of an anchor that holds in %s weather', (weatherKind) => {
+    const night = simulateNight({ seed: 1, weatherKind, failureKind: 'none' });
+    expect(analyseTrack(convertNightToTrack(night), 600, night).creeps).toEqual([]);
+  });
+
+  test('detects a creep in steady wind within 25 m', () => {
+    const night = simulateNight({ seed: 1, weatherKind: 'steady', failureKind: 'creep' });
+    const [creep] = analyseTrack(convertNightToTrack(night), 600, night).creeps;
+    const { anchorX, anchorY } = convertNightToTrack(night)(creep.minute);
+    expect(creep.minute * 60).toBeGreaterThan(night.failureTimeS);
+    expect(Math.hypot(anchorX, anchorY)).toBeLessThan(25);
+  });
+});
