@@ -60,6 +60,10 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
   useSourceData(map, 'olderTrack', sources.olderTrack);
   useSourceData(map, 'scene', sources.scene);
 
+  useEffect(() => {
+    map?.resize();
+  }, [map, size.width, size.height]);
+
   const durationMs = useTransitionDuration();
   const moveCamera = useEffectEvent(() =>
     map?.easeTo({ center: targetCamera.centre, zoom: targetCamera.zoom, duration: durationMs }),

@@ -28,6 +28,8 @@ export function createMap(container: HTMLElement, { centre, zoom }: Camera): Map
     keyboard: false,
     attributionControl: false,
     fadeDuration: 0,
+    // Its own resize would come after the camera move for the new size has begun, and stop it.
+    trackResize: false,
   });
   map.touchZoomRotate.disableRotation();
   // The chart is one labelled image, so its canvas is no tab stop. The position replaces MapLibre's style sheet.

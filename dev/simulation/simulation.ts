@@ -2,7 +2,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { projectToLatLon } from '../../src/lib/geo/geodesy';
-import { FIX_INTERVAL_MS } from '../../src/lib/watch/fix';
+import { FIX_INTERVAL_MS, type RawFix } from '../../src/lib/watch/fix';
 import { getDisplayedAlarm } from '../../src/lib/watch/selectors';
 import { createServices, type Services } from '../../src/services/createServices';
 import { DEMO_ANCHOR } from '../chart/demoBay';
@@ -13,7 +13,10 @@ import { saveSnapshot, type Snapshot } from './snapshot';
 import { SCENARIOS, type Scenario, type ScenarioId } from './scenarios';
 
 export const CLOCK_SPEEDS = [0, 1, 10, 60, 600] as const;
-const FRAME_INTERVAL_MS = 100;
+const FRAME_INTERVAL_MS = 50;
+const MAX_FRAME_DURATION_MS = 1_000;
+/** A fast clock delivers fixes in batches, each well within the watch's 60 s timeout. */
+const MAX_BATCH_DURATION_S = 50;
 const WEAK_ACCURACY_M = 80;
 
 export interface SimulationModel {
@@ -42,8 +45,10 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
   let boat = createDemoBoat(snapshot.placement);
   let scenarioElapsedS = 0;
   let pendingS = 0;
+  let frameTimeMs = performance.now();
 
-  async function advanceOneSecond(): Promise<void> {
+  /** Returns the fix of this second, if one is due. */
+  function advanceOneSecond(): RawFix[] {
     const { scenarioId, services } = store.getState();
     const scenario: Scenario = SCENARIOS[scenarioId];
     const model = services.stores.watch.getState();
@@ -53,16 +58,9 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
     const { speedMs, accuracyM, ...point } = boat.advanceOneSecond(scenario.getMotion?.(scenarioElapsedS, model) ?? {});
 
     const isFixDue = !model.watch || phone.clock.getElapsedMs() % FIX_INTERVAL_MS === 0;
-    if (isFixDue && scenario.signal !== 'lost') {
-      const quality = { speedMs, accuracyM: scenario.signal === 'weak' ? WEAK_ACCURACY_M : accuracyM };
-      await phone.fixSource.deliverFixes([
-        { ...projectToLatLon(DEMO_ANCHOR, point), ...quality, timeMs: phone.clock.getTimeMs() },
-      ]);
-    } else if (isFixDue) {
-      // The app's own timer runs in real time, and would fall far behind a fast clock.
-      await services.foreground.handleTick();
-    }
-    phone.notifier.presentDueNotifications();
+    if (!isFixDue || scenario.signal === 'lost') return [];
+    const quality = { speedMs, accuracyM: scenario.signal === 'weak' ? WEAK_ACCURACY_M : accuracyM };
+    return [{ ...projectToLatLon(DEMO_ANCHOR, point), ...quality, timeMs: phone.clock.getTimeMs() }];
   }
 
   /** A fast clock would race past whatever waits for an answer. */
@@ -72,12 +70,20 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
   }
 
   async function runFrame(): Promise<void> {
-    pendingS += (store.getState().speed * FRAME_INTERVAL_MS) / 1000;
-    for (; pendingS >= 1; pendingS -= 1) {
-      await advanceOneSecond();
-      if (store.getState().speed > 1 && isWaitingForUser()) store.setState({ speed: 1 });
-      if (store.getState().speed <= 1) pendingS = Math.min(pendingS, 1);
-    }
+    const { speed, services } = store.getState();
+    const frameDurationMs = Math.min(MAX_FRAME_DURATION_MS, performance.now() - frameTimeMs);
+    frameTimeMs = performance.now();
+    pendingS = Math.min(MAX_BATCH_DURATION_S, pendingS + (speed * frameDurationMs) / 1000);
+    const batchDurationS = Math.floor(pendingS);
+    if (batchDurationS === 0) return;
+    pendingS -= batchDurationS;
+
+    const fixes = Array.from({ length: batchDurationS }, advanceOneSecond).flat();
+    if (fixes.length > 0) await phone.fixSource.deliverFixes(fixes);
+    // The app's own timer runs in real time, and would fall far behind a fast clock.
+    if (speed > 1) await services.foreground.handleTick();
+    phone.notifier.presentDueNotifications();
+    if (speed > 1 && isWaitingForUser()) store.setState({ speed: 1 });
     await saveSnapshot({ timeMs: phone.clock.getTimeMs(), placement: boat.getPlacement() });
   }
 

@@ -22,6 +22,10 @@ export class Preview {
     await expect(this.panel).toHaveAttribute('aria-busy', 'false', { timeout: 90_000 });
   }
 
+  async restartApp() {
+    await this.panel.getByRole('button', { name: 'Restart app' }).click();
+  }
+
   async setSpeed(speed: number) {
     await this.panel.getByRole('radio', { name: `${speed}×`, exact: true }).click();
   }
@@ -41,6 +45,18 @@ export class Preview {
 
   async typeText(name: string, text: string) {
     await this.app.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+
+  /** From now on, dismisses each approach warning: a swing to the far side of the circle raises several. */
+  async dismissWarnings(title = 'Near the edge', buttonLabel = "I'm on it") {
+    await this.page.addLocatorHandler(
+      this.app.getByRole('heading', { name: title }),
+      () =>
+        this.getButton(buttonLabel)
+          .click({ timeout: 2_000 })
+          .catch(() => console.info('the warning closed itself')),
+      { noWaitAfter: true },
+    );
   }
 
   async waitForText(text: string | RegExp, timeout = 120_000) {

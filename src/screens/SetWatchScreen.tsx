@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { BackHeader } from '../features/layout/BackHeader';
 import { ChartLayout } from '../features/layout/ChartLayout';
 import { LabelledChart } from '../features/layout/LabelledChart';
+import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
 import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
 import { ClassicFields } from '../features/setup/ClassicFields';
@@ -46,11 +47,14 @@ export function SetWatchScreen(): ReactElement {
   return (
     <ChartLayout
       renderChart={(frame) => (
-        <LabelledChart
-          {...frame}
-          scene={{ boat, circle, alarmRadiusM, manoeuvre }}
-          onMoveCentre={isSimple ? form.moveCentre : undefined}
-        />
+        <>
+          <LabelledChart
+            {...frame}
+            scene={{ boat, circle, alarmRadiusM, manoeuvre }}
+            onMoveCentre={isSimple ? form.moveCentre : undefined}
+          />
+          {!boat && !circle && <NoPositionBadge />}
+        </>
       )}
       header={<BackHeader hint={hint} onBack={navigation.goBack} />}
       dock={

@@ -50,7 +50,7 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onAlarmRed: '#ffffff',
     alarmAmber: '#ffbf47',
     onAlarmAmber: '#2b1a00',
-    scrim: '#06101bb3',
+    scrim: '#06101b80',
     water: '#d3e8f2',
     shallowWater: '#a9d1e8',
     land: '#f1ead6',

@@ -17,12 +17,9 @@ interface Props {
 
 /** An empty or failed state, centred in its parent. */
 export function Message({ icon, title, body, children }: Props): ReactElement {
-  const palette = usePalette();
   return (
     <View style={styles.message}>
-      <View style={[styles.badge, { backgroundColor: palette.water, borderColor: palette.primary }]}>
-        <Icon name={icon} size={44} color={palette.primary} />
-      </View>
+      <IconBadge name={icon} />
       <Text variant="title" role="heading" isCentred>
         {title}
       </Text>
@@ -32,6 +29,16 @@ export function Message({ icon, title, body, children }: Props): ReactElement {
         </Text>
       )}
       {children !== undefined && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+/** An icon in a dashed swing circle. */
+export function IconBadge({ name }: { readonly name: IconName }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.badge, { backgroundColor: palette.water, borderColor: palette.primary }]}>
+      <Icon name={name} size={44} color={palette.primary} />
     </View>
   );
 }

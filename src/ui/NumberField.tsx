@@ -17,16 +17,15 @@ interface Props {
 export function NumberField({ input, unitLabel }: Props): ReactElement {
   const palette = usePalette();
   const keyboardAppearance = isDarkTheme(useThemeName()) ? 'dark' : 'light';
+  const validBorderColor = input.isFocused ? palette.primary : palette.outline;
+  const borderColor = input.error ? palette.danger : validBorderColor;
   const textInputRef = useRef<TextInput>(null);
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={() => textInputRef.current?.focus()}
-      style={[
-        styles.field,
-        { backgroundColor: palette.surface, borderColor: input.error ? palette.danger : palette.outline },
-      ]}
+      style={[styles.field, { backgroundColor: palette.surface, borderColor }]}
     >
       <Text variant="label" aria-hidden>
         {input.label}
@@ -42,9 +41,9 @@ export function NumberField({ input, unitLabel }: Props): ReactElement {
           onBlur={() => input.setFocused(false)}
           inputMode="decimal"
           returnKeyType="done"
-          selectTextOnFocus
           keyboardAppearance={keyboardAppearance}
           maxFontSizeMultiplier={1.6}
+          selectionColor={palette.primary}
           placeholder="–"
           placeholderTextColor={palette.secondaryText}
           style={[styles.input, { color: palette.text }]}
@@ -74,9 +73,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
-    borderWidth: 1,
+    borderWidth: 1.5,
   },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  input: { ...TEXT_STYLES.value, fontVariant: ['tabular-nums'], flexGrow: 1, width: 44, minHeight: 32, padding: 0 },
+  input: {
+    ...TEXT_STYLES.value,
+    fontVariant: ['tabular-nums'],
+    flexGrow: 1,
+    width: 44,
+    minHeight: 32,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   unit: { flexShrink: 0 },
 });

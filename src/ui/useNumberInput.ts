@@ -12,6 +12,7 @@ export interface NumberInput {
   /** In metres or degrees; null while the text is invalid. */
   readonly value: number | null;
   readonly error: string | null;
+  readonly isFocused: boolean;
   readonly setText: (text: string) => void;
   readonly setValue: (value: number) => void;
   readonly setFocused: (isFocused: boolean) => void;
@@ -63,6 +64,7 @@ export function useNumberInput(
     text,
     value: getValue(),
     error: getError(),
+    isFocused,
     setText: setContent,
     setValue: setContent,
     setFocused,

@@ -14,10 +14,16 @@ export function useReadinessSummary(): { readonly text: string; readonly isReady
   return { text: count === 0 ? t('readiness.ready') : t('readiness.problemCount', { count }), isReady: count === 0 };
 }
 
-export function ReadinessSummary({ onPress }: { readonly onPress: () => void }): ReactElement | null {
+interface Props {
+  /** False while the watch is paused, suspended or without a position: it must not say "ready" then. */
+  readonly isWatching: boolean;
+  readonly onPress: () => void;
+}
+
+export function ReadinessSummary({ isWatching, onPress }: Props): ReactElement | null {
   const palette = usePalette();
   const summary = useReadinessSummary();
-  if (!summary) return null;
+  if (!summary || (summary.isReady && !isWatching)) return null;
   return (
     <LinkButton
       label={summary.text}

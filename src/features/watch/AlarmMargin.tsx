@@ -43,7 +43,7 @@ export function AlarmMargin({ onOpenReadiness }: { readonly onOpenReadiness: () 
           />
         </View>
         <View style={styles.side}>
-          <ReadinessSummary onPress={onOpenReadiness} />
+          <ReadinessSummary isWatching={tone === 'success' || tone === 'warning'} onPress={onOpenReadiness} />
           <Text variant="caption" isSecondary style={styles.alarmRadius}>
             {t('watch.alarmAt', { distance: formatLength(alarmRadiusM) })}
           </Text>

@@ -5,6 +5,8 @@ import { clampZoom, projectToOffset, unprojectOffset, type Camera, type PixelOff
 
 const WORLD_CAMERA: Camera = { centre: { lat: 30, lon: 0 }, zoom: 1 };
 const SURROUNDINGS_RADIUS_M = 180;
+/** About the length of a fall-back from the drop position. */
+const DROP_RADIUS_M = 50;
 const MAX_FIT_ZOOM = 20.5;
 /** The padding is this share of the free area's shorter side, up to the maximum. */
 const PADDING_RATIO = 0.07;
@@ -41,7 +43,11 @@ export function listFitPositions(scene: ChartScene): LatLon[] {
     return positions;
   }
 
-  const focus = boat?.position ?? dropPosition ?? scene.startPosition;
+  if (dropPosition) {
+    return [...listExtremes({ centre: dropPosition, radiusM: DROP_RADIUS_M }), boat?.position ?? dropPosition];
+  }
+
+  const focus = boat?.position ?? scene.startPosition;
   if (focus) return [...positions, ...listExtremes({ centre: focus, radiusM: SURROUNDINGS_RADIUS_M })];
 
   const anchorages = (scene.anchorages ?? []).map((anchorage) => anchorage.position);

@@ -24,7 +24,14 @@ export interface CameraFit {
 }
 
 function getSubjectKey({ scene, fitRequestCount }: FitInput): string {
-  const subjects = [scene.circle ?? scene.boat, scene.circle, scene.offeredCircle, scene.creep, scene.isAlarming];
+  const subjects = [
+    scene.circle ?? scene.boat,
+    scene.circle,
+    scene.dropPosition,
+    scene.offeredCircle,
+    scene.creep,
+    scene.isAlarming,
+  ];
   return [fitRequestCount, ...subjects.map(Boolean)].join();
 }
 

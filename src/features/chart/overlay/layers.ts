@@ -108,8 +108,6 @@ export function buildChartLayers(themeName: ThemeName, { isAlarming, isStale, ha
       outlineColor: water,
     }),
     createDisc('halo', anchorColor, 26, { 'circle-opacity': 0.2 }),
-    // A new watch is centred on the boat, whose dot must not hide the anchor symbol.
-    createDisc('boatDot', boatColor, 7.5, { 'circle-stroke-color': surface, 'circle-stroke-width': 2.5 }),
     createDisc('centreDot', circleColor, 5.5),
     ...createMarker('anchor', {
       icon: 'anchor',
@@ -118,6 +116,7 @@ export function buildChartLayers(themeName: ThemeName, { isAlarming, isStale, ha
       iconColor: onPrimary,
       outlineColor: anchorColor,
     }),
+    createDisc('boatDot', boatColor, 6.5, { 'circle-stroke-color': surface, 'circle-stroke-width': 2.5 }),
     createFill('hull', boatColor, 1),
     createStroke('hull', surface, 1.5),
     { ...createStroke('creep', water, 6.5), id: 'creep-casing' },

@@ -33,6 +33,8 @@ function createHull(position: LatLon, lengthM: number, headingDeg: number): Char
 function buildBoatFeatures(boat: ChartBoat, anchor: LatLon | undefined, zoom: number): ChartFeature[] {
   const { position, accuracyM, lengthM } = boat;
   const features = accuracyM === null ? [] : [createCircle('accuracy', { centre: position, radiusM: accuracyM })];
+  // A new circle is centred on the boat, whose dot would hide the anchor symbol.
+  if (anchor && computeDistanceM(position, anchor) < 1) return features;
   if (anchor) features.push(createLine('rode', [anchor, position]));
 
   // A boat at anchor points at it. Anywhere else, and above the anchor, its heading is unknown.

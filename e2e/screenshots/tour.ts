@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+
+import { test, type Preview } from '../support/preview';
+
+/** The height of the dev panel below the app. */
+const PANEL_HEIGHT = 96;
+/** Lets the camera and the sheets finish moving. */
+const SETTLE_DURATION_MS = 1_200;
+
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+const TABLET = { width: 820, height: 1180 };
+
+export const DEFAULT_VARIANT = { name: 'phone', size: PHONE, language: 'en', theme: 'light' };
+
+export const ALL_VARIANTS = [
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, name: 'small', size: SMALL_PHONE },
+  { ...DEFAULT_VARIANT, name: 'tablet', size: TABLET },
+  ...['dark', 'night', 'contrast'].map((theme) => ({ ...DEFAULT_VARIANT, name: theme, theme })),
+  ...['de', 'fi'].map((language) => ({ ...DEFAULT_VARIANT, name: language, language, size: SMALL_PHONE })),
+  ...['el', 'zh'].map((language) => ({ ...DEFAULT_VARIANT, name: language, language })),
+];
+
+interface Tour {
+  readonly preview: Preview;
+  /** The message of `key` in the variant's language. */
+  t(key: string): string;
+  /** Presses the button whose label starts with the message of `key`. */
+  press(key: string): Promise<void>;
+  capture(name: string): Promise<void>;
+}
+
+/** Defines one walk through the app for each variant. The pictures go to `screenshots/<variant>/`. */
+export function defineTour(title: string, variants: typeof ALL_VARIANTS, runTour: (tour: Tour) => Promise<void>) {
+  for (const { name, size, language, theme } of variants) {
+    test.describe(name, () => {
+      test.use({
+        viewport: { ...size, height: size.height + PANEL_HEIGHT },
+        locale: language === 'en' ? 'en-GB' : language,
+      });
+
+      test(title, async ({ preview }) => {
+        const messages = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+        const t = (key) => key.split('.').reduce((tree, part) => tree[part], messages);
+        const press = (key) => preview.press(new RegExp(`^${t(key).replace(/[.*+?()[\]]/g, '\\$&')}(,|$)`));
+
+        if (theme !== 'light') {
+          await press('settings.title');
+          await press('settings.theme');
+          await preview.choose(t(`settings.${theme}`));
+          await press('common.done');
+          await press('common.back');
+        }
+        await runTour({
+          preview,
+          t,
+          press,
+          async capture(screenName) {
+            await preview.page.waitForTimeout(SETTLE_DURATION_MS);
+            await preview.app.screenshot({ path: `screenshots/${name}/${screenName}.png` });
+          },
+        });
+      });
+    });
+  }
+}
