@@ -13,6 +13,7 @@ import {
 } from './fakeSensors';
 import { createFakeSystem } from './fakeSystem';
 import { openFaultyDatabase } from './faultyDatabase';
+import { createFaultyFileDevices } from './faultyFileDevices';
 import { READY_PHONE_STATE, type PhoneStore } from './phoneState';
 
 /** The devices that differ between the preview and the tests. */
@@ -33,6 +34,7 @@ export function createFakePhone(startTimeMs: number, hostDevices: HostDevices): 
   const clock = createFakeClock(startTimeMs);
   return {
     ...hostDevices,
+    ...createFaultyFileDevices(state, hostDevices),
     state,
     clock,
     fixSource: createFakeFixSource(state),

@@ -8,6 +8,7 @@ import { openDatabase } from '../../src/services/adapters/database';
 import { createLanguageStorage } from '../../src/services/adapters/languageStorage';
 import { createSoundPlayer } from '../../src/services/adapters/soundPlayer';
 import { createFakePhone } from '../fakes/fakePhone';
+import { createHostFileDevices } from '../fakes/hostFileDevices';
 import { startSimulation, type Simulation } from './simulation';
 import { loadSnapshot } from './snapshot';
 
@@ -28,6 +29,7 @@ export async function loadSimulation(): Promise<Simulation> {
     soundPlayer: createSoundPlayer(),
     languageStorage: createLanguageStorage(),
     openDatabase: openSharedConnection,
+    ...createHostFileDevices(),
   });
   phone.state.setState({ languageTags: getLocales().map((locale) => locale.languageTag) });
   return startSimulation(phone, snapshot);

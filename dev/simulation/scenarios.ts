@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/createServices';
 import type { WatchModel } from '../../src/store/stores';
+import { addDemoLog } from '../demoLog/addDemoLog';
 import { FULL_ACCESS, type PhoneState } from '../fakes/phoneState';
 import { INITIAL_PLACEMENT, type BoatPlacement, type Motion } from './demoBoat';
 
@@ -56,6 +57,11 @@ export const SCENARIOS = {
     description: 'The boat motors up to the anchor once you choose Stop, then "Weigh anchor".',
     getMotion: (_elapsedS, { watch }) => ({ rodeFraction: watch?.pause?.reason === 'weighAnchor' ? 0 : 1 }),
   },
+  demoLog: {
+    label: 'Demo log',
+    description: 'Adds a season of invented stays to the log. Three of them lie in this bay.',
+    prepareApp: addDemoLog,
+  },
   gpsLoss: { label: 'GPS loss', description: 'No fix arrives.', signal: 'lost' },
   weakGps: { label: 'Weak GPS', description: 'Fixes are accurate to 80 m only.', signal: 'weak' },
   carriedPhone: {
@@ -96,6 +102,11 @@ export const SCENARIOS = {
     phone: { heading: { trueDeg: 290, magneticDeg: 285, isCalibrated: false } },
   },
   noCompass: { label: 'No compass', description: 'The phone has no magnetometer.', phone: { heading: null } },
+  cameraRefused: {
+    label: 'Camera refused',
+    description: 'For "Add photo" in a log entry.',
+    phone: { promptAnswer: 'blocked' },
+  },
   fullDisk: { label: 'Full disk', description: 'Every write fails.', phone: { storageFault: 'write' } },
   databaseFailure: {
     label: 'Database failure',

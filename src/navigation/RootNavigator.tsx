@@ -70,7 +70,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
         )}
         <Stack.Screen name="LogList" component={LogListScreen} />
-        <Stack.Screen name="LogEntry" component={LogEntryScreen} />
+        {/* From iOS 26 the swipe back starts anywhere, and would compete with the replay slider and the photos. */}
+        <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />

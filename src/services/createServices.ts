@@ -6,6 +6,7 @@ import { createStores } from '../store/stores';
 import type { Devices } from './devices';
 import { createFaultService } from './faultService';
 import { createForegroundService, type ForegroundService } from './foregroundService';
+import { createLogService, type LogService } from './log/logService';
 import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
 import type { ServiceContext } from './serviceContext';
 import { createSettingsService, type SettingsService } from './settingsService';
@@ -15,6 +16,7 @@ export interface Services extends ServiceContext {
   readonly settings: SettingsService;
   readonly watch: WatchService;
   readonly phoneStatus: PhoneStatusService;
+  readonly log: LogService;
   readonly foreground: ForegroundService;
 }
 
@@ -31,7 +33,8 @@ export function createServices(devices: Devices): Services {
   const settings = createSettingsService(context);
   const watch = createWatchService(context, settings);
   const phoneStatus = createPhoneStatusService(context);
-  const foreground = createForegroundService(context, watch, phoneStatus);
+  const log = createLogService(context);
+  const foreground = createForegroundService(context, watch, phoneStatus, log);
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
   async function runTask(work: () => Promise<void>): Promise<void> {
@@ -48,5 +51,5 @@ export function createServices(devices: Devices): Services {
     }),
   );
 
-  return { ...context, settings, watch, phoneStatus, foreground };
+  return { ...context, settings, watch, phoneStatus, log, foreground };
 }

@@ -1,6 +1,7 @@
 // What runs only while the app has a user interface.
 import { isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
 import type { Unsubscribe } from './devices';
+import type { LogService } from './log/logService';
 import type { PhoneStatusService } from './phoneStatusService';
 import type { ServiceContext } from './serviceContext';
 import type { WatchService } from './watch/watchService';
@@ -22,6 +23,7 @@ export function createForegroundService(
   { devices, stores, faults: { reportFault, runReported } }: ServiceContext,
   watch: WatchService,
   phoneStatus: PhoneStatusService,
+  log: LogService,
 ): ForegroundService {
   function configureNotifications(): Promise<boolean> {
     const { t } = stores.settings.getState().translator;
@@ -45,6 +47,7 @@ export function createForegroundService(
     stores.device.setState({ nowMs: devices.clock.getTimeMs() });
     await watch.resumeWatch();
     await phoneStatus.refreshStatus();
+    void log.runMaintenance();
   }
 
   function handleFix(rawFix: RawFix): void {
@@ -60,12 +63,14 @@ export function createForegroundService(
     async openApp() {
       await watch.resumeWatch();
       await configureNotifications();
-      // Neither delays the first screen.
+      // None of these delays the first screen.
       void phoneStatus.refreshStatus();
       void runReported('storage', () => watch.loadTrack());
+      void log.runMaintenance();
     },
     handleTick() {
       stores.device.setState({ nowMs: devices.clock.getTimeMs() });
+      log.runMaintenanceIfDue();
       return watch.handleTick();
     },
     subscribeToChanges() {

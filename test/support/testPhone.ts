@@ -1,5 +1,6 @@
 // The real services and real SQLite on a fake phone, with no user interface and no timer.
 import { createFakePhone, type FakePhone } from '../../dev/fakes/fakePhone';
+import { createMemoryFiles, type MemoryFiles } from '../../dev/fakes/memoryFiles';
 import { computeDestination, type LatLon } from '../../src/lib/geo/geodesy';
 import { FIX_INTERVAL_MS, type Fix, type RawFix } from '../../src/lib/watch/fix';
 import type { WatchSetup, WatchState } from '../../src/lib/watch/types';
@@ -28,6 +29,7 @@ export const OUTSIDE_M = 60;
 export interface TestPhone extends FakePhone {
   readonly soundPlayer: RecordingSoundPlayer;
   readonly sqlite: MemoryDatabase;
+  readonly files: MemoryFiles;
   readonly soundedNotifications: SoundedNotification[];
   /** The services of the current process. It starts one if none is running. */
   getServices(): Services;
@@ -50,8 +52,10 @@ export interface TestPhone extends FakePhone {
 export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPhone> {
   const sqlite = await createMemoryDatabase(databaseFile);
   const soundPlayer = createRecordingSoundPlayer(() => devices.clock.getElapsedMs());
+  const files = createMemoryFiles();
   let language: string | null = null;
   const devices = createFakePhone(START_TIME_MS, {
+    ...files.devices,
     soundPlayer,
     openDatabase: sqlite.openConnection,
     languageStorage: { read: async () => language, write: async (tag) => void (language = tag) },
@@ -69,6 +73,7 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
     ...devices,
     soundPlayer,
     sqlite,
+    files,
     soundedNotifications: recordSoundedNotifications(devices.notifier, devices.clock),
     getServices: () => (services ??= createServices(phone)),
     getWatch: () => phone.getServices().stores.watch.getState().watch,

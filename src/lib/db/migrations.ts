@@ -2,6 +2,8 @@
 // Times are milliseconds since the epoch.
 export const MIGRATIONS: readonly string[] = [
   `
+  -- isDeleted hides an entry at once, while its track is removed in batches. searchText is the typed text, case-folded.
+  -- The long texts come last, so that reading the other columns loads no overflow page.
   CREATE TABLE LogEntry (
     id TEXT PRIMARY KEY NOT NULL,
     title TEXT NOT NULL,
@@ -9,10 +11,13 @@ export const MIGRATIONS: readonly string[] = [
     startLat REAL NOT NULL,
     startLon REAL NOT NULL,
     createdAt INTEGER NOT NULL,
+    isDeleted INTEGER NOT NULL DEFAULT 0,
+    searchText TEXT NOT NULL DEFAULT '',
     notes TEXT NOT NULL DEFAULT '',
     manoeuvre TEXT
   );
 
+  -- The track before thinnedUntil has been thinned.
   CREATE TABLE Watch (
     id TEXT PRIMARY KEY NOT NULL,
     mode TEXT NOT NULL CHECK (mode IN ('simple', 'classic')),
@@ -26,6 +31,7 @@ export const MIGRATIONS: readonly string[] = [
     state TEXT NOT NULL CHECK (state IN ('active', 'paused', 'suspended', 'blind', 'alarm', 'ended')),
     startedAt INTEGER NOT NULL,
     endedAt INTEGER,
+    thinnedUntil INTEGER,
     logEntryId TEXT NOT NULL UNIQUE REFERENCES LogEntry (id) ON DELETE CASCADE
   );
   CREATE UNIQUE INDEX OneRunningWatch ON Watch ((endedAt IS NULL)) WHERE endedAt IS NULL;
@@ -77,6 +83,7 @@ export const MIGRATIONS: readonly string[] = [
     acknowledgedAt INTEGER
   );
   CREATE INDEX AlarmEventByTime ON AlarmEvent (watchId, t);
+  CREATE INDEX AlarmEventWithoutApproach ON AlarmEvent (watchId, kind, t) WHERE kind <> 'approach';
 
   -- Each row holds the circle as it is after the change.
   CREATE TABLE WatchChange (

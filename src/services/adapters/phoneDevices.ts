@@ -1,10 +1,13 @@
 import type { Devices } from '../devices';
 import { createCompass } from './compass';
 import { openDatabase } from './database';
+import { createFileSharer } from './fileSharer';
 import { createFixSource } from './fixSource';
 import { createHaptics } from './haptics';
 import { createLanguageStorage } from './languageStorage';
 import { createNotifier } from './notifications/notifier';
+import { createPhotoPicker } from './photoPicker';
+import { createPhotoStorage } from './photoStorage';
 import { createPowerSource } from './powerSource';
 import { createSoundPlayer } from './soundPlayer';
 import { createStepSource } from './stepSource';
@@ -12,7 +15,7 @@ import { createSystemServices } from './systemServices';
 import { createVolumeControl } from './volumeControl';
 
 /** Call it once, while the entry module loads. It needs no Android activity, so it also runs in a headless runtime. */
-export function createPhoneDevices(): Omit<Devices, 'photoPicker' | 'photoStorage' | 'fileSharer'> {
+export function createPhoneDevices(): Devices {
   return {
     clock: { getTimeMs: () => Date.now() },
     fixSource: createFixSource(),
@@ -26,6 +29,9 @@ export function createPhoneDevices(): Omit<Devices, 'photoPicker' | 'photoStorag
     power: createPowerSource(),
     system: createSystemServices(),
     languageStorage: createLanguageStorage(),
+    photoPicker: createPhotoPicker(),
+    photoStorage: createPhotoStorage(),
+    fileSharer: createFileSharer(),
     openDatabase,
   };
 }

@@ -1,0 +1,132 @@
+// Writes the records of a stay directly. Running the watch engine over a season of fixes would take too long.
+import {
+  computeBearingDeg,
+  computeDestination,
+  computeDistanceM,
+  projectToLatLon,
+  type LatLon,
+} from '../../src/lib/geo/geodesy';
+import type { Fix } from '../../src/lib/watch/fix';
+import { computeAlarmMarginM, computeScopeM } from '../../src/lib/watch/geometry';
+import type { AlarmKind, Circle, WatchChangeKind, WatchRecord, WatchSetup } from '../../src/lib/watch/types';
+import { DEMO_ANCHOR } from '../chart/demoBay';
+import { simulateNight } from '../simulator/simulateNight';
+import type { DemoStay } from './demoStays';
+
+export const BOAT_LENGTH_M = 10;
+const SCOPE_RATIO = 5;
+const MINUTE_MS = 60_000;
+/** The simulator gives a fix every 5 s, and a thinned track has one every 30 s. */
+const THINNING_FACTOR = 6;
+const FALL_BACK_FIX_COUNT = 36;
+const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 42 };
+
+export interface SimulatedStay {
+  readonly setup: WatchSetup;
+  readonly finalCircle: Circle;
+  /** Starts with the start of the watch. */
+  readonly fixes: readonly [Fix, ...Fix[]];
+  readonly fallBack: readonly Fix[];
+  readonly records: readonly WatchRecord[];
+}
+
+function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix[] {
+  const { fixes } = simulateNight({
+    seed: stay.daysAgo,
+    weatherKind: stay.weatherKind,
+    failureKind: 'none',
+    durationS: stay.durationH * 3600,
+    changeTimeS: stay.incident === 'drag' ? DRAG.startS - 900 : undefined,
+    boat: { boatLengthM: BOAT_LENGTH_M, depthM: stay.depthM, chainM: stay.depthM * SCOPE_RATIO },
+  });
+  // The anchor drags downwind and sets again, which the simulator's own failure never does.
+  const downwind = (stay.incident === 'drag' && fixes[DRAG.startS / 5]) || { x: 1, y: 0 };
+  return fixes
+    .filter((_, index) => index % THINNING_FACTOR === 0)
+    .map(({ timeS, x, y, accuracyM, speedMs }) => {
+      const dragM = stay.incident === 'drag' ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMs : 0;
+      const scale = Math.min(dragM, DRAG.distanceM) / Math.hypot(downwind.x, downwind.y);
+      const position = projectToLatLon(anchor, { x: x + scale * downwind.x, y: y + scale * downwind.y });
+      return { ...position, accuracyM, speedMs, timeMs: startedAtMs + timeS * 1000 };
+    });
+}
+
+function simulateFallBack(from: LatLon, to: Fix): Fix[] {
+  return Array.from({ length: FALL_BACK_FIX_COUNT }, (_, index) => {
+    const fraction = index / FALL_BACK_FIX_COUNT;
+    const lat = from.lat + (to.lat - from.lat) * fraction;
+    const lon = from.lon + (to.lon - from.lon) * fraction + 0.00004 * Math.sin(2 * Math.PI * fraction);
+    return { ...to, lat, lon, timeMs: to.timeMs - (FALL_BACK_FIX_COUNT - index) * 5_000 };
+  });
+}
+
+export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: number): SimulatedStay {
+  const anchor = projectToLatLon(DEMO_ANCHOR, stay.offset);
+  const chainM = stay.depthM * SCOPE_RATIO;
+  const radiusM = Math.ceil((computeScopeM(chainM, stay.depthM) + BOAT_LENGTH_M) / 5) * 5;
+  const firstCircle = {
+    centre: projectToLatLon(anchor, stay.incident === 'offer' ? { x: 7, y: -6 } : { x: 0, y: 0 }),
+    radiusM,
+  };
+  const [startFix, ...laterFixes] = simulateFixes(stay, anchor, startedAtMs) as [Fix, ...Fix[]];
+  let circle: Circle = firstCircle;
+  const records: WatchRecord[] = [];
+  const getFixAt = (minute: number): Fix => laterFixes[2 * minute] ?? startFix;
+
+  function addChange(kind: WatchChangeKind, timeMs: number, nextCircle = circle): void {
+    circle = nextCircle;
+    records.push({ type: 'change', kind, timeMs, circle });
+  }
+
+  function addAlarm(kind: AlarmKind, { lat, lon, timeMs }: Fix): void {
+    const id = `${watchId}:${records.length}`;
+    const alarm = { id, kind, raisedAtMs: timeMs, sound: 'repeating', isAcknowledged: false } as const;
+    const position = { lat, lon };
+    records.push({ type: 'alarmRaised', alarm, position, distanceM: computeDistanceM(circle.centre, position) });
+    if (kind !== 'approach') records.push({ type: 'alarmAcknowledged', alarmId: id, timeMs: timeMs + MINUTE_MS });
+  }
+
+  const fallBack = stay.hasDrop ? simulateFallBack(firstCircle.centre, startFix) : [];
+  if (fallBack[0]) addChange('anchorDropped', fallBack[0].timeMs, { ...firstCircle, radiusM: 0 });
+  addChange('started', startedAtMs, firstCircle);
+  if (stay.isClassic) for (const minute of [171, 238, 305, 462, 590]) addAlarm('approach', getFixAt(minute));
+
+  switch (stay.incident) {
+    case 'offer':
+      addChange('offerAccepted', getFixAt(265).timeMs, { centre: anchor, radiusM });
+      break;
+    case 'moreChain':
+      addChange('circleEdited', getFixAt(190).timeMs, { centre: anchor, radiusM: radiusM + 10 });
+      break;
+    case 'pause':
+      addChange('paused', getFixAt(980).timeMs);
+      addChange('resumed', getFixAt(1_010).timeMs);
+      break;
+    case 'gpsLoss':
+      addAlarm('blind', getFixAt(95));
+      laterFixes.splice(2 * 95, 12);
+      break;
+    case 'drag': {
+      const fix = laterFixes.find((laterFix) => computeAlarmMarginM(circle, BOAT_LENGTH_M, laterFix) < -3) ?? startFix;
+      addAlarm('drag', fix);
+      addChange('circleEdited', fix.timeMs + 9 * MINUTE_MS, {
+        centre: computeDestination(anchor, DRAG.distanceM, computeBearingDeg(anchor, fix)),
+        radiusM: radiusM + 5,
+      });
+      break;
+    }
+    case undefined:
+  }
+  addChange('ended', laterFixes.at(-1)?.timeMs ?? startedAtMs);
+
+  const setup: WatchSetup = stay.isClassic
+    ? {
+        mode: 'classic',
+        circle: firstCircle,
+        bearingDeg: computeBearingDeg(startFix, firstCircle.centre),
+        chainM,
+        depthM: stay.depthM,
+      }
+    : { mode: 'simple', circle: firstCircle, bearingDeg: null, chainM: null, depthM: null };
+  return { setup, finalCircle: circle, fixes: [startFix, ...laterFixes], fallBack, records };
+}

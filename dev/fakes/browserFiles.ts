@@ -1,0 +1,47 @@
+import type { FileSharer, PhotoStorage } from '../../src/services/devices';
+
+const CACHE_NAME = 'simulated-photos';
+
+/** Keeps photos in the browser's Cache Storage, which survives a reload. */
+export function createBrowserPhotoStorage(): PhotoStorage {
+  const objectUrls = new Map<string, string>();
+  const openCache = (): Promise<Cache> => caches.open(CACHE_NAME);
+
+  return {
+    async importFile(sourceUri, id) {
+      const path = `photos/${id}`;
+      const blob = await (await fetch(sourceUri)).blob();
+      await (await openCache()).put(`/${path}`, new Response(blob));
+      return path;
+    },
+    async resolveUri(path) {
+      const response = await (await openCache()).match(`/${path}`);
+      if (!response) return null;
+      const objectUrl = objectUrls.get(path) ?? URL.createObjectURL(await response.blob());
+      objectUrls.set(path, objectUrl);
+      return objectUrl;
+    },
+    async removeFile(path) {
+      await (await openCache()).delete(`/${path}`);
+    },
+    async listPaths() {
+      const requests = await (await openCache()).keys();
+      return requests.map((request) => new URL(request.url).pathname.slice(1));
+    },
+  };
+}
+
+/** Downloads the file in place of a share sheet. */
+export function createBrowserFileSharer(): FileSharer {
+  return {
+    async shareFile({ name, mimeType, writeContent }) {
+      const chunks: string[] = [];
+      await writeContent((text) => chunks.push(text));
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+      link.download = name;
+      link.click();
+      URL.revokeObjectURL(link.href);
+    },
+  };
+}

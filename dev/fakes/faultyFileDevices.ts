@@ -1,0 +1,34 @@
+import type { Devices } from '../../src/services/devices';
+import type { PhoneStore } from './phoneState';
+
+export type FileDevices = Pick<Devices, 'photoPicker' | 'photoStorage' | 'fileSharer'>;
+
+/** Wraps working devices, and fails as the phone's `storageFault` and `promptAnswer` say. */
+export function createFaultyFileDevices(phone: PhoneStore, devices: FileDevices): FileDevices {
+  const { photoPicker, photoStorage, fileSharer } = devices;
+
+  function assertFreeSpace(): void {
+    if (phone.getState().storageFault === 'write') throw new Error('ENOSPC: no space left on device');
+  }
+
+  return {
+    photoPicker: {
+      ...photoPicker,
+      pickPhotos: async (source) =>
+        source === 'camera' && phone.getState().promptAnswer === 'blocked' ? 'refused' : photoPicker.pickPhotos(source),
+    },
+    photoStorage: {
+      ...photoStorage,
+      async importFile(sourceUri, id) {
+        assertFreeSpace();
+        return photoStorage.importFile(sourceUri, id);
+      },
+    },
+    fileSharer: {
+      async shareFile(file) {
+        assertFreeSpace();
+        return fileSharer.shareFile(file);
+      },
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { Translator } from '../../i18n/translator';
+import { getOutcome, type Outcome } from '../../lib/log/outcome';
+import type { EntrySummary } from '../../lib/log/types';
+import type { Tone } from '../../theme/palettes';
+
+const TONES: Readonly<Record<Outcome['kind'], Tone>> = {
+  running: 'success',
+  quietNight: 'success',
+  noAlarms: 'success',
+  drag: 'danger',
+  creep: 'danger',
+  blind: 'warning',
+  battery: 'warning',
+  suspended: 'warning',
+};
+
+export function describeOutcome(entry: EntrySummary, { t }: Translator): { label: string; tone: Tone } {
+  const { kind, count } = getOutcome(entry);
+  return { label: t(`outcome.${kind}`, { count }), tone: TONES[kind] };
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { getCircleAt } from '../../../lib/log/replay';
+import type { EntryRecord } from '../../../lib/log/types';
+import { SPACING } from '../../../theme/tokens';
+import { Section } from '../../../ui/Card';
+import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
+import { PositionButton } from '../../position/PositionButton';
+
+/** The values that the watch started with, and the final centre. */
+export function SetupSection({ entry }: { readonly entry: EntryRecord }): ReactElement {
+  const { t, formatLength, formatExactLength, formatBearing } = useTranslator();
+  const { mode, boatLengthM, bearingDeg, chainM, depthM } = entry.setup;
+  const rows: [title: string, value: string | null][] = [
+    [t('setup.mode'), t(`setup.${mode}`)],
+    [t('setup.radius'), formatLength(getCircleAt(entry, -Infinity).radiusM)],
+    [t('setup.bearing'), bearingDeg === null ? null : `${formatBearing(bearingDeg)} ${t('units.true')}`],
+    [t('setup.chain'), chainM === null ? null : formatExactLength(chainM)],
+    [t('setup.depth'), depthM === null ? null : formatExactLength(depthM)],
+    [t('settings.boatLength'), formatExactLength(boatLengthM)],
+  ];
+
+  return (
+    <Section title={t('entry.setup')}>
+      <View style={styles.position}>
+        <PositionButton label={t('entry.anchorPosition')} position={entry.circle.centre} />
+      </View>
+      {rows.map(
+        ([title, value]) =>
+          value !== null && (
+            <ListRow key={title} title={title}>
+              <Text isSecondary>{value}</Text>
+            </ListRow>
+          ),
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { getLastTimeMs } from '../../../lib/log/replay';
+import { buildTimeline, type TimelineEvent } from '../../../lib/log/timeline';
+import type { LogEntry } from '../../../lib/log/types';
+import { getToneColors } from '../../../theme/palettes';
+import { usePalette } from '../../../theme/ThemeContext';
+import { Section } from '../../../ui/Card';
+import { LinkButton } from '../../../ui/LinkButton';
+import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
+import { describeEvent } from './describeEvent';
+
+/** A longer timeline is cut short until the user asks for it, so that the notes stay within reach. */
+const MAX_COLLAPSED_COUNT = 12;
+/** Beyond it, a time alone is ambiguous. */
+const DAY_MS = 24 * 3_600_000;
+
+export function Timeline({ entry }: { readonly entry: LogEntry }): ReactElement {
+  const { t } = useTranslator();
+  const [isExpanded, setExpanded] = useState(false);
+  const events = useMemo(() => buildTimeline(entry), [entry]);
+  const shownEvents = isExpanded ? events : events.slice(0, MAX_COLLAPSED_COUNT);
+  const showsDay = getLastTimeMs(entry) - entry.startedAtMs > DAY_MS;
+
+  return (
+    <Section title={t('timeline.title')}>
+      {shownEvents.map((event, index) => (
+        <EventRow key={index} event={event} showsDay={showsDay} />
+      ))}
+      {shownEvents.length < events.length && (
+        <LinkButton label={t('timeline.showAll')} onPress={() => setExpanded(true)} />
+      )}
+    </Section>
+  );
+}
+
+function EventRow({ event, showsDay }: { readonly event: TimelineEvent; readonly showsDay: boolean }): ReactElement {
+  const translator = useTranslator();
+  const palette = usePalette();
+  const { icon, tone, lines } = describeEvent(event, translator);
+  const [title = '', ...details] = lines;
+  const time = translator.formatDate(event.timeMs, 'time');
+  return (
+    <ListRow
+      icon={icon}
+      iconColor={tone === 'primary' ? palette.primary : getToneColors(palette, tone).foreground}
+      title={title}
+      detail={details.join('\n') || undefined}
+    >
+      <Text variant="caption" isSecondary style={styles.time}>
+        {showsDay ? `${time}\n${translator.formatDate(event.timeMs, 'day')}` : time}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { maxWidth: '35%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import type { EntryRecord, EntryText } from '../../../lib/log/types';
+import { useServices } from '../../../services/ServicesContext';
+
+export interface EntryDraft {
+  readonly text: EntryText;
+  readonly hasSaveFailed: boolean;
+  /** Shows `text` at once and writes it, so that no change waits for a Save button. */
+  updateText(text: EntryText): void;
+}
+
+/** The text of `entry` as the user last typed it. Later reads of the entry do not replace it. */
+export function useEntryDraft({ id, placeName, manoeuvre, notes }: EntryRecord): EntryDraft {
+  const { log } = useServices();
+  const [text, setText] = useState(log.getUnsavedText(id) ?? { placeName, manoeuvre, notes });
+  const [hasSaveFailed, setSaveFailed] = useState(log.getUnsavedText(id) !== undefined);
+
+  function updateText(nextText: EntryText): void {
+    setText(nextText);
+    log.saveText(id, nextText).then(
+      () => setSaveFailed(false),
+      (error: unknown) => {
+        console.error(`saving the text of log entry ${id} failed`, error);
+        setSaveFailed(true);
+      },
+    );
+  }
+
+  return { text, hasSaveFailed, updateText };
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import { findOutermostPosition, getCircleAt, listMarkedAlarms } from '../../../lib/log/replay';
+import type { LogEntry } from '../../../lib/log/types';
+import { sliceDisplayTrack } from '../../../lib/track/displayTrack';
+import type { ChartScene } from '../../chart/chartScene';
+
+/** The entry as it stood at `timeMs`. */
+export function useReplayScene(entry: LogEntry, timeMs: number): ChartScene {
+  const outermostPosition = useMemo(() => findOutermostPosition(entry), [entry]);
+
+  return useMemo(() => {
+    const track = sliceDisplayTrack(entry.track, timeMs);
+    const position = track.recent.at(-1) ?? entry.startPosition;
+    return {
+      boat: { position, accuracyM: null, lengthM: entry.setup.boatLengthM, isStale: false },
+      circle: getCircleAt(entry, timeMs),
+      startPosition: entry.startPosition,
+      track,
+      manoeuvre: entry.fallBack.length > 0 ? [...entry.fallBack, entry.startPosition] : undefined,
+      alarmPositions: listMarkedAlarms(entry).filter((alarm) => alarm.timeMs <= timeMs),
+      // The camera does not fit a track. It does fit `dropPosition`, which is not drawn beside a circle.
+      dropPosition: outermostPosition,
+    };
+  }, [entry, timeMs, outermostPosition]);
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { clampToRange } from '../../../lib/limits';
+import type { Photo } from '../../../lib/log/types';
+import { useServices } from '../../../services/ServicesContext';
+import { SPACING } from '../../../theme/tokens';
+import { ConfirmSheet } from '../../../ui/ConfirmSheet';
+import { FullScreenOverlay } from '../../../ui/FullScreenOverlay';
+import { IconButton } from '../../../ui/IconButton';
+import { Message } from '../../../ui/Message';
+import { ScreenContent } from '../../../ui/Screen';
+import { useRunAction } from '../../../ui/useRunAction';
+import { PhotoImage } from './PhotoImage';
+
+const SWIPE_DISTANCE = 48;
+
+interface Props {
+  readonly photos: readonly Photo[];
+  readonly initialIndex: number;
+  readonly onClose: () => void;
+}
+
+export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElement | null {
+  const { t } = useTranslator();
+  const { log } = useServices();
+  const runAction = useRunAction();
+  const [index, setIndex] = useState(initialIndex);
+  const [isConfirmingRemoval, setConfirmingRemoval] = useState(false);
+  const lastIndex = photos.length - 1;
+  const photo = photos[index];
+  if (!photo) return null;
+
+  const stepIndex = (step: number): void => setIndex(clampToRange(index + step, { min: 0, max: lastIndex }));
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => stepIndex(-Math.sign(translationX)));
+  const missingMessage = (
+    <ScreenContent>
+      <Message icon="image-broken-variant" title={t('photo.missing')} />
+    </ScreenContent>
+  );
+
+  return (
+    <>
+      <FullScreenOverlay
+        title={t('photo.position', { number: index + 1, total: photos.length })}
+        onClose={onClose}
+        actions={
+          <IconButton
+            icon="trash-can-outline"
+            label={t('photo.remove')}
+            isPlain
+            onPress={() => setConfirmingRemoval(true)}
+          />
+        }
+      >
+        <GestureDetector gesture={swipeGesture}>
+          <View collapsable={false} style={styles.fill}>
+            <PhotoImage path={photo.path} contentFit="contain" fallback={missingMessage} style={styles.fill} />
+          </View>
+        </GestureDetector>
+        {photos.length > 1 && (
+          <View style={styles.controls}>
+            <IconButton
+              icon="chevron-left"
+              label={t('photo.previous')}
+              isDisabled={index === 0}
+              onPress={() => stepIndex(-1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('photo.next')}
+              isDisabled={index === lastIndex}
+              onPress={() => stepIndex(1)}
+            />
+          </View>
+        )}
+      </FullScreenOverlay>
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={t('photo.removeTitle')}
+          body={t('photo.removeBody')}
+          confirmLabel={t('photo.removeConfirm')}
+          isDestructive
+          onConfirm={() => runAction(log.removePhoto(photo.id).then(onClose))}
+          onClose={() => setConfirmingRemoval(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  controls: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.md },
+});

@@ -1,0 +1,39 @@
+import { computeDistanceM, type LatLon } from '../geo/geodesy';
+import { listTrackPoints } from '../track/displayTrack';
+import type { Circle } from '../watch/types';
+import type { EntryRecord, LogEntry, LoggedAlarm } from './types';
+
+/** The circle that was armed at `timeMs`. Before the start, it is the first one. */
+export function getCircleAt({ changes, circle }: EntryRecord, timeMs: number): Circle {
+  // The drop is stored as a circle without a radius.
+  const armedChanges = changes.filter((change) => change.kind !== 'anchorDropped');
+  return (armedChanges.filter((change) => change.timeMs <= timeMs).at(-1) ?? armedChanges[0])?.circle ?? circle;
+}
+
+/** The end of the watch or, while it runs, its latest record. */
+export function getLastTimeMs({ startedAtMs, endedAtMs, track, changes, alarms }: LogEntry): number {
+  return endedAtMs ?? Math.max(...[track.recent, changes, alarms].map((list) => list.at(-1)?.timeMs ?? startedAtMs));
+}
+
+/** The boat's greatest distance from the centre that was armed at the time. */
+export function computeMaxDistanceM(entry: LogEntry): number {
+  return listTrackPoints(entry.track).reduce(
+    (maxM, point) => Math.max(maxM, computeDistanceM(getCircleAt(entry, point.timeMs).centre, point)),
+    0,
+  );
+}
+
+/** The position of the track or the fall-back that lies farthest from the final centre. */
+export function findOutermostPosition({ circle: { centre }, track, fallBack }: LogEntry): LatLon {
+  let outermost = { position: centre, distanceM: 0 };
+  for (const position of [...fallBack, ...listTrackPoints(track)]) {
+    const distanceM = computeDistanceM(centre, position);
+    if (distanceM > outermost.distanceM) outermost = { position, distanceM };
+  }
+  return outermost.position;
+}
+
+/** The alarms that get a marker. Approach warnings are too frequent, and the other kinds say nothing about a position. */
+export function listMarkedAlarms({ alarms }: EntryRecord): LoggedAlarm[] {
+  return alarms.filter(({ kind }) => kind === 'drag' || kind === 'creep' || kind === 'blind');
+}

@@ -1,0 +1,34 @@
+import { writeEntryText } from '../../lib/db/logRepository';
+import { isTextTooLong, MAX_TEXT_LENGTHS } from '../../lib/log/entryText';
+import type { EntryText } from '../../lib/log/types';
+import type { ServiceContext } from '../serviceContext';
+
+/** Keeps a text in memory until it is written, so that a full disk loses nothing while the process lives. */
+export interface EntryTextWriter {
+  saveText(logEntryId: string, text: EntryText): Promise<void>;
+  getUnsavedText(logEntryId: string): EntryText | undefined;
+  retryUnsavedTexts(): Promise<void>;
+}
+
+export function createEntryTextWriter({ database }: ServiceContext): EntryTextWriter {
+  const unsavedTexts = new Map<string, EntryText>();
+
+  async function saveText(logEntryId: string, text: EntryText): Promise<void> {
+    for (const field of Object.keys(MAX_TEXT_LENGTHS) as (keyof EntryText)[]) {
+      if (isTextTooLong(field, text[field])) {
+        throw new RangeError(`${field} is longer than ${MAX_TEXT_LENGTHS[field]} characters`);
+      }
+    }
+    unsavedTexts.set(logEntryId, text);
+    await writeEntryText(database, logEntryId, text);
+    if (unsavedTexts.get(logEntryId) === text) unsavedTexts.delete(logEntryId);
+  }
+
+  return {
+    saveText,
+    getUnsavedText: (logEntryId) => unsavedTexts.get(logEntryId),
+    async retryUnsavedTexts() {
+      for (const [logEntryId, text] of unsavedTexts) await saveText(logEntryId, text);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+// The one way into the anchor log. It never enters the watch's queue, and each of its database calls is short.
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion';
+import { readEntryRecord, readSummaries } from '../../lib/db/logRepository';
+import { thinTracks } from '../../lib/db/thinTracks';
+import { readTrackSample } from '../../lib/db/trackQueries';
+import { readTrack } from '../../lib/db/watchRepository';
+import type { LatLon } from '../../lib/geo/geodesy';
+import type { EntrySummary, LogEntry } from '../../lib/log/types';
+import { createDisplayTrack } from '../../lib/track/displayTrack';
+import type { ServiceContext } from '../serviceContext';
+import { createEntryTextWriter, type EntryTextWriter } from './entryTextWriter';
+import { createGpxExport, type GpxExport } from './gpxExport';
+import { createPhotoLibrary, type PhotoLibrary } from './photoLibrary';
+import { runBestEffort } from './runBestEffort';
+
+const MAINTENANCE_INTERVAL_MS = 15 * 60_000;
+
+export interface LogService
+  extends
+    GpxExport,
+    Pick<PhotoLibrary, 'pickPhotos' | 'importPhotos' | 'removePhoto'>,
+    Pick<EntryTextWriter, 'saveText' | 'getUnsavedText'> {
+  /** `revision` changes when photos or entries are added or removed. Typing leaves it unchanged. */
+  readonly store: StoreApi<{ readonly revision: number }>;
+  /** Newest first. `searchText` is literal, and case and accents are ignored. */
+  listEntries(searchText?: string): Promise<EntrySummary[]>;
+  /** Resolves to null if the entry has been deleted. */
+  readEntry(logEntryId: string): Promise<LogEntry | null>;
+  readThumbnailTrack(watchId: string): Promise<LatLon[]>;
+  /** Rejects, with the entry intact, if its watch is running or the database cannot be written. */
+  deleteEntry(logEntryId: string): Promise<void>;
+  /** Finishes interrupted work and thins old tracks. Never rejects. */
+  runMaintenance(): Promise<void>;
+  /** Starts the maintenance if its last run is 15 minutes ago. */
+  runMaintenanceIfDue(): void;
+}
+
+export function createLogService(context: ServiceContext): LogService {
+  const { database, devices } = context;
+  const store = createStore(() => ({ revision: 0 }));
+  const publishChange = (): void => store.setState(({ revision }) => ({ revision: revision + 1 }));
+  const photos = createPhotoLibrary(context, publishChange);
+  const texts = createEntryTextWriter(context);
+  const maintenanceQueue = new Mutex();
+  let lastMaintenanceTimeMs = devices.clock.getTimeMs();
+
+  async function removeDeletedData(): Promise<void> {
+    await runBestEffort(() => purgeDeletedEntries(database));
+    await runBestEffort(photos.removeOrphanedFiles);
+  }
+
+  function runMaintenance(): Promise<void> {
+    lastMaintenanceTimeMs = devices.clock.getTimeMs();
+    return maintenanceQueue.runExclusive(async () => {
+      await runBestEffort(photos.recoverPendingPhotos);
+      await removeDeletedData();
+      await runBestEffort(texts.retryUnsavedTexts);
+      await runBestEffort(() => thinTracks(database, devices.clock.getTimeMs()));
+    });
+  }
+
+  async function readEntry(logEntryId: string): Promise<LogEntry | null> {
+    const record = await readEntryRecord(database, logEntryId);
+    if (!record) return null;
+    const points = await readTrack(database, record.watchId, 0);
+    const fallBack = points.filter((point) => point.timeMs < record.startedAtMs);
+    return { ...record, fallBack, track: createDisplayTrack(points.slice(fallBack.length)) };
+  }
+
+  return {
+    ...createGpxExport(context),
+    store,
+    pickPhotos: photos.pickPhotos,
+    importPhotos: photos.importPhotos,
+    removePhoto: photos.removePhoto,
+    saveText: texts.saveText,
+    getUnsavedText: texts.getUnsavedText,
+    listEntries: (searchText = '') => readSummaries(database, searchText),
+    readEntry,
+    readThumbnailTrack: (watchId) => readTrackSample(database, watchId),
+    async deleteEntry(logEntryId) {
+      await markEntryDeleted(database, logEntryId);
+      await removeDeletedData();
+      publishChange();
+    },
+    runMaintenance,
+    runMaintenanceIfDue() {
+      // The device clock can step backwards.
+      const elapsedMs = Math.abs(devices.clock.getTimeMs() - lastMaintenanceTimeMs);
+      if (elapsedMs >= MAINTENANCE_INTERVAL_MS) void runMaintenance();
+    },
+  };
+}

@@ -1,0 +1,95 @@
+// A file is copied before its row is inserted, and removed after its row is deleted. An interruption can therefore
+// leave an orphaned file, but never a row without one.
+import { Mutex } from 'async-mutex';
+import uuid from 'react-native-uuid';
+
+import { defineAppValue } from '../../lib/db/appValues';
+import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';
+import type { LatLon } from '../../lib/geo/geodesy';
+import { isFresh } from '../../lib/watch/fix';
+import { hasFreshFix } from '../../lib/watch/selectors';
+import type { PhotoSource } from '../devices';
+import type { ServiceContext } from '../serviceContext';
+import { runBestEffort } from './runBestEffort';
+
+export interface PhotoTarget {
+  readonly logEntryId: string;
+  readonly position: LatLon | null;
+}
+
+/** The target of the latest pick, because Android can destroy the app while the camera is open. */
+const PICK_TARGET = defineAppValue<PhotoTarget>('photoPickTarget');
+
+export interface PhotoLibrary {
+  /** Opens the camera or the gallery. Rejects at the first photo that cannot be stored; earlier ones stay. */
+  pickPhotos(logEntryId: string, source: PhotoSource): Promise<'added' | 'cancelled' | 'refused'>;
+  importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<void>;
+  removePhoto(photoId: string): Promise<void>;
+  recoverPendingPhotos(): Promise<void>;
+  removeOrphanedFiles(): Promise<void>;
+}
+
+export function createPhotoLibrary({ devices, database, stores }: ServiceContext, onChange: () => void): PhotoLibrary {
+  const { clock, photoPicker, photoStorage } = devices;
+  // Without it, a file that is copied but not yet inserted would count as orphaned.
+  const fileLock = new Mutex();
+
+  function getCurrentPosition(): LatLon | null {
+    const { watch } = stores.watch.getState();
+    const fix = watch?.fix ?? stores.device.getState().fix;
+    if (!fix) return null;
+    const isCurrent = watch ? hasFreshFix(watch) : isFresh(fix.timeMs, clock.getTimeMs());
+    return isCurrent ? { lat: fix.lat, lon: fix.lon } : null;
+  }
+
+  function removeOrphanedFiles(): Promise<void> {
+    return fileLock.runExclusive(async () => {
+      const referencedPaths = await readPhotoPaths(database);
+      for (const path of await photoStorage.listPaths()) {
+        if (!referencedPaths.has(path)) await photoStorage.removeFile(path);
+      }
+    });
+  }
+
+  async function importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<void> {
+    try {
+      await fileLock.runExclusive(async () => {
+        for (const sourceUri of sourceUris) {
+          const id = uuid.v4();
+          const path = await photoStorage.importFile(sourceUri, id);
+          await insertPhoto(database, { ...target, id, path, takenAtMs: clock.getTimeMs() });
+        }
+      });
+    } catch (error) {
+      await runBestEffort(removeOrphanedFiles);
+      throw error;
+    } finally {
+      onChange();
+    }
+  }
+
+  return {
+    importPhotos,
+    removeOrphanedFiles,
+    async pickPhotos(logEntryId, source) {
+      const target = { logEntryId, position: source === 'camera' ? getCurrentPosition() : null };
+      await PICK_TARGET.write(database, target);
+      const sourceUris = await photoPicker.pickPhotos(source);
+      if (sourceUris === 'refused') return 'refused';
+      if (sourceUris.length === 0) return 'cancelled';
+      await importPhotos(target, sourceUris);
+      return 'added';
+    },
+    async removePhoto(photoId) {
+      await deletePhoto(database, photoId);
+      onChange();
+      await runBestEffort(removeOrphanedFiles);
+    },
+    async recoverPendingPhotos() {
+      const target = await PICK_TARGET.read(database);
+      if (!target) return;
+      const sourceUris = await photoPicker.takePendingPhotos();
+      if (sourceUris.length > 0) await importPhotos(target, sourceUris);
+    },
+  };
+}

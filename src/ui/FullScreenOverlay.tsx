@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette } from '../theme/ThemeContext';
+import { Screen } from './Screen';
+import { useHardwareBack } from './useHardwareBack';
+
+interface Props {
+  readonly title: string;
+  readonly onClose: () => void;
+  readonly actions?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** Covers the screen that renders it. Like a sheet, it is no native modal, so the Alarm screen can open over it. */
+export function FullScreenOverlay({ title, onClose, actions, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { backgroundColor: palette.background, paddingBottom: insets.bottom }]}
+    >
+      <Screen title={title} onBack={onClose} actions={actions}>
+        {children}
+      </Screen>
+    </View>
+  );
+}
