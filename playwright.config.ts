@@ -10,7 +10,7 @@ if (!executablePath) throw new Error(`none of ${BROWSER_NAMES.join(', ')} is on 
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 240_000,
+  timeout: 420_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
   workers: 2,

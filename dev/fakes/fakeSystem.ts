@@ -14,7 +14,10 @@ const SETTINGS_CHANGES: Readonly<Record<SystemSettingsPage, Partial<PhoneState>>
 
 export function createFakeSystem(phone: PhoneStore): SystemServices {
   return {
-    appVersion: version,
+    get appVersion() {
+      if (phone.getState().isAppVersionUnreadable) throw new Error('appVersion is unreadable');
+      return version;
+    },
     openSettings: async (page) => phone.setState(SETTINGS_CHANGES[page]),
     copyText: async (clipboardText) => phone.setState({ clipboardText }),
     getLanguageTags: () => phone.getState().languageTags,

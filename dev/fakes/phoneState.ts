@@ -26,6 +26,8 @@ export interface PhoneState {
   readonly heading: Heading | null;
   readonly languageTags: readonly string[];
   readonly storageFault: 'none' | 'write' | 'open';
+  /** Makes the About screen throw while it renders. */
+  readonly isAppVersionUnreadable: boolean;
   readonly clipboardText: string;
 }
 
@@ -53,5 +55,6 @@ export const READY_PHONE_STATE: PhoneState = {
   heading: { trueDeg: 315, magneticDeg: 310, isCalibrated: true },
   languageTags: ['en-GB'],
   storageFault: 'none',
+  isAppVersionUnreadable: false,
   clipboardText: '',
 };

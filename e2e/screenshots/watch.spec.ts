@@ -41,10 +41,10 @@ defineTour('a night at anchor', ALL_VARIANTS, async ({ preview, t, press, captur
 
 defineTour('changing a watch', [DEFAULT_VARIANT], async ({ preview, t, press, capture }) => {
   await preview.selectScenario('Anchoring');
-  await preview.page.waitForTimeout(2_000);
+  await preview.waitForSimulatedSeconds(2);
   await press('map.anchorDown');
   await preview.setSpeed(60);
-  await preview.page.waitForTimeout(3_000);
+  await preview.waitForSimulatedSeconds(150);
   await preview.setSpeed(1);
   await capture('map-anchor-down');
   await press('drop.clear');
@@ -63,7 +63,7 @@ defineTour('changing a watch', [DEFAULT_VARIANT], async ({ preview, t, press, ca
   await preview.app
     .getByTestId('chart')
     .last()
-    .click({ position: { x: 90, y: 170 } });
+    .click({ position: { x: 60, y: 200 } });
   await capture('edit-circle');
   await press('edit.apply');
   await capture('edit-boat-outside');

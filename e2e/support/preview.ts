@@ -30,6 +30,13 @@ export class Preview {
     await this.panel.getByRole('radio', { name: `${speed}×`, exact: true }).click();
   }
 
+  async waitForSimulatedSeconds(durationS: number) {
+    const readTimeMs = () =>
+      this.page.evaluate(() => JSON.parse(localStorage.getItem('simulation'))?.timeMs ?? Date.now());
+    const endTimeMs = (await readTimeMs()) + durationS * 1000;
+    await expect.poll(readTimeMs, { timeout: 180_000, intervals: [200] }).toBeGreaterThanOrEqual(endTimeMs);
+  }
+
   /** The last match is the topmost: a sheet follows the screen that it covers. */
   getButton(name: string | RegExp) {
     return this.app.getByRole('button', { name, exact: true }).last();

@@ -1,6 +1,7 @@
 // The whole app, rendered on a test phone. Importing this module gives each test of the file Jest's fake timers.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '../../App';
 import { writeSettings } from '../../src/lib/db/settingsRepository';
@@ -23,6 +24,7 @@ export async function launchApp(phone, chartView = null) {
 /** Opens the app past its first run, with a fix at `CENTRE` unless `hasFix` is false. */
 export async function openApp({ settings = {}, phoneState = {}, hasFix = true, chartView = null } = {}) {
   const phone = await createTestPhone();
+  phone.state.setState({ ...phoneState, storageFault: 'none' });
   await writeSettings(phone.getServices().database, { ...DEFAULT_SETTINGS, isOnboarded: true, ...settings });
   phone.state.setState(phoneState);
   await launchApp(phone, chartView);
@@ -41,6 +43,16 @@ export async function openAppWithWatch(options = {}) {
 
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+/** Both taps land before the screen has reacted to the first. */
+export async function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await flushUpdates();
 }
 
@@ -76,5 +88,22 @@ export async function returnToForeground() {
 /** A chart draws nothing until it has a size. */
 export async function layOutChart() {
   fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 390, height: 520 } } });
+  await flushUpdates();
+}
+
+export async function tapChart(x, y) {
+  await layOutChart();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('chart-plot-tap'), [
+      { x, y },
+      { x, y },
+    ]),
+  );
+  await flushUpdates();
+}
+
+export async function panChart(translationX, translationY) {
+  await layOutChart();
+  act(() => fireGestureHandler(getByGestureTestId('chart-plot-pan'), [{}, {}, { translationX, translationY }]));
   await flushUpdates();
 }

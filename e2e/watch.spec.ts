@@ -1,0 +1,106 @@
+import { expect } from '@playwright/test';
+
+import { test, type Preview } from './support/preview';
+
+/** Returns a function that counts the audio elements that are playing. */
+async function trackAudio({ page }: Preview) {
+  await page.evaluate(() => {
+    const elements = (window.audioElements = new Set());
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function playAndTrack() {
+      elements.add(this);
+      return play.call(this);
+    };
+  });
+  return () =>
+    page.evaluate(() => [...window.audioElements].filter((audio) => !audio.paused && audio.currentTime > 0).length);
+}
+
+async function startWatch(preview: Preview) {
+  await preview.press('Set anchor watch');
+  await preview.press('Start');
+  await preview.waitForText(/^Watching/);
+}
+
+test('a 40 m watch sounds when the anchor drags, is silenced and is stopped', async ({ preview }) => {
+  const countPlayingAudio = await trackAudio(preview);
+  await preview.press('Set anchor watch');
+  for (let count = 0; count < 10; count += 1) await preview.press('Decrease Room to swing');
+  await expect(preview.app.getByLabel('Room to swing 40 m')).toBeVisible();
+  await preview.press('Start');
+  await preview.waitForText(/^Watching/);
+
+  await preview.selectScenario('Drag');
+  await preview.setSpeed(10);
+  await preview.waitForText('Anchor dragging');
+  await expect.poll(countPlayingAudio).toBeGreaterThan(0);
+
+  await preview.press("I'm on it");
+  await preview.waitForText(/^Alarm silenced/);
+  await expect.poll(countPlayingAudio).toBe(0);
+
+  await preview.press('Stop');
+  await preview.press('Stop watch');
+  await expect(preview.getButton('Set anchor watch')).toBeVisible();
+  await expect(preview.panel.getByText('None.')).toBeVisible();
+});
+
+test('a reload returns to the running watch', async ({ preview }) => {
+  await startWatch(preview);
+  await preview.open();
+  await preview.waitForText(/^Watching/);
+});
+
+test('dragging the anchor moves the centre away from the boat', async ({ preview }) => {
+  await preview.press('Set anchor watch');
+  const { x, y, width, height } = await preview.app.getByTestId('chart-anchor-handle').boundingBox();
+  const { mouse } = preview.page;
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 - 80, y + height / 2, { steps: 8 });
+  await mouse.up();
+  await preview.press('Start');
+  await expect(preview.app.getByLabel(/^To anchor (2|3)\d m$/)).toBeVisible();
+});
+
+test('a whole stay, from dropping the anchor to its log entry', async ({ preview }) => {
+  await preview.dismissWarnings();
+  await preview.selectScenario('Anchoring');
+  await preview.waitForSimulatedSeconds(2);
+  await preview.press('Anchor down');
+  await preview.waitForText('No watch running yet');
+  await preview.setSpeed(60);
+  await preview.waitForSimulatedSeconds(150);
+  await preview.setSpeed(1);
+  await preview.press('Set anchor watch');
+  await preview.waitForText('Centred where you dropped the anchor');
+  await preview.press('Start');
+  await preview.waitForText(/^Watching/);
+
+  await preview.selectScenario('Wind shift');
+  await preview.setSpeed(600);
+  await preview.waitForText(/^Your anchor seems to lie/);
+  await preview.press('Accept');
+
+  await preview.press('Edit radius');
+  for (let count = 0; count < 15; count += 1) await preview.press('Increase Room to swing');
+  await preview.press('Apply');
+  await preview.selectScenario('More chain');
+  await preview.setSpeed(600);
+  await preview.waitForSimulatedSeconds(2 * 3600);
+  await preview.selectScenario('Weighing');
+  await preview.setSpeed(10);
+
+  await preview.press('Stop');
+  await preview.press('Weigh anchor');
+  await expect(preview.app.getByLabel(/^To anchor \d m$/)).toBeVisible({ timeout: 60_000 });
+  await preview.press('Anchor is up');
+  await preview.press('Stop watch');
+  await preview.typeText('Place name', 'Demo Bay');
+  await preview.press('Done');
+  await preview.waitForText(/^Fell back \d+\sm/);
+  await preview.press('Back');
+
+  await preview.press('Log');
+  await expect(preview.app.getByRole('button', { name: /^Demo Bay.*(No alarms|Quiet night)/ })).toBeVisible();
+});

@@ -1,0 +1,90 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { FULL_ACCESS } from '../../dev/fakes/phoneState';
+import { computeDistanceM } from '../../src/lib/geo/geodesy';
+import { feedFixes, openApp, press, waitSeconds } from '../support/renderApp';
+import { CENTRE } from '../support/testPhone';
+
+describe('position', () => {
+  test('is copied in degrees and decimal minutes', async () => {
+    const phone = await openApp();
+    await press(/^Position 54° 28.200′ N/);
+    expect(phone.state.getState().clipboardText).toBe('54° 28.200′ N 011° 58.800′ E');
+    expect(screen.getByText('Position copied')).toBeOnTheScreen();
+  });
+
+  test('states its age once it is stale', async () => {
+    const phone = await openApp();
+    await waitSeconds(phone, 20);
+    expect(screen.getByText('Position is 20 s old')).toBeOnTheScreen();
+  });
+
+  test('is reported as weak while fixes are too inaccurate', async () => {
+    const phone = await openApp({ hasFix: false });
+    await feedFixes(phone, 1, 0, { accuracyM: 80 });
+    expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
+  });
+});
+
+describe('location access', () => {
+  test.each([
+    ['Swingroom needs your location', 'Allow location', { foreground: 'askable' }],
+    ['Swingroom needs your location', 'Open settings', { foreground: 'blocked' }],
+    ['Turn on precise location', 'Open settings', { isPrecise: false }],
+    ['Location is switched off', 'Open settings', { isServiceEnabled: false }],
+  ])('explains "%s" and recovers through "%s"', async (title, buttonLabel, access) => {
+    const phone = await openApp({ phoneState: { access: { ...FULL_ACCESS, ...access } }, hasFix: false });
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+
+    await press(buttonLabel);
+    await feedFixes(phone, 1, 0);
+    expect(screen.getByText('GPS ±5 m')).toBeOnTheScreen();
+  });
+});
+
+test('shows the offline banner when the network goes', async () => {
+  const phone = await openApp();
+  act(() => phone.state.setState({ isOnline: false }));
+  expect(screen.getByText('Chart offline – cached tiles only')).toBeOnTheScreen();
+});
+
+describe('Anchor down', () => {
+  async function dropAndFallBack() {
+    const phone = await openApp();
+    await press('Anchor down');
+    for (const distanceM of [10, 20, 28]) await feedFixes(phone, 1, distanceM);
+    return phone;
+  }
+
+  test('makes plain that no watch is running', async () => {
+    await dropAndFallBack();
+    expect(screen.getByText('No watch running yet')).toBeOnTheScreen();
+  });
+
+  test('shows the distance fallen back', async () => {
+    await dropAndFallBack();
+    expect(screen.getByLabelText('Fallen back 28 m')).toBeOnTheScreen();
+  });
+
+  test('centres the watch on the mark, with a radius from the distance run', async () => {
+    const phone = await dropAndFallBack();
+    await press('Set anchor watch');
+    await press('Start');
+    expect(computeDistanceM(phone.getWatch().circle.centre, CENTRE)).toBeCloseTo(0);
+    expect(phone.getWatch().circle.radiusM).toBe(40);
+  });
+
+  test('reminds after 10 minutes without a watch', async () => {
+    const phone = await dropAndFallBack();
+    phone.passTime(10 * 60_000);
+    expect(phone.soundedNotifications).toMatchObject([{ title: 'No anchor watch is running' }]);
+  });
+
+  test('leaves nothing running once the mark is cleared', async () => {
+    const phone = await dropAndFallBack();
+    await press('Clear mark');
+    await press('Clear mark');
+    expect(phone.notifier.listScheduled()).toEqual([]);
+    expect(phone.fixSource.isUpdatingInBackground()).toBe(false);
+  });
+});

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { FULL_ACCESS } from '../../dev/fakes/phoneState';
+import { feedFixes, launchApp, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { silenceConsole } from '../support/silenceConsole';
+import { createTestPhone, createWatchingPhone, OUTSIDE_M } from '../support/testPhone';
+
+describe('the first run', () => {
+  async function openFirstRun(promptAnswer = 'granted') {
+    const phone = await createTestPhone();
+    phone.state.setState({
+      access: { ...FULL_ACCESS, foreground: 'askable', background: 'askable' },
+      notificationPermission: 'askable',
+      promptAnswer,
+    });
+    await launchApp(phone);
+    return phone;
+  }
+
+  async function goToPermissions() {
+    await press('I understand');
+    await press('Continue');
+  }
+
+  test('begins with the seamanship statement', async () => {
+    await openFirstRun();
+    expect(screen.getByText(/It does not replace them/)).toBeOnTheScreen();
+  });
+
+  test('stores the boat length in the chosen units', async () => {
+    const phone = await openFirstRun();
+    await press('I understand');
+    await press('Feet', 'radio');
+    await typeText('Boat length', '40');
+    await press('Continue');
+    expect(phone.sqlite.selectRows('SELECT units, boatLengthM FROM Settings')).toEqual([
+      { units: 'feet', boatLengthM: 12.192 },
+    ]);
+  });
+
+  test('asks for foreground location, then for background location', async () => {
+    const phone = await openFirstRun();
+    await goToPermissions();
+    await press('Allow: Precise location, all the time');
+    await press('Allow: Allow location all the time');
+    expect(phone.state.getState().access).toEqual(FULL_ACCESS);
+  });
+
+  test('ends with a test of the alarm', async () => {
+    const phone = await openFirstRun();
+    await goToPermissions();
+    await press('Continue');
+    await press('Test alarm');
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+  });
+
+  test('leads to the Map and a way to the system settings when location is refused', async () => {
+    await openFirstRun('blocked');
+    await goToPermissions();
+    await press('Allow: Precise location, all the time');
+    await press('Continue');
+    await press('Go to the chart');
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('a database that does not open', () => {
+  async function openFailureScreen() {
+    silenceConsole('error');
+    const phone = await createWatchingPhone();
+    phone.killProcess();
+    phone.state.setState({ storageFault: 'open' });
+    await launchApp(phone);
+    return phone;
+  }
+
+  test('is explained, with the warning that nothing watches the anchor', async () => {
+    await openFailureScreen();
+    expect(screen.getByRole('heading', { name: 'Swingroom cannot open its data' })).toBeOnTheScreen();
+    expect(screen.getByText('Nothing is watching the anchor.')).toBeOnTheScreen();
+  });
+
+  test('returns to the running watch when a retry succeeds', async () => {
+    const phone = await openFailureScreen();
+    phone.state.setState({ storageFault: 'none' });
+    await press('Try again');
+    expect(screen.getByLabelText('Room left 50 m')).toBeOnTheScreen();
+  });
+
+  test('lets the user stop the watchdog', async () => {
+    const phone = await openFailureScreen();
+    await press('Stop all alarms');
+    expect(phone.notifier.listScheduled()).toEqual([]);
+  });
+
+  test('asks for an update if a newer version wrote it', async () => {
+    silenceConsole('error');
+    const phone = await createTestPhone();
+    phone.sqlite.selectRows('PRAGMA user_version = 99');
+    await launchApp(phone);
+    expect(screen.getByRole('heading', { name: 'Update Swingroom' })).toBeOnTheScreen();
+  });
+});
+
+describe('a crash of the screens', () => {
+  async function crashAboutScreen(phone) {
+    silenceConsole('error');
+    phone.state.setState({ isAppVersionUnreadable: true });
+    await press('Settings');
+    await press('About Swingroom');
+  }
+
+  test('says that no watch is running', async () => {
+    await crashAboutScreen(await openApp());
+    expect(screen.getByText(/No anchor watch is running/)).toBeOnTheScreen();
+  });
+
+  test('says that the watch is still running', async () => {
+    const phone = await openAppWithWatch();
+    await press('More');
+    await crashAboutScreen(phone);
+    expect(screen.getByText(/The anchor watch is still running/)).toBeOnTheScreen();
+  });
+
+  test('still sounds an alarm and lets the user silence it', async () => {
+    const phone = await openAppWithWatch();
+    await press('More');
+    await crashAboutScreen(phone);
+    await feedFixes(phone, 5, OUTSIDE_M);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+    await press("I'm on it");
+    expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
+  });
+});

@@ -1,0 +1,219 @@
+import { screen } from '@testing-library/react-native';
+
+import { computeDistanceM } from '../../src/lib/geo/geodesy';
+import {
+  feedFixes,
+  openAppWithWatch,
+  panChart,
+  press,
+  pressTwice,
+  returnToForeground,
+  slide,
+  tapChart,
+  waitSeconds,
+} from '../support/renderApp';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/testPhone';
+import { silenceConsole } from '../support/silenceConsole';
+
+const getCentreOffsetM = (phone) => computeDistanceM(phone.getWatch().circle.centre, CENTRE);
+
+describe('instruments', () => {
+  test('show the room left, the distance and the bearing to the anchor', async () => {
+    const phone = await openAppWithWatch();
+    await feedFixes(phone, 1, 20);
+    expect(screen.getByLabelText('Room left 30 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('To anchor 20 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bearing 270° T')).toBeOnTheScreen();
+  });
+
+  test('never look safe with a stale position', async () => {
+    const phone = await openAppWithWatch();
+    await waitSeconds(phone, 20);
+    expect(screen.getByText('Position is 20 s old')).toBeOnTheScreen();
+    expect(screen.queryByText(/Watching|Ready for the night/)).toBeNull();
+  });
+
+  test('say why there is no estimate yet', async () => {
+    await openAppWithWatch();
+    expect(screen.getByText('Not enough swing yet to locate the anchor')).toBeOnTheScreen();
+  });
+
+  test('tell the user that recording failed', async () => {
+    silenceConsole('error');
+    const phone = await openAppWithWatch();
+    phone.state.setState({ storageFault: 'write' });
+    await feedFixes(phone, 1, INSIDE_M);
+    expect(screen.getByText(/^Recording failed/)).toBeOnTheScreen();
+  });
+});
+
+describe('readiness', () => {
+  test('is refreshed on each return to the app', async () => {
+    const phone = await openAppWithWatch();
+    expect(screen.getByText('Ready for the night')).toBeOnTheScreen();
+    phone.state.setState({ isMuted: true, battery: { levelPct: 50, isCharging: false } });
+    await returnToForeground();
+    expect(screen.getByText('2 things to check')).toBeOnTheScreen();
+  });
+
+  test('keeps the warning about refused notifications visible', async () => {
+    const phone = await openAppWithWatch();
+    phone.state.setState({ notificationPermission: 'blocked' });
+    await returnToForeground();
+    await feedFixes(phone, 3, INSIDE_M);
+    expect(screen.getByText(/alarms will only sound with the app open/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Alarm notifications', { isNotificationSoundEnabled: false }],
+    ['Battery saving', { powerSaving: { isOptimised: true, isLowPowerMode: false } }],
+    ['Battery saving', { powerSaving: { isOptimised: false, isLowPowerMode: true } }],
+    ['Alarm volume', { volume: { media: 1, alarm: 0.1 } }],
+    ['Silent mode', { isMuted: true }],
+  ])('offers a remedy for "%s"', async (title, phoneState) => {
+    const phone = await openAppWithWatch();
+    phone.state.setState(phoneState);
+    await returnToForeground();
+    await press('1 thing to check');
+    await press(`Fix: ${title}`);
+    await press('Done');
+    expect(screen.getByText('Ready for the night')).toBeOnTheScreen();
+  });
+
+  test('tests the alarm on both sound paths', async () => {
+    const phone = await openAppWithWatch();
+    await press('Ready for the night');
+    await press('Test alarm');
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+    expect(phone.soundedNotifications).toMatchObject([{ title: 'Test alarm', sound: 'siren' }]);
+  });
+
+  test('ends the test alarm when the sheet closes', async () => {
+    const phone = await openAppWithWatch();
+    await press('Ready for the night');
+    await press('Test alarm');
+    await press('Done');
+    expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
+  });
+});
+
+describe('Pause', () => {
+  test('says that alarms are off, and for how long', async () => {
+    const phone = await openAppWithWatch();
+    await press('Pause');
+    await feedFixes(phone, 6, OUTSIDE_M);
+    expect(screen.getByText('Alarms are off. The watch resumes in 29:30.')).toBeOnTheScreen();
+    expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
+  });
+
+  test('ends with Resume', async () => {
+    await openAppWithWatch();
+    await press('Pause');
+    await press('Resume');
+    expect(screen.getByText(/^Watching/)).toBeOnTheScreen();
+  });
+});
+
+describe('Stop', () => {
+  test('keeps the watch unless it is confirmed', async () => {
+    const phone = await openAppWithWatch();
+    await press('Stop');
+    await press('Keep watching');
+    expect(phone.getWatch()).not.toBeNull();
+  });
+
+  test('ends the watch once when confirmed twice', async () => {
+    const phone = await openAppWithWatch();
+    await press('Stop');
+    await pressTwice('Stop watch');
+    expect(screen.getByRole('button', { name: 'Set anchor watch' })).toBeOnTheScreen();
+    expect(phone.sqlite.selectRows("SELECT * FROM WatchChange WHERE kind = 'ended'")).toHaveLength(1);
+  });
+});
+
+describe('editing the circle', () => {
+  test('keeps the old circle armed during the preview', async () => {
+    const phone = await openAppWithWatch();
+    await press('Edit radius');
+    await slide('Room to swing', 100);
+    await feedFixes(phone, 5, OUTSIDE_M);
+    expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
+  });
+
+  test('applies a new radius and keeps the track', async () => {
+    const phone = await openAppWithWatch();
+    await feedFixes(phone, 3, INSIDE_M);
+    await press('Edit radius');
+    await slide('Room to swing', 70);
+    await press('Apply');
+    expect(screen.getByLabelText('Room left 70 m')).toBeOnTheScreen();
+    expect(phone.getServices().stores.watch.getState().track.recent).toHaveLength(4);
+  });
+
+  test('moves the centre', async () => {
+    const phone = await openAppWithWatch();
+    await press('Edit radius');
+    await tapChart(150, 284);
+    await press('Apply');
+    expect(getCentreOffsetM(phone)).toBeGreaterThan(10);
+  });
+
+  test('does not move the anchor when the chart is panned', async () => {
+    await openAppWithWatch();
+    await press('Edit radius');
+    await panChart(80, 40);
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+
+  test('asks for confirmation if the boat would lie outside', async () => {
+    const phone = await openAppWithWatch();
+    await feedFixes(phone, 1, 25);
+    await press('Edit radius');
+    await slide('Room to swing', 15);
+    await press('Apply');
+    expect(phone.getWatch().circle.radiusM).toBe(40);
+
+    await press('Apply anyway');
+    expect(phone.getWatch().circle.radiusM).toBe(15);
+  });
+
+  test('can be undone', async () => {
+    const phone = await openAppWithWatch();
+    await press('Edit radius');
+    await slide('Room to swing', 70);
+    await press('Apply');
+    await press('Undo');
+    expect(phone.getWatch().circle.radiusM).toBe(40);
+  });
+});
+
+describe('Weigh anchor', () => {
+  async function startWeighing() {
+    const phone = await openAppWithWatch();
+    await press('Stop');
+    await press('Weigh anchor');
+    return phone;
+  }
+
+  test('guides to the anchor with alarms off', async () => {
+    const phone = await startWeighing();
+    await feedFixes(phone, 6, OUTSIDE_M);
+    expect(screen.getByText(/^Alarms are off/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('To anchor 60 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bearing 270° T')).toBeOnTheScreen();
+  });
+
+  test('opens the log entry for a place name when finished', async () => {
+    const phone = await startWeighing();
+    await press('Anchor is up');
+    await press('Stop watch');
+    expect(phone.getWatch()).toBeNull();
+    expect(await screen.findByLabelText('Place name')).toBeOnTheScreen();
+  });
+
+  test('returns to watching after 30 minutes, wherever the boat is', async () => {
+    const phone = await startWeighing();
+    await feedFixes(phone, 30 * 12 + 5, 500);
+    expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
+  });
+});
