@@ -1,0 +1,23 @@
+# Not yet run on a device. From a fresh install to a running 50 m watch.
+appId: app.swingroom
+---
+- launchApp:
+    clearState: true
+    permissions:
+      all: allow
+- setLocation:
+    latitude: 54.4701
+    longitude: 11.9851
+- tapOn: I understand
+- tapOn: Continue
+- tapOn: Continue
+- tapOn: Go to the chart
+- tapOn: Set anchor watch
+- extendedWaitUntil:
+    visible: Start
+    timeout: 30000
+- tapOn: Start
+- tapOn:
+    text: Start anyway
+    optional: true
+- assertVisible: Watching.*
