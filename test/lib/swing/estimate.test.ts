@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { analyseSwing, createSwingHistory } from '../../../src/lib/swing/analyseSwing';
 import { addNoise, analyseTrack, computeRamp, createOscillation, createSweep, createTrack, getErrorM } from './tracks';
 
