@@ -13,13 +13,13 @@ import { DEMO_ANCHOR } from '../chart/demoBay';
 import { simulateNight } from '../simulator/simulateNight';
 import type { DemoStay } from './demoStays';
 
-export const BOAT_LENGTH_M = 10;
+const BOAT_LENGTH_M = 10;
 const SCOPE_RATIO = 5;
 const MINUTE_MS = 60_000;
 /** The simulator gives a fix every 5 s, and a thinned track has one every 30 s. */
 const THINNING_FACTOR = 6;
 const FALL_BACK_FIX_COUNT = 36;
-const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 42 };
+const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 48 };
 
 export interface SimulatedStay {
   readonly setup: WatchSetup;
@@ -41,8 +41,10 @@ function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix
   });
   // The anchor drags downwind and sets again, which the simulator's own failure never does.
   const downwind = (stay.incident === 'drag' && fixes[DRAG.startS / 5]) || { x: 1, y: 0 };
+  // The receiver's outliers are left out: at this density they would dominate the picture.
+  const maxPlausibleDistanceM = stay.depthM * SCOPE_RATIO + BOAT_LENGTH_M + 4;
   return fixes
-    .filter((_, index) => index % THINNING_FACTOR === 0)
+    .filter(({ x, y }, index) => index % THINNING_FACTOR === 0 && Math.hypot(x, y) < maxPlausibleDistanceM)
     .map(({ timeS, x, y, accuracyM, speedMs }) => {
       const dragM = stay.incident === 'drag' ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMs : 0;
       const scale = Math.min(dragM, DRAG.distanceM) / Math.hypot(downwind.x, downwind.y);
@@ -63,7 +65,7 @@ function simulateFallBack(from: LatLon, to: Fix): Fix[] {
 export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: number): SimulatedStay {
   const anchor = projectToLatLon(DEMO_ANCHOR, stay.offset);
   const chainM = stay.depthM * SCOPE_RATIO;
-  const radiusM = Math.ceil((computeScopeM(chainM, stay.depthM) + BOAT_LENGTH_M) / 5) * 5;
+  const radiusM = Math.ceil((computeScopeM(chainM, stay.depthM) + BOAT_LENGTH_M) / 5) * 5 + 5;
   const firstCircle = {
     centre: projectToLatLon(anchor, stay.incident === 'offer' ? { x: 7, y: -6 } : { x: 0, y: 0 }),
     radiusM,
@@ -71,7 +73,8 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
   const [startFix, ...laterFixes] = simulateFixes(stay, anchor, startedAtMs) as [Fix, ...Fix[]];
   let circle: Circle = firstCircle;
   const records: WatchRecord[] = [];
-  const getFixAt = (minute: number): Fix => laterFixes[2 * minute] ?? startFix;
+  const getFixAt = (minute: number): Fix =>
+    laterFixes.find((fix) => fix.timeMs >= startedAtMs + minute * MINUTE_MS) ?? startFix;
 
   function addChange(kind: WatchChangeKind, timeMs: number, nextCircle = circle): void {
     circle = nextCircle;
@@ -104,7 +107,7 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
       break;
     case 'gpsLoss':
       addAlarm('blind', getFixAt(95));
-      laterFixes.splice(2 * 95, 12);
+      laterFixes.splice(laterFixes.indexOf(getFixAt(95)), 12);
       break;
     case 'drag': {
       const fix = laterFixes.find((laterFix) => computeAlarmMarginM(circle, BOAT_LENGTH_M, laterFix) < -3) ?? startFix;

@@ -10,11 +10,13 @@ interface Props {
   readonly title: string;
   readonly onClose: () => void;
   readonly actions?: ReactNode;
+  /** An open sheet. As a sibling of the overlay, it would be hidden from screen readers. */
+  readonly sheet?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** Covers the screen that renders it. Like a sheet, it is no native modal, so the Alarm screen can open over it. */
-export function FullScreenOverlay({ title, onClose, actions, children }: Props): ReactElement {
+export function FullScreenOverlay({ title, onClose, actions, sheet, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
@@ -29,6 +31,7 @@ export function FullScreenOverlay({ title, onClose, actions, children }: Props):
       <Screen title={title} onBack={onClose} actions={actions}>
         {children}
       </Screen>
+      {sheet}
     </View>
   );
 }

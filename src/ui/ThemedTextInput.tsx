@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { isDarkTheme } from '../theme/palettes';
 import { usePalette, useThemeName } from '../theme/ThemeContext';
 import { MIN_TARGET_SIZE, RADII, SPACING, TEXT_STYLES } from '../theme/tokens';
 
-export function ThemedTextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+export function ThemedTextInput({ style, ...inputProps }: Omit<TextInputProps, 'onFocus' | 'onBlur'>): ReactElement {
   const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const borderColor = isFocused ? palette.primary : palette.outline;
   return (
     <TextInput
       keyboardAppearance={isDarkTheme(useThemeName()) ? 'dark' : 'light'}
@@ -14,11 +16,9 @@ export function ThemedTextInput({ style, ...inputProps }: TextInputProps): React
       placeholderTextColor={palette.secondaryText}
       selectionColor={palette.primary}
       {...inputProps}
-      style={[
-        styles.input,
-        { color: palette.text, backgroundColor: palette.surface, borderColor: palette.outline },
-        style,
-      ]}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[styles.input, { color: palette.text, backgroundColor: palette.surface, borderColor }, style]}
     />
   );
 }
@@ -31,6 +31,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     padding: SPACING.md,
     borderRadius: RADII.control,
-    borderWidth: 1,
+    borderWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

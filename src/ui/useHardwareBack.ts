@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 /** While the component is mounted, Android's back gesture calls `onBack` and leaves the route in place. */
 export function useHardwareBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }

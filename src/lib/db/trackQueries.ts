@@ -34,3 +34,12 @@ export function readTrackPage(sql: SqlExecutor, watchId: string, afterTimeMs: nu
     PAGE_SIZE,
   ]);
 }
+
+/** The mean over the first page of points, or 0 if there are none. */
+export async function readMeanAccuracyM(sql: SqlExecutor, watchId: string): Promise<number> {
+  const [row] = await sql.query<{ meanM: number | null }>(
+    'SELECT avg(accuracyM) AS meanM FROM (SELECT accuracyM FROM TrackPoint WHERE watchId = ? ORDER BY t LIMIT ?)',
+    [watchId, PAGE_SIZE],
+  );
+  return row?.meanM ?? 0;
+}

@@ -1,5 +1,6 @@
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
 import { listTrackPoints } from '../track/displayTrack';
+import type { TimedPosition } from '../watch/fix';
 import type { Circle } from '../watch/types';
 import type { EntryRecord, LogEntry, LoggedAlarm } from './types';
 
@@ -15,12 +16,25 @@ export function getLastTimeMs({ startedAtMs, endedAtMs, track, changes, alarms }
   return endedAtMs ?? Math.max(...[track.recent, changes, alarms].map((list) => list.at(-1)?.timeMs ?? startedAtMs));
 }
 
-/** The boat's greatest distance from the centre that was armed at the time. */
-export function computeMaxDistanceM(entry: LogEntry): number {
-  return listTrackPoints(entry.track).reduce(
-    (maxM, point) => Math.max(maxM, computeDistanceM(getCircleAt(entry, point.timeMs).centre, point)),
-    0,
-  );
+/**
+ * The greatest distance from the centre that was armed at the time. Only a distance that two consecutive points reach
+ * counts, so that a single bad fix does not. `points` must be in order of time.
+ */
+export function computeMaxDistanceM(entry: EntryRecord, points: readonly TimedPosition[]): number {
+  let maxDistanceM = 0;
+  let previousDistanceM = points.length === 1 ? Infinity : 0;
+  let centre = entry.circle.centre;
+  let nextChangeTimeMs = -Infinity;
+  for (const point of points) {
+    if (point.timeMs >= nextChangeTimeMs) {
+      centre = getCircleAt(entry, point.timeMs).centre;
+      nextChangeTimeMs = entry.changes.find((change) => change.timeMs > point.timeMs)?.timeMs ?? Infinity;
+    }
+    const distanceM = computeDistanceM(centre, point);
+    maxDistanceM = Math.max(maxDistanceM, Math.min(previousDistanceM, distanceM));
+    previousDistanceM = distanceM;
+  }
+  return maxDistanceM;
 }
 
 /** The position of the track or the fall-back that lies farthest from the final centre. */

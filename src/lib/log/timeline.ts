@@ -19,7 +19,9 @@ type TimelineSource = Pick<LogEntry, 'changes' | 'alarms' | 'startPosition' | 's
 function listChangeEvents({ changes, startPosition, startedAtMs }: TimelineSource): TimelineEvent[] {
   return changes.map(({ kind, timeMs, circle }, index) => {
     if (kind !== 'anchorDropped') {
-      return { type: 'change', kind, timeMs, circle, previousCircle: changes[index - 1]?.circle ?? circle };
+      // The drop that can precede the start is no armed circle.
+      const previousChange = kind === 'started' ? undefined : changes[index - 1];
+      return { type: 'change', kind, timeMs, circle, previousCircle: previousChange?.circle ?? circle };
     }
     const distanceM = computeDistanceM(circle.centre, startPosition);
     return { type: 'drop', timeMs, distanceM, durationMs: startedAtMs - timeMs };

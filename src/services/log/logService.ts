@@ -5,9 +5,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion';
 import { readEntryRecord, readSummaries } from '../../lib/db/logRepository';
 import { thinTracks } from '../../lib/db/thinTracks';
-import { readTrackSample } from '../../lib/db/trackQueries';
+import { readMeanAccuracyM, readTrackSample } from '../../lib/db/trackQueries';
 import { readTrack } from '../../lib/db/watchRepository';
 import type { LatLon } from '../../lib/geo/geodesy';
+import { computeMaxDistanceM } from '../../lib/log/replay';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
 import { createDisplayTrack } from '../../lib/track/displayTrack';
 import type { ServiceContext } from '../serviceContext';
@@ -67,7 +68,14 @@ export function createLogService(context: ServiceContext): LogService {
     if (!record) return null;
     const points = await readTrack(database, record.watchId, 0);
     const fallBack = points.filter((point) => point.timeMs < record.startedAtMs);
-    return { ...record, fallBack, track: createDisplayTrack(points.slice(fallBack.length)) };
+    const watchPoints = points.slice(fallBack.length);
+    return {
+      ...record,
+      fallBack,
+      track: createDisplayTrack(watchPoints),
+      maxDistanceM: computeMaxDistanceM(record, watchPoints),
+      meanAccuracyM: await readMeanAccuracyM(database, record.watchId),
+    };
   }
 
   return {

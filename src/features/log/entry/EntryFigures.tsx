@@ -1,7 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { computeMaxDistanceM, getLastTimeMs } from '../../../lib/log/replay';
+import { getLastTimeMs } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
 import { StatRow, StatTile } from '../../../ui/StatTile';
 
@@ -12,12 +12,11 @@ function formatHoursAndMinutes(durationMs: number): string {
 
 export function EntryFigures({ entry }: { readonly entry: LogEntry }): ReactElement {
   const { t, formatLengthValue, lengthUnit } = useTranslator();
-  const maxDistanceM = useMemo(() => computeMaxDistanceM(entry), [entry]);
   const duration = formatHoursAndMinutes(getLastTimeMs(entry) - entry.startedAtMs);
   return (
     <StatRow>
       <StatTile label={t('entry.duration')} value={duration} unit={t('units.hours')} />
-      <StatTile label={t('entry.farthest')} value={formatLengthValue(maxDistanceM)} unit={lengthUnit} />
+      <StatTile label={t('entry.farthest')} value={formatLengthValue(entry.maxDistanceM)} unit={lengthUnit} />
       <StatTile label={t('watch.radius')} value={formatLengthValue(entry.circle.radiusM)} unit={lengthUnit} />
     </StatRow>
   );

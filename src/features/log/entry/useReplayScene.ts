@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { findOutermostPosition, getCircleAt, listMarkedAlarms } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
 import { sliceDisplayTrack } from '../../../lib/track/displayTrack';
+import { computeAlarmRadiusM } from '../../../lib/watch/geometry';
 import type { ChartScene } from '../../chart/chartScene';
 
 /** The entry as it stood at `timeMs`. */
@@ -12,9 +13,11 @@ export function useReplayScene(entry: LogEntry, timeMs: number): ChartScene {
   return useMemo(() => {
     const track = sliceDisplayTrack(entry.track, timeMs);
     const position = track.recent.at(-1) ?? entry.startPosition;
+    const circle = getCircleAt(entry, timeMs);
     return {
       boat: { position, accuracyM: null, lengthM: entry.setup.boatLengthM, isStale: false },
-      circle: getCircleAt(entry, timeMs),
+      circle,
+      alarmRadiusM: computeAlarmRadiusM(circle.radiusM, entry.setup.boatLengthM, entry.meanAccuracyM),
       startPosition: entry.startPosition,
       track,
       manoeuvre: entry.fallBack.length > 0 ? [...entry.fallBack, entry.startPosition] : undefined,

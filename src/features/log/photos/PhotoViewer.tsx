@@ -45,52 +45,52 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   );
 
   return (
-    <>
-      <FullScreenOverlay
-        title={t('photo.position', { number: index + 1, total: photos.length })}
-        onClose={onClose}
-        actions={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('photo.remove')}
-            isPlain
-            onPress={() => setConfirmingRemoval(true)}
+    <FullScreenOverlay
+      title={t('photo.position', { number: index + 1, total: photos.length })}
+      onClose={onClose}
+      sheet={
+        isConfirmingRemoval && (
+          <ConfirmSheet
+            title={t('photo.removeTitle')}
+            body={t('photo.removeBody')}
+            confirmLabel={t('photo.removeConfirm')}
+            isDestructive
+            onConfirm={() => runAction(log.removePhoto(photo.id).then(onClose))}
+            onClose={() => setConfirmingRemoval(false)}
           />
-        }
-      >
-        <GestureDetector gesture={swipeGesture}>
-          <View collapsable={false} style={styles.fill}>
-            <PhotoImage path={photo.path} contentFit="contain" fallback={missingMessage} style={styles.fill} />
-          </View>
-        </GestureDetector>
-        {photos.length > 1 && (
-          <View style={styles.controls}>
-            <IconButton
-              icon="chevron-left"
-              label={t('photo.previous')}
-              isDisabled={index === 0}
-              onPress={() => stepIndex(-1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              label={t('photo.next')}
-              isDisabled={index === lastIndex}
-              onPress={() => stepIndex(1)}
-            />
-          </View>
-        )}
-      </FullScreenOverlay>
-      {isConfirmingRemoval && (
-        <ConfirmSheet
-          title={t('photo.removeTitle')}
-          body={t('photo.removeBody')}
-          confirmLabel={t('photo.removeConfirm')}
-          isDestructive
-          onConfirm={() => runAction(log.removePhoto(photo.id).then(onClose))}
-          onClose={() => setConfirmingRemoval(false)}
+        )
+      }
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('photo.remove')}
+          isPlain
+          onPress={() => setConfirmingRemoval(true)}
         />
+      }
+    >
+      <GestureDetector gesture={swipeGesture}>
+        <View collapsable={false} style={styles.fill}>
+          <PhotoImage path={photo.path} contentFit="contain" fallback={missingMessage} style={styles.fill} />
+        </View>
+      </GestureDetector>
+      {photos.length > 1 && (
+        <View style={styles.controls}>
+          <IconButton
+            icon="chevron-left"
+            label={t('photo.previous')}
+            isDisabled={index === 0}
+            onPress={() => stepIndex(-1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('photo.next')}
+            isDisabled={index === lastIndex}
+            onPress={() => stepIndex(1)}
+          />
+        </View>
       )}
-    </>
+    </FullScreenOverlay>
   );
 }
 

@@ -1,0 +1,50 @@
+import { File, Paths } from 'expo-file-system';
+
+import { createPhotoStorage } from '../../src/services/adapters/photoStorage';
+
+// jest-expo replaces the native module with the in-memory file system that expo-file-system ships.
+let storage;
+let directoryName;
+let directoryCount = 0;
+
+function createPickedFile() {
+  const file = new File(Paths.cache, 'picked.jpg');
+  file.write('pixels');
+  return file;
+}
+
+beforeEach(() => {
+  directoryName = `photos${(directoryCount += 1)}`;
+  storage = createPhotoStorage(directoryName);
+});
+
+test('copies a picked file into the document directory and returns its relative path', async () => {
+  const path = await storage.importFile(createPickedFile().uri, 'a');
+  expect(path).toBe(`${directoryName}/a.jpg`);
+  expect(await new File(Paths.document, path).text()).toBe('pixels');
+});
+
+test('lists files by the paths that it returned', async () => {
+  const { uri } = createPickedFile();
+  const paths = [await storage.importFile(uri, 'a'), await storage.importFile(uri, 'b')];
+  expect(await storage.listPaths()).toEqual(paths);
+});
+
+test('lists nothing before the first photo', async () => {
+  expect(await storage.listPaths()).toEqual([]);
+});
+
+test('resolves a path against the current document directory', async () => {
+  const path = await storage.importFile(createPickedFile().uri, 'a');
+  expect(await storage.resolveUri(path)).toBe(new File(Paths.document, path).uri);
+});
+
+test('resolves a removed file to null', async () => {
+  const path = await storage.importFile(createPickedFile().uri, 'a');
+  await storage.removeFile(path);
+  expect(await storage.resolveUri(path)).toBeNull();
+});
+
+test('accepts the removal of a missing file', async () => {
+  await expect(storage.removeFile(`${directoryName}/missing.jpg`)).resolves.toBeUndefined();
+});

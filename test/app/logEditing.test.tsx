@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+
+import { AWKWARD_NAME, silenceConsole } from '../services/log/fixtures';
+import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { feedFixes, launchApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { OUTSIDE_M } from '../support/testPhone';
+
+async function openEditor() {
+  const phone = await openEntry();
+  await press('Edit entry');
+  return phone;
+}
+
+async function typeOnFullDisk() {
+  silenceConsole('error');
+  const phone = await openEditor();
+  phone.state.setState({ storageFault: 'write' });
+  await typeText('Notes', 'Mud');
+  return phone;
+}
+
+afterEach(() => jest.mocked(console.error).mockRestore?.());
+
+test('shows the typed notes and manoeuvre in the entry', async () => {
+  await openEditor();
+  await typeText('Notes', 'Sand in 6 m');
+  await typeText('Anchoring manoeuvre', 'Set first time');
+  await press('Done');
+  for (const text of ['Sand in 6 m', 'Set first time']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('keeps a typed name after Back, and shows it in the list', async () => {
+  await openEditor();
+  await typeText('Place name', AWKWARD_NAME);
+  await press('Back');
+  await press('Back');
+  expect(screen.getByRole('heading', { name: 'Anchor log' })).toBeOnTheScreen();
+  expect(screen.getByText(AWKWARD_NAME)).toBeOnTheScreen();
+});
+
+test('returns to the position when the name is cleared', async () => {
+  await openEditor();
+  await typeText('Place name', '  ');
+  await press('Done');
+  expect(screen.getByRole('heading', { name: /^54° 28.2′ N/ })).toBeOnTheScreen();
+});
+
+test('keeps typed text through an alarm', async () => {
+  const phone = await openAppWithWatch();
+  await openRunningEntry();
+  await press('Add notes');
+  await typeText('Notes', 'Wind is picking u');
+
+  await feedFixes(phone, 5, OUTSIDE_M);
+  await press("I'm on it");
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wind is picking u');
+});
+
+test('keeps typed text when the app is killed', async () => {
+  const phone = await openEditor();
+  await typeText('Notes', 'Half a sent');
+
+  screen.unmount();
+  phone.killProcess();
+  await launchApp(phone);
+  await press('Log');
+  await press(/^Heron Sound/);
+
+  expect(screen.getByText('Half a sent')).toBeOnTheScreen();
+});
+
+test('shows the limits before they are reached', async () => {
+  await openEditor();
+  expect(screen.getByText('11 / 200')).toBeOnTheScreen();
+  expect(screen.getAllByText('0 / 20,000')).toHaveLength(2);
+});
+
+test('refuses an over-long paste with a message, and keeps what was typed', async () => {
+  await openEditor();
+  await typeText('Notes', 'Mud');
+  await typeText('Notes', `Mud${'x'.repeat(20_000)}`);
+  expect(screen.getByText('That text is too long and was not added. Character limit: 20,000.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Mud');
+});
+
+test('shows a failed save, and still has the text after the entry is left', async () => {
+  await typeOnFullDisk();
+  await press('Done');
+  await press('Back');
+  await press(/^Heron Sound/);
+  expect(screen.getByText(/^Your text is not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByText('Mud')).toBeOnTheScreen();
+});
+
+test('saves the text on a retry', async () => {
+  const phone = await typeOnFullDisk();
+  phone.state.setState({ storageFault: 'none' });
+  await press('Try again');
+  expect(screen.queryByText(/^Your text is not saved yet/)).toBeNull();
+  expect(phone.sqlite.selectRows('SELECT notes FROM LogEntry')).toEqual([{ notes: 'Mud' }]);
+});

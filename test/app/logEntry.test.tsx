@@ -1,0 +1,151 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { computeDestination } from '../../src/lib/geo/geodesy';
+import { countRows, createAlarmRecord, HOUR_MS, MINUTE_MS } from '../services/log/fixtures';
+import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { feedFixes, layOutChart, openApp, openAppWithWatch, press, slide, typeText } from '../support/renderApp';
+import { CENTRE, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../support/testPhone';
+
+const HIDDEN = { includeHiddenElements: true };
+const STARTED_AT_MS = START_TIME_MS - 2 * HOUR_MS;
+const queryLayers = (pattern) => screen.queryAllByTestId(pattern, HIDDEN);
+
+test('acceptance check 10: deleting an entry with 2 photos removes it, its photos and their files', async () => {
+  const phone = await openEntry({ photoCount: 2 });
+  expect(screen.getAllByRole('button', { name: /^Photo \d of 2$/ })).toHaveLength(2);
+  expect(phone.files.storedPhotos.size).toBe(2);
+
+  await press('Delete entry');
+  await press('Delete');
+
+  expect(screen.getByText(/^No anchorages yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Heron Sound', HIDDEN)).toBeNull();
+  expect(screen.queryByTestId('photo', HIDDEN)).toBeNull();
+  expect(['LogEntry', 'Watch', 'TrackPoint', 'Photo'].map((table) => countRows(phone, table))).toEqual([0, 0, 0, 0]);
+  expect(phone.files.storedPhotos.size).toBe(0);
+});
+
+test('keeps the entry when the deletion is cancelled', async () => {
+  const phone = await openEntry();
+  await press('Delete entry');
+  await press('Cancel');
+  expect(countRows(phone, 'LogEntry WHERE NOT isDeleted')).toBe(1);
+});
+
+test('does not offer to delete the entry of the running watch', async () => {
+  await openAppWithWatch();
+  await openRunningEntry();
+  expect(screen.getByRole('button', { name: 'Delete entry' })).toBeDisabled();
+  expect(screen.getByText('Stop the watch before you delete its entry.')).toBeOnTheScreen();
+});
+
+test('says so when the open entry no longer exists', async () => {
+  const phone = await openEntry();
+  await act(() => phone.getServices().log.deleteEntry('a'));
+  expect(await screen.findByText('This entry has been deleted')).toBeOnTheScreen();
+});
+
+test('draws the start marker, the circle and the alarm position', async () => {
+  await openEntry({ records: [createAlarmRecord('drag', STARTED_AT_MS + 30_000)] });
+  await layOutChart();
+  for (const pattern of [/^chart-start/, /^chart-circle/, /^chart-alarmPosition/]) {
+    expect(queryLayers(pattern)).not.toHaveLength(0);
+  }
+});
+
+test('replays the night: before an alarm, its marker is absent', async () => {
+  await openEntry({ records: [createAlarmRecord('drag', STARTED_AT_MS + 30_000)] });
+  await layOutChart();
+  await slide('Replay the track', 250);
+  expect(queryLayers(/^chart-alarmPosition/)).toHaveLength(0);
+});
+
+test('frames the part of the track that lies far outside the final circle', async () => {
+  let chartProps;
+  const chartView = (props) => ((chartProps = props), null);
+  await openEntry({ getDistanceM: (index) => (index < 4 ? 900 : 20) }, { chartView });
+  await layOutChart();
+  expect(chartProps.targetCamera.centre.lon).toBeGreaterThan(computeDestination(CENTRE, 300, 90).lon);
+});
+
+test('lists the alarms, the changes and the pauses of a watch in order', async () => {
+  const phone = await openAppWithWatch();
+  await feedFixes(phone, 5, OUTSIDE_M);
+  await press("I'm on it");
+  await act(() => phone.getServices().watch.sendCommand({ type: 'resetCentre' }));
+  await press('Pause');
+  await press('Resume');
+  await openRunningEntry();
+
+  const pattern = /^(Watch (started|paused|resumed)|Anchor dragging|Centre (reset|moved).*)$/;
+  expect(screen.getAllByText(pattern).map((element) => element.props.children)).toEqual([
+    'Watch started',
+    'Anchor dragging',
+    'Centre reset to the boat',
+    'Centre moved 60\u00a0m',
+    'Watch paused',
+    'Watch resumed',
+  ]);
+});
+
+test('states the old and the new radius of an edit', async () => {
+  const circle = { centre: CENTRE, radiusM: 55 };
+  await openEntry({ records: [{ type: 'change', kind: 'circleEdited', timeMs: STARTED_AT_MS + MINUTE_MS, circle }] });
+  expect(screen.getByText('Radius changed from 40 m to 55 m')).toBeOnTheScreen();
+});
+
+test('shows the rest of a long timeline on request', async () => {
+  await openEntry({
+    records: Array.from({ length: 20 }, (_, index) => createAlarmRecord('blind', STARTED_AT_MS + index)),
+  });
+  expect(screen.queryByText('Watch ended')).toBeNull();
+  await press('Show all events');
+  expect(screen.getByText('Watch ended')).toBeOnTheScreen();
+});
+
+test('shows the anchor drop and the fall-back', async () => {
+  const phone = await openApp();
+  await press('Anchor down');
+  for (const distanceM of [10, 20, 28]) await feedFixes(phone, 4, distanceM);
+  await press('Set anchor watch');
+  await press('Start');
+  await openRunningEntry();
+  await layOutChart();
+
+  expect(screen.getByText('Fell back 28 m in 1 min')).toBeOnTheScreen();
+  expect(queryLayers(/^chart-manoeuvre/)).not.toHaveLength(0);
+});
+
+test('shows the values of a Classic setup', async () => {
+  await openApp();
+  await press('Set anchor watch');
+  await press('Classic', 'radio');
+  await typeText('Bearing', '45');
+  await typeText('Chain', '30');
+  await typeText('Depth', '7.5');
+  await press('Start');
+  await openRunningEntry();
+  for (const text of ['Classic', '045° T', '30 m', '7.5 m']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('copies the anchor position on a tap', async () => {
+  const phone = await openEntry();
+  await press(/^Anchor position/);
+  expect(phone.state.getState().clipboardText).toBe('54° 28.200′ N 011° 58.800′ E');
+});
+
+test('shares the entry under its name', async () => {
+  const phone = await openEntry();
+  await press('Share as GPX');
+  expect(phone.files.sharedFiles).toMatchObject([{ name: expect.stringMatching(/ Heron Sound\.gpx$/) }]);
+});
+
+test('opens for a place name after the anchor is weighed', async () => {
+  const phone = await openAppWithWatch();
+  await feedFixes(phone, 2, INSIDE_M);
+  await press('Stop');
+  await press('Weigh anchor');
+  await press('Anchor is up');
+  await press('Stop watch');
+  expect(screen.getByLabelText('Place name')).toHaveProp('autoFocus', true);
+});

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { countRows, silenceConsole } from '../services/log/fixtures';
+import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { feedFixes, openAppWithWatch, press } from '../support/renderApp';
+import { OUTSIDE_M } from '../support/testPhone';
+
+async function addPhoto(phone, sourceLabel) {
+  phone.files.pickableUris.push('file:///cache/picked.jpg');
+  await press('Add photo');
+  await press(sourceLabel);
+}
+
+afterEach(() => jest.mocked(console.error).mockRestore?.());
+
+test.each(['Take a photo', 'Choose from the gallery'])('adds a photo with "%s"', async (sourceLabel) => {
+  await addPhoto(await openEntry(), sourceLabel);
+  expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
+test('says that a cancelled pick added nothing', async () => {
+  await openEntry();
+  await press('Add photo');
+  await press('Choose from the gallery');
+  expect(screen.getByText('No photo was added.')).toBeOnTheScreen();
+});
+
+test('explains a refused camera, and offers the settings and the gallery', async () => {
+  await addPhoto(await openEntry({}, { phoneState: { promptAnswer: 'blocked' } }), 'Take a photo');
+  expect(screen.getByText('Swingroom may not use the camera')).toBeOnTheScreen();
+  for (const name of ['Open settings', 'Choose from the gallery']) {
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  }
+});
+
+test('explains a full disk, and keeps the earlier photos', async () => {
+  silenceConsole('error');
+  const phone = await openEntry({ photoCount: 1 });
+  phone.state.setState({ storageFault: 'write' });
+  await addPhoto(phone, 'Take a photo');
+  expect(screen.getByText(/^A photo could not be added/)).toBeOnTheScreen();
+  expect([countRows(phone, 'Photo'), phone.files.storedPhotos.size]).toEqual([1, 1]);
+});
+
+test('explains a missing file in the viewer', async () => {
+  const phone = await openEntry({ photoCount: 1 });
+  phone.files.storedPhotos.clear();
+  await press('Photo 1 of 1');
+  expect(screen.getByText("This photo's file is missing or cannot be read.")).toBeOnTheScreen();
+});
+
+test('steps through the photos in the viewer', async () => {
+  await openEntry({ photoCount: 2 });
+  await press('Photo 1 of 2');
+  await press('Next photo');
+  expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+});
+
+test('removes the viewed photo and its file after a confirmation', async () => {
+  const phone = await openEntry({ photoCount: 2 });
+  await press('Photo 2 of 2');
+  await press('Remove photo');
+  await press('Remove');
+  expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  expect([...phone.files.storedPhotos.values()]).toEqual(['file:///cache/a-0.jpg']);
+});
+
+test('lets an alarm cover the viewer', async () => {
+  const phone = await openAppWithWatch();
+  await openRunningEntry();
+  await addPhoto(phone, 'Take a photo');
+  await press('Photo 1 of 1');
+
+  await feedFixes(phone, 5, OUTSIDE_M);
+
+  expect(screen.getByRole('button', { name: "I'm on it" })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Photo 1 of 1' })).toBeNull();
+});

@@ -1,0 +1,135 @@
+import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { listTrackPoints } from '../../../src/lib/track/displayTrack';
+import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { addEntry, AWKWARD_NAME, createAlarmRecord, DAY_MS, HOUR_MS, NO_TEXT } from './fixtures';
+
+let phone;
+let log;
+const listIds = async (searchText) => (await log.listEntries(searchText)).map((entry) => entry.id);
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  log = phone.getServices().log;
+});
+
+describe('list', () => {
+  test('puts the newest entry first', async () => {
+    await addEntry(phone, 'new', { startedAtMs: START_TIME_MS - DAY_MS });
+    await addEntry(phone, 'old', { startedAtMs: START_TIME_MS - 2 * DAY_MS });
+    expect(await listIds()).toEqual(['new', 'old']);
+  });
+
+  test('reads no track point', async () => {
+    await addEntry(phone, 'a');
+    const query = jest.spyOn(phone.getServices().database, 'query');
+    await log.listEntries();
+    expect(query.mock.calls.map(([sql]) => sql)).toEqual([expect.not.stringContaining('TrackPoint')]);
+  });
+
+  test('leaves approach warnings out of the alarm kinds', async () => {
+    await addEntry(phone, 'a', { records: [createAlarmRecord('approach', 1), createAlarmRecord('drag', 2)] });
+    expect((await log.listEntries())[0].alarmKinds).toEqual(['drag']);
+  });
+
+  test('samples a long track for its thumbnail, including the position of an alarm', async () => {
+    const startedAtMs = START_TIME_MS - DAY_MS;
+    const records = [createAlarmRecord('drag', startedAtMs + 1_001 * 5_000)];
+    const getDistanceM = (index) => (index === 1_001 ? 90 : 20);
+    await addEntry(phone, 'a', { startedAtMs, durationMs: 12 * HOUR_MS, records, getDistanceM });
+
+    const points = await log.readThumbnailTrack('a');
+
+    expect(points).toHaveLength(182);
+    expect(Math.max(...points.map((point) => computeDistanceM(CENTRE, point)))).toBeCloseTo(90);
+  });
+});
+
+describe('search', () => {
+  test.each([
+    [AWKWARD_NAME, AWKWARD_NAME],
+    [AWKWARD_NAME, "ö'NEIL"],
+    [AWKWARD_NAME, '锚地'],
+    [AWKWARD_NAME, '%'],
+    [AWKWARD_NAME, '_'],
+    ['Бухта Тихая', 'тИХАЯ'],
+    ['Όρμος', 'ΟΡΜΟΣ'],
+    ['Große Bucht', 'GROSSE'],
+    ['İnceburun Sığlığı', 'inceburun SIĞLIĞI'],
+    ['Cala Mondragó', ' mondrago '],
+  ])('finds only %s by %s', async (placeName, searchText) => {
+    await addEntry(phone, 'expected', { text: { placeName } });
+    await addEntry(phone, 'other', { text: { placeName: 'Heron Sound' } });
+    expect(await listIds(searchText)).toEqual(['expected']);
+  });
+
+  test.each(['notes', 'manoeuvre'])('looks in the %s', async (field) => {
+    await addEntry(phone, 'a', { text: { [field]: 'Weed over sand' } });
+    expect(await listIds('weed')).toEqual(['a']);
+  });
+});
+
+describe('text', () => {
+  beforeEach(() => addEntry(phone, 'a', { text: { placeName: 'Heron Sound' } }));
+
+  test('is stored unchanged, whatever characters it has', async () => {
+    const text = { placeName: AWKWARD_NAME, manoeuvre: "'); DROP TABLE Watch; --", notes: 'One\ntwo ⚓️' };
+    await log.saveText('a', text);
+    expect(await log.readEntry('a')).toMatchObject(text);
+  });
+
+  test('is not cut off at a NUL character', async () => {
+    await log.saveText('a', { ...NO_TEXT, notes: 'Sand\0 and mud' });
+    expect((await log.readEntry('a')).notes).toBe('Sand and mud');
+  });
+
+  test.each([
+    ['placeName', 200],
+    ['notes', 20_000],
+  ])('allows %s %i characters and no more', async (field, maxLength) => {
+    await log.saveText('a', { ...NO_TEXT, [field]: '🐟'.repeat(maxLength) });
+    await expect(log.saveText('a', { ...NO_TEXT, [field]: 'x'.repeat(maxLength + 1) })).rejects.toThrow(RangeError);
+  });
+
+  test('is written by the next maintenance after a failed save', async () => {
+    phone.state.setState({ storageFault: 'write' });
+    await expect(log.saveText('a', { ...NO_TEXT, notes: 'Mud' })).rejects.toThrow('SQLITE_FULL');
+
+    phone.state.setState({ storageFault: 'none' });
+    await log.runMaintenance();
+
+    expect((await log.readEntry('a')).notes).toBe('Mud');
+  });
+});
+
+describe('entry', () => {
+  test('of seven days has at most 3,000 vertices, the outermost among them', async () => {
+    const getDistanceM = (index) => (index === 54_321 ? 140 : 20 + (index % 7));
+    await addEntry(phone, 'a', { startedAtMs: START_TIME_MS - 7 * DAY_MS, durationMs: 7 * DAY_MS, getDistanceM });
+
+    const vertices = listTrackPoints((await log.readEntry('a')).track);
+
+    expect(vertices.length).toBeLessThanOrEqual(3_000);
+    expect(Math.max(...vertices.map((vertex) => computeDistanceM(CENTRE, vertex)))).toBeCloseTo(140);
+  });
+
+  test('ignores a single bad fix in its greatest distance', async () => {
+    await addEntry(phone, 'a', { getDistanceM: (index) => ({ 3: 90, 7: 30, 8: 30 })[index] ?? 20 });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(30);
+  });
+
+  test('measures its greatest distance from the centre that was armed at the time', async () => {
+    await phone.startWatch();
+    await phone.feedFixes(3, 30);
+    await phone.getServices().watch.sendCommand({ type: 'resetCentre' });
+    await phone.feedFixes(3, 55);
+    expect((await log.readEntry(phone.getWatch().logEntryId)).maxDistanceM).toBeCloseTo(30);
+  });
+
+  test('separates the fall-back from the track', async () => {
+    const fallBack = [phone.createFix(0, { timeMs: START_TIME_MS - 3 * HOUR_MS })];
+    await addEntry(phone, 'a', { fallBack });
+    const entry = await log.readEntry('a');
+    expect(entry.fallBack).toHaveLength(1);
+    expect(listTrackPoints(entry.track)[0].timeMs).toBe(entry.startedAtMs);
+  });
+});

@@ -1,0 +1,55 @@
+import { insertEndedWatch } from '../../../dev/demoLog/insertEndedWatch';
+import { computeDestination } from '../../../src/lib/geo/geodesy';
+import { CENTRE, SETUP, START_TIME_MS } from '../../support/testPhone';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const AWKWARD_NAME = `Ö'Neil <Bay> & "%_" 锚地/..`;
+export const NO_TEXT = { placeName: '', manoeuvre: '', notes: '' };
+
+export function createAlarmRecord(kind, timeMs) {
+  const alarm = { id: `${kind}:${timeMs}`, kind, raisedAtMs: timeMs, sound: 'repeating', isAcknowledged: false };
+  return { type: 'alarmRaised', alarm, position: computeDestination(CENTRE, 60, 90), distanceM: 60 };
+}
+
+/** Stores an ended watch with a fix every 5 s, by default 20 m east of the centre. Its watch has the same `id`. */
+export async function addEntry(phone, id, options = {}) {
+  const { startedAtMs = START_TIME_MS - 2 * HOUR_MS, durationMs = MINUTE_MS, getDistanceM = () => 20 } = options;
+  const { text = {}, records = [], fallBack = [], photoCount = 0 } = options;
+  const { database, log } = phone.getServices();
+  const fixes = Array.from({ length: durationMs / 5_000 + 1 }, (_, index) =>
+    phone.createFix(getDistanceM(index), { timeMs: startedAtMs + index * 5_000 }),
+  );
+  const createChange = (kind, timeMs) => ({ type: 'change', kind, timeMs, circle: SETUP.circle });
+  await insertEndedWatch(database, {
+    id,
+    setup: SETUP,
+    finalCircle: SETUP.circle,
+    fixes,
+    fallBack,
+    records: [createChange('started', startedAtMs), ...records, createChange('ended', startedAtMs + durationMs)],
+  });
+  await log.saveText(id, { ...NO_TEXT, ...text });
+  const sourceUris = Array.from({ length: photoCount }, (_, index) => `file:///cache/${id}-${index}.jpg`);
+  await log.importPhotos({ logEntryId: id, position: null }, sourceUris);
+}
+
+export function countRows(phone, table) {
+  return phone.sqlite.selectRows(`SELECT count(*) AS rowCount FROM ${table}`)[0].rowCount;
+}
+
+/** Makes the matching calls of `database[method]` reject, after `allowedCount` of them have succeeded. */
+export function failStatements(phone, method, pattern, allowedCount = 0) {
+  const { database } = phone.getServices();
+  const original = database[method];
+  let matchCount = 0;
+  return jest.spyOn(database, method).mockImplementation(async (sql, parameters) => {
+    if (pattern.test(sql) && (matchCount += 1) > allowedCount) throw new Error('SQLITE_IOERR: disk I/O error');
+    return original(sql, parameters);
+  });
+}
+
+export function silenceConsole(method) {
+  return jest.spyOn(console, method).mockImplementation(() => undefined);
+}

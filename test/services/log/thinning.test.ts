@@ -1,0 +1,111 @@
+import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { addEntry, countRows, createAlarmRecord, DAY_MS, HOUR_MS, MINUTE_MS } from './fixtures';
+
+const OLD_START_MS = START_TIME_MS - 3 * DAY_MS;
+
+let phone;
+const runMaintenance = () => phone.getServices().log.runMaintenance();
+const addOldEntry = (options) =>
+  addEntry(phone, 'a', { startedAtMs: OLD_START_MS, durationMs: 3 * HOUR_MS, ...options });
+const countPoints = (fromMs, untilMs) => countRows(phone, `TrackPoint WHERE t >= ${fromMs} AND t < ${untilMs}`);
+const waitForBackgroundWork = () => new Promise((resolve) => setImmediate(resolve));
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+});
+
+test('leaves one fix per 30 s of a track older than 24 hours', async () => {
+  await addOldEntry();
+  await runMaintenance();
+  expect(countPoints(OLD_START_MS + 1, OLD_START_MS + 3 * HOUR_MS)).toBe(3 * 120);
+});
+
+test('leaves the last 24 hours alone', async () => {
+  await addOldEntry({ startedAtMs: START_TIME_MS - DAY_MS - HOUR_MS });
+  await runMaintenance();
+  expect(countPoints(START_TIME_MS - DAY_MS, START_TIME_MS - DAY_MS + HOUR_MS)).toBe(720);
+});
+
+test('keeps the start point and the fall-back', async () => {
+  const fallBack = [15, 10, 5].map((leadS) => phone.createFix(0, { timeMs: OLD_START_MS - leadS * 1000 }));
+  await addOldEntry({ fallBack, getDistanceM: (index) => index % 6 });
+  await runMaintenance();
+  expect(countPoints(0, OLD_START_MS + 1)).toBe(4);
+});
+
+test('keeps the outermost fix', async () => {
+  await addOldEntry({ getDistanceM: (index) => (index === 1_003 ? 44 : 20) });
+  await runMaintenance();
+  const points = phone.sqlite.selectRows('SELECT lat, lon FROM TrackPoint');
+  expect(Math.max(...points.map((point) => computeDistanceM(CENTRE, point)))).toBeCloseTo(44);
+});
+
+test.each([
+  ['drag', 120],
+  ['approach', 20],
+])('around a %s event between two batches, keeps %i fixes in 10 minutes', async (kind, expectedCount) => {
+  const timeMs = OLD_START_MS + HOUR_MS;
+  await addOldEntry({ records: [createAlarmRecord(kind, timeMs)] });
+  await runMaintenance();
+  expect(countPoints(timeMs - 5 * MINUTE_MS, timeMs + 5 * MINUTE_MS)).toBe(expectedCount);
+});
+
+test('does no work on a track that is already thinned', async () => {
+  await addOldEntry();
+  await runMaintenance();
+  phone.clock.advanceTime(DAY_MS);
+  const runTransaction = jest.spyOn(phone.getServices().database, 'runTransaction');
+  await runMaintenance();
+  expect(runTransaction).not.toHaveBeenCalled();
+});
+
+test('gives the same density in many small steps', async () => {
+  const startedAtMs = START_TIME_MS - DAY_MS;
+  await addOldEntry({ startedAtMs, durationMs: HOUR_MS });
+  for (let stepCount = 0; stepCount < 12; stepCount += 1) {
+    phone.clock.advanceTime(7 * MINUTE_MS + 13_000);
+    await runMaintenance();
+  }
+  expect(countPoints(startedAtMs + 1, startedAtMs + HOUR_MS)).toBe(120);
+});
+
+test('reaches the running watch', async () => {
+  await phone.startWatch();
+  await phone.feedFixes(120, 10);
+  phone.clock.advanceTime(DAY_MS);
+  await runMaintenance();
+  expect(countPoints(START_TIME_MS + 1, START_TIME_MS + 10 * MINUTE_MS)).toBe(20);
+});
+
+test('lets a queued write run between two batches', async () => {
+  await addOldEntry();
+  const { database } = phone.getServices();
+  const { runTransaction } = database;
+  let progress;
+  jest.spyOn(database, 'runTransaction').mockImplementationOnce((work) => {
+    const batch = runTransaction(work);
+    progress = database.query('SELECT thinnedUntil FROM Watch');
+    return batch;
+  });
+  await runMaintenance();
+  expect(await progress).toEqual([{ thinnedUntil: OLD_START_MS + HOUR_MS }]);
+});
+
+test.each(['openApp', 'refreshApp', 'handleTick'])('is started by %s', async (method) => {
+  await addOldEntry();
+  phone.clock.advanceTime(15 * MINUTE_MS);
+  await phone.getServices().foreground[method]();
+  await waitForBackgroundWork();
+  expect(countRows(phone, 'TrackPoint')).toBeLessThan(400);
+});
+
+test('is not started by a background fix', async () => {
+  await phone.startWatch();
+  await waitForBackgroundWork();
+  await addOldEntry();
+  phone.enterHeadlessMode();
+  await phone.feedFixes(3, 10);
+  await waitForBackgroundWork();
+  expect(countPoints(OLD_START_MS, OLD_START_MS + HOUR_MS)).toBe(720);
+});
