@@ -1,4 +1,4 @@
-import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
+import { I18n } from 'i18n-js';
 
 import { getCompassPoint } from '../lib/geo/compass';
 import { normaliseBearing } from '../lib/geo/geodesy';
@@ -46,7 +46,7 @@ export interface Translator {
 export function createTranslator({ language, formatTag }: ResolvedLocale, units: Units): Translator {
   const { messages, pluralizer } = LANGUAGES[language];
   const i18n = new I18n({ [language]: messages }, { locale: language });
-  i18n.pluralization.register(language, createPluralizer({ pluralizer, includeZero: false }));
+  i18n.pluralization.register(language, (_i18n, count) => [pluralizer(count)]);
   const t: Translator['t'] = (key, values) => i18n.t(key, values);
 
   // Units are appended as text: on iOS the unit style of `Intl.NumberFormat` can convert metres to miles.

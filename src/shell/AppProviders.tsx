@@ -2,10 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { TranslatorContext } from '../i18n/TranslatorContext';
 import { useSettingsModel } from '../store/hooks';
+import { CompactContext, isCompactFrame } from '../theme/CompactContext';
 import { isDarkTheme, PALETTES, type ThemeName } from '../theme/palettes';
 import { ThemeContext } from '../theme/ThemeContext';
 import { ToastProvider } from '../ui/Toast';
@@ -24,12 +25,18 @@ export function AppProviders({ children }: { readonly children: ReactNode }): Re
         <ThemeContext value={themeName}>
           <TranslatorContext value={translator}>
             <StatusBar style={isDarkTheme(themeName) ? 'light' : 'dark'} />
-            <ToastProvider>{children}</ToastProvider>
+            <CompactProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </CompactProvider>
           </TranslatorContext>
         </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function CompactProvider({ children }: { readonly children: ReactNode }): ReactElement {
+  return <CompactContext value={isCompactFrame(useSafeAreaFrame())}>{children}</CompactContext>;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -37,3 +37,14 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Replaces parts of `TEXT_STYLES` on a small phone. */
+export const COMPACT_TEXT_STYLES: Partial<Record<TextVariant, TextStyle>> = {
+  hero: { fontSize: 46, lineHeight: 52 },
+  display: { fontSize: 32, lineHeight: 38 },
+  headline: { fontSize: 26, lineHeight: 31 },
+  title: { fontSize: 20, lineHeight: 25 },
+  value: { fontSize: 19, lineHeight: 24 },
+  action: { fontSize: 15, lineHeight: 18 },
+  label: { fontSize: 11, lineHeight: 14, letterSpacing: 0.2 },
+};

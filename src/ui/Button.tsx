@@ -1,9 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompact } from '../theme/CompactContext';
 import type { Palette } from '../theme/palettes';
 import { usePalette } from '../theme/ThemeContext';
-import { RADII, SPACING } from '../theme/tokens';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -50,6 +51,7 @@ export function Button({
   isBusy,
 }: Props): ReactElement {
   const palette = usePalette();
+  const isCompact = useIsCompact();
   const colors = typeof variant === 'string' ? getColors(palette, variant) : variant;
   return (
     <Touchable
@@ -57,9 +59,17 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.background, borderColor: colors.border }]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
     >
-      {isBusy ? <ActivityIndicator color={colors.text} /> : icon && <Icon name={icon} size={20} color={colors.text} />}
+      {isBusy ? (
+        <ActivityIndicator color={colors.text} />
+      ) : (
+        icon && !isCompact && <Icon name={icon} size={20} color={colors.text} />
+      )}
       <Text variant="action" color={colors.text} isCentred>
         {label}
       </Text>
@@ -67,13 +77,18 @@ export function Button({
   );
 }
 
-/** Shares a line between buttons, and wraps when their labels need more width. */
+/** From this system text size on, labels need the whole width. */
+const MIN_STACKED_FONT_SCALE = 1.4;
+
+/** Two buttons share a line equally; three share it by the length of their labels. */
 export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
   const buttons = Children.toArray(children);
+  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const cellStyle = buttons.length > 2 ? styles.fittedCell : styles.equalCell;
   return (
-    <View style={styles.row}>
+    <View style={[styles.group, !isStacked && styles.row]}>
       {buttons.map((button, index) => (
-        <View key={index} style={[styles.cell, { minWidth: `${60 / buttons.length}%` }]}>
+        <View key={index} style={!isStacked && cellStyle}>
           {button}
         </View>
       ))}
@@ -94,6 +109,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: 1,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 6, paddingVertical: SPACING.xs },
+  group: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  equalCell: { flex: 1 },
+  fittedCell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../theme/CompactContext';
 import { RADII, SPACING, type TextVariant } from '../theme/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function Figure({ label, value, unit = '', color, variant = 'value' }: Fi
 
 export function StatTile(props: Omit<FigureProps, 'variant'>): ReactElement {
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, useIsCompact() && styles.compactTile]}>
       <Figure {...props} />
     </Card>
   );
@@ -48,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     borderRadius: RADII.control,
   },
+  compactTile: { paddingHorizontal: 7, paddingVertical: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { useIsCompact } from '../theme/CompactContext';
 import { usePalette } from '../theme/ThemeContext';
-import { TEXT_STYLES, type TextVariant } from '../theme/tokens';
+import { COMPACT_TEXT_STYLES, TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
 /** Text that is already large grows less with the system's text size, so that it stays on screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -22,6 +23,7 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, isSecondary, isCentred, style, ...textProps }: Props): ReactElement {
   const palette = usePalette();
+  const isCompact = useIsCompact();
   const defaultColor = isSecondary || variant === 'label' ? palette.secondaryText : palette.text;
   return (
     <NativeText
@@ -29,6 +31,7 @@ export function Text({ variant = 'body', color, isSecondary, isCentred, style, .
       {...textProps}
       style={[
         TEXT_STYLES[variant],
+        isCompact && COMPACT_TEXT_STYLES[variant],
         { color: color ?? defaultColor, flexShrink: 1 },
         isCentred && { textAlign: 'center' },
         style,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { useIsCompact } from '../../theme/CompactContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -16,13 +17,14 @@ interface Props {
 /** The largest target in the app, in the inverse of the Alarm screen's colours. */
 export function AcknowledgeButton({ hint, colors }: Props): ReactElement {
   const { t } = useTranslator();
+  const isCompact = useIsCompact();
   const sendCommand = useSendCommand();
   return (
     <Touchable
       aria-label={t('alarm.acknowledge')}
       accessibilityHint={hint}
       onPress={() => sendCommand({ type: 'acknowledge' })}
-      style={[styles.button, { backgroundColor: colors.foreground }]}
+      style={[styles.button, { backgroundColor: colors.foreground, minHeight: isCompact ? 80 : 100 }]}
     >
       <Text variant="headline" color={colors.background} isCentred>
         {t('alarm.acknowledge')}
@@ -36,7 +38,6 @@ export function AcknowledgeButton({ hint, colors }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 100,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.md,

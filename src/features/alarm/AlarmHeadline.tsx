@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -8,6 +7,7 @@ import { toDeviceTimeMs } from '../../lib/watch/clock';
 import type { Alarm, AlarmKind } from '../../lib/watch/types';
 import { useServices } from '../../services/ServicesContext';
 import { useWatch } from '../../store/hooks';
+import { useIsCompact } from '../../theme/CompactContext';
 import { SPACING } from '../../theme/tokens';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -21,9 +21,6 @@ const ICONS: Readonly<Record<AlarmKind, IconName>> = {
   approach: 'radius-outline',
 };
 
-/** Below this window height the icon gives way to the chart. */
-const MIN_HEIGHT_FOR_ICON = 700;
-
 export function AlarmHeadline({
   alarm,
   color,
@@ -33,7 +30,7 @@ export function AlarmHeadline({
 }): ReactElement | null {
   const translator = useTranslator();
   const { stores } = useServices();
-  const { height } = useSafeAreaFrame();
+  const isCompact = useIsCompact();
   const text = useWatch((watch) => {
     const { title, figure, body } = describeAlarm(alarm.kind, watch, translator);
     const time = translator.formatDate(toDeviceTimeMs(watch, alarm.raisedAtMs), 'time');
@@ -51,7 +48,7 @@ export function AlarmHeadline({
   if (!text) return null;
   return (
     <View style={styles.headline}>
-      {height >= MIN_HEIGHT_FOR_ICON && <Icon name={ICONS[alarm.kind]} size={48} color={color} />}
+      {!isCompact && <Icon name={ICONS[alarm.kind]} size={48} color={color} />}
       <Text variant="headline" role="heading" color={color} isCentred>
         {text.title}
       </Text>

@@ -37,7 +37,7 @@ export function ChartLayout({ renderChart, header, menuButton, dock, actions, ch
   return (
     <View style={[styles.fill, { backgroundColor: palette.water }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, { minHeight: insets.top + 2 * MIN_TARGET_SIZE }]}>
+        <View style={styles.chart}>
           {renderChart({ fitRequestCount, topInset: insets.top + MIN_TARGET_SIZE })}
           <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
             <View style={[styles.column, styles.fill]}>
@@ -86,6 +86,7 @@ function NightModeButton(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  chart: { flex: 1, minHeight: '36%', overflow: 'hidden' },
   overlay: {
     position: 'absolute',
     left: SPACING.md,

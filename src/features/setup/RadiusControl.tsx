@@ -29,7 +29,7 @@ export function RadiusControl({ radiusM, onChange }: Props): ReactElement {
     onChange: (value: number) => onChange(clampToRange(convertToMetres(value, units), LIMITS.radiusM)),
   };
   return (
-    <View>
+    <View style={styles.control}>
       <View style={styles.row}>
         <Figure variant="display" label={control.label} value={formatLengthValue(radiusM)} unit={lengthUnit} />
         <Stepper {...control} />
@@ -40,6 +40,7 @@ export function RadiusControl({ radiusM, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  control: { marginBottom: -SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.xs,
     marginBottom: -SPACING.xs,
   },
   summary: { flex: 1, minWidth: '50%' },

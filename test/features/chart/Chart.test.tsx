@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { BOTTOM_INSET_PX } from '../../../src/features/chart/camera/fitCamera';
 import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercator';
 import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
@@ -109,7 +110,7 @@ describe('moving the centre', () => {
   it('follows a tap on the plot', async () => {
     const onMoveCentre = jest.fn();
     renderChart({ onMoveCentre });
-    const point = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 };
+    const point = { x: VIEWPORT.width / 2, y: (VIEWPORT.height - BOTTOM_INSET_PX) / 2 };
     await fireGesture('chart-plot-tap', [point, point]);
     expect(computeDistanceM(onMoveCentre.mock.lastCall[0], ANCHOR)).toBeLessThan(0.01);
   });

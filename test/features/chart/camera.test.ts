@@ -1,4 +1,9 @@
-import { areAllVisible, fitCamera, listFitPositions } from '../../../src/features/chart/camera/fitCamera';
+import {
+  areAllVisible,
+  BOTTOM_INSET_PX,
+  fitCamera,
+  listFitPositions,
+} from '../../../src/features/chart/camera/fitCamera';
 import {
   computeMetresPerPixel,
   projectToOffset,
@@ -21,8 +26,8 @@ describe('fitCamera', () => {
     },
   );
 
-  it('centres the ring in the area below the top inset', () => {
-    expect(projectToOffset(fitScene(WATCH_SCENE), ANCHOR).y).toBeCloseTo(VIEWPORT.topInset / 2, 1);
+  it('centres the ring between the top and bottom insets', () => {
+    expect(projectToOffset(fitScene(WATCH_SCENE), ANCHOR).y).toBeCloseTo((VIEWPORT.topInset - BOTTOM_INSET_PX) / 2, 1);
   });
 
   it.each([

@@ -9,8 +9,10 @@ const SURROUNDINGS_RADIUS_M = 180;
 const DROP_RADIUS_M = 50;
 const MAX_FIT_ZOOM = 20.5;
 /** The padding is this share of the free area's shorter side, up to the maximum. */
-const PADDING_RATIO = 0.09;
+const PADDING_RATIO = 0.07;
 const MAX_PADDING_PX = 32;
+/** With the padding, this keeps the alarm ring clear of the attribution. */
+export const BOTTOM_INSET_PX = 18;
 
 export interface Viewport extends Size {
   /** Height of the strip at the top that controls cover. */
@@ -63,7 +65,12 @@ function computeBounds(offsets: readonly PixelOffset[]): Bounds {
 
 /** The inset never takes more than half of the height, so a chart that the keyboard squeezes still shows its subject. */
 function getFreeArea({ width, height, topInset }: Viewport): Bounds {
-  return { left: -width / 2, right: width / 2, top: Math.min(0, topInset - height / 2), bottom: height / 2 };
+  return {
+    left: -width / 2,
+    right: width / 2,
+    top: Math.min(-BOTTOM_INSET_PX - 1, topInset - height / 2),
+    bottom: height / 2 - BOTTOM_INSET_PX,
+  };
 }
 
 export function fitCamera(positions: readonly LatLon[], viewport: Viewport): Camera {
