@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import type { Language } from '../i18n/languages';
+import { useTranslator } from '../i18n/TranslatorContext';
 import { useIsCompact } from '../theme/CompactContext';
 import { usePalette } from '../theme/ThemeContext';
 import { COMPACT_TEXT_STYLES, TEXT_STYLES, type TextVariant } from '../theme/tokens';
@@ -14,6 +16,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   value: 1.6,
 };
 
+/** `textTransform` ignores the app's language, but Greek capitals drop their accents and Turkish i becomes İ. */
+const SPECIAL_CASING_LANGUAGES: readonly Language[] = ['el', 'tr'];
+
 interface Props extends TextProps {
   readonly variant?: TextVariant;
   readonly color?: string;
@@ -21,9 +26,20 @@ interface Props extends TextProps {
   readonly isCentred?: boolean;
 }
 
-export function Text({ variant = 'body', color, isSecondary, isCentred, style, ...textProps }: Props): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  isSecondary,
+  isCentred,
+  style,
+  children,
+  ...textProps
+}: Props): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompact();
+  const { language } = useTranslator();
+  const needsLocalUpperCase =
+    variant === 'label' && typeof children === 'string' && SPECIAL_CASING_LANGUAGES.includes(language);
   const defaultColor = isSecondary || variant === 'label' ? palette.secondaryText : palette.text;
   return (
     <NativeText
@@ -36,6 +52,8 @@ export function Text({ variant = 'body', color, isSecondary, isCentred, style, .
         isCentred && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {needsLocalUpperCase ? children.toLocaleUpperCase(language) : children}
+    </NativeText>
   );
 }
