@@ -24,7 +24,7 @@ export interface DemoStay extends Partial<EntryText> {
 // prettier-ignore
 export const DEMO_STAYS: readonly DemoStay[] = [
   {
-    daysAgo: 2, startHour: 18.55, durationH: 13.67, offset: { x: 70, y: -45 }, weatherKind: 'shift', depthM: 6,
+    daysAgo: 2, startHour: 18.55, durationH: 13.67, offset: { x: -32, y: 42 }, weatherKind: 'shift', depthM: 6,
     isClassic: true, hasDrop: true, incident: 'offer', placeName: 'Demo Bay',
     notes: 'Sand in 6 m, set first time. Some swell after the wind went round. Good landing at the north beach.',
     manoeuvre: 'Came in between the buoys, dropped on a pale patch and dug in at 1,500 rpm.',

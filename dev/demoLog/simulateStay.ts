@@ -16,8 +16,10 @@ import type { DemoStay } from './demoStays';
 const BOAT_LENGTH_M = 10;
 const SCOPE_RATIO = 5;
 const MINUTE_MS = 60_000;
-/** The simulator gives a fix every 5 s, and a thinned track has one every 30 s. */
-const THINNING_FACTOR = 6;
+/** A stay is simulated at half its duration and stretched, which halves the time that the scenario takes. */
+const TIME_STRETCH = 2;
+/** The interval of a thinned track. */
+const FIX_INTERVAL_S = 30;
 const FALL_BACK_FIX_COUNT = 36;
 const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 48 };
 
@@ -31,20 +33,21 @@ export interface SimulatedStay {
 }
 
 function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix[] {
-  const { fixes } = simulateNight({
+  const night = simulateNight({
     seed: stay.daysAgo,
     weatherKind: stay.weatherKind,
     failureKind: 'none',
-    durationS: stay.durationH * 3600,
-    changeTimeS: stay.incident === 'drag' ? DRAG.startS - 900 : undefined,
+    durationS: (stay.durationH * 3600) / TIME_STRETCH,
+    changeTimeS: stay.incident === 'drag' ? DRAG.startS / TIME_STRETCH - 600 : undefined,
     boat: { boatLengthM: BOAT_LENGTH_M, depthM: stay.depthM, chainM: stay.depthM * SCOPE_RATIO },
   });
+  const fixes = night.fixes.map((fix) => ({ ...fix, timeS: fix.timeS * TIME_STRETCH }));
   // The anchor drags downwind and sets again, which the simulator's own failure never does.
-  const downwind = (stay.incident === 'drag' && fixes[DRAG.startS / 5]) || { x: 1, y: 0 };
+  const downwind = (stay.incident === 'drag' && fixes.find((fix) => fix.timeS >= DRAG.startS)) || { x: 1, y: 0 };
   // The receiver's outliers are left out: at this density they would dominate the picture.
   const maxPlausibleDistanceM = stay.depthM * SCOPE_RATIO + BOAT_LENGTH_M + 4;
   return fixes
-    .filter(({ x, y }, index) => index % THINNING_FACTOR === 0 && Math.hypot(x, y) < maxPlausibleDistanceM)
+    .filter(({ timeS, x, y }) => timeS % FIX_INTERVAL_S === 0 && Math.hypot(x, y) < maxPlausibleDistanceM)
     .map(({ timeS, x, y, accuracyM, speedMs }) => {
       const dragM = stay.incident === 'drag' ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMs : 0;
       const scale = Math.min(dragM, DRAG.distanceM) / Math.hypot(downwind.x, downwind.y);

@@ -1,9 +1,11 @@
 import type { LatLon } from '../geo/geodesy';
+import type { Range } from '../limits';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 
 const SAMPLE_COUNT = 180;
 const PAGE_SIZE = 1_000;
+const MINUTE_MS = 60_000;
 
 /** Reads points at even times and at each alarm. Each is one index lookup, so the cost is the same for any duration. */
 export function readTrackSample(sql: SqlExecutor, watchId: string): Promise<LatLon[]> {
@@ -42,4 +44,45 @@ export async function readMeanAccuracyM(sql: SqlExecutor, watchId: string): Prom
     [watchId, PAGE_SIZE],
   );
   return row?.meanM ?? 0;
+}
+
+export async function readLastPointTimeMs(sql: SqlExecutor, watchId: string): Promise<number | null> {
+  const [row] = await sql.query<{ t: number | null }>('SELECT max(t) AS t FROM TrackPoint WHERE watchId = ?', [
+    watchId,
+  ]);
+  return row?.t ?? null;
+}
+
+export function readFallBack(sql: SqlExecutor, watchId: string, startedAtMs: number): Promise<TimedPosition[]> {
+  return sql.query('SELECT t AS timeMs, lat, lon FROM TrackPoint WHERE watchId = ? AND t < ? ORDER BY t', [
+    watchId,
+    startedAtMs,
+  ]);
+}
+
+/** Reads, in pages, the point of each minute of `timeRangeMs` that lies farthest from `centre`. */
+export async function readFarthestPerMinute(
+  sql: SqlExecutor,
+  watchId: string,
+  centre: LatLon,
+  timeRangeMs: Range,
+): Promise<TimedPosition[]> {
+  // Squared equirectangular distances rank the points. Beside max(), SQLite takes `id` from the row of the maximum.
+  const squaredLonScale = Math.cos((centre.lat * Math.PI) / 180) ** 2;
+  const pages: TimedPosition[][] = [];
+  for (let fromMs = timeRangeMs.min; fromMs <= timeRangeMs.max; fromMs += PAGE_SIZE * MINUTE_MS) {
+    const page = await sql.query<TimedPosition>(
+      `WITH RECURSIVE Minute (startT) AS (SELECT ?2 UNION ALL SELECT startT + ?3 FROM Minute LIMIT ?4)
+       SELECT t AS timeMs, lat, lon FROM Minute JOIN TrackPoint ON id = (
+         SELECT id FROM (
+           SELECT id, max((lat - ?5) * (lat - ?5) + (lon - ?6) * (lon - ?6) * ?7)
+           FROM TrackPoint WHERE watchId = ?1 AND t >= startT AND t < startT + ?3
+         )
+       )
+       ORDER BY t`,
+      [watchId, fromMs, MINUTE_MS, PAGE_SIZE, centre.lat, centre.lon, squaredLonScale],
+    );
+    pages.push(page);
+  }
+  return pages.flat();
 }

@@ -38,3 +38,9 @@ export function foldText(text: string): string {
 export function getEntryName({ placeName, startPosition }: Pick<EntrySummary, 'placeName' | 'startPosition'>): string {
   return placeName.trim() || formatPosition(startPosition, 1);
 }
+
+/** The name for a heading. A position gets no-break spaces, so that it wraps only between latitude and longitude. */
+export function getEntryTitle(entry: Pick<EntrySummary, 'placeName' | 'startPosition'>): string {
+  const name = getEntryName(entry);
+  return entry.placeName.trim() ? name : name.replace(/([°′]) /g, '$1\u00a0');
+}

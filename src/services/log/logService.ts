@@ -3,14 +3,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion';
-import { readEntryRecord, readSummaries } from '../../lib/db/logRepository';
+import { readSummaries } from '../../lib/db/logRepository';
+import { readLogEntry } from '../../lib/db/readLogEntry';
 import { thinTracks } from '../../lib/db/thinTracks';
-import { readMeanAccuracyM, readTrackSample } from '../../lib/db/trackQueries';
-import { readTrack } from '../../lib/db/watchRepository';
+import { readTrackSample } from '../../lib/db/trackQueries';
 import type { LatLon } from '../../lib/geo/geodesy';
-import { computeMaxDistanceM } from '../../lib/log/replay';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
-import { createDisplayTrack } from '../../lib/track/displayTrack';
 import type { ServiceContext } from '../serviceContext';
 import { createEntryTextWriter, type EntryTextWriter } from './entryTextWriter';
 import { createGpxExport, type GpxExport } from './gpxExport';
@@ -63,21 +61,6 @@ export function createLogService(context: ServiceContext): LogService {
     });
   }
 
-  async function readEntry(logEntryId: string): Promise<LogEntry | null> {
-    const record = await readEntryRecord(database, logEntryId);
-    if (!record) return null;
-    const points = await readTrack(database, record.watchId, 0);
-    const fallBack = points.filter((point) => point.timeMs < record.startedAtMs);
-    const watchPoints = points.slice(fallBack.length);
-    return {
-      ...record,
-      fallBack,
-      track: createDisplayTrack(watchPoints),
-      maxDistanceM: computeMaxDistanceM(record, watchPoints),
-      meanAccuracyM: await readMeanAccuracyM(database, record.watchId),
-    };
-  }
-
   return {
     ...createGpxExport(context),
     store,
@@ -87,7 +70,7 @@ export function createLogService(context: ServiceContext): LogService {
     saveText: texts.saveText,
     getUnsavedText: texts.getUnsavedText,
     listEntries: (searchText = '') => readSummaries(database, searchText),
-    readEntry,
+    readEntry: (logEntryId) => readLogEntry(database, logEntryId),
     readThumbnailTrack: (watchId) => readTrackSample(database, watchId),
     async deleteEntry(logEntryId) {
       await markEntryDeleted(database, logEntryId);

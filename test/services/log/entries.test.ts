@@ -112,6 +112,12 @@ describe('entry', () => {
     expect(Math.max(...vertices.map((vertex) => computeDistanceM(CENTRE, vertex)))).toBeCloseTo(140);
   });
 
+  test('of several days is drawn as one unbroken line', async () => {
+    await addEntry(phone, 'a', { startedAtMs: START_TIME_MS - 2 * DAY_MS, durationMs: 2 * DAY_MS });
+    const { track, endedAtMs } = await log.readEntry('a');
+    expect(track.recent.at(-1)).toMatchObject({ segmentIndex: 0, timeMs: endedAtMs });
+  });
+
   test('ignores a single bad fix in its greatest distance', async () => {
     await addEntry(phone, 'a', { getDistanceM: (index) => ({ 3: 90, 7: 30, 8: 30 })[index] ?? 20 });
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(30);

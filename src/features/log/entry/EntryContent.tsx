@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import { ScreenContent } from '../../../ui/Screen';
 import { StatusPill } from '../../../ui/StatusPill';
 import { Text } from '../../../ui/Text';
+import { PositionButton } from '../../position/PositionButton';
 import { describeOutcome } from '../describeOutcome';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { EntryFigures } from './EntryFigures';
@@ -64,6 +65,7 @@ export function EntryContent({ entry, text, onEditNotes, onOpen }: Props): React
         {notes === '' && <Button label={t('entry.addNotes')} icon="note-edit-outline" onPress={onEditNotes} />}
         <Button label={t('photo.add')} icon="camera-outline" onPress={() => onOpen({ name: 'addPhoto' })} />
       </ButtonRow>
+      <PositionButton label={t('entry.anchorPosition')} position={entry.circle.centre} />
       <SetupSection entry={entry} />
       <View style={styles.block}>
         <Button

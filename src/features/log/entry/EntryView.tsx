@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { getEntryName } from '../../../lib/log/entryText';
+import { getEntryTitle } from '../../../lib/log/entryText';
 import type { EntryText, LogEntry } from '../../../lib/log/types';
 import { useServices } from '../../../services/ServicesContext';
 import { FullScreenOverlay } from '../../../ui/FullScreenOverlay';
@@ -32,7 +32,7 @@ export function EntryView({ entry, isInitiallyEditing }: Props): ReactElement {
   const [editedField, setEditedField] = useState<keyof EntryText | null>(isInitiallyEditing ? 'placeName' : null);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
-  const name = getEntryName({ ...entry, ...draft.text });
+  const name = getEntryTitle({ ...entry, ...draft.text });
 
   if (editedField) return <EntryEditor draft={draft} focusedField={editedField} onClose={() => setEditedField(null)} />;
   return (

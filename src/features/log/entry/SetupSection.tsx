@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getCircleAt } from '../../../lib/log/replay';
 import type { EntryRecord } from '../../../lib/log/types';
-import { SPACING } from '../../../theme/tokens';
 import { Section } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
-import { PositionButton } from '../../position/PositionButton';
 
-/** The values that the watch started with, and the final centre. */
+/** The values that the watch started with. */
 export function SetupSection({ entry }: { readonly entry: EntryRecord }): ReactElement {
   const { t, formatLength, formatExactLength, formatBearing } = useTranslator();
   const { mode, boatLengthM, bearingDeg, chainM, depthM } = entry.setup;
@@ -25,9 +22,6 @@ export function SetupSection({ entry }: { readonly entry: EntryRecord }): ReactE
 
   return (
     <Section title={t('entry.setup')}>
-      <View style={styles.position}>
-        <PositionButton label={t('entry.anchorPosition')} position={entry.circle.centre} />
-      </View>
       {rows.map(
         ([title, value]) =>
           value !== null && (
@@ -39,7 +33,3 @@ export function SetupSection({ entry }: { readonly entry: EntryRecord }): ReactE
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  position: { paddingVertical: SPACING.sm },
-});

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { getEntryName } from '../../../lib/log/entryText';
+import { getEntryTitle } from '../../../lib/log/entryText';
 import { getDurationMs } from '../../../lib/log/totals';
 import type { EntrySummary } from '../../../lib/log/types';
 import { usePalette } from '../../../theme/ThemeContext';
@@ -21,7 +21,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { readonly entry: En
   const translator = useTranslator();
   const palette = usePalette();
   const navigation = useNavigation();
-  const name = getEntryName(entry);
+  const name = getEntryTitle(entry);
   const date = translator.formatDate(entry.startedAtMs, 'day');
   const duration = translator.formatDuration(getDurationMs(entry, useMinuteClock()));
   const outcome = describeOutcome(entry, translator);
