@@ -20,9 +20,8 @@ export interface TimedPosition extends LatLon {
   readonly timeMs: number;
 }
 
-/** Every comparison is false for NaN, so non-finite coordinates are rejected too. */
-export function isWellFormedFix(fix: RawFix): boolean {
-  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && Number.isFinite(fix.timeMs);
+export function isWellFormedFix({ lat, lon, timeMs }: RawFix): boolean {
+  return [lat, lon, timeMs].every(Number.isFinite) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
 /** Returns null if the accuracy is missing, not positive or above `MAX_ACCURACY_M`. A negative speed is unknown. */

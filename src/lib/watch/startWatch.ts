@@ -35,10 +35,12 @@ export function startWatch({ id, logEntryId, setup, settings, fix, nowMs }: Watc
     fixReceivedAtMs: nowMs,
     // Fixes from before the start are dropped like repeats.
     lastFixTimeMs: nowMs - 1,
+    lastRawFixTimeMs: null,
     nextSampleTimeMs: nowMs,
     alarms: {},
     silencedUntilMs: {},
     pause: null,
+    countStartTimeMs: nowMs,
     outsideCount: 0,
     isApproachArmed: false,
     approachCount: 0,

@@ -88,11 +88,15 @@ export interface WatchState {
   readonly fixReceivedAtMs: number;
   /** Timestamp of the latest evaluated fix, usable or not. */
   readonly lastFixTimeMs: number;
+  /** The same fix's timestamp as the receiver reported it. */
+  readonly lastRawFixTimeMs: number | null;
   readonly nextSampleTimeMs: number;
 
   readonly alarms: Readonly<Partial<Record<AlarmKind, Alarm>>>;
   readonly silencedUntilMs: Readonly<Partial<Record<AlarmKind, number>>>;
   readonly pause: { readonly reason: PauseReason; readonly untilMs: number } | null;
+  /** End of the latest pause or suspension, or time of the latest circle change. */
+  readonly countStartTimeMs: number;
 
   readonly outsideCount: number;
 

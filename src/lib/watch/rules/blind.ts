@@ -6,7 +6,7 @@ export const NO_FIX_TIMEOUT_MS = 60_000;
 const POOR_ACCURACY_TIMEOUT_MS = 120_000;
 
 export function restartBlindDeadlines(draft: WatchDraft, timeMs: number): void {
-  draft.noFixDeadlineMs = timeMs + NO_FIX_TIMEOUT_MS;
+  draft.noFixDeadlineMs = Math.max(draft.noFixDeadlineMs, timeMs + NO_FIX_TIMEOUT_MS);
   draft.poorAccuracyDeadlineMs = null;
 }
 

@@ -1,5 +1,5 @@
 import { raiseAlarm, recordChange, resetAlarm } from '../draft';
-import { FIX_INTERVAL_MS } from '../fix';
+import { FIX_INTERVAL_MS, isFresh, type Fix } from '../fix';
 import { isBoatOutside } from '../geometry';
 import type { WatchDraft, WatchState } from '../types';
 import { restartApproach } from './approach';
@@ -12,8 +12,9 @@ const MIN_WALKING_DURATION_MS = 30_000;
 const NO_STEP_TIMEOUT_MS = 120_000;
 const MAX_SUSPENSION_MS = 30 * 60_000;
 
-export function trackWalkingSpeed(draft: WatchDraft): void {
-  const { speedMs, timeMs } = draft.fix;
+/** Call it while `draft.fix` is still the previous fix: the speed during a gap is unknown. */
+export function trackWalkingSpeed(draft: WatchDraft, { speedMs, timeMs }: Fix): void {
+  if (!isFresh(draft.fix.timeMs, timeMs)) draft.walkingSpeedSinceMs = null;
   const isWalkingSpeed = speedMs !== null && speedMs >= MIN_WALKING_SPEED_MS && speedMs <= MAX_WALKING_SPEED_MS;
   draft.walkingSpeedSinceMs = isWalkingSpeed ? (draft.walkingSpeedSinceMs ?? timeMs) : null;
 }
@@ -65,6 +66,7 @@ export function evaluateSuspension(draft: WatchDraft): void {
 export function endSuspension(draft: WatchDraft): void {
   if (!draft.suspension) return;
   draft.suspension = null;
+  draft.countStartTimeMs = draft.nowMs;
   resetAlarm(draft, 'suspended');
   restartApproach(draft);
   recordChange(draft, 'resumed', draft.nowMs);

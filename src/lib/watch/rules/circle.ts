@@ -12,6 +12,7 @@ export function changeCircle(draft: WatchDraft, circle: Circle, kind: CircleChan
 
   draft.previousCircle = kind === 'changeUndone' ? null : draft.circle;
   draft.circle = circle;
+  draft.countStartTimeMs = draft.nowMs;
   draft.offer = null;
   draft.lastChimeDistanceM = null;
   restartApproach(draft);

@@ -22,6 +22,7 @@ export function startPause(draft: WatchDraft, reason: PauseReason): void {
 export function endPause(draft: WatchDraft, timeMs: number): void {
   if (!draft.pause) return;
   draft.pause = null;
+  draft.countStartTimeMs = timeMs;
   restartApproach(draft);
   restartBlindDeadlines(draft, timeMs);
   recordChange(draft, 'resumed', timeMs);

@@ -1,0 +1,72 @@
+import { createTestWatch, INSIDE_M, MINUTE_MS } from '../../support/testWatch';
+
+function reportLevels(watch, levelsPct, isCharging = false) {
+  for (const levelPct of levelsPct) watch.sendEvent('battery', { levelPct, isCharging });
+}
+
+const listSounds = (watch) => watch.listAlarms('battery').map(({ sound }) => sound);
+
+test.each([
+  [[21], []],
+  [[21, 20, 19, 11], ['chime']],
+  [
+    [20, 10, 9],
+    ['chime', 'repeating'],
+  ],
+  [[8], ['repeating']],
+])('levels of %p percent raise %p', (levelsPct, expectedSounds) => {
+  const watch = createTestWatch();
+  reportLevels(watch, levelsPct);
+  expect(listSounds(watch)).toEqual(expectedSounds);
+});
+
+test('raises nothing while charging', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [20, 5], true);
+  expect(listSounds(watch)).toEqual([]);
+});
+
+test('stops when the charger is connected', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [9]);
+  reportLevels(watch, [9], true);
+  expect(watch.listSoundingKinds()).toEqual([]);
+});
+
+test.each([
+  [8, []],
+  [7, ['battery']],
+])('acknowledged at 10 percent, %i percent sounds %p', (levelPct, expectedKinds) => {
+  const watch = createTestWatch();
+  reportLevels(watch, [10]);
+  watch.sendEvent('acknowledge');
+  watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M);
+  reportLevels(watch, [levelPct]);
+  expect(watch.listSoundingKinds()).toEqual(expectedKinds);
+});
+
+test('sounds at 10 percent after the chime was acknowledged at 11', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [11]);
+  watch.sendEvent('acknowledge');
+  reportLevels(watch, [10]);
+  expect(watch.listSoundingKinds()).toEqual(['battery']);
+});
+
+test.each([
+  [19, ['chime']],
+  [60, ['chime', 'chime']],
+])('after charging to %i percent the chimes are %p', (chargedLevelPct, expectedSounds) => {
+  const watch = createTestWatch();
+  reportLevels(watch, [19]);
+  reportLevels(watch, [chargedLevelPct], true);
+  reportLevels(watch, [19]);
+  expect(listSounds(watch)).toEqual(expectedSounds);
+});
+
+test('keeps detecting a drag during a battery alarm', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [5]);
+  watch.feedFixes(5, 60);
+  expect(watch.listSoundingKinds()).toEqual(['drag', 'battery']);
+});

@@ -1,0 +1,134 @@
+import { createDraggingWatch, createTestWatch, INSIDE_M, MINUTE_MS, OUTSIDE_M } from '../../support/testWatch';
+
+/** Each fix is followed by a poll of the pedometer, as in the service. */
+function feedSteps(watch, fixCount, recentStepCount, distanceM = INSIDE_M, speedMs = 0.1) {
+  for (let index = 0; index < fixCount; index += 1) {
+    watch.feedFixes(1, distanceM, { speedMs });
+    watch.sendEvent('steps', { recentStepCount });
+  }
+}
+
+/** The steps stay in the 20 s window for four polls, so the last one lies 15 s in the past. */
+function createSuspendedWatch() {
+  const watch = createTestWatch();
+  feedSteps(watch, 4, 20);
+  return watch;
+}
+
+function createWatchAskingToRecentre() {
+  const watch = createSuspendedWatch();
+  watch.sendEvent('acknowledge');
+  watch.feedFixesFor(2 * MINUTE_MS, OUTSIDE_M);
+  return watch;
+}
+
+test.each([
+  [14, 'active'],
+  [15, 'suspended'],
+])('with %i steps in 20 s the watch is %s', (stepCount, expectedStatus) => {
+  const watch = createTestWatch();
+  feedSteps(watch, 1, stepCount);
+  expect(watch.getStatus()).toBe(expectedStatus);
+});
+
+test.each([
+  [0.7, 30, 3, 'suspended'],
+  [2.5, 30, 3, 'suspended'],
+  [1.2, 25, 3, 'active'],
+  [0.6, 60, 3, 'active'],
+  [2.6, 60, 3, 'active'],
+  [1.2, 60, 0, 'active'],
+])('at %d m/s for %i s with %i steps the watch is %s', (speedMs, durationS, stepCount, expectedStatus) => {
+  const watch = createTestWatch();
+  feedSteps(watch, 1 + durationS / 5, stepCount, INSIDE_M, speedMs);
+  expect(watch.getStatus()).toBe(expectedStatus);
+});
+
+test('does not count a gap in the fixes as time at walking speed', () => {
+  const watch = createTestWatch();
+  feedSteps(watch, 1, 0, INSIDE_M, 1.2);
+  watch.moveClock(40_000);
+  feedSteps(watch, 1, 2, INSIDE_M, 1.2);
+  expect(watch.getStatus()).toBe('active');
+});
+
+test.each([false, true])('does not suspend in the alarm state (acknowledged: %p)', (isAcknowledged) => {
+  const watch = createDraggingWatch();
+  if (isAcknowledged) watch.sendEvent('acknowledge');
+  feedSteps(watch, 10, 30, OUTSIDE_M, 1.2);
+  expect(watch.state.suspension).toBeNull();
+});
+
+test('raises no drag alarm while suspended', () => {
+  const watch = createSuspendedWatch();
+  feedSteps(watch, 20, 20, OUTSIDE_M);
+  expect(watch.listAlarms('drag')).toEqual([]);
+});
+
+test('sounds while the suspension is unacknowledged', () => {
+  const watch = createSuspendedWatch();
+  feedSteps(watch, 60, 20);
+  expect(watch.listSoundingKinds()).toEqual(['suspended']);
+});
+
+test('stays silent for the rest of an acknowledged suspension', () => {
+  const watch = createSuspendedWatch();
+  watch.sendEvent('acknowledge');
+  feedSteps(watch, 60, 20, OUTSIDE_M);
+  expect(watch.listSoundingKinds()).toEqual([]);
+});
+
+test.each([
+  [115, 'suspended'],
+  [120, 'active'],
+])('%i s after the last step inside the circle the watch is %s', (durationS, expectedStatus) => {
+  const watch = createSuspendedWatch();
+  watch.feedFixesFor((durationS - 15) * 1000, INSIDE_M);
+  expect(watch.getStatus()).toBe(expectedStatus);
+});
+
+test('detects a drag after it has resumed', () => {
+  const watch = createSuspendedWatch();
+  watch.feedFixesFor(2 * MINUTE_MS, INSIDE_M);
+  watch.feedFixes(5, OUTSIDE_M);
+  expect(watch.listSoundingKinds()).toEqual(['drag']);
+});
+
+test('sounds the request to re-centre when the boat is outside after 2 minutes without steps', () => {
+  const watch = createWatchAskingToRecentre();
+  expect([watch.state.suspension.isRecentreRequested, watch.listSoundingKinds()]).toEqual([true, ['suspended']]);
+});
+
+test('sounds the request again 2 minutes after an acknowledgement outside', () => {
+  const watch = createWatchAskingToRecentre();
+  watch.sendEvent('acknowledge');
+  watch.feedFixesFor(2 * MINUTE_MS, OUTSIDE_M);
+  expect(watch.listSoundingKinds()).toEqual(['suspended']);
+});
+
+test('resumes when the request is answered with a reset', () => {
+  const watch = createWatchAskingToRecentre();
+  watch.sendEvent('resetCentre');
+  expect([watch.getStatus(), watch.listSoundingKinds()]).toEqual(['active', []]);
+});
+
+test('resumes when the request is acknowledged and the phone is back inside', () => {
+  const watch = createWatchAskingToRecentre();
+  watch.sendEvent('acknowledge');
+  watch.feedFixes(1, INSIDE_M);
+  expect(watch.getStatus()).toBe('active');
+});
+
+test.each([INSIDE_M, OUTSIDE_M])('sounds again after 30 minutes of steps %i m from the centre', (distanceM) => {
+  const watch = createTestWatch();
+  feedSteps(watch, 1, 20);
+  watch.sendEvent('acknowledge');
+  feedSteps(watch, 360, 20, distanceM);
+  expect(watch.listSoundingKinds()).toEqual(['suspended']);
+});
+
+test('records the start and the end of a suspension', () => {
+  const watch = createSuspendedWatch();
+  watch.feedFixesFor(2 * MINUTE_MS, INSIDE_M);
+  expect(watch.listChangeKinds()).toEqual(['suspended', 'resumed']);
+});

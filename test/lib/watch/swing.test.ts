@@ -1,0 +1,155 @@
+// The analysis is scripted here: these tests cover what the engine does with its results.
+import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { analyseSwing } from '../../../src/lib/swing/analyseSwing';
+import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
+import { CENTRE, createTestWatch, INSIDE_M, MINUTE_MS } from '../../support/testWatch';
+
+jest.mock('../../../src/lib/swing/analyseSwing', () => ({
+  ...jest.requireActual('../../../src/lib/swing/analyseSwing'),
+  analyseSwing: jest.fn(),
+}));
+
+const CREEP = { from: { x: 0, y: 0 }, to: { x: 8, y: 0 }, durationMs: 30 * MINUTE_MS };
+
+beforeEach(() => analyseSwing.mockReset().mockImplementation((history) => ({ history, estimate: null, creep: null })));
+
+function runAnalysis(watch, result) {
+  analyseSwing.mockImplementationOnce((history) => ({ history, estimate: null, creep: null, ...result }));
+  watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M);
+}
+
+function estimateAnchor(watch, eastM, isOfferable = true) {
+  const estimate = { centre: { x: eastM, y: 0 }, fitRadiusM: 25, sweepDeg: 120, residualM: 1, isOfferable };
+  runAnalysis(watch, { estimate });
+}
+
+function createWatchWithOffer() {
+  const watch = createTestWatch();
+  estimateAnchor(watch, 12);
+  return watch;
+}
+
+const answerOffer = (watch, isAccepted, estimateId = watch.state.offer.id) =>
+  watch.sendEvent('answerOffer', { estimateId, isAccepted });
+const getCentreShiftM = (watch) => computeDistanceM(CENTRE, watch.state.circle.centre);
+
+describe('the analysis', () => {
+  test('runs every 5 minutes', () => {
+    createTestWatch().feedFixesFor(32 * MINUTE_MS, INSIDE_M);
+    expect(analyseSwing).toHaveBeenCalledTimes(6);
+  });
+
+  test.each([
+    ['pause', { reason: 'pause' }],
+    ['steps', { recentStepCount: 20 }],
+  ])('gets no fixes from the interval that a %s event starts', (type, fields) => {
+    const watch = createTestWatch();
+    watch.sendEvent(type, fields);
+    watch.feedFixes(10, 30);
+    watch.sendEvent('resume');
+    watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M);
+    const [[, samples]] = analyseSwing.mock.calls;
+    expect(new Set(samples.map(({ x }) => Math.round(x)))).toEqual(new Set([INSIDE_M]));
+  });
+
+  test.each([
+    ['a reset', true, (watch) => watch.sendEvent('resetCentre')],
+    ['a larger radius', true, (watch) => watch.sendEvent('editCircle', { circle: { centre: CENTRE, radiusM: 50 } })],
+    ['a smaller radius', false, (watch) => watch.sendEvent('editCircle', { circle: { centre: CENTRE, radiusM: 35 } })],
+    ['an accepted offer', false, (watch) => answerOffer(watch, true)],
+  ])('after %s restarts: %p', (_name, isRestartExpected, changeCircle) => {
+    const watch = createWatchWithOffer();
+    const { swingHistory } = watch.state;
+    changeCircle(watch);
+    expect(watch.state.swingHistory !== swingHistory).toBe(isRestartExpected);
+  });
+});
+
+describe('an offer', () => {
+  test.each([
+    [4.9, false],
+    [5.1, true],
+  ])('for an estimate %d m from the centre is made: %p', (eastM, isOffered) => {
+    const watch = createTestWatch();
+    estimateAnchor(watch, eastM);
+    expect(watch.listRecords('estimate')).toMatchObject([{ isOffered }]);
+  });
+
+  test('is not made for a doubtful estimate', () => {
+    const watch = createTestWatch();
+    estimateAnchor(watch, 12, false);
+    expect(watch.state.offer).toBeNull();
+  });
+
+  test('raises no alarm', () => {
+    expect(getDisplayedAlarm(createWatchWithOffer().state)).toBeNull();
+  });
+
+  test('leaves the centre unchanged while it is unanswered', () => {
+    const watch = createWatchWithOffer();
+    watch.feedFixesFor(20 * MINUTE_MS, INSIDE_M);
+    expect([watch.state.offer === null, getCentreShiftM(watch)]).toEqual([false, 0]);
+  });
+
+  test.each([
+    [true, 12],
+    [false, 0],
+  ])('answered with %p moves the centre %i m', (isAccepted, expectedShiftM) => {
+    const watch = createWatchWithOffer();
+    answerOffer(watch, isAccepted);
+    expect(getCentreShiftM(watch)).toBeCloseTo(expectedShiftM);
+  });
+
+  test('is repeated only after the estimate has moved more than 10 m from the last offer', () => {
+    const watch = createWatchWithOffer();
+    answerOffer(watch, false);
+    for (const eastM of [12, 17, 21.9, 22.1]) estimateAnchor(watch, eastM);
+    expect(watch.listRecords('estimate').map(({ isOffered }) => isOffered)).toEqual([true, false, false, false, true]);
+  });
+
+  test('ignores an answer to an offer that has been replaced', () => {
+    const watch = createWatchWithOffer();
+    const replacedId = watch.state.offer.id;
+    estimateAnchor(watch, 25);
+    answerOffer(watch, true, replacedId);
+    expect(getCentreShiftM(watch)).toBe(0);
+  });
+
+  test('can be undone after acceptance', () => {
+    const watch = createWatchWithOffer();
+    answerOffer(watch, true);
+    watch.sendEvent('undoCircleChange');
+    expect(getCentreShiftM(watch)).toBe(0);
+  });
+
+  test('is withdrawn when the anchor creeps', () => {
+    const watch = createWatchWithOffer();
+    runAnalysis(watch, { creep: CREEP });
+    expect(watch.state.offer).toBeNull();
+  });
+});
+
+describe('a creep alarm', () => {
+  test('sounds until it is acknowledged', () => {
+    const watch = createTestWatch();
+    runAnalysis(watch, { creep: CREEP });
+    watch.feedFixesFor(20 * MINUTE_MS, INSIDE_M);
+    expect([watch.getStatus(), watch.listSoundingKinds()]).toEqual(['alarm', ['creep']]);
+  });
+
+  test('stays silent after an acknowledgement', () => {
+    const watch = createTestWatch();
+    runAnalysis(watch, { creep: CREEP });
+    watch.sendEvent('acknowledge');
+    watch.feedFixesFor(20 * MINUTE_MS, INSIDE_M);
+    expect([watch.getStatus(), watch.listSoundingKinds()]).toEqual(['active', []]);
+  });
+
+  test('returns at the next detection', () => {
+    const watch = createTestWatch();
+    runAnalysis(watch, { creep: CREEP });
+    watch.sendEvent('acknowledge');
+    runAnalysis(watch, { creep: CREEP });
+    expect(watch.listSoundingKinds()).toEqual(['creep']);
+  });
+});

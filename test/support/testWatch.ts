@@ -1,0 +1,88 @@
+// The watch engine alone, with a clock and the list of its records.
+import { computeDestination } from '../../src/lib/geo/geodesy';
+import { DEFAULT_SETTINGS, selectWatchSettings } from '../../src/lib/settings';
+import { reduceWatch } from '../../src/lib/watch/reduceWatch';
+import { getWatchStatus, listPendingAlarms } from '../../src/lib/watch/selectors';
+import { startWatch } from '../../src/lib/watch/startWatch';
+
+export const CENTRE = { lat: 54.47, lon: 11.98 };
+export const START_TIME_MS = Date.UTC(2026, 6, 21, 18, 0);
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+/** The default watch has a 40 m radius, a 32 m approach threshold and a 50 m alarm radius. */
+export const INSIDE_M = 10;
+export const OUTSIDE_M = 60;
+
+export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM = 0, settings = {} } = {}) {
+  let deviceTimeMs = START_TIME_MS;
+  const createFix = (distanceM, { bearingDeg = 90, ...overrides } = {}) => ({
+    ...computeDestination(centre, distanceM, bearingDeg),
+    timeMs: deviceTimeMs,
+    accuracyM: 5,
+    speedMs: 0.1,
+    ...overrides,
+  });
+  const start = startWatch({
+    id: 'watch',
+    logEntryId: 'entry',
+    setup: { mode: 'simple', circle: { centre, radiusM }, bearingDeg: null, chainM: null, depthM: null },
+    settings: { ...selectWatchSettings(DEFAULT_SETTINGS), ...settings },
+    fix: createFix(startDistanceM),
+    nowMs: deviceTimeMs,
+  });
+
+  const watch = {
+    state: start.state,
+    /** The records since the start. */
+    records: [],
+    createFix,
+    getTimeMs: () => deviceTimeMs,
+    /** Moves the device clock, in either direction, without an event. */
+    moveClock(durationMs) {
+      deviceTimeMs += durationMs;
+    },
+    sendEvent(type, fields = {}) {
+      const { state, records } = reduceWatch(watch.state, { type, ...fields }, deviceTimeMs);
+      watch.state = state;
+      watch.records.push(...records);
+    },
+    deliverFixes: (fixes) => watch.sendEvent('fixes', { fixes }),
+    /** Delivers `count` fixes, each after 5 s. */
+    feedFixes(count, distanceM, overrides = {}) {
+      for (let index = 0; index < count; index += 1) {
+        watch.moveClock(5000);
+        watch.deliverFixes([createFix(distanceM, overrides)]);
+      }
+    },
+    feedFixesFor: (durationMs, distanceM, overrides = {}) => watch.feedFixes(durationMs / 5000, distanceM, overrides),
+    /** Lets 5 s pass for each of `distancesM`, and returns the fixes without delivering them. */
+    collectFixes: (distancesM) =>
+      distancesM.map((distanceM) => {
+        watch.moveClock(5000);
+        return createFix(distanceM);
+      }),
+    tickAfter(durationMs) {
+      watch.moveClock(durationMs);
+      watch.sendEvent('tick');
+    },
+    getStatus: () => getWatchStatus(watch.state),
+    listSoundingKinds: () =>
+      listPendingAlarms(watch.state)
+        .filter(({ sound }) => sound === 'repeating')
+        .map(({ kind }) => kind),
+    listRecords: (type) => watch.records.filter((record) => record.type === type),
+    listAlarms: (kind) =>
+      watch
+        .listRecords('alarmRaised')
+        .map(({ alarm }) => alarm)
+        .filter((alarm) => alarm.kind === kind),
+    listChangeKinds: () => watch.listRecords('change').map(({ kind }) => kind),
+  };
+  return watch;
+}
+
+export function createDraggingWatch() {
+  const watch = createTestWatch();
+  watch.feedFixes(5, OUTSIDE_M);
+  return watch;
+}
