@@ -66,8 +66,9 @@ async function runInTransaction<Result>(
   connection: SqlConnection,
   work: (sql: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
-  await connection.run('BEGIN IMMEDIATE');
   try {
+    // BEGIN fails if an earlier ROLLBACK left its transaction open; the ROLLBACK below then frees the connection.
+    await connection.run('BEGIN IMMEDIATE');
     const result = await work(connection);
     await connection.run('COMMIT');
     return result;
