@@ -25,6 +25,8 @@ export interface FakeNotifier extends AlarmNotifier {
   listScheduled(): ScheduledNotification[];
   getLabels(): NotificationLabels | null;
   presentDueNotifications(): void;
+  /** What Android does when it boots: the tray is empty, and whatever fell due while it was off does not fire. */
+  restoreAfterReboot(): void;
   pressAcknowledge(): Promise<void>;
 }
 
@@ -85,6 +87,16 @@ export function createFakeNotifier(clock: FakeClock, phone: PhoneStore): FakeNot
         if (notification.trigger?.repeats) scheduleNotification(notification, notification.trigger.delayS);
         else scheduled.delete(notification.id);
         presentNotification(notification);
+      }
+    },
+    restoreAfterReboot() {
+      tray.setState({ notifications: [] });
+      for (const notification of scheduled.values()) {
+        const { id, trigger, dueAtElapsedMs } = notification;
+        const overdueS = (clock.getElapsedMs() - dueAtElapsedMs) / 1000;
+        if (overdueS < 0) continue;
+        if (trigger?.repeats) scheduleNotification(notification, trigger.delayS - (overdueS % trigger.delayS));
+        else scheduled.delete(id);
       }
     },
     pressAcknowledge: async () => acknowledgeListener?.(),

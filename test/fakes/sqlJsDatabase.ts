@@ -10,6 +10,8 @@ export interface MemoryDatabase {
   /** Reads past the app's own queue, for assertions. */
   selectRows<Row = Record<string, SqlValue>>(sql: string, parameters?: readonly SqlValue[]): Row[];
   exportFile(): Uint8Array;
+  /** What the death of the process does to an open transaction. */
+  abortTransaction(): void;
 }
 
 export async function createMemoryDatabase(file?: Uint8Array): Promise<MemoryDatabase> {
@@ -29,6 +31,8 @@ export async function createMemoryDatabase(file?: Uint8Array): Promise<MemoryDat
   return {
     selectRows,
     exportFile: () => database.export(),
+    // A savepoint opens a transaction if none is open, so the rollback cannot fail.
+    abortTransaction: () => void database.exec('SAVEPOINT beforeAbort; ROLLBACK'),
     openConnection: async () => ({
       run: async (sql, parameters) => void selectRows(sql, parameters),
       query: async (sql, parameters) => selectRows(sql, parameters),

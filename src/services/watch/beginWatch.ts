@@ -12,6 +12,7 @@ import { startWatch } from '../../lib/watch/startWatch';
 import type { WatchSetup, WatchState } from '../../lib/watch/types';
 import type { ServiceContext } from '../serviceContext';
 import { ANCHOR_DROP, DROP_REMINDER_ID } from './dropRecorder';
+import type { WatchOutputs } from './watchOutputs';
 
 export const LAST_SETUP = defineAppValue<LastSetup>('lastSetup');
 
@@ -29,7 +30,11 @@ export function startLocationUpdates({ devices, stores }: ServiceContext): Promi
  * Starts the location task and stores a new watch. It rejects if either fails: a watch that exists only in memory
  * would vanish in silence with the process.
  */
-export async function beginWatch(context: ServiceContext, setup: WatchSetup): Promise<WatchState | StartRefusal> {
+export async function beginWatch(
+  context: ServiceContext,
+  outputs: WatchOutputs,
+  setup: WatchSetup,
+): Promise<WatchState | StartRefusal> {
   const { devices, database, stores, faults } = context;
   if (findAccessGap(await devices.fixSource.getAccess())) return 'noAccess';
   const { fix } = stores.device.getState();
@@ -46,6 +51,8 @@ export async function beginWatch(context: ServiceContext, setup: WatchSetup): Pr
   });
   const { drop } = stores.watch.getState();
   const lastSetup = updateLastSetup(stores.watch.getState().lastSetup, setup);
+  // The watchdog comes first, so that a kill never leaves a stored watch without one.
+  await outputs.ensureWatchdog(state);
   await database.runTransaction(async (sql) => {
     await insertWatch(sql, state, [...(drop ? listDropRecords(drop, state.startedAtMs) : []), ...records]);
     await ANCHOR_DROP.remove(sql);

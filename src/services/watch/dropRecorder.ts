@@ -33,7 +33,9 @@ export function createDropRecorder({
     if (!drop || !isDropRecording(drop, clock.getTimeMs())) return;
     const { t } = stores.settings.getState().translator;
 
-    const delayS = Math.ceil((drop.dropFix.timeMs + DROP_REMINDER_DELAY_MS - clock.getTimeMs()) / 1000);
+    // The elapsed time is negative after a backward clock step.
+    const elapsedMs = Math.max(0, clock.getTimeMs() - drop.dropFix.timeMs);
+    const delayS = Math.ceil((DROP_REMINDER_DELAY_MS - elapsedMs) / 1000);
     if (delayS > 0) {
       const trigger = { delayS, repeats: false };
       const options = { id: DROP_REMINDER_ID, title: t('drop.reminderTitle'), sound: 'chime' as const, trigger };
@@ -55,7 +57,10 @@ export function createDropRecorder({
     async recordFixes(rawFixes) {
       const { drop } = stores.watch.getState();
       if (!drop) return;
-      const fixes = rawFixes.filter(isWellFormedFix).flatMap((rawFix) => toUsableFix(rawFix) ?? []);
+      // A future-dated fix counts as current; its own timestamp would make all later fixes look too early.
+      const fixes = rawFixes
+        .filter(isWellFormedFix)
+        .flatMap((rawFix) => toUsableFix({ ...rawFix, timeMs: Math.min(rawFix.timeMs, clock.getTimeMs()) }) ?? []);
       const extendedDrop = fixes.reduce(appendDropFix, drop);
       if (extendedDrop !== drop) await saveDrop(extendedDrop);
     },

@@ -18,10 +18,14 @@ export async function pollBattery({ devices, faults }: ServiceContext, runner: W
   });
 }
 
-export async function pollLocationAccess({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+/** Resolves to whether access is known to be intact. */
+export async function pollLocationAccess({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<boolean> {
+  let hasAccess = false;
   await faults.runReported('location', async () => {
     const gap = findAccessGap(await devices.fixSource.getAccess());
     const problem = gap && (gap === 'serviceOff' ? 'locationOff' : 'permissionRevoked');
+    hasAccess = !problem;
     await runner.processEvent({ type: 'locationAccess', problem });
   });
+  return hasAccess;
 }

@@ -6,6 +6,8 @@ import { getWatchStatus } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { ServiceContext } from '../serviceContext';
 
+export const STATUS_NOTIFICATION_ID = 'status';
+
 export interface StatusNotification {
   updateStatus(state: WatchState): Promise<void>;
   /** Call it after the notification was removed. */
@@ -24,7 +26,7 @@ export function createStatusNotification({ devices: { notifier }, stores }: Serv
       const body = details.join('\n');
 
       if (postedText === title + body) return;
-      await notifier.schedule('status', body, { id: 'status', title, sound: null, trigger: null });
+      await notifier.schedule('status', body, { id: STATUS_NOTIFICATION_ID, title, sound: null, trigger: null });
       postedText = title + body;
     },
     resetStatus() {

@@ -18,9 +18,14 @@ export function createVolumeOverride({ devices: { volume }, database, faults }: 
   return {
     async raiseVolume() {
       if (state === 'raised') return;
-      const levels = await volume.getLevels();
+      // An alarm must be loud even if the levels cannot be read, and so cannot be restored.
+      const levels = await volume.getLevels().catch((error: unknown) => {
+        faults.reportFault('sound', error);
+        return null;
+      });
       await volume.setLevels({ media: 1, alarm: 1 });
       state = 'raised';
+      if (!levels) return;
       originalLevels = levels;
       await faults.runReported('storage', async () => {
         originalLevels = (await VOLUME_BEFORE_ALARM.read(database)) ?? levels;

@@ -4,7 +4,7 @@ import { getDisplayedAlarm } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { ServiceContext } from '../serviceContext';
 import { createAlarmOutput, type SoundingAlarm } from './alarmOutput';
-import { createStatusNotification } from './statusNotification';
+import { createStatusNotification, STATUS_NOTIFICATION_ID } from './statusNotification';
 import { applyWarningOutput } from './warningOutput';
 import { createWatchdog } from './watchdog';
 
@@ -14,6 +14,10 @@ export interface WatchOutputs {
   applySound(state: WatchState | null): Promise<void>;
   applyWarnings(previousState: WatchState, state: WatchState): Promise<void>;
   applyNotifications(state: WatchState, shouldPostponeWatchdog: boolean): Promise<void>;
+  /** Schedules the watchdog if it may be missing, and otherwise leaves its deadline alone. */
+  ensureWatchdog(state: WatchState): Promise<void>;
+  /** Removes what would claim that a watch runs, and keeps the location task and the reminder of an anchor drop. */
+  releaseWatchOutputs(): Promise<void>;
   /** Leaves no sound, notification, location task or sensor running. */
   releaseOutputs(): Promise<void>;
 }
@@ -40,6 +44,15 @@ export function createWatchOutputs(context: ServiceContext): WatchOutputs {
     async applyNotifications(state, shouldPostponeWatchdog) {
       await runReported('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
       await runReported('notification', () => status.updateStatus(state));
+    },
+    async ensureWatchdog(state) {
+      await runReported('notification', () => watchdog.ensureWatchdog(state));
+    },
+    async releaseWatchOutputs() {
+      await applySound(null);
+      await runReported('notification', () => watchdog.cancelWatchdog());
+      await runReported('notification', () => devices.notifier.cancel(STATUS_NOTIFICATION_ID));
+      status.resetStatus();
     },
     async releaseOutputs() {
       await applySound(null);

@@ -1,4 +1,5 @@
 import { appendToDisplayTrack } from '../../lib/track/displayTrack';
+import { FIX_INTERVAL_MS } from '../../lib/watch/fix';
 import { reduceWatch, type WatchEvent } from '../../lib/watch/reduceWatch';
 import type { WatchState, WatchTransition } from '../../lib/watch/types';
 import type { ServiceContext } from '../serviceContext';
@@ -18,7 +19,8 @@ export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs
   const recorder = createWatchRecorder(context, savedState);
   let state = savedState;
   let isSaved = true;
-  let hasEvaluatedEarlierFix = false;
+  let savedAtMs = savedState.nowMs;
+  let evaluatedFixCount = 0;
 
   function publishTransition({ records }: WatchTransition): void {
     if (state.endedAtMs !== null) return context.stores.watch.setState({ watch: null, track: null });
@@ -37,22 +39,29 @@ export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs
       const transition = reduceWatch(previousState, event, context.devices.clock.getTimeMs());
       state = transition.state;
       const hasEvaluatedFix = state.lastFixTimeMs !== previousState.lastFixTimeMs;
+      if (hasEvaluatedFix) evaluatedFixCount += 1;
 
       // Sound comes first, so that a storage failure never suppresses an alarm.
       await outputs.applySound(state);
       await outputs.applyWarnings(previousState, state);
 
-      const isEndUnsaved = state.endedAtMs !== null && !isSaved;
-      if (isEndUnsaved || hasStoredChange(previousState, state)) isSaved = await recorder.saveTransition(transition);
+      // The watchdog is brought forward first, so that a kill never leaves a resumed watch with that of its pause.
+      if (previousState.pause && !state.pause && state.endedAtMs === null)
+        await outputs.applyNotifications(state, false);
+
+      // A new runtime measures a backward clock step from the stored time, so that time must not fall far behind.
+      if (!isSaved || hasStoredChange(previousState, state) || state.nowMs - savedAtMs >= FIX_INTERVAL_MS) {
+        isSaved = await recorder.saveTransition(transition);
+        savedAtMs = state.nowMs;
+      }
 
       if (state.endedAtMs === null) {
-        // With failing writes and a new runtime for each fix, the outside count would restart for ever in silence.
-        const canDetectDrag = isSaved || hasEvaluatedEarlierFix;
+        // With failing writes, runtimes that die before a full outside count would restart it for ever in silence.
+        const canDetectDrag = isSaved || evaluatedFixCount >= state.settings.consecutiveFixes;
         await outputs.applyNotifications(state, hasEvaluatedFix && canDetectDrag);
       } else if (previousState.endedAtMs === null) {
         await outputs.releaseOutputs();
       }
-      hasEvaluatedEarlierFix ||= hasEvaluatedFix;
 
       publishTransition(transition);
       return hasEvaluatedFix;
@@ -60,7 +69,7 @@ export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs
   };
 }
 
-/** Every record comes with a change of state. The passing of time alone is not worth a write. */
+/** Every record comes with a change of state. A change of the time alone does not count. */
 function hasStoredChange(previousState: WatchState, state: WatchState): boolean {
   return (Object.keys(state) as (keyof WatchState)[]).some(
     (key) => key !== 'nowMs' && state[key] !== previousState[key],

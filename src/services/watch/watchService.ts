@@ -19,6 +19,9 @@ import { pollBattery, pollLocationAccess, pollSteps } from './pollSensors';
 import { createWatchOutputs } from './watchOutputs';
 import { createWatchRunner, type WatchRunner } from './watchRunner';
 
+/** Android can present a notification after the cancel that followed it, so this many ticks repeat Stop's clean-up. */
+const CLEAN_UP_TICK_COUNT = 3;
+
 export type WatchCommand = Exclude<WatchEvent, { type: 'tick' | 'fixes' | 'steps' | 'battery' | 'locationAccess' }>;
 
 /** Every method but `stopAllOutputs` rejects while the database cannot be read. The watchdog then sounds. */
@@ -48,6 +51,8 @@ export function createWatchService(context: ServiceContext, settingsService: Set
   const dropRecorder = createDropRecorder(context);
   let isRestored = false;
   let runner: WatchRunner | null = null;
+  let isLocationRestartDue = false;
+  let cleanUpTickCount = 0;
 
   function runQueued<Result>(work: () => Promise<Result>): Promise<Result> {
     return queue.runExclusive(async () => {
@@ -77,8 +82,13 @@ export function createWatchService(context: ServiceContext, settingsService: Set
   async function releaseOrphans(): Promise<void> {
     const { drop } = stores.watch.getState();
     if (!drop) return outputs.releaseOutputs();
+    await outputs.releaseWatchOutputs();
     if (isDropRecording(drop, devices.clock.getTimeMs())) return;
     await faults.runReported('location', () => devices.fixSource.stopBackgroundUpdates());
+  }
+
+  async function restartLocationUpdates(): Promise<void> {
+    isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(context)));
   }
 
   async function resumeWatch(): Promise<void> {
@@ -91,8 +101,8 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     await active.processEvent({ type: 'changeSettings', settings });
     await pollLocationAccess(context, active);
     // A force-stop or a revoked permission removes the location task and the scheduled notifications.
-    await faults.runReported('location', () => startLocationUpdates(context));
-    await outputs.applyNotifications(active.getState(), true);
+    await restartLocationUpdates();
+    await outputs.ensureWatchdog(active.getState());
   }
 
   async function handleBackgroundFixes(fixes: readonly RawFix[]): Promise<void> {
@@ -109,16 +119,30 @@ export function createWatchService(context: ServiceContext, settingsService: Set
   async function handleTick(): Promise<void> {
     await runner?.processEvent({ type: 'tick' });
     const active = getActiveRunner();
-    if (!active) return outputs.applySound(null);
-    if (!hasFreshFix(active.getState())) await pollLocationAccess(context, active);
+    if (!active) {
+      if (cleanUpTickCount === 0) return outputs.applySound(null);
+      cleanUpTickCount -= 1;
+      return releaseOrphans();
+    }
+    if (hasFreshFix(active.getState())) return;
+    // Location can be switched on from the quick settings, without the app leaving the foreground.
+    if (!(await pollLocationAccess(context, active))) isLocationRestartDue = true;
+    else if (isLocationRestartDue) await restartLocationUpdates();
+  }
+
+  async function sendCommand(command: WatchCommand): Promise<void> {
+    // With no watch, an acknowledgement comes from a notification that a kill during Stop left behind.
+    if (!getActiveRunner()) await releaseOrphans();
+    await runner?.processEvent(command);
+    if (command.type === 'stop') cleanUpTickCount = CLEAN_UP_TICK_COUNT;
   }
 
   async function startWatch(setup: WatchSetup): Promise<'started' | StartRefusal> {
     if (getActiveRunner()) return 'started';
     // Retries saving the end of the previous watch, if that failed.
     await runner?.processEvent({ type: 'tick' });
-    const state = await beginWatch(context, setup).catch(async (error: unknown) => {
-      await releaseOrphans();
+    const state = await beginWatch(context, outputs, setup).catch(async (error: unknown) => {
+      await resumeWatch();
       throw error;
     });
     if (typeof state === 'string') return state;
@@ -139,10 +163,7 @@ export function createWatchService(context: ServiceContext, settingsService: Set
         faults.reportFault('location', error);
         if (runner) await pollLocationAccess(context, runner);
       }),
-    sendCommand: (command) =>
-      runQueued(async () => {
-        await runner?.processEvent(command);
-      }),
+    sendCommand: (command) => runQueued(() => sendCommand(command)),
     markDrop: (fix) =>
       runQueued(async () => {
         if (!getActiveRunner()) await dropRecorder.markDrop(fix);

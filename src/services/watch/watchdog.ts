@@ -12,18 +12,24 @@ const WATCHDOG_ID = 'watchdog';
 const PERIOD_S = NO_FIX_TIMEOUT_MS / 1000;
 /** iOS keeps 64 scheduled notifications, and two series overlap while one replaces the other. */
 const SERIES_LENGTH = 20;
+const FINAL_INDEX = SERIES_LENGTH - 1;
 const SERIES_ID_PATTERN = /^(watchdog_.+)_\d+$/;
 
 export interface Watchdog {
   /** Idempotent unless `shouldPostpone` is set, which restarts the 60 s timeout. */
   updateWatchdog(state: WatchState, shouldPostpone: boolean): Promise<void>;
+  /** Schedules the watchdog unless this runtime already has: after a force-stop it is still listed, but never fires. */
+  ensureWatchdog(state: WatchState): Promise<void>;
+  /** Cancels the repeating notification. */
+  cancelWatchdog(): Promise<void>;
   /** Call it after all notifications were cancelled. */
   resetWatchdog(): void;
 }
 
 export function createWatchdog({ devices: { notifier }, stores }: ServiceContext): Watchdog {
   /** Null until this runtime has asked the operating system. */
-  let scheduledSeriesKeys: string[] | null = null;
+  let scheduledIds: readonly string[] | null = null;
+  let isScheduledByThisRuntime = false;
 
   function scheduleNotification(id: string, delayS: number, repeats: boolean): Promise<void> {
     const { settings, translator } = stores.settings.getState();
@@ -41,47 +47,74 @@ export function createWatchdog({ devices: { notifier }, stores }: ServiceContext
     return [WATCHDOG_ID, toDeviceTimeMs(state, startTimeMs), translator.language, settings.soundId].join('_');
   }
 
+  async function scheduleRepeating(periodS: number): Promise<void> {
+    await scheduleNotification(WATCHDOG_ID, periodS, true);
+    isScheduledByThisRuntime = true;
+    await notifier.dismiss(WATCHDOG_ID);
+  }
+
+  /**
+   * The final notification marks the series for later runtimes. It is scheduled last, which proves that no failure or
+   * kill came in between, and it repeats, which keeps it listed after the whole series has fired.
+   */
   async function scheduleSeries(seriesKey: string, firstDelayS: number): Promise<void> {
-    await Promise.all(
-      listSeriesIds(seriesKey).map((id, index) => scheduleNotification(id, firstDelayS + index * PERIOD_S, false)),
-    );
-    await scheduleNotification(WATCHDOG_ID, firstDelayS + SERIES_LENGTH * PERIOD_S, true);
+    const getDelayS = (index: number): number => firstDelayS + index * PERIOD_S;
+    const singleIds = listSeriesIds(seriesKey).slice(0, FINAL_INDEX);
+    await Promise.all(singleIds.map((id, index) => scheduleNotification(id, getDelayS(index), false)));
+    await scheduleRepeating(getDelayS(SERIES_LENGTH));
+    await scheduleNotification(getSeriesId(seriesKey, FINAL_INDEX), getDelayS(FINAL_INDEX), true);
+  }
+
+  async function applySchedule(state: WatchState, mode: 'keep' | 'postpone' | 'replace'): Promise<void> {
+    const startTimeMs = getSeriesStartTimeMs(state);
+    const series = startTimeMs === null ? null : { startTimeMs, key: getSeriesKey(state, startTimeMs) };
+    if (!series && mode !== 'keep') await scheduleRepeating(PERIOD_S);
+
+    const knownIds = scheduledIds ?? (await notifier.listScheduledIds());
+    // After a failure below, the next update asks the operating system again.
+    scheduledIds = null;
+    const staleKeys = findSeriesKeys(knownIds).filter((key) => key !== series?.key);
+
+    if (series && (mode === 'replace' || !knownIds.includes(getSeriesId(series.key, FINAL_INDEX)))) {
+      await scheduleSeries(series.key, Math.ceil((series.startTimeMs - state.nowMs) / 1000));
+    } else if (!series && mode === 'keep' && staleKeys.length > 0) {
+      await scheduleRepeating(PERIOD_S);
+    }
+    // Cancelling comes last, so that a kill in between never leaves the watch without a watchdog.
+    await Promise.all(staleKeys.flatMap(listSeriesIds).map((id) => notifier.cancel(id)));
+    scheduledIds = series ? listSeriesIds(series.key) : [];
+  }
+
+  function resetWatchdog(): void {
+    scheduledIds = null;
+    isScheduledByThisRuntime = false;
   }
 
   return {
-    async updateWatchdog(state, shouldPostpone) {
-      const knownKeys = scheduledSeriesKeys ?? findSeriesKeys(await notifier.listScheduledIds());
-      // After a failure below, the next update asks the operating system again.
-      scheduledSeriesKeys = null;
-
-      const startTimeMs = getSeriesStartTimeMs(state);
-      const seriesKey = startTimeMs === null ? null : getSeriesKey(state, startTimeMs);
-      const staleKeys = knownKeys.filter((key) => key !== seriesKey);
-
-      if (startTimeMs !== null && seriesKey !== null && !knownKeys.includes(seriesKey)) {
-        await scheduleSeries(seriesKey, Math.ceil((startTimeMs - state.nowMs) / 1000));
-        await notifier.dismiss(WATCHDOG_ID);
-      } else if (seriesKey === null && (shouldPostpone || staleKeys.length > 0)) {
-        await scheduleNotification(WATCHDOG_ID, PERIOD_S, true);
-        await notifier.dismiss(WATCHDOG_ID);
-      }
-      // Cancelling comes last, so that a kill in between never leaves the watch without a watchdog.
-      await Promise.all(staleKeys.flatMap(listSeriesIds).map((id) => notifier.cancel(id)));
-      scheduledSeriesKeys = seriesKey === null ? [] : [seriesKey];
-    },
-    resetWatchdog() {
-      scheduledSeriesKeys = null;
+    resetWatchdog,
+    updateWatchdog: (state, shouldPostpone) => applySchedule(state, shouldPostpone ? 'postpone' : 'keep'),
+    ensureWatchdog: (state) => applySchedule(state, isScheduledByThisRuntime ? 'keep' : 'replace'),
+    cancelWatchdog() {
+      resetWatchdog();
+      return notifier.cancel(WATCHDOG_ID);
     },
   };
 }
 
-/** After a pause, the first fix has the usual timeout to arrive and cancel the series. */
-function getSeriesStartTimeMs({ pause, silencedUntilMs }: WatchState): number | null {
-  return pause ? pause.untilMs + NO_FIX_TIMEOUT_MS : (silencedUntilMs.blind ?? null);
+function getSeriesStartTimeMs({ pause, alarms, silencedUntilMs }: WatchState): number | null {
+  // After a pause, the first fix has the usual timeout to arrive and cancel the series.
+  if (pause) return pause.untilMs + NO_FIX_TIMEOUT_MS;
+  if (silencedUntilMs.blind === undefined) return null;
+  // Without fixes no JavaScript runs, so the series also stands in for any other alarm whose silence ends sooner.
+  return Math.min(silencedUntilMs.blind, ...Object.values(alarms).map(({ kind }) => silencedUntilMs[kind] ?? Infinity));
+}
+
+function getSeriesId(seriesKey: string, index: number): string {
+  return `${seriesKey}_${index}`;
 }
 
 function listSeriesIds(seriesKey: string): string[] {
-  return Array.from({ length: SERIES_LENGTH }, (_, index) => `${seriesKey}_${index}`);
+  return Array.from({ length: SERIES_LENGTH }, (_, index) => getSeriesId(seriesKey, index));
 }
 
 function findSeriesKeys(scheduledIds: readonly string[]): string[] {

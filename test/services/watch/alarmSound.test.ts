@@ -1,0 +1,184 @@
+import {
+  failDevice,
+  getOutputs,
+  listFaults,
+  listPresented,
+  listSoundTimesS,
+  sendCommand,
+  silenceFaultLog,
+} from '../../support/phoneFaults';
+import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+
+const ORIGINAL_VOLUME = { media: 0.4, alarm: 0.7 };
+const FULL_VOLUME = { media: 1, alarm: 1 };
+
+afterEach(() => jest.restoreAllMocks());
+
+async function createAlarmingPhone(settings = {}) {
+  const phone = await createWatchingPhone();
+  await phone.getServices().settings.updateSettings(settings);
+  await phone.feedFixes(5, OUTSIDE_M);
+  return phone;
+}
+
+test('reposts the alarm notification every 10 s', async () => {
+  const phone = await createAlarmingPhone();
+  await phone.feedFixes(6, OUTSIDE_M);
+  expect(listSoundTimesS(phone, 'drag')).toEqual([25, 35, 45, 55]);
+});
+
+test('vibrates with the alarm', async () => {
+  const phone = await createWatchingPhone();
+  const vibrateAlarm = jest.spyOn(phone.haptics, 'vibrateAlarm');
+  await phone.feedFixes(5, OUTSIDE_M);
+  expect(vibrateAlarm).toHaveBeenCalledTimes(1);
+});
+
+test('resumes interrupted audio at the next fix', async () => {
+  const phone = await createAlarmingPhone();
+  phone.soundPlayer.interruptLoop();
+  await phone.feedFixes(1, OUTSIDE_M);
+  expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+});
+
+test('stops the audio and stores the time at the notification action', async () => {
+  const phone = await createAlarmingPhone();
+  await phone.pressAcknowledge();
+  const [{ acknowledgedAt }] = phone.sqlite.selectRows("SELECT acknowledgedAt FROM AlarmEvent WHERE kind = 'drag'");
+  expect([phone.soundPlayer.getLoopingSoundId(), acknowledgedAt]).toEqual([null, phone.clock.getTimeMs()]);
+});
+
+test('plays the audio when notifications are refused', async () => {
+  const phone = await createWatchingPhone();
+  phone.state.setState({ notificationPermission: 'blocked' });
+  await phone.feedFixes(5, OUTSIDE_M);
+  expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+});
+
+test('plays one chime and no loop for the approach warning', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(10, 35);
+  expect([phone.soundPlayer.playedOnceIds, phone.soundPlayer.getLoopingSoundId()]).toEqual([['chime'], null]);
+});
+
+test('removes the approach notification when the warning re-arms', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(3, 35);
+  await phone.feedFixes(1, INSIDE_M);
+  expect(listPresented(phone, 'approach')).toEqual([]);
+});
+
+describe('when a device throws', () => {
+  beforeEach(silenceFaultLog);
+
+  test('a failing audio player leaves the notification to sound', async () => {
+    const phone = await createWatchingPhone();
+    failDevice(phone.soundPlayer, 'playLoop');
+    await phone.feedFixes(5, OUTSIDE_M);
+    expect([listSoundTimesS(phone, 'drag'), listFaults(phone)]).toEqual([[25], ['sound']]);
+  });
+
+  test('a failing notifier leaves the audio to sound', async () => {
+    const phone = await createWatchingPhone();
+    for (const name of ['schedule', 'cancel', 'dismiss', 'listScheduledIds']) failDevice(phone.notifier, name);
+    await phone.feedFixes(5, OUTSIDE_M);
+    expect([phone.soundPlayer.getLoopingSoundId(), listFaults(phone)]).toEqual(['siren', ['notification']]);
+  });
+
+  test.each([
+    ['haptics', 'vibrateAlarm'],
+    ['volume', 'setLevels'],
+    ['stepSource', 'countRecentSteps'],
+    ['power', 'getBatteryStatus'],
+    ['soundPlayer', 'playOnce'],
+  ])('a failing %s.%s leaves both paths to sound', async (deviceName, methodName) => {
+    const phone = await createWatchingPhone();
+    failDevice(phone[deviceName], methodName);
+    await phone.feedFixes(5, OUTSIDE_M);
+    expect([listSoundTimesS(phone, 'drag'), phone.soundPlayer.getLoopingSoundId()]).toEqual([[25], 'siren']);
+  });
+
+  test.each([0, 1])('the default sound replaces a chosen one that fails after %i calls', async (callCount) => {
+    const phone = await createWatchingPhone();
+    await phone.getServices().settings.updateSettings({ soundId: 'bell' });
+    const { playLoop } = phone.soundPlayer;
+    let bellCallCount = 0;
+    jest.spyOn(phone.soundPlayer, 'playLoop').mockImplementation(async (soundId) => {
+      if (soundId === 'bell' && bellCallCount++ >= callCount) throw new Error('bell failed to load');
+      await playLoop(soundId);
+    });
+    await phone.feedFixes(6, OUTSIDE_M);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+  });
+
+  test('the volume is raised although it cannot be read', async () => {
+    const phone = await createWatchingPhone();
+    failDevice(phone.volume, 'getLevels');
+    await phone.feedFixes(5, OUTSIDE_M);
+    expect(phone.state.getState().volume).toEqual(FULL_VOLUME);
+  });
+
+  test('audio that failed to stop is stopped at the next fix', async () => {
+    const phone = await createAlarmingPhone();
+    jest.spyOn(phone.soundPlayer, 'stopLoop').mockRejectedValueOnce(new Error('stopLoop failed'));
+    await sendCommand(phone, 'acknowledge');
+    await phone.feedFixes(1, OUTSIDE_M);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
+  });
+});
+
+describe('the volume override', () => {
+  test.each([
+    [true, FULL_VOLUME],
+    [false, ORIGINAL_VOLUME],
+  ])('set to %p gives an alarm the volume %p', async (isVolumeOverridden, expectedVolume) => {
+    const phone = await createAlarmingPhone({ isVolumeOverridden });
+    expect(phone.state.getState().volume).toEqual(expectedVolume);
+  });
+
+  test.each(['acknowledge', 'stop'])('restores the volume at %s', async (type) => {
+    const phone = await createAlarmingPhone();
+    await sendCommand(phone, type);
+    expect(phone.state.getState().volume).toEqual(ORIGINAL_VOLUME);
+  });
+
+  test('restores the volume after several kills', async () => {
+    const phone = await createAlarmingPhone();
+    phone.enterHeadlessMode();
+    await phone.feedFixes(3, OUTSIDE_M);
+    await phone.pressAcknowledge();
+    expect(phone.state.getState().volume).toEqual(ORIGINAL_VOLUME);
+  });
+
+  test('leaves a volume that the user sets after the alarm', async () => {
+    const phone = await createAlarmingPhone();
+    await phone.pressAcknowledge();
+    phone.state.setState({ volume: { media: 0.9, alarm: 0.9 } });
+    phone.enterHeadlessMode();
+    await phone.feedFixes(2, INSIDE_M);
+    expect(phone.state.getState().volume).toEqual({ media: 0.9, alarm: 0.9 });
+  });
+});
+
+describe('the test alarm', () => {
+  test('uses both paths', async () => {
+    const phone = await createTestPhone();
+    await phone.getServices().watch.setTestAlarm(true);
+    expect(getOutputs(phone)).toMatchObject({ presentedKinds: ['test'], loopingSoundId: 'siren' });
+  });
+
+  test('stops at the notification action', async () => {
+    const phone = await createTestPhone();
+    await phone.getServices().watch.setTestAlarm(true);
+    await phone.pressAcknowledge();
+    expect(getOutputs(phone)).toMatchObject({ presentedKinds: [], loopingSoundId: null });
+  });
+
+  test('does not stop a real alarm when it is switched off', async () => {
+    const phone = await createWatchingPhone();
+    await phone.getServices().watch.setTestAlarm(true);
+    await phone.feedFixes(5, OUTSIDE_M);
+    await phone.getServices().watch.setTestAlarm(false);
+    expect([listPresented(phone, 'drag').length, phone.soundPlayer.getLoopingSoundId()]).toEqual([1, 'siren']);
+  });
+});

@@ -1,0 +1,104 @@
+import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneFaults';
+import { createWatchingPhone, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testPhone';
+
+async function createLockedAndroid() {
+  const phone = await createWatchingPhone();
+  phone.enterHeadlessMode();
+  return phone;
+}
+
+test('acceptance check 11: a drag with the app in the background posts the alarm notification and sounds', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(5, OUTSIDE_M);
+
+  expect(listPresented(phone, 'drag')).toMatchObject([{ title: 'Anchor dragging', sound: 'siren' }]);
+  expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+});
+
+describe('on a locked Android phone with a new runtime for each fix', () => {
+  test('acceptance check 11: the fifth outside fix posts the alarm notification and sounds', async () => {
+    const phone = await createLockedAndroid();
+    const playLoop = jest.spyOn(phone.soundPlayer, 'playLoop');
+    await phone.feedFixes(5, OUTSIDE_M);
+
+    expect(listSoundTimesS(phone, 'drag')).toEqual([25]);
+    expect(playLoop).toHaveBeenCalledWith('siren');
+  });
+
+  test('the alarm keeps repeating', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(11, OUTSIDE_M);
+    expect(listSoundTimesS(phone, 'drag')).toEqual(expect.arrayContaining([25, 35, 45, 55]));
+  });
+
+  test('a boat that holds makes no sound', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(40, INSIDE_M);
+    expect(phone.soundedNotifications).toEqual([]);
+  });
+
+  test('the watchdog sounds 60 s after the last fix and then every minute', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(2, INSIDE_M);
+    phone.passTime(180_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([70, 130, 190]);
+  });
+
+  test('the next fix logs the blind alarm with its true time', async () => {
+    const phone = await createLockedAndroid();
+    phone.passTime(600_000);
+    await phone.feedFixes(1, INSIDE_M);
+    expect(phone.sqlite.selectRows('SELECT kind, t FROM AlarmEvent')).toEqual([
+      { kind: 'blind', t: START_TIME_MS + 60_000 },
+    ]);
+  });
+
+  test('the next fix removes the watchdog notification and returns to active', async () => {
+    const phone = await createLockedAndroid();
+    phone.passTime(90_000);
+    await phone.feedFixes(1, INSIDE_M);
+    expect([listPresented(phone, 'watchdog'), getStoredStatus(phone)]).toEqual([[], 'active']);
+  });
+
+  test('inaccurate fixes sound the blind alarm after 2 minutes, and not the watchdog', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(25, INSIDE_M, { accuracyM: 80 });
+    expect(phone.soundedNotifications).toMatchObject([{ kind: 'blind', elapsedMs: 125_000 }]);
+  });
+
+  test('the notification action silences a drag for 2 minutes', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(5, OUTSIDE_M);
+    await phone.pressAcknowledge();
+    await phone.feedFixes(24, OUTSIDE_M);
+    expect(listSoundTimesS(phone, 'drag')).toEqual([25, 145]);
+  });
+
+  test('the notification action removes the alarm notification', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(5, OUTSIDE_M);
+    await phone.pressAcknowledge();
+    expect(listPresented(phone).map(({ kind }) => kind)).toEqual(['status']);
+  });
+
+  test('the approach warning chimes once', async () => {
+    const phone = await createLockedAndroid();
+    await phone.feedFixes(10, 35);
+    expect(phone.soundedNotifications).toMatchObject([{ kind: 'approach', sound: 'chime' }]);
+  });
+
+  test('a low battery sounds', async () => {
+    const phone = await createLockedAndroid();
+    phone.state.setState({ battery: { levelPct: 10, isCharging: false } });
+    await phone.feedFixes(1, INSIDE_M);
+    expect(phone.soundedNotifications).toMatchObject([{ kind: 'battery', sound: 'siren' }]);
+  });
+
+  test('the alarm uses the stored sound and units', async () => {
+    const phone = await createWatchingPhone();
+    await phone.getServices().settings.updateSettings({ soundId: 'horn', units: 'feet' });
+    phone.enterHeadlessMode();
+    await phone.feedFixes(5, OUTSIDE_M);
+    expect(listPresented(phone, 'drag')).toMatchObject([{ sound: 'horn', body: expect.stringMatching(/197\sft/) }]);
+  });
+});

@@ -1,0 +1,146 @@
+import * as fc from 'fast-check';
+
+import { getOutputs, getStoredStatus, NO_OUTPUTS, reopenApp, sendCommand } from '../../support/phoneFaults';
+import { CENTRE, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+
+const OPTIONS = { seed: 20260721, numRuns: 60 };
+const HOUR_MS = 3_600_000;
+/** Outside every circle that a sequence can produce. */
+const FAR_OUTSIDE_M = 1000;
+
+// Time passes in steps of at least 5 s, which is the resolution at which the service stores it.
+const createAction = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
+const actionArbitrary = fc.oneof(
+  {
+    weight: 6,
+    arbitrary: createAction('fixes', {
+      count: fc.integer({ min: 1, max: 7 }),
+      distanceM: fc.constantFrom(INSIDE_M, 35, OUTSIDE_M, 120),
+      accuracyM: fc.constantFrom(5, 5, 5, 20, 80, null),
+      offsetMs: fc.constantFrom(0, 0, 0, 0, -3000, -HOUR_MS, HOUR_MS),
+    }),
+  },
+  { weight: 2, arbitrary: createAction('wait', { durationMs: fc.constantFrom(5000, 59_000, 130_000, 1_900_000) }) },
+  { weight: 2, arbitrary: createAction('acknowledge') },
+  createAction('stepClock', { stepMs: fc.constantFrom(HOUR_MS, -HOUR_MS) }),
+  createAction('steps'),
+  createAction('battery', { levelPct: fc.constantFrom(80, 20, 9), isCharging: fc.boolean() }),
+  createAction('pause', { reason: fc.constantFrom('pause', 'weighAnchor') }),
+  createAction('resume'),
+  createAction('resetCentre'),
+  createAction('undoCircleChange'),
+  createAction('editCircle', {
+    circle: fc.record({ centre: fc.constant(CENTRE), radiusM: fc.integer({ min: 10, max: 150 }) }),
+  }),
+);
+const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 25, size: 'max' });
+
+async function applyAction(phone, { type, ...fields }) {
+  switch (type) {
+    case 'fixes':
+      for (let index = 0; index < fields.count; index += 1) {
+        const timeMs = phone.clock.getTimeMs() + 5000 + fields.offsetMs;
+        await phone.feedFixes(1, fields.distanceM, { accuracyM: fields.accuracyM, timeMs });
+      }
+      return;
+    case 'wait':
+      return phone.passTime(fields.durationMs);
+    case 'stepClock':
+      return phone.clock.stepClock(fields.stepMs);
+    case 'steps':
+      return phone.stepSource.addSteps(20);
+    case 'battery':
+      return phone.state.setState({ battery: fields });
+    default:
+      return sendCommand(phone, type, fields);
+  }
+}
+
+async function createPhoneAfter(actions) {
+  const phone = await createWatchingPhone();
+  for (const action of actions) await applyAction(phone, action);
+  return phone;
+}
+
+/** Identifiers are random, so they are left out. */
+function readOutcome(phone) {
+  const selectRows = (sql) => phone.sqlite.selectRows(sql);
+  return {
+    watch: selectRows('SELECT centreLat, centreLon, radiusM, state, endedAt FROM Watch'),
+    alarms: selectRows('SELECT kind, t, distanceM, acknowledgedAt FROM AlarmEvent ORDER BY rowid'),
+    changes: selectRows('SELECT kind, t, radiusM FROM WatchChange ORDER BY id'),
+    track: selectRows('SELECT t, lat, lon FROM TrackPoint ORDER BY id'),
+    watchdogTimesMs: phone.notifier.listScheduled().map(({ dueAtElapsedMs }) => dueAtElapsedMs),
+    presentedKinds: getOutputs(phone).presentedKinds.sort(),
+    volume: phone.state.getState().volume,
+  };
+}
+
+test('five usable outside fixes in an active, unsilenced watch always sound', () =>
+  fc.assert(
+    fc.asyncProperty(actionsArbitrary, async (actions) => {
+      const phone = await createPhoneAfter(actions);
+      phone.stepSource.stop();
+      await phone.getServices().watch.handleTick();
+      const { pause, suspension, silencedUntilMs } = phone.getWatch();
+      fc.pre(!pause && !suspension && silencedUntilMs.drag === undefined);
+
+      await phone.feedFixes(5, FAR_OUTSIDE_M);
+      expect(getOutputs(phone)).toMatchObject({
+        presentedKinds: expect.arrayContaining(['drag']),
+        loopingSoundId: 'siren',
+      });
+    }),
+    OPTIONS,
+  ));
+
+test('a running watch always has a watchdog scheduled, due within 60 s unless paused or silenced', () =>
+  fc.assert(
+    fc.asyncProperty(actionsArbitrary, async (actions) => {
+      const phone = await createWatchingPhone();
+      for (const action of actions) {
+        await applyAction(phone, action);
+        const { pause, silencedUntilMs } = phone.getWatch();
+        const dueTimesMs = phone.notifier.listScheduled().map(({ dueAtElapsedMs }) => dueAtElapsedMs);
+        // An unanswered series runs out after 20 minutes, and the repeating notification behind it has a long period.
+        const maxDelayS = pause ? 51 * 60 : silencedUntilMs.blind ? 22 * 60 : 60;
+        expect(Math.min(...dueTimesMs) - phone.clock.getElapsedMs()).toBeLessThanOrEqual(maxDelayS * 1000);
+      }
+    }),
+    OPTIONS,
+  ));
+
+test('restarting at any event changes no outcome', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(actionArbitrary, fc.boolean()), { maxLength: 25, size: 'max' }),
+      async (steps) => {
+        const expectedPhone = await createPhoneAfter(steps.map(([action]) => action));
+        const phone = await createWatchingPhone();
+        for (const [action, shouldRestart] of steps) {
+          if (shouldRestart) phone.killProcess();
+          await applyAction(phone, action);
+        }
+        expect(readOutcome(phone)).toEqual(readOutcome(expectedPhone));
+      },
+    ),
+    OPTIONS,
+  ));
+
+test('ended is final', () =>
+  fc.assert(
+    fc.asyncProperty(actionsArbitrary, actionsArbitrary, async (earlierActions, laterActions) => {
+      const phone = await createPhoneAfter(earlierActions);
+      await sendCommand(phone, 'stop');
+      const outcome = readOutcome(phone);
+
+      // Fixes keep arriving, as if the location task had not stopped.
+      for (const action of laterActions) {
+        await phone.fixSource.startBackgroundUpdates({ title: '', body: '' });
+        await applyAction(phone, action);
+      }
+      await reopenApp(phone);
+      expect([getStoredStatus(phone), readOutcome(phone), getOutputs(phone)]).toEqual(['ended', outcome, NO_OUTPUTS]);
+    }),
+    OPTIONS,
+  ));

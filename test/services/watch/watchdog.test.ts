@@ -1,0 +1,146 @@
+import {
+  failDevice,
+  listPresented,
+  listSoundTimesS,
+  reopenApp,
+  sendCommand,
+  silenceFaultLog,
+} from '../../support/phoneFaults';
+import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function createPausedPhone() {
+  const phone = await createWatchingPhone();
+  await sendCommand(phone, 'pause', { reason: 'pause' });
+  return phone;
+}
+
+async function createPhoneWithSilencedWatchdog() {
+  const phone = await createWatchingPhone();
+  phone.enterHeadlessMode();
+  phone.passTime(60_000);
+  await phone.pressAcknowledge();
+  return phone;
+}
+
+test('is one repeating 60 s notification from Start', async () => {
+  const phone = await createWatchingPhone();
+  expect(phone.notifier.listScheduled()).toMatchObject([{ sound: 'siren', trigger: { delayS: 60, repeats: true } }]);
+});
+
+test('is postponed without being cancelled first', async () => {
+  const phone = await createWatchingPhone();
+  const cancel = jest.spyOn(phone.notifier, 'cancel');
+  await phone.feedFixes(2, INSIDE_M);
+  expect(cancel).not.toHaveBeenCalledWith('watchdog');
+});
+
+test('is not postponed by repeats of a cached fix', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(1, INSIDE_M);
+  await phone.feedFixes(12, INSIDE_M, { timeMs: phone.clock.getTimeMs() });
+  expect(listSoundTimesS(phone, 'watchdog')).toEqual([65]);
+});
+
+test.each(['handleTick', 'refreshApp'])('is not postponed by %s', async (methodName) => {
+  const phone = await createWatchingPhone();
+  phone.passTime(50_000);
+  await phone.getServices().foreground[methodName]();
+  phone.passTime(10_000);
+  expect(listSoundTimesS(phone, 'watchdog')).toEqual([60]);
+});
+
+test('is postponed even if the scheduled notifications cannot be listed', async () => {
+  silenceFaultLog();
+  const phone = await createWatchingPhone();
+  phone.enterHeadlessMode();
+  failDevice(phone.notifier, 'listScheduledIds');
+  await phone.feedFixes(14, INSIDE_M);
+  expect(phone.soundedNotifications).toEqual([]);
+});
+
+describe('through a pause', () => {
+  test('sounds every minute from 60 s after its end', async () => {
+    const phone = await createPausedPhone();
+    phone.killProcess();
+    phone.passTime(1_980_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860, 1920, 1980]);
+  });
+
+  test('never sounds while fixes arrive', async () => {
+    const phone = await createPausedPhone();
+    await phone.feedFixes(400, INSIDE_M);
+    expect(phone.soundedNotifications).toEqual([]);
+  });
+
+  test('returns to one 60 s notification at Resume, also in a new runtime', async () => {
+    const phone = await createPausedPhone();
+    phone.killProcess();
+    await sendCommand(phone, 'resume');
+    expect(phone.notifier.listScheduled()).toMatchObject([{ trigger: { delayS: 60, repeats: true } }]);
+  });
+
+  test('stays within the 64 notifications that iOS keeps while one series replaces another', async () => {
+    const phone = await createPausedPhone();
+    const { schedule, listScheduled } = phone.notifier;
+    let maxScheduledCount = 0;
+    jest.spyOn(phone.notifier, 'schedule').mockImplementation(async (...parameters) => {
+      await schedule(...parameters);
+      maxScheduledCount = Math.max(maxScheduledCount, listScheduled().length);
+    });
+    phone.passTime(5000);
+    await sendCommand(phone, 'pause', { reason: 'weighAnchor' });
+    expect(maxScheduledCount).toBeLessThanOrEqual(64);
+  });
+
+  test('is scheduled again when the app opens, because a force-stop leaves it listed but inactive', async () => {
+    const phone = await createPausedPhone();
+    const scheduledIds = await phone.notifier.listScheduledIds();
+    await phone.notifier.cancelAll();
+    jest.spyOn(phone.notifier, 'listScheduledIds').mockResolvedValue(scheduledIds);
+    await reopenApp(phone);
+    phone.passTime(1_860_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860]);
+  });
+});
+
+describe('through a silence', () => {
+  test('of the blind alarm sounds every minute from its end', async () => {
+    const phone = await createPhoneWithSilencedWatchdog();
+    phone.passTime(180_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 180, 240]);
+  });
+
+  test('of the blind alarm returns to 60 s at the next fix', async () => {
+    const phone = await createPhoneWithSilencedWatchdog();
+    await phone.feedFixes(1, INSIDE_M);
+    phone.passTime(120_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 125, 185]);
+  });
+
+  test('that went unanswered for an hour is removed from the tray by the next fix', async () => {
+    const phone = await createPhoneWithSilencedWatchdog();
+    phone.passTime(3_600_000);
+    await phone.feedFixes(1, INSIDE_M);
+    expect(listPresented(phone, 'watchdog')).toEqual([]);
+  });
+
+  test('of the drag alarm sounds 60 s after the last fix', async () => {
+    const phone = await createWatchingPhone();
+    await phone.feedFixes(5, OUTSIDE_M);
+    await phone.pressAcknowledge();
+    phone.passTime(60_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([85]);
+  });
+
+  test('of both alarms sounds when the earlier silence ends', async () => {
+    const phone = await createWatchingPhone();
+    await phone.feedFixes(5, OUTSIDE_M);
+    await phone.pressAcknowledge();
+    phone.passTime(60_000);
+    await phone.pressAcknowledge();
+    phone.passTime(60_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([85, 145]);
+  });
+});
