@@ -56,7 +56,8 @@ export const MIGRATIONS: readonly string[] = [
     accuracyM REAL NOT NULL,
     speedMs REAL
   );
-  CREATE INDEX TrackPointByTime ON TrackPoint (watchId, t);
+  -- It covers the position, so that reading a track needs no table lookup.
+  CREATE INDEX TrackPointByTime ON TrackPoint (watchId, t, lat, lon);
 
   CREATE TABLE AnchorEstimate (
     id TEXT PRIMARY KEY NOT NULL,
