@@ -15,7 +15,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['index.ts', 'App.tsx', '{src,dev,bench,scripts}/**/*.{ts,tsx}'],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',

@@ -117,7 +117,6 @@ describe('the blind alarm', () => {
     ['Location has been switched off on this phone.', { isServiceEnabled: false }],
     ['Swingroom is no longer allowed to use precise location all the time.', { foreground: 'blocked' }],
   ])('names its cause: %s', async (cause, access) => {
-    silenceConsole('error');
     const phone = await openAppWithWatch();
     phone.state.setState({ access: { ...FULL_ACCESS, ...access } });
     await returnToForeground();

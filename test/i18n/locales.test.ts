@@ -13,6 +13,7 @@ function listMessages(tree, prefix = '') {
 
 const listTexts = (message) => (isPlural(message) ? Object.values(message) : [message]);
 const listPlaceholders = (text) => (text.match(/%\{\w+\}/g) ?? []).sort().join();
+const PLURAL_CATEGORIES = new Map(Object.entries(pluralCategories));
 const ENGLISH = new Map(listMessages(LANGUAGES.en.messages));
 
 test('there are 18 languages', () => {
@@ -35,7 +36,7 @@ describe.each(Object.keys(LANGUAGES))('%s', (tag) => {
   });
 
   test('has each plural form of the language', () => {
-    const expected = [...pluralCategories[tag.split('-')[0]].cardinal].sort().join();
+    const expected = [...PLURAL_CATEGORIES.get(tag.split('-')[0]).cardinal].sort().join();
     const forms = messages
       .filter(([, message]) => isPlural(message))
       .map(([, message]) => Object.keys(message).sort().join());

@@ -8,11 +8,14 @@ import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { Text } from '../../ui/Text';
 
-export function EstimateLine(): ReactElement {
+/** Absent during a drag alarm, when an earlier estimate says nothing about where the anchor is. */
+export function EstimateLine(): ReactElement | null {
   const translator = useTranslator();
+  const text = useWatch((watch) => (watch.alarms.drag ? null : formatEstimate(watch, translator)));
+  if (text === null) return null;
   return (
     <Text variant="caption" isSecondary isCentred>
-      {useWatch((watch) => formatEstimate(watch, translator))}
+      {text}
     </Text>
   );
 }

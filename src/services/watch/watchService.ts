@@ -87,8 +87,12 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     await faults.runReported('location', () => devices.fixSource.stopBackgroundUpdates());
   }
 
-  async function restartLocationUpdates(): Promise<void> {
-    isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(context)));
+  /** Raises the blind alarm while location access is missing, and restarts the location task once it is back. */
+  async function recoverLocationUpdates(active: WatchRunner): Promise<void> {
+    if (!(await pollLocationAccess(context, active))) isLocationRestartDue = true;
+    else if (isLocationRestartDue) {
+      isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(context)));
+    }
   }
 
   async function resumeWatch(): Promise<void> {
@@ -99,9 +103,9 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     }
     const settings = selectWatchSettings(stores.settings.getState().settings);
     await active.processEvent({ type: 'changeSettings', settings });
-    await pollLocationAccess(context, active);
     // A force-stop or a revoked permission removes the location task and the scheduled notifications.
-    await restartLocationUpdates();
+    isLocationRestartDue = true;
+    await recoverLocationUpdates(active);
     await outputs.ensureWatchdog(active.getState());
   }
 
@@ -124,10 +128,8 @@ export function createWatchService(context: ServiceContext, settingsService: Set
       cleanUpTickCount -= 1;
       return releaseOrphans();
     }
-    if (hasFreshFix(active.getState())) return;
-    // Location can be switched on from the quick settings, without the app leaving the foreground.
-    if (!(await pollLocationAccess(context, active))) isLocationRestartDue = true;
-    else if (isLocationRestartDue) await restartLocationUpdates();
+    // Location can be switched off and on from the quick settings, without the app leaving the foreground.
+    if (!hasFreshFix(active.getState())) await recoverLocationUpdates(active);
   }
 
   async function sendCommand(command: WatchCommand): Promise<void> {

@@ -18,7 +18,10 @@ const SERIES_ID_PATTERN = /^(watchdog_.+)_\d+$/;
 export interface Watchdog {
   /** Idempotent unless `shouldPostpone` is set, which restarts the 60 s timeout. */
   updateWatchdog(state: WatchState, shouldPostpone: boolean): Promise<void>;
-  /** Schedules the watchdog unless this runtime already has: after a force-stop it is still listed, but never fires. */
+  /**
+   * Schedules the watchdog unless this runtime already has, with the current language and sound. After a force-stop it
+   * is still listed, but never fires.
+   */
   ensureWatchdog(state: WatchState): Promise<void>;
   /** Cancels the repeating notification. */
   cancelWatchdog(): Promise<void>;
@@ -29,7 +32,13 @@ export interface Watchdog {
 export function createWatchdog({ devices: { notifier }, stores }: ServiceContext): Watchdog {
   /** Null until this runtime has asked the operating system. */
   let scheduledIds: readonly string[] | null = null;
-  let isScheduledByThisRuntime = false;
+  /** Null until this runtime has scheduled the repeating notification. */
+  let scheduledContentKey: string | null = null;
+
+  function getContentKey(): string {
+    const { settings, translator } = stores.settings.getState();
+    return `${translator.language}_${settings.soundId}`;
+  }
 
   function scheduleNotification(id: string, delayS: number, repeats: boolean): Promise<void> {
     const { settings, translator } = stores.settings.getState();
@@ -43,13 +52,13 @@ export function createWatchdog({ devices: { notifier }, stores }: ServiceContext
 
   /** The key holds everything that the series depends on, so a clock step or a new language replaces it. */
   function getSeriesKey(state: WatchState, startTimeMs: number): string {
-    const { settings, translator } = stores.settings.getState();
-    return [WATCHDOG_ID, toDeviceTimeMs(state, startTimeMs), translator.language, settings.soundId].join('_');
+    return [WATCHDOG_ID, toDeviceTimeMs(state, startTimeMs), getContentKey()].join('_');
   }
 
   async function scheduleRepeating(periodS: number): Promise<void> {
+    const contentKey = getContentKey();
     await scheduleNotification(WATCHDOG_ID, periodS, true);
-    isScheduledByThisRuntime = true;
+    scheduledContentKey = contentKey;
     await notifier.dismiss(WATCHDOG_ID);
   }
 
@@ -87,13 +96,13 @@ export function createWatchdog({ devices: { notifier }, stores }: ServiceContext
 
   function resetWatchdog(): void {
     scheduledIds = null;
-    isScheduledByThisRuntime = false;
+    scheduledContentKey = null;
   }
 
   return {
     resetWatchdog,
     updateWatchdog: (state, shouldPostpone) => applySchedule(state, shouldPostpone ? 'postpone' : 'keep'),
-    ensureWatchdog: (state) => applySchedule(state, isScheduledByThisRuntime ? 'keep' : 'replace'),
+    ensureWatchdog: (state) => applySchedule(state, scheduledContentKey === getContentKey() ? 'keep' : 'replace'),
     cancelWatchdog() {
       resetWatchdog();
       return notifier.cancel(WATCHDOG_ID);

@@ -7,7 +7,7 @@ import type { WatchDraft, WatchState } from '../types';
 
 export const ANALYSIS_INTERVAL_MS = 5 * 60_000;
 export const MIN_OFFER_OFFSET_M = 5;
-const MIN_REPEAT_OFFER_SHIFT_M = 10;
+export const MIN_REPEAT_OFFER_SHIFT_M = 10;
 
 /** Centimetres keep the stored state short. */
 const roundToCentimetres = (valueM: number): number => Math.round(valueM * 100) / 100;
@@ -57,7 +57,8 @@ function isNewCentre({ circle, lastOfferPosition }: WatchState, position: LatLon
 function applyCreep(draft: WatchDraft, { from, to, durationMs }: CreepDetection): void {
   const origin = draft.startPosition;
   draft.creep = { from: projectToLatLon(origin, from), to: projectToLatLon(origin, to), durationMs };
-  // An unanswered offer shows where the anchor was before it moved.
+  // Both show where the anchor was before it moved.
+  draft.estimate = null;
   draft.offer = null;
   raiseAlarm(draft, 'creep', draft.nowMs);
 }
