@@ -33,8 +33,8 @@ export const SCENARIOS = {
   },
   drag: {
     label: 'Drag',
-    description: 'The anchor drags 120 m at 2 knots. At 1× the alarm takes about a minute and a half.',
-    getMotion: (elapsedS) => ({ anchorStepM: elapsedS < 120 ? 1 : 0 }),
+    description: 'The anchor drags 80 m at 2 knots. At 1× the alarm takes about a minute and a half.',
+    getMotion: (elapsedS) => ({ anchorStepM: elapsedS < 80 ? 1 : 0 }),
   },
   creep: {
     label: 'Creep',
@@ -113,6 +113,11 @@ export const SCENARIOS = {
     description: 'The database does not open.',
     phone: { storageFault: 'open' },
     restartsApp: true,
+  },
+  screenCrash: {
+    label: 'Screen crash',
+    description: 'The About screen throws when you open it.',
+    phone: { isAppVersionUnreadable: true },
   },
   firstRun: {
     label: 'First run',

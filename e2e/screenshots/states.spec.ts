@@ -40,6 +40,12 @@ defineTour('sheets and information', [DEFAULT_VARIANT], async ({ preview, t, pre
   await capture('about');
   await press('about.licences');
   await capture('licences');
+  await press('common.back');
+  await press('common.back');
+  await preview.selectScenario('Screen crash');
+  await press('about.title');
+  await preview.waitForText(t('failure.crashTitle'));
+  await capture('crash');
 });
 
 defineTour('obstacles to a watch', [DEFAULT_VARIANT], async ({ preview, t, press, capture }) => {

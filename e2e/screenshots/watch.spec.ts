@@ -55,7 +55,7 @@ defineTour('changing a watch', [DEFAULT_VARIANT], async ({ preview, t, press, ca
   await press('setup.start');
   await press('common.more');
   await capture('watch-menu');
-  await press('common.close');
+  await preview.closeSheet();
   await press('watch.pause');
   await capture('watch-paused');
   await press('watch.resume');

@@ -46,6 +46,18 @@ export class Preview {
     await this.getButton(name).click();
   }
 
+  /** Taps the top of the backdrop. */
+  async closeSheet() {
+    await this.getButton('Close').click({ position: { x: 20, y: 10 } });
+  }
+
+  async scrollToEnd() {
+    const { x, y, width, height } = await this.app.boundingBox();
+    await this.page.mouse.move(x + width / 2, y + height - 20);
+    await this.page.waitForTimeout(500);
+    await this.page.mouse.wheel(0, 5_000);
+  }
+
   async choose(name: string) {
     await this.app.getByRole('radio', { name, exact: true }).click();
   }

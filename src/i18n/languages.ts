@@ -3,7 +3,7 @@ import * as cardinals from 'make-plural/cardinals';
 import da from './locales/da.json';
 import de from './locales/de.json';
 import el from './locales/el.json';
-import enBase from './locales/en.json';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fi from './locales/fi.json';
 import fr from './locales/fr.json';
@@ -18,9 +18,6 @@ import sv from './locales/sv.json';
 import tr from './locales/tr.json';
 import zh from './locales/zh.json';
 import zhHant from './locales/zh-Hant.json';
-import logStrings from './logStrings.json';
-
-const en = { ...enBase, ...logStrings };
 
 export type Messages = typeof en;
 

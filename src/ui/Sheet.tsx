@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, BackHandler, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import { usePalette } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 import { useReducedMotion } from './useReducedMotion';
 
 const ENTRY_OFFSET = 48;
@@ -31,13 +32,7 @@ export function Sheet(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { t } = useTranslator();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <KeyboardAvoidingView

@@ -33,6 +33,8 @@ export interface ChartScene {
   readonly dropPosition?: LatLon;
   readonly startPosition?: LatLon;
   readonly track?: DisplayTrack;
+  /** Not drawn. The camera keeps it in view, so that a track that left the circle shows whole. */
+  readonly outermostPosition?: LatLon;
   /** The fall-back from the drop position to the start of the watch. */
   readonly manoeuvre?: readonly LatLon[];
   readonly alarmPositions?: readonly LatLon[];

@@ -1,5 +1,5 @@
 // The parts of a GPX 1.1 document. The schema fixes the order of elements, which here is the order of the keys.
-import { XMLBuilder } from 'fast-xml-parser';
+import XmlBuilder from 'fast-xml-builder';
 
 import type { LatLon } from '../geo/geodesy';
 import type { TimedPosition } from '../watch/fix';
@@ -9,7 +9,7 @@ export const GPX_FILE_TYPE = { mimeType: 'application/gpx+xml', uti: 'com.topogr
 /** What XML 1.0 allows in no form, not even escaped: most control characters, unpaired surrogates, U+FFFE and U+FFFF. */
 const ILLEGAL_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
-const builder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: false });
+const builder = new XmlBuilder({ ignoreAttributes: false, suppressEmptyNode: false });
 
 export interface Waypoint extends TimedPosition {
   readonly name: string;

@@ -13,9 +13,7 @@ import {
 import { getEntryName } from '../../lib/log/entryText';
 import { listMarkedAlarms } from '../../lib/log/replay';
 import type { EntryRecord } from '../../lib/log/types';
-
-/** A longer time without a position starts a new segment. */
-const MAX_JOINED_INTERVAL_MS = 2 * 60_000;
+import { MAX_JOINED_INTERVAL_MS } from '../../lib/track/displayTrack';
 
 export interface GpxOutput {
   readonly database: SqlExecutor;

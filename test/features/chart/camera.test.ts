@@ -34,7 +34,7 @@ describe('fitCamera', () => {
     ['boat', { boat: createBoat(200, 0) }],
     ['offered circle', { offeredCircle: { centre: getPosition(150, 0), radiusM: 50 } }],
     ['creep arrow', { creep: { from: ANCHOR, to: getPosition(200, 0) } }],
-    ['drop position', { dropPosition: getPosition(200, 0) }],
+    ['outermost position', { outermostPosition: getPosition(200, 0) }],
   ])('includes a %s outside the ring', (_name, fields) => {
     expect(areAllVisible([getPosition(200, 0)], fitScene({ ...WATCH_SCENE, ...fields }), VIEWPORT)).toBe(true);
   });

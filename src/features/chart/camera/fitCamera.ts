@@ -32,8 +32,8 @@ function listExtremes({ centre, radiusM }: Circle): LatLon[] {
 
 /** Returns the positions that a fitted camera shows. */
 export function listFitPositions(scene: ChartScene): LatLon[] {
-  const { boat, circle, offeredCircle, creep, dropPosition } = scene;
-  const positions = [dropPosition, creep?.from, creep?.to].filter((position) => position !== undefined);
+  const { boat, circle, offeredCircle, creep, dropPosition, outermostPosition } = scene;
+  const positions = [outermostPosition, creep?.from, creep?.to].filter((position) => position !== undefined);
   if (offeredCircle) positions.push(...listExtremes(offeredCircle));
 
   if (circle) {

@@ -22,8 +22,7 @@ export function useReplayScene(entry: LogEntry, timeMs: number): ChartScene {
       track,
       manoeuvre: entry.fallBack.length > 0 ? [...entry.fallBack, entry.startPosition] : undefined,
       alarmPositions: listMarkedAlarms(entry).filter((alarm) => alarm.timeMs <= timeMs),
-      // The camera does not fit a track. It does fit `dropPosition`, which is not drawn beside a circle.
-      dropPosition: outermostPosition,
+      outermostPosition,
     };
   }, [entry, timeMs, outermostPosition]);
 }
