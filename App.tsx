@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { ChartViewContext, type ChartViewProps } from './src/features/chart/ChartViewContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/createServices';
-import { ServicesContext } from './src/services/ServicesContext';
+import { ServicesContext } from './src/store/ServicesContext';
 import { AppProviders } from './src/shell/AppProviders';
 import { CrashBoundary } from './src/shell/CrashBoundary';
 import { ForegroundTasks } from './src/shell/ForegroundTasks';

@@ -6,8 +6,8 @@ import { lazy, Suspense, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import type { ChartViewProps } from '../src/features/chart/ChartViewContext';
-import { Preview } from './panel/Preview';
-import { loadSimulation } from './simulation/loadSimulation';
+import { Preview } from './preview/panel/Preview';
+import { loadSimulation } from './preview/loadSimulation';
 
 /** Both maps load lazily, because each one fails to bundle for the other's platform. */
 function selectChartView(): ComponentType<ChartViewProps> | null {

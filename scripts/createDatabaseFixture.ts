@@ -11,7 +11,7 @@ async function recordEndedStay(phone: TestPhone): Promise<void> {
   const { watch, log } = phone.getServices();
   await watch.markDrop(phone.createFix(0));
   await phone.feedFixes(3, INSIDE_M);
-  phone.passTime(1_000);
+  phone.advanceTime(1_000);
   await phone.startWatch();
   const logEntryId = phone.getWatch()?.logEntryId ?? '';
 
@@ -44,7 +44,7 @@ async function createFixture(): Promise<void> {
   await recordEndedStay(phone);
 
   // The second watch is left running, one fix short of a drag alarm.
-  phone.passTime(60_000);
+  phone.advanceTime(60_000);
   await phone.startWatch();
   await phone.feedFixes(70, INSIDE_M);
   await phone.feedFixes(4, OUTSIDE_M);

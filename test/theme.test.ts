@@ -34,18 +34,18 @@ const GRAPHIC_PAIRS = [
 ];
 
 describe.each(THEME_NAMES)('the %s theme', (themeName) => {
-  const listWeakPairs = (pairs, minContrast) =>
+  const listLowContrastPairs = (pairs, minContrast) =>
     pairs.filter(
       ([foreground, background]) =>
         computeContrast(PALETTES[themeName][foreground], PALETTES[themeName][background]) < minContrast,
     );
 
   test('has text contrast of at least 4.5', () => {
-    expect(listWeakPairs(TEXT_PAIRS, 4.5)).toEqual([]);
+    expect(listLowContrastPairs(TEXT_PAIRS, 4.5)).toEqual([]);
   });
 
   test('has contrast of at least 3 for outlines and chart lines', () => {
-    expect(listWeakPairs(GRAPHIC_PAIRS, 3)).toEqual([]);
+    expect(listLowContrastPairs(GRAPHIC_PAIRS, 3)).toEqual([]);
   });
 });
 

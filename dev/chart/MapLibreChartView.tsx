@@ -5,7 +5,6 @@ import { useTransitionDuration } from '../../src/features/chart/camera/useTransi
 import type { ChartViewProps } from '../../src/features/chart/ChartViewContext';
 import { toLatLon, type ChartCollection, type SourceId } from '../../src/features/chart/overlay/features';
 import { ICON_IMAGE_SCALE } from '../../src/features/chart/overlay/icons';
-import { PALETTES } from '../../src/theme/palettes';
 import { useThemeName } from '../../src/theme/ThemeContext';
 import { applyLayers, createMap } from './createMap';
 import { buildDemoBayLayers } from './demoBayLayers';
@@ -53,7 +52,7 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
     if (map) setMarkImages(map, themeName);
   }, [map, themeName]);
   useEffect(() => {
-    if (map) applyLayers(map, [...buildDemoBayLayers(PALETTES[themeName]), ...layers]);
+    if (map) applyLayers(map, [...buildDemoBayLayers(themeName), ...layers]);
   }, [map, themeName, layers]);
 
   useSourceData(map, 'anchorages', sources.anchorages);

@@ -1,6 +1,13 @@
 import type { FilterSpecification, LayerSpecification } from 'maplibre-gl';
 
-import type { Palette } from '../../src/theme/palettes';
+import { PALETTES, type ThemeName } from '../../src/theme/palettes';
+
+const SHALLOW_WATER_COLORS: Readonly<Record<ThemeName, string>> = {
+  light: '#a9d1e8',
+  dark: '#15374f',
+  night: '#1c0303',
+  contrast: '#c4e2ff',
+};
 
 export const DEMO_BAY_SOURCE_ID = 'demoBay';
 
@@ -8,7 +15,9 @@ function selectKind(kind: string): { source: string; filter: FilterSpecification
   return { source: DEMO_BAY_SOURCE_ID, filter: ['==', ['get', 'kind'], kind] };
 }
 
-export function buildDemoBayLayers({ water, shallowWater, land, coastline }: Palette): LayerSpecification[] {
+export function buildDemoBayLayers(themeName: ThemeName): LayerSpecification[] {
+  const { water, land, coastline } = PALETTES[themeName];
+  const shallowWater = SHALLOW_WATER_COLORS[themeName];
   return [
     { id: 'water', type: 'background', paint: { 'background-color': water } },
     { id: 'shoal', type: 'fill', ...selectKind('shoal'), paint: { 'fill-color': shallowWater, 'fill-opacity': 0.45 } },

@@ -14,14 +14,14 @@ export interface EndedWatch {
   readonly finalCircle: Circle;
   /** From the start of the watch to its end. */
   readonly fixes: readonly [Fix, ...Fix[]];
-  readonly fallBack: readonly Fix[];
+  readonly dropTrack: readonly Fix[];
   /** Alarms and changes. */
   readonly records: readonly WatchRecord[];
 }
 
 /** Stores a past watch. Unlike `insertWatch`, it works while another watch runs, and inserts the track in one statement. */
 export function insertEndedWatch(database: Database, watch: EndedWatch): Promise<void> {
-  const { id, setup, finalCircle, fixes, fallBack, records } = watch;
+  const { id, setup, finalCircle, fixes, dropTrack, records } = watch;
   const [fix] = fixes;
   const endedAtMs = (fixes.at(-1) ?? fix).timeMs;
   const settings = selectWatchSettings(DEFAULT_SETTINGS);
@@ -53,7 +53,7 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
       `INSERT INTO TrackPoint (watchId, t, lat, lon, accuracyM, speedMs)
        SELECT ?, value ->> 'timeMs', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM', value ->> 'speedMs'
        FROM json_each(?)`,
-      [id, JSON.stringify([...fallBack, ...fixes])],
+      [id, JSON.stringify([...dropTrack, ...fixes])],
     );
   });
 }

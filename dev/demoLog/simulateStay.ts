@@ -6,6 +6,7 @@ import {
   projectToLatLon,
   type LatLon,
 } from '../../src/lib/geo/geodesy';
+import { MINUTE_MS } from '../../src/lib/time';
 import type { Fix } from '../../src/lib/watch/fix';
 import { computeAlarmMarginM, computeScopeM } from '../../src/lib/watch/geometry';
 import type { AlarmKind, Circle, WatchChangeKind, WatchRecord, WatchSetup } from '../../src/lib/watch/types';
@@ -15,12 +16,11 @@ import type { DemoStay } from './demoStays';
 
 const BOAT_LENGTH_M = 10;
 const SCOPE_RATIO = 5;
-const MINUTE_MS = 60_000;
 /** A stay is simulated at half its duration and stretched, which halves the time that the scenario takes. */
 const TIME_STRETCH = 2;
 /** The interval of a thinned track. */
 const FIX_INTERVAL_S = 30;
-const FALL_BACK_FIX_COUNT = 36;
+const DROP_TRACK_FIX_COUNT = 36;
 const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 48 };
 
 export interface SimulatedStay {
@@ -28,7 +28,7 @@ export interface SimulatedStay {
   readonly finalCircle: Circle;
   /** Starts with the start of the watch. */
   readonly fixes: readonly [Fix, ...Fix[]];
-  readonly fallBack: readonly Fix[];
+  readonly dropTrack: readonly Fix[];
   readonly records: readonly WatchRecord[];
 }
 
@@ -56,12 +56,12 @@ function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix
     });
 }
 
-function simulateFallBack(from: LatLon, to: Fix): Fix[] {
-  return Array.from({ length: FALL_BACK_FIX_COUNT }, (_, index) => {
-    const fraction = index / FALL_BACK_FIX_COUNT;
+function simulateDropTrack(from: LatLon, to: Fix): Fix[] {
+  return Array.from({ length: DROP_TRACK_FIX_COUNT }, (_, index) => {
+    const fraction = index / DROP_TRACK_FIX_COUNT;
     const lat = from.lat + (to.lat - from.lat) * fraction;
     const lon = from.lon + (to.lon - from.lon) * fraction + 0.00004 * Math.sin(2 * Math.PI * fraction);
-    return { ...to, lat, lon, timeMs: to.timeMs - (FALL_BACK_FIX_COUNT - index) * 5_000 };
+    return { ...to, lat, lon, timeMs: to.timeMs - (DROP_TRACK_FIX_COUNT - index) * 5_000 };
   });
 }
 
@@ -92,8 +92,8 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
     if (kind !== 'approach') records.push({ type: 'alarmAcknowledged', alarmId: id, timeMs: timeMs + MINUTE_MS });
   }
 
-  const fallBack = stay.hasDrop ? simulateFallBack(firstCircle.centre, startFix) : [];
-  if (fallBack[0]) addChange('anchorDropped', fallBack[0].timeMs, { ...firstCircle, radiusM: 0 });
+  const dropTrack = stay.hasDrop ? simulateDropTrack(firstCircle.centre, startFix) : [];
+  if (dropTrack[0]) addChange('anchorDropped', dropTrack[0].timeMs, { ...firstCircle, radiusM: 0 });
   addChange('started', startedAtMs, firstCircle);
   if (stay.isClassic) for (const minute of [171, 238, 305, 462, 590]) addAlarm('approach', getFixAt(minute));
 
@@ -134,5 +134,5 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
         depthM: stay.depthM,
       }
     : { mode: 'simple', circle: firstCircle, bearingDeg: null, chainM: null, depthM: null };
-  return { setup, finalCircle: circle, fixes: [startFix, ...laterFixes], fallBack, records };
+  return { setup, finalCircle: circle, fixes: [startFix, ...laterFixes], dropTrack, records };
 }

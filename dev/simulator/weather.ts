@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../src/lib/swing/plane';
+import { RADIANS_PER_DEGREE } from '../../src/lib/geo/geodesy';
 import { createGaussMarkov, type Random } from './random';
 
 export const WEATHER_KINDS = ['steady', 'shift', 'tide', 'calm', 'squall'] as const;

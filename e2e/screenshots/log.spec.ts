@@ -1,62 +1,62 @@
-import { ALL_VARIANTS, DEFAULT_VARIANT, defineTour } from './tour';
+import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
 
-defineTour('the log', ALL_VARIANTS, async ({ preview, press, capture }) => {
+defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, press, captureScreenshot }) => {
   await preview.selectScenario('Demo log');
   await press('map.log');
-  await capture('log');
+  await captureScreenshot('log');
   await preview.press(/^Heron Sound/);
-  await capture('log-entry');
+  await captureScreenshot('log-entry');
   await preview.scrollToEnd();
-  await capture('log-entry-end');
+  await captureScreenshot('log-entry-end');
   await press('entry.edit');
-  await capture('log-editor');
+  await captureScreenshot('log-editor');
 });
 
-defineTour('states of the log', [DEFAULT_VARIANT], async ({ preview, t, press, capture }) => {
+defineScreenshotTest('states of the log', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {
   await press('map.log');
-  await capture('log-empty');
+  await captureScreenshot('log-empty');
   await press('common.back');
   await preview.selectScenario('Demo log');
-  await capture('map-anchorages');
+  await captureScreenshot('map-anchorages');
   await press('map.log');
   await preview.app.getByRole('searchbox').fill('reef');
-  await capture('log-no-match');
+  await captureScreenshot('log-no-match');
   await press('log.clearSearch');
 
   await preview.press(/^Heron Sound.*drag/);
-  await capture('log-entry-drag');
+  await captureScreenshot('log-entry-drag');
   await press('entry.enlargeChart');
   await preview.app
     .getByRole('slider')
     .last()
     .click({ position: { x: 90, y: 24 } });
-  await capture('log-replay');
+  await captureScreenshot('log-replay');
   await press('common.back');
   await press('entry.delete');
-  await capture('log-delete');
+  await captureScreenshot('log-delete');
   await press('common.cancel');
   await press('common.back');
 
   await preview.press(/^Lantern Cove.*1.d/);
   await preview.scrollToEnd();
-  await capture('log-photos');
+  await captureScreenshot('log-photos');
   await preview.press('Photo 1 of 3');
-  await capture('photo-viewer');
+  await captureScreenshot('photo-viewer');
   await press('photo.remove');
-  await capture('photo-remove');
+  await captureScreenshot('photo-remove');
   await press('common.cancel');
   await press('common.back');
   await preview.selectScenario('Camera refused');
   await press('photo.add');
-  await capture('photo-add');
+  await captureScreenshot('photo-add');
   await press('photo.camera');
-  await capture('photo-camera-refused');
+  await captureScreenshot('photo-camera-refused');
   await preview.closeSheet();
 
   await press('entry.edit');
   await preview.typeText(t('entry.placeName'), 'x'.repeat(201));
-  await capture('log-editor-too-long');
+  await captureScreenshot('log-editor-too-long');
   await preview.selectScenario('Full disk');
   await preview.typeText(t('entry.placeName'), 'Lantern Cove, north end');
-  await capture('log-editor-unsaved');
+  await captureScreenshot('log-editor-unsaved');
 });

@@ -58,7 +58,7 @@ export class Preview {
     await this.page.mouse.wheel(0, 5_000);
   }
 
-  async choose(name: string) {
+  async selectRadio(name: string) {
     await this.app.getByRole('radio', { name, exact: true }).click();
   }
 

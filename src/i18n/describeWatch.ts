@@ -7,7 +7,7 @@ import type { MessageKey, Translator } from './translator';
 
 export interface AlarmDescription {
   readonly title: string;
-  /** The one number that matters, if there is one. */
+  /** The primary value, if there is one. */
   readonly figure: { readonly value: string; readonly suffix: string } | null;
   readonly body: string;
 }

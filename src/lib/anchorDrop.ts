@@ -1,12 +1,15 @@
 // An anchor drop is the mark that "Anchor down" sets, with the fall-back that follows it. No alarm rule applies yet.
-import { computeDistanceM } from './geo/geodesy';
+import { computeDistanceM, type LatLon } from './geo/geodesy';
 import { clampToRange, LIMITS } from './limits';
+import { computeMedian } from './swing/statistics';
+import { DAY_MS, MINUTE_MS } from './time';
 import { FIX_INTERVAL_MS, type Fix } from './watch/fix';
 import type { WatchRecord } from './watch/types';
 
-export const DROP_REMINDER_DELAY_MS = 10 * 60_000;
+export const DROP_REMINDER_DELAY_MS = 10 * MINUTE_MS;
 /** Background location stops after this time, so that a forgotten mark does not drain the battery. */
-export const MAX_DROP_RECORDING_MS = 30 * 60_000;
+const MAX_DROP_RECORDING_MS = 30 * MINUTE_MS;
+const MAX_DROP_AGE_MS = DAY_MS;
 
 export interface AnchorDrop {
   readonly dropFix: Fix;
@@ -16,6 +19,15 @@ export interface AnchorDrop {
 
 export function isDropRecording({ dropFix }: AnchorDrop, nowMs: number): boolean {
   return nowMs - dropFix.timeMs < MAX_DROP_RECORDING_MS;
+}
+
+export function isDropExpired({ dropFix }: AnchorDrop, nowMs: number): boolean {
+  return nowMs - dropFix.timeMs > MAX_DROP_AGE_MS;
+}
+
+/** Returns null if `position` is beyond the largest radius from the mark, which then belongs to an earlier anchorage. */
+export function selectNearbyDrop(drop: AnchorDrop | null, position: LatLon | null): AnchorDrop | null {
+  return drop && position && computeDistanceM(drop.dropFix, position) > LIMITS.radiusM.max ? null : drop;
 }
 
 /** Returns `drop` itself if `fix` is too early to be recorded. */
@@ -29,9 +41,7 @@ export function appendDropFix(drop: AnchorDrop, fix: Fix): AnchorDrop {
 export function suggestRadiusM(drop: AnchorDrop, currentFix: Fix, boatLengthM: number): number {
   // The median of three neighbours ignores a single bad fix and keeps the run at which the anchor was set.
   const distancesM = drop.fixes.map((fix) => computeDistanceM(drop.dropFix, fix));
-  const mediansM = distancesM
-    .slice(2)
-    .map((_, index) => distancesM.slice(index, index + 3).sort((a, b) => a - b)[1] ?? 0);
+  const mediansM = distancesM.slice(2).map((_, index) => computeMedian(distancesM.slice(index, index + 3)));
   const runM = Math.max(computeDistanceM(drop.dropFix, currentFix), ...mediansM);
   return clampToRange(Math.ceil((runM + boatLengthM) / 5) * 5, LIMITS.radiusM);
 }

@@ -40,10 +40,10 @@ export interface PhoneStatus {
   readonly isMuted: boolean | null;
 }
 
-export type AccessGap = 'serviceOff' | 'foreground' | 'approximate' | 'background';
+export type MissingAccess = 'serviceOff' | 'foreground' | 'approximate' | 'background';
 
 /** The first thing that the user must change before a watch can start. */
-export function findAccessGap(access: LocationAccess): AccessGap | null {
+export function findMissingAccess(access: LocationAccess): MissingAccess | null {
   if (!access.isServiceEnabled) return 'serviceOff';
   if (access.foreground !== 'granted') return 'foreground';
   if (!access.isPrecise) return 'approximate';
@@ -52,7 +52,7 @@ export function findAccessGap(access: LocationAccess): AccessGap | null {
 }
 
 export type ReadinessProblem =
-  | AccessGap
+  | MissingAccess
   | 'notificationsRefused'
   | 'notificationsSilent'
   | 'optimised'
@@ -72,7 +72,7 @@ const MIN_VOLUME_LEVEL = 0.5;
 export function getReadinessChecks(status: PhoneStatus, isVolumeOverridden: boolean): ReadinessCheck[] {
   const { access, powerSaving, battery, volume, isMuted } = status;
   return [
-    { id: 'location', problem: access ? findAccessGap(access) : 'unknown' },
+    { id: 'location', problem: access ? findMissingAccess(access) : 'unknown' },
     { id: 'notifications', problem: findNotificationProblem(status) },
     { id: 'powerSaving', problem: powerSaving ? findPowerSavingProblem(powerSaving) : 'unknown' },
     { id: 'charger', problem: battery ? findChargerProblem(battery) : 'unknown' },

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import logo from '../../assets/logo.png';
 import type { MessageKey } from '../i18n/translator';
 import { useTranslator } from '../i18n/TranslatorContext';
-import { useServices } from '../services/ServicesContext';
+import { useServices } from '../store/ServicesContext';
 import { useThemeName } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { Card, Section } from '../ui/Card';

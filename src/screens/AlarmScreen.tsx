@@ -9,7 +9,7 @@ import { AlarmPosition } from '../features/alarm/AlarmPosition';
 import { ResetCentreSheet } from '../features/alarm/ResetCentreSheet';
 import { useAlarmColors } from '../features/alarm/useAlarmColors';
 import { AccessButton } from '../features/readiness/AccessButton';
-import { useAccessGap } from '../features/readiness/useReadiness';
+import { useMissingAccess } from '../features/readiness/useReadiness';
 import { StopSheet } from '../features/watch/StopSheet';
 import { WatchChart } from '../features/watch/WatchChart';
 import { useTranslator } from '../i18n/TranslatorContext';
@@ -27,7 +27,7 @@ export function AlarmScreen(): ReactElement | null {
   const alarm = useWatch(getDisplayedAlarm);
   const isSilenceTemporary = useWatch((watch) => alarm !== null && isSilencedTemporarily(watch, alarm.kind));
   const colors = useAlarmColors(alarm?.kind);
-  const gap = useAccessGap();
+  const missingAccess = useMissingAccess();
   const [openSheet, setOpenSheet] = useState<'reset' | 'stop' | null>(null);
   usePreventRemove(alarm !== null, ignoreBack);
   if (!alarm) return null;
@@ -52,9 +52,9 @@ export function AlarmScreen(): ReactElement | null {
         }
       >
         <AlarmHeadline alarm={alarm} color={colors.foreground} />
-        {alarm.kind === 'blind' && gap && (
+        {alarm.kind === 'blind' && missingAccess && (
           <View>
-            <AccessButton gap={gap} />
+            <AccessButton missingAccess={missingAccess} />
           </View>
         )}
         <View style={styles.chart}>

@@ -8,7 +8,8 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import type { RootStackParamList } from '../navigation/routes';
 import type { LogService } from '../services/log/logService';
 import { Button } from '../ui/Button';
-import { Loading, Message } from '../ui/Message';
+import { Loading } from '../ui/Loading';
+import { Message } from '../ui/Message';
 import { Screen, ScreenContent } from '../ui/Screen';
 
 export function LogEntryScreen({

@@ -8,8 +8,8 @@ import { ShareButton } from '../features/log/ShareButton';
 import { useLogQuery } from '../features/log/useLogQuery';
 import { useTranslator } from '../i18n/TranslatorContext';
 import type { LogService } from '../services/log/logService';
-import { useServices } from '../services/ServicesContext';
-import { Loading } from '../ui/Message';
+import { useServices } from '../store/ServicesContext';
+import { Loading } from '../ui/Loading';
 import { Screen } from '../ui/Screen';
 
 export function LogListScreen(): ReactElement {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Chart } from '../features/chart/Chart';
 import { BackHeader } from '../features/layout/BackHeader';
 import { ChartLayout } from '../features/layout/ChartLayout';
-import { LabelledChart } from '../features/layout/LabelledChart';
 import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
 import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
@@ -27,7 +27,7 @@ export function SetWatchScreen(): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { boatLengthM } = useSettings();
-  const manoeuvre = useWatchModel((model) => model.drop?.fixes);
+  const dropTrack = useWatchModel((model) => model.drop?.fixes);
   const { fix, freshFix, boat } = useLivePosition();
   const form = useSetupForm(fix);
   const startFlow = useStartFlow(form.setup, fix);
@@ -48,9 +48,9 @@ export function SetWatchScreen(): ReactElement {
     <ChartLayout
       renderChart={(frame) => (
         <>
-          <LabelledChart
+          <Chart
             {...frame}
-            scene={{ boat, circle, alarmRadiusM, manoeuvre }}
+            scene={{ boat, circle, alarmRadiusM, dropTrack }}
             onMoveCentre={isSimple ? form.moveCentre : undefined}
           />
           {!boat && !circle && <NoPositionBadge />}

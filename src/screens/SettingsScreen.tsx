@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ReadinessSheet } from '../features/readiness/ReadinessSheet';
-import { useReadinessSummary } from '../features/readiness/ReadinessSummary';
+import { useReadinessSummary } from '../features/readiness/useReadiness';
 import { AlarmRulesSection } from '../features/settings/AlarmRulesSection';
 import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
 import { getThemeChoice, LanguageSheet, SoundSheet, ThemeSheet } from '../features/settings/choiceSheets';

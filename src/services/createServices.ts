@@ -8,11 +8,11 @@ import { createFaultService } from './faultService';
 import { createForegroundService, type ForegroundService } from './foregroundService';
 import { createLogService, type LogService } from './log/logService';
 import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceDependencies } from './serviceDependencies';
 import { createSettingsService, type SettingsService } from './settingsService';
 import { createWatchService, type WatchService } from './watch/watchService';
 
-export interface Services extends ServiceContext {
+export interface Services extends ServiceDependencies {
   readonly settings: SettingsService;
   readonly watch: WatchService;
   readonly phoneStatus: PhoneStatusService;
@@ -28,13 +28,13 @@ export function createServices(devices: Devices): Services {
   );
   const stores = createStores(devices.clock.getTimeMs(), translator);
   const faults = createFaultService(stores.fault);
-  const context = { devices, stores, faults, database: createDatabase(() => devices.openDatabase()) };
+  const dependencies = { devices, stores, faults, database: createDatabase(() => devices.openDatabase()) };
 
-  const settings = createSettingsService(context);
-  const watch = createWatchService(context, settings);
-  const phoneStatus = createPhoneStatusService(context);
-  const log = createLogService(context);
-  const foreground = createForegroundService(context, watch, phoneStatus, log);
+  const settings = createSettingsService(dependencies);
+  const watch = createWatchService(dependencies, settings);
+  const phoneStatus = createPhoneStatusService(dependencies);
+  const log = createLogService(dependencies);
+  const foreground = createForegroundService(dependencies, watch, phoneStatus, log);
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
   async function runTask(work: () => Promise<void>): Promise<void> {
@@ -51,5 +51,5 @@ export function createServices(devices: Devices): Services {
     }),
   );
 
-  return { ...context, settings, watch, phoneStatus, log, foreground };
+  return { ...dependencies, settings, watch, phoneStatus, log, foreground };
 }

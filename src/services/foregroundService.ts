@@ -3,7 +3,7 @@ import { isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
 import type { Unsubscribe } from './devices';
 import type { LogService } from './log/logService';
 import type { PhoneStatusService } from './phoneStatusService';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceDependencies } from './serviceDependencies';
 import type { WatchService } from './watch/watchService';
 
 export interface ForegroundService {
@@ -20,7 +20,7 @@ export interface ForegroundService {
 }
 
 export function createForegroundService(
-  { devices, stores, faults: { reportFault, runReported } }: ServiceContext,
+  { devices, stores, faults: { reportFault, runReported } }: ServiceDependencies,
   watch: WatchService,
   phoneStatus: PhoneStatusService,
   log: LogService,
@@ -79,7 +79,9 @@ export function createForegroundService(
       );
       const unsubscribeFromSettings = stores.settings.subscribe((model, previousModel) => {
         if (model.translator.language !== previousModel.translator.language) void configureNotifications();
-        void runReported('storage', refreshApp);
+        // Each sound has its own notification channel, which the user may have silenced.
+        if (model.settings.soundId !== previousModel.settings.soundId) void phoneStatus.refreshStatus();
+        void runReported('storage', watch.applySettings);
       });
       return () => {
         unsubscribeFromConnectivity();

@@ -1,6 +1,6 @@
 import type { PhoneStatus, ReadinessProblem } from '../lib/readiness';
 import type { PermissionState } from './devices';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceDependencies } from './serviceDependencies';
 
 export type RemediableProblem = Exclude<ReadinessProblem, 'notCharging' | 'unknown'> | 'motionRefused';
 
@@ -11,7 +11,7 @@ export interface PhoneStatusService {
   applyRemedy(problem: RemediableProblem): Promise<void>;
 }
 
-export function createPhoneStatusService({ devices, stores }: ServiceContext): PhoneStatusService {
+export function createPhoneStatusService({ devices, stores }: ServiceDependencies): PhoneStatusService {
   const { fixSource, notifier, power, stepSource, system, volume } = devices;
 
   async function refreshStatus(): Promise<PhoneStatus> {

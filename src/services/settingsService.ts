@@ -3,7 +3,7 @@ import { resolveLocale } from '../i18n/resolveLocale';
 import { createTranslator } from '../i18n/translator';
 import { readSettings, writeSettings } from '../lib/db/settingsRepository';
 import type { Settings } from '../lib/settings';
-import type { ServiceContext } from './serviceContext';
+import type { ServiceDependencies } from './serviceDependencies';
 
 export interface SettingsService {
   /** Rejects if the database cannot be read. */
@@ -13,7 +13,7 @@ export interface SettingsService {
   setLanguage(preference: LanguagePreference): Promise<void>;
 }
 
-export function createSettingsService({ devices, database, stores, faults }: ServiceContext): SettingsService {
+export function createSettingsService({ devices, database, stores, faults }: ServiceDependencies): SettingsService {
   function publishSettings(settings: Settings, languagePreference: LanguagePreference): void {
     const current = stores.settings.getState();
     const isTextUnchanged =

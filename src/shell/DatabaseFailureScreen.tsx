@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../i18n/TranslatorContext';
-import { useServices } from '../services/ServicesContext';
+import { useServices } from '../store/ServicesContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';

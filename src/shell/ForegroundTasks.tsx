@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../services/ServicesContext';
+import { useServices } from '../store/ServicesContext';
 import { useDeviceModel, useWatchModel } from '../store/hooks';
 
 const TICK_INTERVAL_MS = 1_000;

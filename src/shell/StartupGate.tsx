@@ -7,8 +7,8 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { NewerDatabaseError } from '../lib/db/database';
-import { useServices } from '../services/ServicesContext';
-import { Loading } from '../ui/Message';
+import { useServices } from '../store/ServicesContext';
+import { Loading } from '../ui/Loading';
 import { DatabaseFailureScreen } from './DatabaseFailureScreen';
 
 const FONTS = {

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Settings } from '../lib/settings';
 import type { WatchState } from '../lib/watch/types';
-import { useServices } from '../services/ServicesContext';
+import { useServices } from './ServicesContext';
 import type { DeviceModel, FaultKind, SettingsModel, WatchModel } from './stores';
 
 export function useSettingsModel<Selection>(select: (model: SettingsModel) => Selection): Selection {

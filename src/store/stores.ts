@@ -20,7 +20,7 @@ export interface SettingsModel {
 export interface WatchModel {
   /** The running watch. */
   readonly watch: WatchState | null;
-  /** Null until a screen needs it; the background task never loads it. */
+  /** Null until the app opens; the background task never loads it. */
   readonly track: DisplayTrack | null;
   readonly drop: AnchorDrop | null;
   readonly lastSetup: LastSetup;

@@ -24,7 +24,6 @@ export interface Palette {
   readonly onAlarmAmber: string;
   readonly scrim: string;
   readonly water: string;
-  readonly shallowWater: string;
   readonly land: string;
   readonly coastline: string;
   readonly track: string;
@@ -52,7 +51,6 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onAlarmAmber: '#2b1a00',
     scrim: '#06101b80',
     water: '#d3e8f2',
-    shallowWater: '#a9d1e8',
     land: '#f1ead6',
     coastline: '#a39870',
     track: '#005f91',
@@ -78,7 +76,6 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onAlarmAmber: '#ffe9bd',
     scrim: '#000000b3',
     water: '#0c2033',
-    shallowWater: '#15374f',
     land: '#26333b',
     coastline: '#6b7566',
     track: '#7cc7ff',
@@ -104,7 +101,6 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onAlarmAmber: '#ff8080',
     scrim: '#000000b3',
     water: '#0d0000',
-    shallowWater: '#1c0303',
     land: '#2b0707',
     coastline: '#6b1d1d',
     track: '#ff6b6b',
@@ -130,7 +126,6 @@ export const PALETTES: Readonly<Record<ThemeName, Palette>> = {
     onAlarmAmber: '#000000',
     scrim: '#000000b3',
     water: '#ffffff',
-    shallowWater: '#c4e2ff',
     land: '#ffe9a3',
     coastline: '#000000',
     track: '#00358a',

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const RADII = { control: 14, card: 16, sheet: 20, pill: 999 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const RADII = { thumbnail: 12, control: 14, card: 16, sheet: 20, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 48;
 /** On a tablet, forms and docks keep this width. */

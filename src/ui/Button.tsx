@@ -20,7 +20,7 @@ interface ButtonColors {
 interface Props {
   readonly label: string;
   readonly onPress: () => void;
-  /** `danger` leads to a confirmation; `destructive` is the confirmation. Colours are for a coloured background. */
+  /** `danger` has red text and `destructive` a red fill. Colours are for a coloured background. */
   readonly variant?: Variant | ButtonColors;
   readonly icon?: IconName;
   readonly accessibilityLabel?: string;

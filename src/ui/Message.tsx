@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useTranslator } from '../i18n/TranslatorContext';
-import { usePalette } from '../theme/ThemeContext';
-import { RADII, SPACING } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { SPACING } from '../theme/tokens';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
 interface Props {
@@ -33,24 +32,6 @@ export function Message({ icon, title, body, children }: Props): ReactElement {
   );
 }
 
-/** An icon in a dashed swing circle. */
-export function IconBadge({ name }: { readonly name: IconName }): ReactElement {
-  const palette = usePalette();
-  return (
-    <View style={[styles.badge, { backgroundColor: palette.water, borderColor: palette.primary }]}>
-      <Icon name={name} size={44} color={palette.primary} />
-    </View>
-  );
-}
-
-export function Loading(): ReactElement {
-  const palette = usePalette();
-  const { t } = useTranslator();
-  return (
-    <ActivityIndicator size="large" color={palette.primary} aria-label={t('common.loading')} style={styles.message} />
-  );
-}
-
 const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
@@ -58,16 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.xl,
-  },
-  badge: {
-    width: 104,
-    height: 104,
-    marginBottom: SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
   },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.md },
 });

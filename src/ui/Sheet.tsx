@@ -61,15 +61,15 @@ export function SheetPanel({ title, body, onClose, children, footer }: Props): R
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
 
-  const slideIntoPlace = useCallback(() => {
+  const animateToRestPosition = useCallback(() => {
     Animated.timing(offset, { toValue: 0, duration: isMotionReduced ? 0 : 180, useNativeDriver: true }).start();
   }, [offset, isMotionReduced]);
-  useEffect(slideIntoPlace, [slideIntoPlace]);
+  useEffect(animateToRestPosition, [animateToRestPosition]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > CLOSE_DRAG_DISTANCE ? onClose() : slideIntoPlace()));
+    .onEnd(({ translationY }) => (translationY > CLOSE_DRAG_DISTANCE ? onClose() : animateToRestPosition()));
 
   return (
     <Animated.View

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { AWKWARD_NAME, silenceConsole } from '../services/log/fixtures';
+import { SPECIAL_CHARACTER_NAME, silenceConsole } from '../services/log/fixtures';
 import { openEntry, openRunningEntry } from '../services/log/openEntry';
 import { feedFixes, launchApp, openAppWithWatch, press, typeText } from '../support/renderApp';
 import { OUTSIDE_M } from '../support/testPhone';
@@ -31,11 +31,11 @@ test('shows the typed notes and manoeuvre in the entry', async () => {
 
 test('keeps a typed name after Back, and shows it in the list', async () => {
   await openEditor();
-  await typeText('Place name', AWKWARD_NAME);
+  await typeText('Place name', SPECIAL_CHARACTER_NAME);
   await press('Back');
   await press('Back');
   expect(screen.getByRole('heading', { name: 'Anchor log' })).toBeOnTheScreen();
-  expect(screen.getByText(AWKWARD_NAME)).toBeOnTheScreen();
+  expect(screen.getByText(SPECIAL_CHARACTER_NAME)).toBeOnTheScreen();
 });
 
 test('returns to the position when the name is cleared', async () => {

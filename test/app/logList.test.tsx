@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   addEntry,
-  AWKWARD_NAME,
+  SPECIAL_CHARACTER_NAME,
   createAlarmRecord,
   DAY_MS,
   failStatements,
@@ -67,9 +67,9 @@ test('shows the first photo as the thumbnail, and otherwise the track', async ()
 });
 
 test('narrows the list to the entries that match the search', async () => {
-  await openLog({ a: { text: { placeName: AWKWARD_NAME } }, b: { text: { placeName: 'Heron Sound' } } });
+  await openLog({ a: { text: { placeName: SPECIAL_CHARACTER_NAME } }, b: { text: { placeName: 'Heron Sound' } } });
   await typeText('Search names and notes', '"%_"');
-  expect(screen.getByText(AWKWARD_NAME)).toBeOnTheScreen();
+  expect(screen.getByText(SPECIAL_CHARACTER_NAME)).toBeOnTheScreen();
   expect(screen.queryByText('Heron Sound')).toBeNull();
 });
 

@@ -76,7 +76,7 @@ describe('Anchor down', () => {
 
   test('reminds after 10 minutes without a watch', async () => {
     const phone = await dropAndFallBack();
-    phone.passTime(10 * 60_000);
+    phone.advanceTime(10 * 60_000);
     expect(phone.soundedNotifications).toMatchObject([{ title: 'No anchor watch is running' }]);
   });
 

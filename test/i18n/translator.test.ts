@@ -1,7 +1,7 @@
 import { resolveLocale } from '../../src/i18n/resolveLocale';
 import { createTranslator } from '../../src/i18n/translator';
 
-const createFor = (language, units = 'metres') => createTranslator({ language, formatTag: language }, units);
+const createTestTranslator = (language, units = 'metres') => createTranslator({ language, formatTag: language }, units);
 const normaliseSpaces = (text) => text.replaceAll('\u00a0', ' ');
 
 describe('resolveLocale', () => {
@@ -29,17 +29,19 @@ describe('resolveLocale', () => {
 
 test('selects Polish plural forms without Intl.PluralRules, which Hermes lacks', () => {
   const pluralRules = jest.spyOn(Intl, 'PluralRules');
-  const texts = [1, 2, 5, 22].map((count) => createFor('pl').t('outcome.drag', { count }).replace(/\d+/, ''));
+  const texts = [1, 2, 5, 22].map((count) =>
+    createTestTranslator('pl').t('outcome.drag', { count }).replace(/\d+/, ''),
+  );
   expect(texts.map((text) => texts.indexOf(text))).toEqual([0, 1, 2, 1]);
   expect(pluralRules).not.toHaveBeenCalled();
 });
 
 test("uses the language's decimal separator", () => {
-  expect(normaliseSpaces(createFor('de').formatExactLength(12.5))).toBe('12,5 m');
+  expect(normaliseSpaces(createTestTranslator('de').formatExactLength(12.5))).toBe('12,5 m');
 });
 
 test('converts lengths to feet', () => {
-  expect(normaliseSpaces(createFor('en', 'feet').formatLength(30))).toBe('98 ft');
+  expect(normaliseSpaces(createTestTranslator('en', 'feet').formatLength(30))).toBe('98 ft');
 });
 
 test.each([
@@ -49,9 +51,9 @@ test.each([
   [22_320_000, '6 h 12 min'],
   [136_800_000, '1 d 14 h'],
 ])('formats %d ms as "%s"', (durationMs, expected) => {
-  expect(normaliseSpaces(createFor('en').formatDuration(durationMs))).toBe(expected);
+  expect(normaliseSpaces(createTestTranslator('en').formatDuration(durationMs))).toBe(expected);
 });
 
 test('rounds a bearing just below north to 000°', () => {
-  expect(createFor('en').formatBearing(359.7)).toBe('000°');
+  expect(createTestTranslator('en').formatBearing(359.7)).toBe('000°');
 });

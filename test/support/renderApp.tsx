@@ -74,7 +74,7 @@ export async function feedFixes(phone, count, distanceM, overrides = {}) {
 /** Lets time pass with the app open and no fix arriving. */
 export async function waitSeconds(phone, durationS) {
   for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) {
-    phone.passTime(1000);
+    phone.advanceTime(1000);
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
 }

@@ -44,7 +44,7 @@ export interface TestPhone extends FakePhone {
   /** Delivers `count` fixes, each after 5 s. */
   feedFixes(count: number, distanceM: number, overrides?: Partial<RawFix>): Promise<void>;
   /** Lets time pass. Only scheduled notifications fire. */
-  passTime(durationMs: number): void;
+  advanceTime(durationMs: number): void;
   pressAcknowledge(): Promise<void>;
   startWatch(setup?: WatchSetup): Promise<void>;
 }
@@ -96,11 +96,11 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
     deliverFixes: (fixes) => runInProcess(() => devices.fixSource.deliverFixes(fixes)),
     async feedFixes(count, distanceM, overrides) {
       for (let index = 0; index < count; index += 1) {
-        phone.passTime(FIX_INTERVAL_MS);
+        phone.advanceTime(FIX_INTERVAL_MS);
         await phone.deliverFixes([phone.createFix(distanceM, overrides)]);
       }
     },
-    passTime(durationMs) {
+    advanceTime(durationMs) {
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 1000) {
         devices.clock.advanceTime(Math.min(1000, remainingMs));
         devices.notifier.presentDueNotifications();

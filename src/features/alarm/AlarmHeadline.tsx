@@ -4,22 +4,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { toDeviceTimeMs } from '../../lib/watch/clock';
-import type { Alarm, AlarmKind } from '../../lib/watch/types';
-import { useServices } from '../../services/ServicesContext';
+import type { Alarm } from '../../lib/watch/types';
+import { useServices } from '../../store/ServicesContext';
 import { useWatch } from '../../store/hooks';
 import { useIsCompact } from '../../theme/CompactContext';
 import { SPACING } from '../../theme/tokens';
-import { Icon, type IconName } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-
-const ICONS: Readonly<Record<AlarmKind, IconName>> = {
-  drag: 'alert',
-  creep: 'alert',
-  blind: 'crosshairs-off',
-  battery: 'battery-alert-variant-outline',
-  suspended: 'walk',
-  approach: 'radius-outline',
-};
+import { ALARM_ICONS } from './alarmIcons';
 
 export function AlarmHeadline({
   alarm,
@@ -48,7 +40,7 @@ export function AlarmHeadline({
   if (!text) return null;
   return (
     <View style={styles.headline}>
-      {!isCompact && <Icon name={ICONS[alarm.kind]} size={48} color={color} />}
+      {!isCompact && <Icon name={ALARM_ICONS[alarm.kind]} size={48} color={color} />}
       <Text variant="headline" role="heading" color={color} isCentred>
         {text.title}
       </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { LatLon } from '../../lib/geo/geodesy';
+import { clampToRange } from '../../lib/limits';
 import { projectToOffset, unprojectOffset, type Camera, type Size } from './camera/mercator';
 
 const HANDLE_SIZE = 56;
@@ -20,7 +21,8 @@ interface Props {
 /** An invisible target over the anchor marker. It takes the touch, so the view below does not pan. */
 export function AnchorHandle({ position, camera, size, onGrab, onMove, onRelease }: Props): ReactElement {
   const { x, y } = projectToOffset(camera, position);
-  const clampToHalf = (value: number, length: number): number => Math.max(-length / 2, Math.min(length / 2, value));
+  const clampToHalf = (value: number, length: number): number =>
+    clampToRange(value, { min: -length / 2, max: length / 2 });
 
   const pan = Gesture.Pan()
     .withTestId('chart-anchor-pan')

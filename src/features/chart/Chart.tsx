@@ -1,25 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { LatLon } from '../../lib/geo/geodesy';
 import { usePalette } from '../../theme/ThemeContext';
 import type { Size } from './camera/mercator';
 import { ChartContent } from './ChartContent';
 import { ChartErrorBoundary } from './ChartErrorBoundary';
 import type { ChartScene } from './chartScene';
-import type { ChartUnits } from './scaleBar';
-
-export interface ChartLabels {
-  readonly description: string;
-  readonly attribution: string;
-  /** `value` is 1, 2 or 5 times a power of ten, in the display unit. It can be below 1. */
-  readonly formatScale: (value: number) => string;
-}
 
 export interface ChartProps {
   readonly scene: ChartScene;
-  readonly labels: ChartLabels;
-  readonly units: ChartUnits;
   /** Lets the user drag the anchor marker, or move it with a tap. */
   readonly onMoveCentre?: (position: LatLon) => void;
   readonly onPressAnchorage?: (id: string) => void;
@@ -34,7 +25,8 @@ export interface ChartProps {
 
 /** Fills its parent. */
 export function Chart(props: ChartProps): ReactElement {
-  const { labels, topInset = 0, style } = props;
+  const { topInset = 0, style } = props;
+  const { t } = useTranslator();
   const [size, setSize] = useState<Size | null>(null);
   const viewport = useMemo(() => size && { ...size, topInset }, [size, topInset]);
 
@@ -48,7 +40,7 @@ export function Chart(props: ChartProps): ReactElement {
       testID="chart"
       accessible
       role="img"
-      aria-label={labels.description}
+      aria-label={t('chart.description')}
       onLayout={onLayout}
       style={[styles.chart, { backgroundColor: usePalette().water }, style]}
     >

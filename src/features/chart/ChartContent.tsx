@@ -15,7 +15,7 @@ import { PlotChartView } from './plot/PlotChartView';
 
 /** The part of a chart that needs its measured size. */
 export function ChartContent(props: ChartProps & { readonly viewport: Viewport }): ReactElement {
-  const { scene, labels, units, viewport, onMoveCentre, onPressAnchorage } = props;
+  const { scene, viewport, onMoveCentre, onPressAnchorage } = props;
   const { fitRequestCount = 0, isInteractive = true } = props;
 
   const mapView = useContext(ChartViewContext);
@@ -58,12 +58,7 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
       ) : (
         <PlotChartView {...viewProps} />
       )}
-      <ChartFooter
-        camera={camera}
-        units={units}
-        formatScale={labels.formatScale}
-        attribution={hasMap ? labels.attribution : null}
-      />
+      <ChartFooter camera={camera} hasAttribution={hasMap} />
       {isAnchorMovable && (
         <AnchorHandle
           position={dragOrigin ?? anchor}

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import { usePalette } from '../../theme/ThemeContext';
 import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { computeMetresPerPixel, type Camera } from './camera/mercator';
-import { computeScaleBar, type ChartUnits } from './scaleBar';
+import { computeScaleBar } from './scaleBar';
 
 /** A view puts its own logo and attribution button above this strip. */
 export const FOOTER_HEIGHT = 36;
 /** Below this zoom the scale differs too much across the view for one bar to describe it. */
 const MIN_SCALE_ZOOM = 5;
+const ATTRIBUTION = '© OpenSeaMap, OpenStreetMap';
 const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   readonly camera: Camera;
-  readonly units: ChartUnits;
-  readonly formatScale: (value: number) => string;
-  readonly attribution: string | null;
+  readonly hasAttribution: boolean;
 }
 
-export function ChartFooter({ camera, units, formatScale, attribution }: Props): ReactElement {
+export function ChartFooter({ camera, hasAttribution }: Props): ReactElement {
+  const { formatNumber, lengthUnit, units } = useTranslator();
   const color = usePalette().secondaryText;
   const { value, widthPx } = computeScaleBar(computeMetresPerPixel(camera), units);
   return (
@@ -27,14 +28,14 @@ export function ChartFooter({ camera, units, formatScale, attribution }: Props):
       {camera.zoom >= MIN_SCALE_ZOOM && (
         <View testID="chart-scale">
           <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.scaleText, { color }]}>
-            {formatScale(value)}
+            {`${formatNumber(value)} ${lengthUnit}`}
           </Text>
           <View style={[styles.bar, { width: widthPx, borderColor: color }]} />
         </View>
       )}
-      {attribution !== null && (
+      {hasAttribution && (
         <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.attribution, { color }]}>
-          {attribution}
+          {ATTRIBUTION}
         </Text>
       )}
     </View>

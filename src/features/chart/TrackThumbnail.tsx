@@ -5,10 +5,10 @@ import { projectToPlane, type LatLon } from '../../lib/geo/geodesy';
 import { simplifyTrack } from '../../lib/track/simplifyTrack';
 import type { Circle } from '../../lib/watch/types';
 import { usePalette } from '../../theme/ThemeContext';
+import { RADII } from '../../theme/tokens';
 import { formatPolyline } from './plot/svgPath';
 
 const MAX_POINT_COUNT = 200;
-const CORNER_RADIUS = 12;
 /** The share of the size that the circle and the track may span. */
 const CONTENT_RATIO = 0.84;
 
@@ -29,7 +29,7 @@ export const TrackThumbnail = memo(function TrackThumbnail({ circle, points, siz
 
   return (
     <Svg testID="track-thumbnail" width={size} height={size} aria-hidden>
-      <Rect width={size} height={size} rx={CORNER_RADIUS} fill={palette.water} />
+      <Rect width={size} height={size} rx={RADII.thumbnail} fill={palette.water} />
       <SvgCircle
         cx={middle}
         cy={middle}

@@ -36,7 +36,7 @@ export interface ChartScene {
   /** Not drawn. The camera keeps it in view, so that a track that left the circle shows whole. */
   readonly outermostPosition?: LatLon;
   /** The fall-back from the drop position to the start of the watch. */
-  readonly manoeuvre?: readonly LatLon[];
+  readonly dropTrack?: readonly LatLon[];
   readonly alarmPositions?: readonly LatLon[];
   /** Drawn as an arrow. */
   readonly creep?: { readonly from: LatLon; readonly to: LatLon };

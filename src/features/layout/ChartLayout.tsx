@@ -3,15 +3,14 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useSettings } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
-import type { LabelledChartProps } from './LabelledChart';
+import type { ChartProps } from '../chart/Chart';
+import { NightModeButton } from '../settings/NightModeButton';
 import { NoticeBanners } from './NoticeBanners';
 
-export type ChartFrameProps = Pick<LabelledChartProps, 'fitRequestCount' | 'topInset'>;
+export type ChartFrameProps = Pick<ChartProps, 'fitRequestCount' | 'topInset'>;
 
 interface Props {
   readonly renderChart: (frameProps: ChartFrameProps) => ReactNode;
@@ -68,19 +67,6 @@ export function ChartLayout({ renderChart, header, menuButton, dock, actions, ch
       </KeyboardAvoidingView>
       {children}
     </View>
-  );
-}
-
-function NightModeButton(): ReactElement {
-  const { t } = useTranslator();
-  const { isNightMode } = useSettings();
-  const updateSettings = useUpdateSettings();
-  return (
-    <IconButton
-      icon={isNightMode ? 'white-balance-sunny' : 'weather-night'}
-      label={t(isNightMode ? 'chart.nightOff' : 'chart.nightOn')}
-      onPress={() => updateSettings({ isNightMode: !isNightMode })}
-    />
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel, useFaults } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Banner } from '../../ui/Banner';

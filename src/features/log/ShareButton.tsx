@@ -12,7 +12,7 @@ interface Props {
   readonly onShare: () => Promise<void>;
 }
 
-/** A header button that gives way to a spinner while the file is written. */
+/** A header button that is replaced by a spinner while the file is written. */
 export function ShareButton({ label, onShare }: Props): ReactElement {
   const { t } = useTranslator();
   const palette = usePalette();

@@ -5,7 +5,7 @@ import type { Tone } from '../../theme/palettes';
 
 const TONES: Readonly<Record<Outcome['kind'], Tone>> = {
   running: 'success',
-  quietNight: 'success',
+  noAlarmsOvernight: 'success',
   noAlarms: 'success',
   drag: 'danger',
   creep: 'danger',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LogService } from '../../services/log/logService';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useWatch } from '../../store/hooks';
 
 export interface LogQuery<Data> {

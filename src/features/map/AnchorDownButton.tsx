@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { Button } from '../../ui/Button';
 import { useRunAction } from '../../ui/useRunAction';
 import { useLivePosition } from '../position/useLivePosition';

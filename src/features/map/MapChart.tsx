@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useWatchModel } from '../../store/hooks';
+import { Chart } from '../chart/Chart';
 import type { ChartFrameProps } from '../layout/ChartLayout';
-import { LabelledChart } from '../layout/LabelledChart';
 import { useAnchorages } from '../log/useAnchorages';
 import { NoPositionBadge } from '../position/NoPositionBadge';
 import { useLivePosition } from '../position/useLivePosition';
@@ -15,8 +15,8 @@ export function MapChart(
   const anchorages = useAnchorages();
   return (
     <>
-      <LabelledChart {...props} scene={{ boat, anchorages, dropPosition: drop?.dropFix, manoeuvre: drop?.fixes }} />
-      {!boat && !drop && !anchorages?.length && <NoPositionBadge />}
+      <Chart {...props} scene={{ boat, anchorages, dropPosition: drop?.dropFix, dropTrack: drop?.fixes }} />
+      {!boat && !drop && anchorages.length === 0 && <NoPositionBadge />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { useHardwareBack } from '../../ui/useHardwareBack';
 import { SwingPicture } from './SwingPicture';
 
 export interface StepProps {
@@ -42,9 +43,7 @@ export function OnboardingStep({
   return (
     <Page footer={<Button label={nextLabel} variant="primary" onPress={onNext} />}>
       <View style={styles.header}>
-        <View style={styles.corner}>
-          {stepIndex > 0 && <IconButton icon="arrow-left" label={t('common.back')} isPlain onPress={onBack} />}
-        </View>
+        <View style={styles.corner}>{stepIndex > 0 && <BackButton onBack={onBack} />}</View>
         <View
           accessible
           role="progressbar"
@@ -73,6 +72,12 @@ export function OnboardingStep({
       {children}
     </Page>
   );
+}
+
+function BackButton({ onBack }: Pick<StepProps, 'onBack'>): ReactElement {
+  const { t } = useTranslator();
+  useHardwareBack(onBack);
+  return <IconButton icon="arrow-left" label={t('common.back')} isPlain onPress={onBack} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { RemediableProblem } from '../../services/phoneStatusService';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Section } from '../../ui/Card';
 import { LinkButton } from '../../ui/LinkButton';
 import { ListRow } from '../../ui/ListRow';
-import { Loading } from '../../ui/Message';
+import { Loading } from '../../ui/Loading';
 import { useRunAction } from '../../ui/useRunAction';
-import { useAccessGap } from '../readiness/useReadiness';
+import { useMissingAccess } from '../readiness/useReadiness';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function PermissionsStep(props: StepProps): ReactElement {
   const { t } = useTranslator();
   const status = useDeviceModel((model) => model.status);
-  const gap = useAccessGap();
+  const missingAccess = useMissingAccess();
 
   return (
     <OnboardingStep
@@ -29,9 +29,13 @@ export function PermissionsStep(props: StepProps): ReactElement {
       {status ? (
         <Section>
           <PermissionRow
-            title={gap && gap !== 'foreground' ? t(`access.${gap}Title`) : t('readiness.location')}
+            title={
+              missingAccess && missingAccess !== 'foreground'
+                ? t(`access.${missingAccess}Title`)
+                : t('readiness.location')
+            }
             reason={t('onboarding.locationReason')}
-            problem={status.access ? gap : 'foreground'}
+            problem={status.access ? missingAccess : 'foreground'}
           />
           <PermissionRow
             title={t('readiness.notifications')}

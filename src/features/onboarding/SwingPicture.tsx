@@ -7,7 +7,7 @@ import { RADII } from '../../theme/tokens';
 import { Icon, type IconName } from '../../ui/Icon';
 
 const MAX_SIZE = 300;
-/** With less height than this, the text has the screen to itself. */
+/** With less height than this, the picture is hidden. */
 const MIN_SIZE = 96;
 
 /** A boat swinging in its circle, with `icon` at the centre. It takes the height that the text leaves. */

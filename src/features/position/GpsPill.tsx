@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { findAccessGap } from '../../lib/readiness';
+import { findMissingAccess } from '../../lib/readiness';
 import { isFresh } from '../../lib/watch/fix';
 import { useDeviceModel } from '../../store/hooks';
 import type { DeviceModel } from '../../store/stores';
@@ -20,8 +20,8 @@ function describeSignal(
 ): { label: string; tone: Tone } {
   if (fix && isFresh(fix.timeMs, nowMs))
     return { label: t('gps.accuracy', { accuracy: formatLength(fix.accuracyM) }), tone: 'success' };
-  const gap = status?.access && findAccessGap(status.access);
-  if (gap === 'serviceOff' || gap === 'foreground') return { label: t('gps.off'), tone: 'danger' };
+  const missingAccess = status?.access && findMissingAccess(status.access);
+  if (missingAccess === 'serviceOff' || missingAccess === 'foreground') return { label: t('gps.off'), tone: 'danger' };
   if (isSignalWeak) return { label: t('gps.weak'), tone: 'warning' };
   if (fix) return { label: t('gps.stale', { age: formatDuration(nowMs - fix.timeMs) }), tone: 'neutral' };
   return { label: t('gps.waiting'), tone: 'warning' };

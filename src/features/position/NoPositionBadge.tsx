@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from '../../ui/Message';
+import { IconBadge } from '../../ui/IconBadge';
 
 /** Stands in the middle of a chart that has no boat to show yet. */
 export function NoPositionBadge(): ReactElement {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatPosition } from '../../lib/geo/formatPosition';
 import type { LatLon } from '../../lib/geo/geodesy';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';

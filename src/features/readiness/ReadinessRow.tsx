@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { MessageKey } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ReadinessCheck } from '../../lib/readiness';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { LinkButton } from '../../ui/LinkButton';

@@ -2,12 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countProblems } from '../../lib/readiness';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useFaults } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { DividedList } from '../../ui/Card';
-import { Loading } from '../../ui/Message';
+import { Loading } from '../../ui/Loading';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { ReadinessRow } from './ReadinessRow';

@@ -1,18 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useTranslator } from '../../i18n/TranslatorContext';
-import { countProblems } from '../../lib/readiness';
 import { usePalette } from '../../theme/ThemeContext';
 import { LinkButton } from '../../ui/LinkButton';
-import { useReadinessChecks } from './useReadiness';
-
-export function useReadinessSummary(): { readonly text: string; readonly isReady: boolean } | null {
-  const { t } = useTranslator();
-  const checks = useReadinessChecks();
-  if (!checks) return null;
-  const count = countProblems(checks);
-  return { text: count === 0 ? t('readiness.ready') : t('readiness.problemCount', { count }), isReady: count === 0 };
-}
+import { useReadinessSummary } from './useReadiness';
 
 interface Props {
   /** False while the watch is paused, suspended or without a position: it must not say "ready" then. */

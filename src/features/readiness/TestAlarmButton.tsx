@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useWatchModel } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useRunAction } from '../../ui/useRunAction';

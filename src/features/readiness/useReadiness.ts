@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 
-import { findAccessGap, getReadinessChecks, type AccessGap, type ReadinessCheck } from '../../lib/readiness';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import {
+  countProblems,
+  findMissingAccess,
+  getReadinessChecks,
+  type MissingAccess,
+  type ReadinessCheck,
+} from '../../lib/readiness';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 
 /** Null until the phone has been asked. */
@@ -10,6 +17,14 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
   return useMemo(() => status && getReadinessChecks(status, isVolumeOverridden), [status, isVolumeOverridden]);
 }
 
-export function useAccessGap(): AccessGap | null {
-  return useDeviceModel(({ status }) => (status?.access ? findAccessGap(status.access) : null));
+export function useMissingAccess(): MissingAccess | null {
+  return useDeviceModel(({ status }) => (status?.access ? findMissingAccess(status.access) : null));
+}
+
+export function useReadinessSummary(): { readonly text: string; readonly isReady: boolean } | null {
+  const { t } = useTranslator();
+  const checks = useReadinessChecks();
+  if (!checks) return null;
+  const count = countProblems(checks);
+  return { text: count === 0 ? t('readiness.ready') : t('readiness.problemCount', { count }), isReady: count === 0 };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { LIMITS } from '../../lib/limits';
 import { FIX_INTERVAL_MS } from '../../lib/watch/fix';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { Section } from '../../ui/Card';

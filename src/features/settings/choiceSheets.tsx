@@ -4,7 +4,7 @@ import { LANGUAGES, type Language, type LanguagePreference } from '../../i18n/la
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Settings, ThemePreference } from '../../lib/settings';
 import { ALARM_SOUND_IDS, type AlarmSoundId } from '../../lib/sounds';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useSettings, useSettingsModel } from '../../store/hooks';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { useRunAction } from '../../ui/useRunAction';

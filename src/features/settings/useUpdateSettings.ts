@@ -1,5 +1,5 @@
 import type { Settings } from '../../lib/settings';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useRunAction } from '../../ui/useRunAction';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

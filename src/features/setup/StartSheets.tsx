@@ -6,7 +6,7 @@ import type { Fix } from '../../lib/watch/fix';
 import type { Circle } from '../../lib/watch/types';
 import { AccessSheet } from '../readiness/AccessSheet';
 import { ReadinessSheet } from '../readiness/ReadinessSheet';
-import { useAccessGap } from '../readiness/useReadiness';
+import { useMissingAccess } from '../readiness/useReadiness';
 import { BoatOutsideSheet } from './BoatOutsideSheet';
 import type { StartFlow } from './useStartFlow';
 
@@ -16,14 +16,14 @@ interface Props {
   readonly fix: Fix | null;
 }
 
-/** The sheet for the current obstacle of `flow`. The access sheet closes itself once access is complete. */
+/** The sheet for the current blocker of `flow`. The access sheet closes itself once access is complete. */
 export function StartSheets({ flow, circle, fix }: Props): ReactElement | null {
   const { t } = useTranslator();
-  const gap = useAccessGap();
+  const missingAccess = useMissingAccess();
 
-  switch (flow.obstacle) {
+  switch (flow.blocker) {
     case 'access':
-      return gap && <AccessSheet gap={gap} onClose={flow.cancelStart} />;
+      return missingAccess && <AccessSheet missingAccess={missingAccess} onClose={flow.cancelStart} />;
     case 'boatOutside':
       if (!circle || !fix) return null;
       return (

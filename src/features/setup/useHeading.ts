@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Heading } from '../../services/devices';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 
 /** A phone without a magnetometer may report nothing at all rather than an error. */
 const FIRST_READING_TIMEOUT_MS = 4_000;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { suggestRadiusM } from '../../lib/anchorDrop';
+import { selectNearbyDrop, suggestRadiusM } from '../../lib/anchorDrop';
 import { computeVariationDeg } from '../../lib/geo/compass';
 import { normaliseBearing, type LatLon } from '../../lib/geo/geodesy';
 import { LIMITS } from '../../lib/limits';
@@ -32,7 +32,8 @@ export interface SetupForm {
 export function useSetupForm(fix: Fix | null): SetupForm {
   const { t } = useTranslator();
   const { boatLengthM } = useSettings();
-  const { lastSetup, drop } = useWatchModel((model) => ({ lastSetup: model.lastSetup, drop: model.drop }));
+  const lastSetup = useWatchModel((model) => model.lastSetup);
+  const drop = useWatchModel((model) => selectNearbyDrop(model.drop, fix));
 
   const [mode, setMode] = useState(drop ? 'simple' : lastSetup.mode);
   const [radiusM, setRadiusM] = useState(() =>

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeDistanceM } from '../../lib/geo/geodesy';
-import { countProblems, findAccessGap, getReadinessChecks } from '../../lib/readiness';
+import { countProblems, findMissingAccess, getReadinessChecks } from '../../lib/readiness';
 import type { Fix } from '../../lib/watch/fix';
+import { isOutsideCircle } from '../../lib/watch/geometry';
 import type { WatchSetup } from '../../lib/watch/types';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { useSettings } from '../../store/hooks';
 import { useToast } from '../../ui/Toast';
 import { useRunAction } from '../../ui/useRunAction';
 
-/** What stands between Start and a running watch. Each has its own sheet. */
-export type StartObstacle = 'access' | 'boatOutside' | 'readiness';
+/** A condition that blocks Start. Each has its own sheet. */
+export type StartBlocker = 'access' | 'boatOutside' | 'readiness';
 
 export interface StartFlow {
-  readonly obstacle: StartObstacle | null;
+  readonly blocker: StartBlocker | null;
   readonly isBusy: boolean;
   readonly requestStart: () => void;
   readonly confirmBoatOutside: () => void;
@@ -28,29 +28,29 @@ export function useStartFlow(setup: WatchSetup | null, fix: Fix | null): StartFl
   const { isVolumeOverridden } = useSettings();
   const showToast = useToast();
   const runAction = useRunAction();
-  const [obstacle, setObstacle] = useState<StartObstacle | null>(null);
+  const [blocker, setBlocker] = useState<StartBlocker | null>(null);
   const [isBusy, setBusy] = useState(false);
 
-  async function findObstacle(confirmed: readonly StartObstacle[]): Promise<StartObstacle | null> {
+  async function findBlocker(confirmed: readonly StartBlocker[]): Promise<StartBlocker | null> {
     const status = await phoneStatus.refreshStatus();
-    if (status.access && findAccessGap(status.access)) return 'access';
-    const isOutside = setup && fix && computeDistanceM(setup.circle.centre, fix) > setup.circle.radiusM;
+    if (status.access && findMissingAccess(status.access)) return 'access';
+    const isOutside = setup && fix && isOutsideCircle(setup.circle, fix);
     if (isOutside && !confirmed.includes('boatOutside')) return 'boatOutside';
     const hasProblem = countProblems(getReadinessChecks(status, isVolumeOverridden)) > 0;
     return hasProblem && !confirmed.includes('readiness') ? 'readiness' : null;
   }
 
-  async function attemptStart(confirmed: readonly StartObstacle[]): Promise<void> {
-    const nextObstacle = await findObstacle(confirmed);
-    setObstacle(nextObstacle);
-    if (nextObstacle) return;
+  async function attemptStart(confirmed: readonly StartBlocker[]): Promise<void> {
+    const nextBlocker = await findBlocker(confirmed);
+    setBlocker(nextBlocker);
+    if (nextBlocker) return;
     const result = setup ? await watch.startWatch(setup) : 'noFix';
-    if (result === 'noAccess') setObstacle('access');
+    if (result === 'noAccess') setBlocker('access');
     if (result === 'noFix') showToast(t('setup.noFix'));
   }
 
-  function proceedPast(confirmed: readonly StartObstacle[]): void {
-    setObstacle(null);
+  function startWithConfirmations(confirmed: readonly StartBlocker[]): void {
+    setBlocker(null);
     setBusy(true);
     runAction(
       attemptStart(confirmed).finally(() => setBusy(false)),
@@ -59,11 +59,11 @@ export function useStartFlow(setup: WatchSetup | null, fix: Fix | null): StartFl
   }
 
   return {
-    obstacle,
+    blocker,
     isBusy,
-    requestStart: () => proceedPast([]),
-    confirmBoatOutside: () => proceedPast(['boatOutside']),
-    confirmReadiness: () => proceedPast(['boatOutside', 'readiness']),
-    cancelStart: () => setObstacle(null),
+    requestStart: () => startWithConfirmations([]),
+    confirmBoatOutside: () => startWithConfirmations(['boatOutside']),
+    confirmReadiness: () => startWithConfirmations(['boatOutside', 'readiness']),
+    cancelStart: () => setBlocker(null),
   };
 }

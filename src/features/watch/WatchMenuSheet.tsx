@@ -18,7 +18,7 @@ export function WatchMenuSheet({ onUndo, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const fix = useWatch((watch) => watch.fix);
-  const closeBefore = (action: () => void) => () => {
+  const createClosingHandler = (action: () => void) => () => {
     onClose();
     action();
   };
@@ -27,16 +27,16 @@ export function WatchMenuSheet({ onUndo, onClose }: Props): ReactElement {
     <Sheet title={t('common.more')} onClose={onClose}>
       {fix && <PositionButton position={fix} />}
       <Section>
-        {onUndo && <NavigationRow icon="undo" title={t('watch.undoChange')} onPress={closeBefore(onUndo)} />}
+        {onUndo && <NavigationRow icon="undo" title={t('watch.undoChange')} onPress={createClosingHandler(onUndo)} />}
         <NavigationRow
           icon="book-open-variant"
           title={t('log.title')}
-          onPress={closeBefore(() => navigation.navigate('LogList'))}
+          onPress={createClosingHandler(() => navigation.navigate('LogList'))}
         />
         <NavigationRow
           icon="cog-outline"
           title={t('settings.title')}
-          onPress={closeBefore(() => navigation.navigate('Settings'))}
+          onPress={createClosingHandler(() => navigation.navigate('Settings'))}
         />
       </Section>
     </Sheet>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/tokens';
 import { Figure } from '../../ui/StatTile';
-import { useAnchorReadings } from './WatchInstruments';
+import { useAnchorReadings } from './useAnchorReadings';
 
 /** Guides the helm to the anchor. */
 export function WeighAnchorDock(): ReactElement | null {

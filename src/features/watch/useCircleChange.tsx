@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeDistanceM } from '../../lib/geo/geodesy';
+import { isOutsideCircle } from '../../lib/watch/geometry';
 import type { Circle } from '../../lib/watch/types';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import { BoatOutsideSheet } from '../setup/BoatOutsideSheet';
 
 interface CircleChange {
@@ -21,9 +22,8 @@ export function useCircleChange(): CircleChange {
     requestChange(circle, applyChange) {
       const { watch } = stores.watch.getState();
       if (!watch) return;
-      const distanceM = computeDistanceM(circle.centre, watch.fix);
-      if (distanceM > circle.radiusM) setPending({ distanceM, onConfirm: applyChange });
-      else applyChange();
+      if (!isOutsideCircle(circle, watch.fix)) return applyChange();
+      setPending({ distanceM: computeDistanceM(circle.centre, watch.fix), onConfirm: applyChange });
     },
     confirmationSheet: pending && (
       <BoatOutsideSheet {...pending} confirmLabel={t('edit.applyAnyway')} onClose={() => setPending(null)} />

@@ -1,4 +1,4 @@
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../../store/ServicesContext';
 import type { WatchCommand } from '../../services/watch/watchService';
 import { useRunAction } from '../../ui/useRunAction';
 

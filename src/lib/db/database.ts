@@ -32,10 +32,10 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   return {
-    run: (sql, parameters) => runQueued((open) => open.run(sql, parameters)),
+    run: (sql, parameters) => runQueued((openedConnection) => openedConnection.run(sql, parameters)),
     query: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
-      runQueued((open) => open.query<Row>(sql, parameters)),
-    runTransaction: (work) => runQueued((open) => runInTransaction(open, work)),
+      runQueued((openedConnection) => openedConnection.query<Row>(sql, parameters)),
+    runTransaction: (work) => runQueued((openedConnection) => runInTransaction(openedConnection, work)),
   };
 }
 

@@ -4,8 +4,13 @@ import { createDisplayTrack } from '../track/displayTrack';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 import { readEntryRecord } from './logRepository';
-import { readFallBack, readFarthestPerMinute, readLastPointTimeMs, readMeanAccuracyM } from './trackQueries';
-import { readTrack } from './watchRepository';
+import {
+  readDropTrack,
+  readFarthestPerMinute,
+  readLastPointTimeMs,
+  readMeanAccuracyM,
+  readTrack,
+} from './trackQueries';
 
 /** A longer track is reduced in SQL: transferring its rows would take most of the time, and few of them are drawn. */
 const MAX_UNREDUCED_DURATION_MS = 18 * 3_600_000;
@@ -27,7 +32,7 @@ export async function readLogEntry(sql: SqlExecutor, logEntryId: string): Promis
     ...record,
     track: createDisplayTrack(points),
     maxDistanceM: computeMaxDistanceM(record, points),
-    fallBack: await readFallBack(sql, record.watchId, record.startedAtMs),
+    dropTrack: await readDropTrack(sql, record.watchId, record.startedAtMs),
     meanAccuracyM: await readMeanAccuracyM(sql, record.watchId),
   };
 }

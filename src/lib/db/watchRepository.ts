@@ -1,5 +1,4 @@
 import { formatPosition } from '../geo/formatPosition';
-import type { TimedPosition } from '../watch/fix';
 import { getWatchStatus } from '../watch/selectors';
 import type { WatchRecord, WatchState } from '../watch/types';
 import type { SqlExecutor } from './connection';
@@ -63,24 +62,6 @@ export async function readRunningWatch(sql: SqlExecutor): Promise<WatchState | n
   );
   if (!row) return null;
   return { ...JSON.parse(row.engineJson), swingHistory: JSON.parse(row.swingJson) } as WatchState;
-}
-
-const TRACK_PAGE_SIZE = 5_000;
-
-/** Reads the points from `fromTimeMs` on, in pages, so that a long track never holds up the write of a fix. */
-export async function readTrack(sql: SqlExecutor, watchId: string, fromTimeMs: number): Promise<TimedPosition[]> {
-  const pages: TimedPosition[][] = [];
-  let afterTimeMs = fromTimeMs - 1;
-  for (;;) {
-    const page = await sql.query<TimedPosition>(
-      'SELECT t AS timeMs, lat, lon FROM TrackPoint WHERE watchId = ? AND t > ? ORDER BY t LIMIT ?',
-      [watchId, afterTimeMs, TRACK_PAGE_SIZE],
-    );
-    pages.push(page);
-    const lastPoint = page[TRACK_PAGE_SIZE - 1];
-    if (!lastPoint) return pages.flat();
-    afterTimeMs = lastPoint.timeMs;
-  }
 }
 
 function writeJson(sql: SqlExecutor, table: string, watchId: string, value: unknown): Promise<void> {

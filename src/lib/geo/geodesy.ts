@@ -13,7 +13,7 @@ export interface PlanePoint {
   readonly y: number;
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the equivalent angle in [0, 360). */
 export function normaliseBearing(bearingDeg: number): number {

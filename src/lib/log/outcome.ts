@@ -3,7 +3,7 @@ import { countNights } from './totals';
 import type { EntrySummary } from './types';
 
 export interface Outcome {
-  readonly kind: 'running' | 'quietNight' | 'noAlarms' | Exclude<AlarmKind, 'approach'>;
+  readonly kind: 'running' | 'noAlarmsOvernight' | 'noAlarms' | Exclude<AlarmKind, 'approach'>;
   /** The number of alarms of `kind`. */
   readonly count: number;
 }
@@ -15,5 +15,5 @@ export function getOutcome(entry: EntrySummary): Outcome {
     const count = entry.alarmKinds.filter((alarmKind) => alarmKind === kind).length;
     if (kind !== 'approach' && count > 0) return { kind, count };
   }
-  return { kind: countNights(entry, entry.endedAtMs) > 0 ? 'quietNight' : 'noAlarms', count: 0 };
+  return { kind: countNights(entry, entry.endedAtMs) > 0 ? 'noAlarmsOvernight' : 'noAlarms', count: 0 };
 }

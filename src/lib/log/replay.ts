@@ -38,9 +38,9 @@ export function computeMaxDistanceM(entry: EntryRecord, points: readonly TimedPo
 }
 
 /** The position of the track or the fall-back that lies farthest from the final centre. */
-export function findOutermostPosition({ circle: { centre }, track, fallBack }: LogEntry): LatLon {
+export function findOutermostPosition({ circle: { centre }, track, dropTrack }: LogEntry): LatLon {
   let outermost = { position: centre, distanceM: 0 };
-  for (const position of [...fallBack, ...listTrackPoints(track)]) {
+  for (const position of [...dropTrack, ...listTrackPoints(track)]) {
     const distanceM = computeDistanceM(centre, position);
     if (distanceM > outermost.distanceM) outermost = { position, distanceM };
   }

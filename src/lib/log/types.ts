@@ -61,7 +61,7 @@ export interface LogEntry extends EntryRecord {
   /** From the start of the watch. */
   readonly track: DisplayTrack;
   /** From the anchor drop to the start of the watch. Empty if no drop was marked. */
-  readonly fallBack: readonly TimedPosition[];
+  readonly dropTrack: readonly TimedPosition[];
   readonly maxDistanceM: number;
   /** For the alarm ring, which really varied with the accuracy of each fix. */
   readonly meanAccuracyM: number;

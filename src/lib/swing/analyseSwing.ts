@@ -1,9 +1,10 @@
 // Locates the anchor and detects creep from the boat's track. docs/swing-and-creep.md explains the method.
+import { MINUTE_MS } from '../time';
 import { createTimedFit, detectCentreShift, type TimedFit } from './detectCentreShift';
 import { detectRodeTrend } from './detectRodeTrend';
 import type { CircleFit } from './fitCircle';
 import { FIT_WINDOW_MS, fitRecentSwing, fitSlowSwing, isChainSlack, isOfferableFit } from './locateAnchor';
-import { MINUTE_MS, reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock, type MeanPoint } from './track';
+import { reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock, type MeanPoint } from './track';
 import type { CreepDetection, SwingContext, SwingEstimate, SwingSample } from './types';
 
 export const MIN_ELAPSED_MS = 30 * MINUTE_MS;
@@ -34,7 +35,7 @@ export function createSwingHistory(startTimeMs: number): SwingHistory {
 }
 
 /** For a possible change of chain length, which invalidates the whole history and the next minutes of the track. */
-export function restartSwingHistory(_history: SwingHistory, timeMs: number): SwingHistory {
+export function createSettlingSwingHistory(timeMs: number): SwingHistory {
   return createSwingHistory(timeMs + SETTLING_DURATION_MS);
 }
 

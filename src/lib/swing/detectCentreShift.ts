@@ -1,8 +1,9 @@
 // Creep of a swinging boat: the centre of the fitted circle moves.
+import { MINUTE_MS } from '../time';
 import { listVisitedSectors, type CircleFit } from './fitCircle';
 import { MIN_SECTOR_COUNT } from './locateAnchor';
 import { computePlaneDistanceM } from './plane';
-import { MINUTE_MS, selectAfter } from './track';
+import { selectAfter } from './track';
 import type { CreepDetection, SwingContext, SwingSample } from './types';
 
 export const MIN_INTERVAL_MS = 30 * MINUTE_MS;
@@ -12,7 +13,7 @@ const MIN_RADIUS_BOAT_LENGTHS = 2;
 
 export interface TimedFit extends CircleFit {
   readonly timeMs: number;
-  /** The sectors visited in the 30 minutes before `timeMs`, which no fit that this is compared with shares. */
+  /** The sectors visited in the last `MIN_INTERVAL_MS`. Compared fits do not overlap in this interval. */
   readonly sectors: readonly number[];
 }
 
@@ -21,7 +22,7 @@ export function createTimedFit(fit: CircleFit, points: readonly SwingSample[], t
 }
 
 /** Different arcs have different errors, so only a repeat of the same arc shows that the centre has moved. */
-function coverSameArc(earlier: TimedFit, latest: TimedFit): boolean {
+function hasSharedArc(earlier: TimedFit, latest: TimedFit): boolean {
   return latest.sectors.filter((sector) => earlier.sectors.includes(sector)).length >= MIN_SECTOR_COUNT;
 }
 
@@ -37,13 +38,13 @@ function isFullSwing({ fitRadiusM }: TimedFit, { boatLengthM }: SwingContext): b
   return fitRadiusM >= MIN_RADIUS_BOAT_LENGTHS * boatLengthM;
 }
 
-export function exceedsSpecifiedShift(earlier: CircleFit, latest: CircleFit): boolean {
+export function exceedsMinDisplacement(earlier: CircleFit, latest: CircleFit): boolean {
   const limitM = Math.max(MIN_DISPLACEMENT_M, MIN_DISPLACEMENT_RESIDUALS * latest.residualM);
   return computePlaneDistanceM(earlier.centre, latest.centre) > limitM;
 }
 
 function hasCentreMoved(earlier: TimedFit, latest: TimedFit): boolean {
-  return exceedsSpecifiedShift(earlier, latest) && exceedsFitError(earlier, latest) && coverSameArc(earlier, latest);
+  return exceedsMinDisplacement(earlier, latest) && exceedsFitError(earlier, latest) && hasSharedArc(earlier, latest);
 }
 
 /**

@@ -1,5 +1,6 @@
 // Creep in steady wind, where there is no arc to fit: the boat moves along its rode, at right angles to its yaw.
-import { RADIANS_PER_DEGREE, computePlaneDistanceM, offsetPoint, projectOntoDirection, subtractPoints } from './plane';
+import { RADIANS_PER_DEGREE } from '../geo/geodesy';
+import { computePlaneDistanceM, offsetPoint, projectOntoDirection, subtractPoints } from './plane';
 import { computeStandardDeviation } from './statistics';
 import { BLOCK_DURATION_MS, computeMeanSample, type TrackBlock } from './track';
 import type { CreepDetection, SwingSample } from './types';

@@ -1,5 +1,5 @@
-import type { PlanePoint } from '../geo/geodesy';
-import { RADIANS_PER_DEGREE, computeDirectionRad } from './plane';
+import { RADIANS_PER_DEGREE, type PlanePoint } from '../geo/geodesy';
+import { computeDirectionRad } from './plane';
 import {
   computeCovariance,
   computeMean,

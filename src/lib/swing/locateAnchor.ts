@@ -1,9 +1,10 @@
 // Circle fits to the track, and the conditions under which the centre of a fit is the anchor.
 import type { PlanePoint } from '../geo/geodesy';
+import { MINUTE_MS } from '../time';
 import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit } from './fitCircle';
 import { computePlaneDistanceM } from './plane';
 import { computeCentroid, computeMean, computeMedian } from './statistics';
-import { MINUTE_MS, selectAfter, type TrackBlock, type MeanPoint } from './track';
+import { selectAfter, type TrackBlock, type MeanPoint } from './track';
 import type { SwingContext } from './types';
 import { measureYaw } from './yaw';
 
@@ -29,7 +30,7 @@ const MAX_OFFER_UNCERTAINTY_M = 4;
 const OVERSHOOT_BLOCK_COUNT = 6;
 const MAX_OVERSHOOT_M = 5;
 
-export function meetsSpecifiedLimits({ sweepDeg, residualM }: CircleFit): boolean {
+export function meetsSweepAndResidualLimits({ sweepDeg, residualM }: CircleFit): boolean {
   return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
 }
 
@@ -45,7 +46,7 @@ function reachesScope({ fitRadiusM }: CircleFit, { scopeM }: SwingContext): bool
 
 function isValidFit(fit: CircleFit, context: SwingContext): boolean {
   return (
-    meetsSpecifiedLimits(fit) &&
+    meetsSweepAndResidualLimits(fit) &&
     isWiderThanBoatAndNoise(fit, context, MIN_RADIUS_RESIDUALS) &&
     reachesScope(fit, context)
   );

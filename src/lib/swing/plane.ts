@@ -1,7 +1,5 @@
 import type { PlanePoint } from '../geo/geodesy';
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
 export function computePlaneDistanceM(from: PlanePoint, to: PlanePoint): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }

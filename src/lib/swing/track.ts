@@ -1,10 +1,10 @@
 // Reduces samples to the two series that the analysis reads: 20-second points and 5-minute blocks.
 import type { PlanePoint } from '../geo/geodesy';
+import { MINUTE_MS } from '../time';
 import { computePlaneDistanceM, subtractPoints } from './plane';
 import { computeCentroid, computeCovariance, computeMean, computeMedian, type Covariance } from './statistics';
 import type { SwingSample } from './types';
 
-export const MINUTE_MS = 60_000;
 export const BLOCK_DURATION_MS = 5 * MINUTE_MS;
 
 /** Short enough to resolve the yaw, whose period is 100 s or more. */
@@ -29,7 +29,7 @@ export interface TrackBlock extends SwingSample {
 }
 
 /** Two decimals keep the stored history short. */
-function roundToHundredths(value: number): number {
+export function roundToHundredths(value: number): number {
   // Adding 0 turns -0, which JSON cannot hold, into 0.
   return Math.round(value * 100) / 100 + 0;
 }

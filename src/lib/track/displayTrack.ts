@@ -1,8 +1,6 @@
 import type { TimedPosition } from '../watch/fix';
 import { selectTrackIndices } from './simplifyTrack';
 
-export { simplifyTrack } from './simplifyTrack';
-
 const MAX_OLDER_COUNT = 2_760;
 /** The recent part is cut back to these limits when it reaches twice either of them. */
 const RECENT_COUNT = 120;

@@ -2,7 +2,7 @@ import { toWatchTimeMs } from './clock';
 import { FIX_INTERVAL_MS, isWellFormedFix, toUsableFix, type Fix, type RawFix } from './fix';
 import { expireSilences } from './rules/acknowledgement';
 import { evaluateApproach } from './rules/approach';
-import { noteUnusableFix, noteUsableFix } from './rules/blind';
+import { handleUnusableFix, handleUsableFix } from './rules/blind';
 import { trackWalkingSpeed } from './rules/carried';
 import { evaluateDrag } from './rules/drag';
 import { expirePause } from './rules/pause';
@@ -32,7 +32,7 @@ export function evaluateFixes(draft: WatchDraft, batch: readonly RawFix[]): void
     draft.lastFixTimeMs = timeMs;
     draft.lastRawFixTimeMs = rawFix.timeMs;
     if (fix) evaluateUsableFix(draft, fix, rawFix === newestRawFix);
-    else noteUnusableFix(draft);
+    else handleUnusableFix(draft);
   }
 }
 
@@ -45,7 +45,7 @@ function evaluateUsableFix(draft: WatchDraft, fix: Fix, isNewestOfBatch: boolean
   draft.fixReceivedAtMs = draft.nowMs;
   draft.nextSampleTimeMs = Math.max(draft.nextSampleTimeMs, fix.timeMs) + FIX_INTERVAL_MS;
   draft.records.push({ type: 'trackPoint', fix });
-  noteUsableFix(draft);
+  handleUsableFix(draft);
   if (draft.pause || draft.suspension) return;
   // A late fix from a pause or an earlier circle is only recorded. The newest always counts, because timestamps that
   // lag behind a stepped device clock must not disable the watch.

@@ -1,8 +1,8 @@
 import type { LatLon } from '../geo/geodesy';
 
 export const FIX_INTERVAL_MS = 5_000;
-export const MAX_ACCURACY_M = 50;
-export const MAX_FIX_AGE_MS = 15_000;
+const MAX_ACCURACY_M = 50;
+const MAX_FIX_AGE_MS = 15_000;
 
 /** A position as the receiver reports it. Any value can be implausible. */
 export interface RawFix extends LatLon {

@@ -43,3 +43,8 @@ export function getAlarmMarginM(state: WatchState): number {
 export function isBoatOutside(state: WatchState): boolean {
   return getAlarmMarginM(state) < 0;
 }
+
+/** Compares with the plain radius; `isBoatOutside` compares with the alarm radius. */
+export function isOutsideCircle({ centre, radiusM }: Circle, position: LatLon): boolean {
+  return computeDistanceM(centre, position) > radiusM;
+}

@@ -1,7 +1,7 @@
 import { writeEntryText } from '../../lib/db/logRepository';
 import { isTextTooLong, MAX_TEXT_LENGTHS } from '../../lib/log/entryText';
 import type { EntryText } from '../../lib/log/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 /** Keeps a text in memory until it is written, so that a full disk loses nothing while the process lives. */
 export interface EntryTextWriter {
@@ -10,7 +10,7 @@ export interface EntryTextWriter {
   retryUnsavedTexts(): Promise<void>;
 }
 
-export function createEntryTextWriter({ database }: ServiceContext): EntryTextWriter {
+export function createEntryTextWriter({ database }: ServiceDependencies): EntryTextWriter {
   const unsavedTexts = new Map<string, EntryText>();
 
   async function saveText(logEntryId: string, text: EntryText): Promise<void> {

@@ -2,7 +2,7 @@ import { readEntryRecord, readSummaries } from '../../lib/db/logRepository';
 import { buildDocument, GPX_FILE_TYPE } from '../../lib/gpx/gpxElements';
 import { createGpxFileName } from '../../lib/gpx/gpxFileName';
 import { getEntryName } from '../../lib/log/entryText';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import { writeGpx } from './writeGpx';
 
 export interface GpxExport {
@@ -11,7 +11,7 @@ export interface GpxExport {
   shareLog(): Promise<void>;
 }
 
-export function createGpxExport({ devices, database, stores }: ServiceContext): GpxExport {
+export function createGpxExport({ devices, database, stores }: ServiceDependencies): GpxExport {
   function shareGpx(name: string, fileTimeMs: number, logEntryIds: readonly string[]): Promise<void> {
     const { translator } = stores.settings.getState();
     const document = buildDocument(name, devices.clock.getTimeMs());

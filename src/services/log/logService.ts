@@ -1,4 +1,4 @@
-// The one way into the anchor log. It never enters the watch's queue, and each of its database calls is short.
+// The only entry point to the anchor log. It never enters the watch's queue, and each of its database calls is short.
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -9,7 +9,7 @@ import { thinTracks } from '../../lib/db/thinTracks';
 import { readTrackSample } from '../../lib/db/trackQueries';
 import type { LatLon } from '../../lib/geo/geodesy';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import { createEntryTextWriter, type EntryTextWriter } from './entryTextWriter';
 import { createGpxExport, type GpxExport } from './gpxExport';
 import { createPhotoLibrary, type PhotoLibrary } from './photoLibrary';
@@ -22,7 +22,7 @@ export interface LogService
     GpxExport,
     Pick<PhotoLibrary, 'pickPhotos' | 'importPhotos' | 'removePhoto'>,
     Pick<EntryTextWriter, 'saveText' | 'getUnsavedText'> {
-  /** `revision` changes when photos or entries are added or removed. Typing leaves it unchanged. */
+  /** `revision` changes when a photo is added or removed, or an entry is deleted. Typing leaves it unchanged. */
   readonly store: StoreApi<{ readonly revision: number }>;
   /** Newest first. `searchText` is literal, and case and accents are ignored. */
   listEntries(searchText?: string): Promise<EntrySummary[]>;
@@ -33,16 +33,16 @@ export interface LogService
   deleteEntry(logEntryId: string): Promise<void>;
   /** Finishes interrupted work and thins old tracks. Never rejects. */
   runMaintenance(): Promise<void>;
-  /** Starts the maintenance if its last run is 15 minutes ago. */
+  /** Starts the maintenance if its last run was at least `MAINTENANCE_INTERVAL_MS` ago. */
   runMaintenanceIfDue(): void;
 }
 
-export function createLogService(context: ServiceContext): LogService {
-  const { database, devices } = context;
+export function createLogService(dependencies: ServiceDependencies): LogService {
+  const { database, devices } = dependencies;
   const store = createStore(() => ({ revision: 0 }));
   const publishChange = (): void => store.setState(({ revision }) => ({ revision: revision + 1 }));
-  const photos = createPhotoLibrary(context, publishChange);
-  const texts = createEntryTextWriter(context);
+  const photos = createPhotoLibrary(dependencies, publishChange);
+  const texts = createEntryTextWriter(dependencies);
   const maintenanceQueue = new Mutex();
   let lastMaintenanceTimeMs = devices.clock.getTimeMs();
 
@@ -62,7 +62,7 @@ export function createLogService(context: ServiceContext): LogService {
   }
 
   return {
-    ...createGpxExport(context),
+    ...createGpxExport(dependencies),
     store,
     pickPhotos: photos.pickPhotos,
     importPhotos: photos.importPhotos,

@@ -9,7 +9,7 @@ import type { LatLon } from '../../lib/geo/geodesy';
 import { isFresh } from '../../lib/watch/fix';
 import { hasFreshFix } from '../../lib/watch/selectors';
 import type { PhotoSource } from '../devices';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import { runBestEffort } from './runBestEffort';
 
 export interface PhotoTarget {
@@ -29,7 +29,10 @@ export interface PhotoLibrary {
   removeOrphanedFiles(): Promise<void>;
 }
 
-export function createPhotoLibrary({ devices, database, stores }: ServiceContext, onChange: () => void): PhotoLibrary {
+export function createPhotoLibrary(
+  { devices, database, stores }: ServiceDependencies,
+  onChange: () => void,
+): PhotoLibrary {
   const { clock, photoPicker, photoStorage } = devices;
   // Without it, a file that is copied but not yet inserted would count as orphaned.
   const fileLock = new Mutex();

@@ -2,7 +2,7 @@
 // loop ignores a muted notification channel. Either can fail without affecting the other.
 import { ALARM_PERIOD_MS, DEFAULT_ALARM_SOUND_ID, type AlarmSoundId } from '../../lib/sounds';
 import type { NotificationKind } from '../devices';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import { createVolumeOverride } from './volumeOverride';
 
 const ALARM_NOTIFICATION_ID = 'alarm';
@@ -15,14 +15,14 @@ export interface SoundingAlarm {
 }
 
 export interface AlarmOutput {
-  /** Idempotent: makes the phone sound `alarm`, or fall silent if it is null. Never rejects. */
+  /** Idempotent: makes the phone sound `alarm`, or stops the output if it is null. Never rejects. */
   applyAlarmOutput(alarm: SoundingAlarm | null, nowMs: number): Promise<void>;
 }
 
-export function createAlarmOutput(context: ServiceContext): AlarmOutput {
-  const { notifier, soundPlayer, haptics } = context.devices;
-  const { runReported } = context.faults;
-  const volumeOverride = createVolumeOverride(context);
+export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutput {
+  const { notifier, soundPlayer, haptics } = dependencies.devices;
+  const { runReported } = dependencies.faults;
+  const volumeOverride = createVolumeOverride(dependencies);
   /** False in a new runtime: an earlier one may have left an alarm sounding. */
   let isKnownSilent = false;
   let lastPost: { readonly key: string; readonly timeMs: number } | null = null;
@@ -42,7 +42,7 @@ export function createAlarmOutput(context: ServiceContext): AlarmOutput {
     nowMs: number,
   ): Promise<void> {
     const key = `${id} ${title}`;
-    // Half a second of tolerance keeps a 10 s rhythm when two 5 s fixes arrive slightly early.
+    // Half a second of tolerance keeps the period of `ALARM_PERIOD_MS` when two 5 s fixes arrive slightly early.
     if (lastPost?.key === key && nowMs - lastPost.timeMs < ALARM_PERIOD_MS - 500) return;
     const [isPosted] = await Promise.all([
       runReported('notification', () =>
@@ -54,7 +54,7 @@ export function createAlarmOutput(context: ServiceContext): AlarmOutput {
   }
 
   async function startSounding(alarm: SoundingAlarm, nowMs: number): Promise<void> {
-    const { soundId, isVolumeOverridden } = context.stores.settings.getState().settings;
+    const { soundId, isVolumeOverridden } = dependencies.stores.settings.getState().settings;
     isKnownSilent = false;
     await Promise.all([
       isVolumeOverridden && runReported('sound', () => volumeOverride.raiseVolume()),

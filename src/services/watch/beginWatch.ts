@@ -1,46 +1,37 @@
 import uuid from 'react-native-uuid';
 
-import { listDropRecords } from '../../lib/anchorDrop';
-import { defineAppValue } from '../../lib/db/appValues';
+import { listDropRecords, selectNearbyDrop } from '../../lib/anchorDrop';
+import { ANCHOR_DROP, LAST_SETUP } from '../../lib/db/watchValues';
 import { insertWatch } from '../../lib/db/watchRepository';
-import { updateLastSetup, type LastSetup } from '../../lib/lastSetup';
-import { findAccessGap } from '../../lib/readiness';
+import { updateLastSetup } from '../../lib/lastSetup';
+import { findMissingAccess } from '../../lib/readiness';
 import { selectWatchSettings } from '../../lib/settings';
 import { createDisplayTrack } from '../../lib/track/displayTrack';
 import { isFresh } from '../../lib/watch/fix';
 import { startWatch } from '../../lib/watch/startWatch';
 import type { WatchSetup, WatchState } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
-import { ANCHOR_DROP, DROP_REMINDER_ID } from './dropRecorder';
+import type { ServiceDependencies } from '../serviceDependencies';
+import { DROP_REMINDER_ID } from './dropRecorder';
+import { startLocationUpdates } from './startLocationUpdates';
 import type { WatchOutputs } from './watchOutputs';
-
-export const LAST_SETUP = defineAppValue<LastSetup>('lastSetup');
 
 export type StartRefusal = 'noAccess' | 'noFix';
 
-export function startLocationUpdates({ devices, stores }: ServiceContext): Promise<void> {
-  const { t } = stores.settings.getState().translator;
-  return devices.fixSource.startBackgroundUpdates({
-    title: t('notification.serviceTitle'),
-    body: t('notification.serviceBody'),
-  });
-}
-
 /**
  * Starts the location task and stores a new watch. It rejects if either fails: a watch that exists only in memory
- * would vanish in silence with the process.
+ * would be lost with the process, and no alarm would report it.
  */
 export async function beginWatch(
-  context: ServiceContext,
+  dependencies: ServiceDependencies,
   outputs: WatchOutputs,
   setup: WatchSetup,
 ): Promise<WatchState | StartRefusal> {
-  const { devices, database, stores, faults } = context;
-  if (findAccessGap(await devices.fixSource.getAccess())) return 'noAccess';
+  const { devices, database, stores, faults } = dependencies;
+  if (findMissingAccess(await devices.fixSource.getAccess())) return 'noAccess';
   const { fix } = stores.device.getState();
   if (!fix || !isFresh(fix.timeMs, devices.clock.getTimeMs())) return 'noFix';
 
-  await startLocationUpdates(context);
+  await startLocationUpdates(dependencies);
   const { state, records } = startWatch({
     id: uuid.v4(),
     logEntryId: uuid.v4(),
@@ -50,11 +41,13 @@ export async function beginWatch(
     nowMs: devices.clock.getTimeMs(),
   });
   const { drop } = stores.watch.getState();
+  const nearbyDrop = selectNearbyDrop(drop, fix);
+  const dropRecords = nearbyDrop ? listDropRecords(nearbyDrop, state.startedAtMs) : [];
   const lastSetup = updateLastSetup(stores.watch.getState().lastSetup, setup);
   // The watchdog comes first, so that a kill never leaves a stored watch without one.
   await outputs.ensureWatchdog(state);
   await database.runTransaction(async (sql) => {
-    await insertWatch(sql, state, [...(drop ? listDropRecords(drop, state.startedAtMs) : []), ...records]);
+    await insertWatch(sql, state, [...dropRecords, ...records]);
     await ANCHOR_DROP.remove(sql);
     await LAST_SETUP.write(sql, lastSetup);
   });

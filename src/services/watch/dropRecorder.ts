@@ -1,16 +1,21 @@
-import { appendDropFix, DROP_REMINDER_DELAY_MS, isDropRecording, type AnchorDrop } from '../../lib/anchorDrop';
-import { defineAppValue } from '../../lib/db/appValues';
+import {
+  appendDropFix,
+  DROP_REMINDER_DELAY_MS,
+  isDropExpired,
+  isDropRecording,
+  type AnchorDrop,
+} from '../../lib/anchorDrop';
+import { ANCHOR_DROP } from '../../lib/db/watchValues';
 import { isWellFormedFix, toUsableFix, type Fix, type RawFix } from '../../lib/watch/fix';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
-export const ANCHOR_DROP = defineAppValue<AnchorDrop>('anchorDrop');
 export const DROP_REMINDER_ID = 'reminder';
 
 /** Records an anchor drop while no watch runs. The caller serialises the calls. */
 export interface DropRecorder {
   markDrop(fix: Fix): Promise<void>;
   recordFixes(fixes: readonly RawFix[]): Promise<void>;
-  /** Schedules the reminder and the background fixes of the current drop again. Foreground only. */
+  /** Schedules the reminder and the background fixes of the current drop again, or clears it if expired. Foreground only. */
   resumeDrop(): Promise<void>;
   clearDrop(): Promise<void>;
 }
@@ -20,7 +25,7 @@ export function createDropRecorder({
   database,
   stores,
   faults: { runReported },
-}: ServiceContext): DropRecorder {
+}: ServiceDependencies): DropRecorder {
   const { clock, fixSource, notifier } = devices;
 
   async function saveDrop(drop: AnchorDrop): Promise<void> {
@@ -28,8 +33,14 @@ export function createDropRecorder({
     await runReported('storage', () => ANCHOR_DROP.write(database, drop));
   }
 
+  async function clearDrop(): Promise<void> {
+    await ANCHOR_DROP.remove(database);
+    stores.watch.setState({ drop: null });
+  }
+
   async function resumeDrop(): Promise<void> {
     const { drop } = stores.watch.getState();
+    if (drop && isDropExpired(drop, clock.getTimeMs())) await runReported('storage', clearDrop);
     if (!drop || !isDropRecording(drop, clock.getTimeMs())) return;
     const { t } = stores.settings.getState().translator;
 
@@ -50,6 +61,7 @@ export function createDropRecorder({
 
   return {
     resumeDrop,
+    clearDrop,
     async markDrop(fix) {
       await saveDrop({ dropFix: fix, fixes: [fix] });
       await resumeDrop();
@@ -63,10 +75,6 @@ export function createDropRecorder({
         .flatMap((rawFix) => toUsableFix({ ...rawFix, timeMs: Math.min(rawFix.timeMs, clock.getTimeMs()) }) ?? []);
       const extendedDrop = fixes.reduce(appendDropFix, drop);
       if (extendedDrop !== drop) await saveDrop(extendedDrop);
-    },
-    async clearDrop() {
-      await ANCHOR_DROP.remove(database);
-      stores.watch.setState({ drop: null });
     },
   };
 }

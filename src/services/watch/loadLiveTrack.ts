@@ -1,10 +1,10 @@
-import { readTrack } from '../../lib/db/watchRepository';
+import { readTrack } from '../../lib/db/trackQueries';
 import { createDisplayTrack } from '../../lib/track/displayTrack';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 /** Reads the bulk of the track outside the watch queue, so that a week of points never delays an alarm. */
 export async function loadLiveTrack(
-  { database, stores }: ServiceContext,
+  { database, stores }: ServiceDependencies,
   runQueued: (work: () => Promise<void>) => Promise<void>,
 ): Promise<void> {
   const { watch, track } = stores.watch.getState();

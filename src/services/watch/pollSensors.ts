@@ -1,17 +1,17 @@
 // Sensors are polled when a fix arrives, because no timer or subscription is reliable on a locked phone.
-import { findAccessGap } from '../../lib/readiness';
+import { findMissingAccess } from '../../lib/readiness';
 import { STEP_WINDOW_MS } from '../../lib/watch/rules/carried';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import type { WatchRunner } from './watchRunner';
 
-export async function pollSteps({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+export async function pollSteps({ devices, faults }: ServiceDependencies, runner: WatchRunner): Promise<void> {
   await faults.runReported('sensor', async () => {
     const recentStepCount = await devices.stepSource.countRecentSteps(STEP_WINDOW_MS);
     if (recentStepCount > 0) await runner.processEvent({ type: 'steps', recentStepCount });
   });
 }
 
-export async function pollBattery({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<void> {
+export async function pollBattery({ devices, faults }: ServiceDependencies, runner: WatchRunner): Promise<void> {
   await faults.runReported('sensor', async () => {
     const { levelPct, isCharging } = await devices.power.getBatteryStatus();
     if (levelPct !== null) await runner.processEvent({ type: 'battery', levelPct, isCharging });
@@ -19,11 +19,14 @@ export async function pollBattery({ devices, faults }: ServiceContext, runner: W
 }
 
 /** Resolves to whether access is known to be intact. */
-export async function pollLocationAccess({ devices, faults }: ServiceContext, runner: WatchRunner): Promise<boolean> {
+export async function pollLocationAccess(
+  { devices, faults }: ServiceDependencies,
+  runner: WatchRunner,
+): Promise<boolean> {
   let hasAccess = false;
   await faults.runReported('location', async () => {
-    const gap = findAccessGap(await devices.fixSource.getAccess());
-    const problem = gap && (gap === 'serviceOff' ? 'locationOff' : 'permissionRevoked');
+    const missingAccess = findMissingAccess(await devices.fixSource.getAccess());
+    const problem = missingAccess && (missingAccess === 'serviceOff' ? 'locationOff' : 'permissionRevoked');
     hasAccess = !problem;
     await runner.processEvent({ type: 'locationAccess', problem });
   });

@@ -4,7 +4,7 @@ import { toDeviceTimeMs } from '../../lib/watch/clock';
 import { getAlarmMarginM } from '../../lib/watch/geometry';
 import { getWatchStatus } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 export const STATUS_NOTIFICATION_ID = 'status';
 
@@ -14,7 +14,7 @@ export interface StatusNotification {
   resetStatus(): void;
 }
 
-export function createStatusNotification({ devices: { notifier }, stores }: ServiceContext): StatusNotification {
+export function createStatusNotification({ devices: { notifier }, stores }: ServiceDependencies): StatusNotification {
   let postedText: string | null = null;
 
   return {

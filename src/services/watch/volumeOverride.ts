@@ -1,6 +1,6 @@
 import { defineAppValue } from '../../lib/db/appValues';
 import type { VolumeLevels } from '../devices';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 /** Stored, because the process that raised the volume may be dead by the time the alarm is acknowledged. */
 const VOLUME_BEFORE_ALARM = defineAppValue<VolumeLevels>('volumeBeforeAlarm');
@@ -10,7 +10,7 @@ export interface VolumeOverride {
   restoreVolume(): Promise<void>;
 }
 
-export function createVolumeOverride({ devices: { volume }, database, faults }: ServiceContext): VolumeOverride {
+export function createVolumeOverride({ devices: { volume }, database, faults }: ServiceDependencies): VolumeOverride {
   /** `unknown` in a new runtime: an earlier one may have left the volume raised. */
   let state: 'unknown' | 'raised' | 'restored' = 'unknown';
   let originalLevels: VolumeLevels | null = null;

@@ -1,11 +1,11 @@
 import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
 import { listPendingAlarms } from '../../lib/watch/selectors';
 import type { Alarm, WatchState } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 /** A warning notifies and chimes once, when it is raised, and its notification goes when it ends. Never rejects. */
 export async function applyWarningOutput(
-  { devices: { notifier, soundPlayer }, stores, faults: { runReported } }: ServiceContext,
+  { devices: { notifier, soundPlayer }, stores, faults: { runReported } }: ServiceDependencies,
   previousState: WatchState,
   state: WatchState,
 ): Promise<void> {

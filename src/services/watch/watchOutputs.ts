@@ -2,7 +2,7 @@ import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
 import type { Translator } from '../../i18n/translator';
 import { getDisplayedAlarm } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import { createAlarmOutput, type SoundingAlarm } from './alarmOutput';
 import { createStatusNotification, STATUS_NOTIFICATION_ID } from './statusNotification';
 import { applyWarningOutput } from './warningOutput';
@@ -22,12 +22,12 @@ export interface WatchOutputs {
   releaseOutputs(): Promise<void>;
 }
 
-export function createWatchOutputs(context: ServiceContext): WatchOutputs {
-  const { devices, stores } = context;
-  const { runReported } = context.faults;
-  const alarmOutput = createAlarmOutput(context);
-  const status = createStatusNotification(context);
-  const watchdog = createWatchdog(context);
+export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutputs {
+  const { devices, stores } = dependencies;
+  const { runReported } = dependencies.faults;
+  const alarmOutput = createAlarmOutput(dependencies);
+  const status = createStatusNotification(dependencies);
+  const watchdog = createWatchdog(dependencies);
 
   function applySound(state: WatchState | null): Promise<void> {
     const { translator } = stores.settings.getState();
@@ -40,7 +40,7 @@ export function createWatchOutputs(context: ServiceContext): WatchOutputs {
 
   return {
     applySound,
-    applyWarnings: (previousState, state) => applyWarningOutput(context, previousState, state),
+    applyWarnings: (previousState, state) => applyWarningOutput(dependencies, previousState, state),
     async applyNotifications(state, shouldPostponeWatchdog) {
       await runReported('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
       await runReported('notification', () => status.updateStatus(state));

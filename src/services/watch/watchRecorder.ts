@@ -1,6 +1,6 @@
 import { updateWatch } from '../../lib/db/watchRepository';
 import type { WatchRecord, WatchState, WatchTransition } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 /** A day of fixes. Beyond it, unsaved track points are thinned to bound memory; other records are all kept. */
 const MAX_UNSAVED_RECORD_COUNT = 17_280;
@@ -11,7 +11,10 @@ export interface WatchRecorder {
   saveTransition(transition: WatchTransition): Promise<boolean>;
 }
 
-export function createWatchRecorder({ database, faults }: ServiceContext, initialState: WatchState): WatchRecorder {
+export function createWatchRecorder(
+  { database, faults }: ServiceDependencies,
+  initialState: WatchState,
+): WatchRecorder {
   let savedState = initialState;
   let unsavedRecords: WatchRecord[] = [];
 

@@ -2,7 +2,7 @@ import { appendToDisplayTrack } from '../../lib/track/displayTrack';
 import { FIX_INTERVAL_MS } from '../../lib/watch/fix';
 import { reduceWatch, type WatchEvent } from '../../lib/watch/reduceWatch';
 import type { WatchState, WatchTransition } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import type { WatchOutputs } from './watchOutputs';
 import { createWatchRecorder } from './watchRecorder';
 
@@ -15,20 +15,24 @@ export interface WatchRunner {
   isFinished(): boolean;
 }
 
-export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs, savedState: WatchState): WatchRunner {
-  const recorder = createWatchRecorder(context, savedState);
+export function createWatchRunner(
+  dependencies: ServiceDependencies,
+  outputs: WatchOutputs,
+  savedState: WatchState,
+): WatchRunner {
+  const recorder = createWatchRecorder(dependencies, savedState);
   let state = savedState;
   let isSaved = true;
   let savedAtMs = savedState.nowMs;
   let evaluatedFixCount = 0;
 
   function publishTransition({ records }: WatchTransition): void {
-    if (state.endedAtMs !== null) return context.stores.watch.setState({ watch: null, track: null });
-    let { track } = context.stores.watch.getState();
+    if (state.endedAtMs !== null) return dependencies.stores.watch.setState({ watch: null, track: null });
+    let { track } = dependencies.stores.watch.getState();
     for (const record of records) {
       if (track && record.type === 'trackPoint') track = appendToDisplayTrack(track, record.fix);
     }
-    context.stores.watch.setState({ watch: state, track });
+    dependencies.stores.watch.setState({ watch: state, track });
   }
 
   return {
@@ -36,7 +40,7 @@ export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs
     isFinished: () => state.endedAtMs !== null && isSaved,
     async processEvent(event) {
       const previousState = state;
-      const transition = reduceWatch(previousState, event, context.devices.clock.getTimeMs());
+      const transition = reduceWatch(previousState, event, dependencies.devices.clock.getTimeMs());
       state = transition.state;
       const hasEvaluatedFix = state.lastFixTimeMs !== previousState.lastFixTimeMs;
       if (hasEvaluatedFix) evaluatedFixCount += 1;
@@ -56,7 +60,7 @@ export function createWatchRunner(context: ServiceContext, outputs: WatchOutputs
       }
 
       if (state.endedAtMs === null) {
-        // With failing writes, runtimes that die before a full outside count would restart it for ever in silence.
+        // With failing writes, runtimes that die before a full outside count would reset `outsideCount` indefinitely.
         const canDetectDrag = isSaved || evaluatedFixCount >= state.settings.consecutiveFixes;
         await outputs.applyNotifications(state, hasEvaluatedFix && canDetectDrag);
       } else if (previousState.endedAtMs === null) {

@@ -1,21 +1,23 @@
-// The one way into the watch, for screens, the location task and notification actions alike. It needs no React and no
+// The only entry point to the watch, for screens, the location task and notification actions alike. It needs no React and no
 // timer, and it rebuilds itself from SQLite, because Android can start a new runtime for every fix.
 import { Mutex } from 'async-mutex';
 
 import { isDropRecording } from '../../lib/anchorDrop';
 import { readRunningWatch } from '../../lib/db/watchRepository';
+import { ANCHOR_DROP, LAST_SETUP } from '../../lib/db/watchValues';
 import { DEFAULT_SETUP } from '../../lib/lastSetup';
 import { selectWatchSettings } from '../../lib/settings';
 import type { Fix, RawFix } from '../../lib/watch/fix';
 import type { WatchEvent } from '../../lib/watch/reduceWatch';
 import { hasFreshFix } from '../../lib/watch/selectors';
 import type { WatchSetup } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 import type { SettingsService } from '../settingsService';
-import { beginWatch, LAST_SETUP, startLocationUpdates, type StartRefusal } from './beginWatch';
-import { ANCHOR_DROP, createDropRecorder } from './dropRecorder';
+import { beginWatch, type StartRefusal } from './beginWatch';
+import { createDropRecorder } from './dropRecorder';
 import { loadLiveTrack } from './loadLiveTrack';
 import { pollBattery, pollLocationAccess, pollSteps } from './pollSensors';
+import { startLocationUpdates } from './startLocationUpdates';
 import { createWatchOutputs } from './watchOutputs';
 import { createWatchRunner, type WatchRunner } from './watchRunner';
 
@@ -26,8 +28,10 @@ export type WatchCommand = Exclude<WatchEvent, { type: 'tick' | 'fixes' | 'steps
 
 /** Every method but `stopAllOutputs` rejects while the database cannot be read. The watchdog then sounds. */
 export interface WatchService {
-  /** Call it when the app opens or returns to the foreground, and when the settings change. */
+  /** Call it when the app opens or returns to the foreground. */
   resumeWatch(): Promise<void>;
+  /** Passes the current settings to the watch and to its scheduled notifications. */
+  applySettings(): Promise<void>;
   /** Loads the running watch's track for the chart. */
   loadTrack(): Promise<void>;
   handleBackgroundFixes(fixes: readonly RawFix[]): Promise<void>;
@@ -44,11 +48,11 @@ export interface WatchService {
   stopAllOutputs(): Promise<void>;
 }
 
-export function createWatchService(context: ServiceContext, settingsService: SettingsService): WatchService {
-  const { devices, database, stores, faults } = context;
+export function createWatchService(dependencies: ServiceDependencies, settingsService: SettingsService): WatchService {
+  const { devices, database, stores, faults } = dependencies;
   const queue = new Mutex();
-  const outputs = createWatchOutputs(context);
-  const dropRecorder = createDropRecorder(context);
+  const outputs = createWatchOutputs(dependencies);
+  const dropRecorder = createDropRecorder(dependencies);
   let isRestored = false;
   let runner: WatchRunner | null = null;
   let isLocationRestartDue = false;
@@ -68,7 +72,7 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     const watch = await readRunningWatch(database);
     const drop = await ANCHOR_DROP.read(database);
     const lastSetup = (await LAST_SETUP.read(database)) ?? DEFAULT_SETUP;
-    runner = watch && createWatchRunner(context, outputs, watch);
+    runner = watch && createWatchRunner(dependencies, outputs, watch);
     stores.watch.setState({ watch, drop, lastSetup });
     isRestored = true;
   }
@@ -88,48 +92,52 @@ export function createWatchService(context: ServiceContext, settingsService: Set
   }
 
   /** Raises the blind alarm while location access is missing, and restarts the location task once it is back. */
-  async function recoverLocationUpdates(active: WatchRunner): Promise<void> {
-    if (!(await pollLocationAccess(context, active))) isLocationRestartDue = true;
+  async function recoverLocationUpdates(activeRunner: WatchRunner): Promise<void> {
+    if (!(await pollLocationAccess(dependencies, activeRunner))) isLocationRestartDue = true;
     else if (isLocationRestartDue) {
-      isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(context)));
+      isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(dependencies)));
     }
+  }
+
+  async function applySettings(): Promise<void> {
+    const activeRunner = getActiveRunner();
+    if (!activeRunner) return dropRecorder.resumeDrop();
+    const settings = selectWatchSettings(stores.settings.getState().settings);
+    await activeRunner.processEvent({ type: 'changeSettings', settings });
+    await outputs.ensureWatchdog(activeRunner.getState());
   }
 
   async function resumeWatch(): Promise<void> {
-    const active = getActiveRunner();
-    if (!active) {
-      await releaseOrphans();
-      return dropRecorder.resumeDrop();
-    }
-    const settings = selectWatchSettings(stores.settings.getState().settings);
-    await active.processEvent({ type: 'changeSettings', settings });
-    // A force-stop or a revoked permission removes the location task and the scheduled notifications.
+    const activeRunner = getActiveRunner();
+    if (!activeRunner) await releaseOrphans();
+    await applySettings();
+    if (!activeRunner) return;
+    // A force-stop or a revoked permission removes the location task.
     isLocationRestartDue = true;
-    await recoverLocationUpdates(active);
-    await outputs.ensureWatchdog(active.getState());
+    await recoverLocationUpdates(activeRunner);
   }
 
   async function handleBackgroundFixes(fixes: readonly RawFix[]): Promise<void> {
-    const active = getActiveRunner();
-    if (!active) {
+    const activeRunner = getActiveRunner();
+    if (!activeRunner) {
       await dropRecorder.recordFixes(fixes);
       return releaseOrphans();
     }
-    if (!(await active.processEvent({ type: 'fixes', fixes }))) return;
-    await pollSteps(context, active);
-    await pollBattery(context, active);
+    if (!(await activeRunner.processEvent({ type: 'fixes', fixes }))) return;
+    await pollSteps(dependencies, activeRunner);
+    await pollBattery(dependencies, activeRunner);
   }
 
   async function handleTick(): Promise<void> {
     await runner?.processEvent({ type: 'tick' });
-    const active = getActiveRunner();
-    if (!active) {
+    const activeRunner = getActiveRunner();
+    if (!activeRunner) {
       if (cleanUpTickCount === 0) return outputs.applySound(null);
       cleanUpTickCount -= 1;
       return releaseOrphans();
     }
     // Location can be switched off and on from the quick settings, without the app leaving the foreground.
-    if (!hasFreshFix(active.getState())) await recoverLocationUpdates(active);
+    if (!hasFreshFix(activeRunner.getState())) await recoverLocationUpdates(activeRunner);
   }
 
   async function sendCommand(command: WatchCommand): Promise<void> {
@@ -143,19 +151,20 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     if (getActiveRunner()) return 'started';
     // Retries saving the end of the previous watch, if that failed.
     await runner?.processEvent({ type: 'tick' });
-    const state = await beginWatch(context, outputs, setup).catch(async (error: unknown) => {
+    const state = await beginWatch(dependencies, outputs, setup).catch(async (error: unknown) => {
       await resumeWatch();
       throw error;
     });
     if (typeof state === 'string') return state;
-    runner = createWatchRunner(context, outputs, state);
+    runner = createWatchRunner(dependencies, outputs, state);
     await outputs.applyNotifications(state, true);
     return 'started';
   }
 
   return {
     resumeWatch: () => runQueued(resumeWatch),
-    loadTrack: () => loadLiveTrack(context, runQueued),
+    applySettings: () => runQueued(applySettings),
+    loadTrack: () => loadLiveTrack(dependencies, runQueued),
     handleBackgroundFixes: (fixes) => runQueued(() => handleBackgroundFixes(fixes)),
     handleForegroundFix: (fix) => runQueued(() => dropRecorder.recordFixes([fix])),
     handleTick: () => runQueued(handleTick),
@@ -163,7 +172,7 @@ export function createWatchService(context: ServiceContext, settingsService: Set
     handleLocationError: (error) =>
       runQueued(async () => {
         faults.reportFault('location', error);
-        if (runner) await pollLocationAccess(context, runner);
+        if (runner) await pollLocationAccess(dependencies, runner);
       }),
     sendCommand: (command) => runQueued(() => sendCommand(command)),
     markDrop: (fix) =>

@@ -6,7 +6,7 @@
 import { toDeviceTimeMs } from '../../lib/watch/clock';
 import { NO_FIX_TIMEOUT_MS } from '../../lib/watch/rules/blind';
 import type { WatchState } from '../../lib/watch/types';
-import type { ServiceContext } from '../serviceContext';
+import type { ServiceDependencies } from '../serviceDependencies';
 
 const WATCHDOG_ID = 'watchdog';
 const PERIOD_S = NO_FIX_TIMEOUT_MS / 1000;
@@ -29,7 +29,7 @@ export interface Watchdog {
   resetWatchdog(): void;
 }
 
-export function createWatchdog({ devices: { notifier }, stores }: ServiceContext): Watchdog {
+export function createWatchdog({ devices: { notifier }, stores }: ServiceDependencies): Watchdog {
   /** Null until this runtime has asked the operating system. */
   let scheduledIds: readonly string[] | null = null;
   /** Null until this runtime has scheduled the repeating notification. */

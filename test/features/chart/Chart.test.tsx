@@ -6,7 +6,7 @@ import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercat
 import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { appendToDisplayTrack, createDisplayTrack } from '../../../src/lib/track/displayTrack';
-import { ANCHOR, createBoat, getPosition, LABELS, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
+import { ANCHOR, createBoat, getPosition, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
 
 function createRecordingView() {
   const view = jest.fn(() => null);
@@ -20,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('Chart', () => {
   it('is a labelled image', () => {
     renderChart();
-    expect(screen.getByRole('img', { name: LABELS.description })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Chart' })).toBeOnTheScreen();
   });
 
   it('draws the plot when there is no map', () => {
@@ -30,12 +30,12 @@ describe('Chart', () => {
 
   it('labels the scale bar in the display unit', () => {
     renderChart({ units: 'feet' });
-    expect(screen.getByText('100 units')).toBeOnTheScreen();
+    expect(screen.getByText('100 ft')).toBeOnTheScreen();
   });
 
   it('credits the sources of a map', () => {
     renderChart({ view: createRecordingView().view });
-    expect(screen.getByText(LABELS.attribution)).toBeOnTheScreen();
+    expect(screen.getByText(/OpenSeaMap/)).toBeOnTheScreen();
   });
 
   it('logs the error and draws the plot when the map throws', () => {

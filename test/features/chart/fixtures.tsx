@@ -3,12 +3,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Chart } from '../../../src/features/chart/Chart';
 import { ChartViewContext } from '../../../src/features/chart/ChartViewContext';
+import { createTranslator } from '../../../src/i18n/translator';
+import { TranslatorContext } from '../../../src/i18n/TranslatorContext';
 import { projectToLatLon } from '../../../src/lib/geo/geodesy';
 import { ThemeContext } from '../../../src/theme/ThemeContext';
 
 export const ANCHOR = { lat: 54.47, lon: 11.98 };
 export const VIEWPORT = { width: 390, height: 520, topInset: 100 };
-export const LABELS = { description: 'Chart', attribution: '© OpenSeaMap', formatScale: (value) => `${value} units` };
 
 /** Returns the position `x` metres east and `y` metres north of the anchor. */
 export const getPosition = (x, y) => projectToLatLon(ANCHOR, { x, y });
@@ -18,11 +19,13 @@ export const WATCH_SCENE = { boat: createBoat(30, 0), circle: { centre: ANCHOR, 
 
 /** Renders and lays out a chart. Returns a function that renders it again with changed props. */
 export function renderChart(initialProps = {}) {
-  const createTree = ({ view = null, themeName = 'light', ...props }) => (
+  const createTree = ({ view = null, themeName = 'light', units = 'metres', ...props }) => (
     <GestureHandlerRootView>
       <ThemeContext value={themeName}>
         <ChartViewContext value={view}>
-          <Chart scene={WATCH_SCENE} labels={LABELS} units="metres" {...props} />
+          <TranslatorContext value={createTranslator({ language: 'en', formatTag: 'en' }, units)}>
+            <Chart scene={WATCH_SCENE} {...props} />
+          </TranslatorContext>
         </ChartViewContext>
       </ThemeContext>
     </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { createDatabase } from '../../../src/lib/db/database';
-import { insertWatch, readRunningWatch, readTrack, updateWatch } from '../../../src/lib/db/watchRepository';
+import { readTrack } from '../../../src/lib/db/trackQueries';
+import { insertWatch, readRunningWatch, updateWatch } from '../../../src/lib/db/watchRepository';
 import { createMemoryDatabase } from '../../fakes/sqlJsDatabase';
 import { CENTRE, createDraggingWatch, MINUTE_MS, OUTSIDE_M, START_TIME_MS } from '../../support/testWatch';
 

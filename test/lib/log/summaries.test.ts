@@ -31,7 +31,7 @@ test('counts a place once, however its name is capitalised', () => {
 });
 
 test.each([
-  [{}, 'quietNight', 0],
+  [{}, 'noAlarmsOvernight', 0],
   [{ endedAtMs: getTimeMs(1, 20) }, 'noAlarms', 0],
   [{ endedAtMs: null, alarmKinds: ['drag'] }, 'running', 0],
   [{ alarmKinds: ['blind', 'drag', 'creep', 'drag'] }, 'drag', 2],

@@ -1,6 +1,6 @@
 import { simulateNight } from '../../../dev/simulator/simulateNight';
 import { WEATHER_KINDS } from '../../../dev/simulator/weather';
-import { restartSwingHistory } from '../../../src/lib/swing/analyseSwing';
+import { createSettlingSwingHistory } from '../../../src/lib/swing/analyseSwing';
 import { computePlaneDistanceM } from '../../../src/lib/swing/plane';
 import {
   addNoise,
@@ -98,7 +98,7 @@ describe.each([
   function analyseWithMoreChain(startMinute) {
     const getRadiusM = (minute) => 30 + 20 * computeRamp(minute, startMinute, 4);
     const track = addNoise(createTrack({ getAngleDeg, getRadiusM }), 1);
-    const history = restartSwingHistory(analyseTrack(track, 120).history, 120 * 60_000);
+    const history = createSettlingSwingHistory(120 * 60_000);
     return analyseTrack(track, 360, { history, startMinute: 120 });
   }
 

@@ -1,6 +1,7 @@
 import { createRandom } from '../../../dev/simulator/random';
+import { RADIANS_PER_DEGREE } from '../../../src/lib/geo/geodesy';
 import { analyseSwing, createSwingHistory } from '../../../src/lib/swing/analyseSwing';
-import { RADIANS_PER_DEGREE, offsetPoint } from '../../../src/lib/swing/plane';
+import { offsetPoint } from '../../../src/lib/swing/plane';
 
 // A track is a function from the time in minutes to a position in metres, or to null where there is no fix.
 

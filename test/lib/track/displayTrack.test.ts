@@ -3,9 +3,9 @@ import {
   appendToDisplayTrack,
   createDisplayTrack,
   listTrackPoints,
-  simplifyTrack,
   sliceDisplayTrack,
 } from '../../../src/lib/track/displayTrack';
+import { simplifyTrack } from '../../../src/lib/track/simplifyTrack';
 
 const ANCHOR = { lat: 54.47, lon: 11.98 };
 const DAY_MS = 86_400_000;

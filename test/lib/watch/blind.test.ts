@@ -1,6 +1,6 @@
 import { createTestWatch, HOUR_MS, INSIDE_M, MINUTE_MS, START_TIME_MS } from '../../support/testWatch';
 
-const POOR = { accuracyM: 80 };
+const POOR_ACCURACY = { accuracyM: 80 };
 
 test.each([
   [59_999, 'active'],
@@ -17,15 +17,15 @@ test.each([
   [120, 'blind'],
 ])('%i s after the first of only inaccurate fixes the watch is %s', (durationS, expectedStatus) => {
   const watch = createTestWatch();
-  watch.feedFixes(1 + durationS / 5, INSIDE_M, POOR);
+  watch.feedFixes(1 + durationS / 5, INSIDE_M, POOR_ACCURACY);
   expect(watch.getStatus()).toBe(expectedStatus);
 });
 
 test('restarts the 2 minutes at a usable fix', () => {
   const watch = createTestWatch();
-  watch.feedFixes(23, INSIDE_M, POOR);
+  watch.feedFixes(23, INSIDE_M, POOR_ACCURACY);
   watch.feedFixes(1, INSIDE_M);
-  watch.feedFixes(23, INSIDE_M, POOR);
+  watch.feedFixes(23, INSIDE_M, POOR_ACCURACY);
   expect(watch.listAlarms('blind')).toEqual([]);
 });
 
@@ -39,7 +39,7 @@ test('stops at the first usable fix without an acknowledgement', () => {
 test('continues as one episode when only inaccurate fixes return', () => {
   const watch = createTestWatch();
   watch.tickAfter(MINUTE_MS);
-  watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M, POOR);
+  watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M, POOR_ACCURACY);
   expect(watch.listAlarms('blind')).toEqual([watch.state.alarms.blind]);
 });
 
@@ -52,7 +52,7 @@ test('logs an unobserved gap with the time of its deadline', () => {
 
 test('names poor accuracy as the cause', () => {
   const watch = createTestWatch();
-  watch.feedFixes(25, INSIDE_M, POOR);
+  watch.feedFixes(25, INSIDE_M, POOR_ACCURACY);
   expect(watch.state.blindCause).toBe('poorAccuracy');
 });
 
@@ -73,6 +73,6 @@ test('counts the 60 s from an inaccurate fix that arrives after a pause has expi
   const watch = createTestWatch();
   watch.sendEvent('pause', { reason: 'pause' });
   watch.moveClock(30 * MINUTE_MS + 52_000);
-  watch.feedFixes(3, INSIDE_M, POOR);
+  watch.feedFixes(3, INSIDE_M, POOR_ACCURACY);
   expect(watch.listAlarms('blind')).toEqual([]);
 });

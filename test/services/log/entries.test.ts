@@ -1,7 +1,7 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { listTrackPoints } from '../../../src/lib/track/displayTrack';
 import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, AWKWARD_NAME, createAlarmRecord, DAY_MS, HOUR_MS, NO_TEXT } from './fixtures';
+import { addEntry, SPECIAL_CHARACTER_NAME, createAlarmRecord, DAY_MS, HOUR_MS, NO_TEXT } from './fixtures';
 
 let phone;
 let log;
@@ -46,11 +46,11 @@ describe('list', () => {
 
 describe('search', () => {
   test.each([
-    [AWKWARD_NAME, AWKWARD_NAME],
-    [AWKWARD_NAME, "ö'NEIL"],
-    [AWKWARD_NAME, '锚地'],
-    [AWKWARD_NAME, '%'],
-    [AWKWARD_NAME, '_'],
+    [SPECIAL_CHARACTER_NAME, SPECIAL_CHARACTER_NAME],
+    [SPECIAL_CHARACTER_NAME, "ö'NEIL"],
+    [SPECIAL_CHARACTER_NAME, '锚地'],
+    [SPECIAL_CHARACTER_NAME, '%'],
+    [SPECIAL_CHARACTER_NAME, '_'],
     ['Бухта Тихая', 'тИХАЯ'],
     ['Όρμος', 'ΟΡΜΟΣ'],
     ['Große Bucht', 'GROSSE'],
@@ -72,7 +72,7 @@ describe('text', () => {
   beforeEach(() => addEntry(phone, 'a', { text: { placeName: 'Heron Sound' } }));
 
   test('is stored unchanged, whatever characters it has', async () => {
-    const text = { placeName: AWKWARD_NAME, manoeuvre: "'); DROP TABLE Watch; --", notes: 'One\ntwo ⚓️' };
+    const text = { placeName: SPECIAL_CHARACTER_NAME, manoeuvre: "'); DROP TABLE Watch; --", notes: 'One\ntwo ⚓️' };
     await log.saveText('a', text);
     expect(await log.readEntry('a')).toMatchObject(text);
   });
@@ -132,10 +132,10 @@ describe('entry', () => {
   });
 
   test('separates the fall-back from the track', async () => {
-    const fallBack = [phone.createFix(0, { timeMs: START_TIME_MS - 3 * HOUR_MS })];
-    await addEntry(phone, 'a', { fallBack });
+    const dropTrack = [phone.createFix(0, { timeMs: START_TIME_MS - 3 * HOUR_MS })];
+    await addEntry(phone, 'a', { dropTrack });
     const entry = await log.readEntry('a');
-    expect(entry.fallBack).toHaveLength(1);
+    expect(entry.dropTrack).toHaveLength(1);
     expect(listTrackPoints(entry.track)[0].timeMs).toBe(entry.startedAtMs);
   });
 });

@@ -5,7 +5,7 @@ import { CENTRE, SETUP, START_TIME_MS } from '../../support/testPhone';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-export const AWKWARD_NAME = `Ö'Neil <Bay> & "%_" 锚地/..`;
+export const SPECIAL_CHARACTER_NAME = `Ö'Neil <Bay> & "%_" 锚地/..`;
 export const NO_TEXT = { placeName: '', manoeuvre: '', notes: '' };
 
 export function createAlarmRecord(kind, timeMs) {
@@ -16,7 +16,7 @@ export function createAlarmRecord(kind, timeMs) {
 /** Stores an ended watch with a fix every 5 s, by default 20 m east of the centre. Its watch has the same `id`. */
 export async function addEntry(phone, id, options = {}) {
   const { startedAtMs = START_TIME_MS - 2 * HOUR_MS, durationMs = MINUTE_MS, getDistanceM = () => 20 } = options;
-  const { text = {}, records = [], fallBack = [], photoCount = 0 } = options;
+  const { text = {}, records = [], dropTrack = [], photoCount = 0 } = options;
   const { database, log } = phone.getServices();
   const fixes = Array.from({ length: durationMs / 5_000 + 1 }, (_, index) =>
     phone.createFix(getDistanceM(index), { timeMs: startedAtMs + index * 5_000 }),
@@ -27,7 +27,7 @@ export async function addEntry(phone, id, options = {}) {
     setup: SETUP,
     finalCircle: SETUP.circle,
     fixes,
-    fallBack,
+    dropTrack,
     records: [createChange('started', startedAtMs), ...records, createChange('ended', startedAtMs + durationMs)],
   });
   await log.saveText(id, { ...NO_TEXT, ...text });

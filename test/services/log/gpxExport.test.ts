@@ -1,7 +1,7 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 
 import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, AWKWARD_NAME, createAlarmRecord, DAY_MS, HOUR_MS } from './fixtures';
+import { addEntry, SPECIAL_CHARACTER_NAME, createAlarmRecord, DAY_MS, HOUR_MS } from './fixtures';
 
 const STARTED_AT_MS = START_TIME_MS - DAY_MS;
 
@@ -37,7 +37,11 @@ test('declares GPX 1.1 in its namespace', async () => {
 });
 
 test('gives an independent parser the name, the notes and the manoeuvre unchanged', async () => {
-  const text = { placeName: AWKWARD_NAME, notes: '</desc> &amp; ]]> $& 🐟\nSecond line', manoeuvre: '<!-- astern -->' };
+  const text = {
+    placeName: SPECIAL_CHARACTER_NAME,
+    notes: '</desc> &amp; ]]> $& 🐟\nSecond line',
+    manoeuvre: '<!-- astern -->',
+  };
   const [track] = listElements(await exportEntry({ text }), 'trk');
   expect(['name', 'desc', 'cmt'].map((name) => getChildText(track, name))).toEqual([
     text.placeName,
@@ -59,8 +63,8 @@ test('has every track point with its time, across pages', async () => {
 });
 
 test('starts a new segment after a gap in the positions', async () => {
-  const fallBack = [phone.createFix(0, { timeMs: STARTED_AT_MS - HOUR_MS })];
-  const segments = listElements(await exportEntry({ fallBack }), 'trkseg');
+  const dropTrack = [phone.createFix(0, { timeMs: STARTED_AT_MS - HOUR_MS })];
+  const segments = listElements(await exportEntry({ dropTrack }), 'trkseg');
   expect(segments.map((segment) => segment.childNodes.length)).toEqual([1, 13]);
 });
 

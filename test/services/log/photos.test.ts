@@ -26,7 +26,7 @@ test.each([
   ['gallery', 0, null],
 ])('gives a %s photo a position only if it is taken at a fresh fix (age %i ms)', async (source, ageMs, lat) => {
   phone.getServices().stores.device.setState({ fix: phone.createFix(0) });
-  phone.passTime(ageMs);
+  phone.advanceTime(ageMs);
   await log.pickPhotos('a', source);
   expect(readPhotoRows()).toMatchObject([{ lat }]);
 });

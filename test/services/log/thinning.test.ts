@@ -28,8 +28,8 @@ test('leaves the last 24 hours alone', async () => {
 });
 
 test('keeps the start point and the fall-back', async () => {
-  const fallBack = [15, 10, 5].map((leadS) => phone.createFix(0, { timeMs: OLD_START_MS - leadS * 1000 }));
-  await addOldEntry({ fallBack, getDistanceM: (index) => index % 6 });
+  const dropTrack = [15, 10, 5].map((leadS) => phone.createFix(0, { timeMs: OLD_START_MS - leadS * 1000 }));
+  await addOldEntry({ dropTrack, getDistanceM: (index) => index % 6 });
   await runMaintenance();
   expect(countPoints(0, OLD_START_MS + 1)).toBe(4);
 });

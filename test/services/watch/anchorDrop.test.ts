@@ -39,14 +39,14 @@ test('keeps recording after a future-dated fix', async () => {
 
 test('records the fixes of the open app without background permission', async () => {
   const phone = await createPhoneWithDrop({ access: { ...FULL_ACCESS, background: 'askable' } });
-  phone.passTime(5000);
+  phone.advanceTime(5000);
   await phone.getServices().watch.handleForegroundFix(phone.createFix(10));
   expect([await countDropFixes(phone), phone.fixSource.isUpdatingInBackground()]).toEqual([2, false]);
 });
 
 test('stops the location task after 30 minutes', async () => {
   const phone = await createPhoneWithDrop();
-  phone.passTime(1_795_000);
+  phone.advanceTime(1_795_000);
   await phone.feedFixes(1, 20);
   expect(phone.fixSource.isUpdatingInBackground()).toBe(false);
 });
@@ -59,15 +59,15 @@ test.each([
   const phone = await createPhoneWithDrop();
   await phone.feedFixes(10, 20);
   await interruptApp(phone);
-  phone.passTime(HOUR_MS);
+  phone.advanceTime(HOUR_MS);
   expect(phone.soundedNotifications).toMatchObject([{ kind: 'reminder', elapsedMs: 600_000 }]);
 });
 
 test('does not remind again when the app opens later', async () => {
   const phone = await createPhoneWithDrop();
-  phone.passTime(660_000);
+  phone.advanceTime(660_000);
   await reopenApp(phone);
-  phone.passTime(HOUR_MS);
+  phone.advanceTime(HOUR_MS);
   expect(listSoundTimesS(phone, 'reminder')).toEqual([600]);
 });
 
@@ -75,7 +75,7 @@ test('reminds within 10 minutes after a backward clock step', async () => {
   const phone = await createPhoneWithDrop();
   phone.clock.stepClock(-HOUR_MS);
   await reopenApp(phone);
-  phone.passTime(600_000);
+  phone.advanceTime(600_000);
   expect(listSoundTimesS(phone, 'reminder')).toEqual([600]);
 });
 
@@ -89,7 +89,7 @@ test('leaves nothing running when the mark is cleared', async () => {
 test('moves the manoeuvre into the log at Start', async () => {
   const phone = await createPhoneWithDrop();
   await phone.feedFixes(3, 20);
-  phone.passTime(1000);
+  phone.advanceTime(1000);
   await phone.startWatch();
   expect(countRows(phone, 'TrackPoint WHERE t < (SELECT startedAt FROM Watch)')).toBe(4);
 });

@@ -29,7 +29,7 @@ function listPhonesKilledDuringAlarmFix() {
     async () => {
       const phone = await createWatchingPhone();
       await phone.feedFixes(4, OUTSIDE_M);
-      phone.passTime(5000);
+      phone.advanceTime(5000);
       return phone;
     },
     (phone) => phone.fixSource.deliverFixes([phone.createFix(OUTSIDE_M)]),
@@ -82,14 +82,14 @@ test('a kill during Resume never leaves an active watch with the watchdog of its
     return phone;
   });
   for (const phone of phones) {
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(getStoredStatus(phone) === 'paused' || listSoundTimesS(phone, 'watchdog').length > 0).toBe(true);
   }
 });
 
 test('a kill during Stop leaves a complete watch, or nothing once the orphaned watchdog is acknowledged', async () => {
   for (const phone of await listPhonesKilledDuringCommand({ type: 'stop' })) {
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     await phone.pressAcknowledge();
     const runningOutputs = { isLocating: true, scheduledKinds: expect.arrayContaining(['watchdog']) };
     expect(getOutputs(phone)).toMatchObject(getStoredStatus(phone) === 'ended' ? NO_OUTPUTS : runningOutputs);

@@ -33,7 +33,7 @@ describe.each([
 
   test('the open app sounds the blind alarm with the cause once the fix is stale', async () => {
     const phone = await createPhoneWithoutAccess();
-    phone.passTime(16_000);
+    phone.advanceTime(16_000);
     await phone.getServices().watch.handleTick();
     expect(listPresented(phone, 'blind')).toMatchObject(expectedNotifications);
   });
@@ -65,7 +65,7 @@ test('the location task starts when location is switched on with the app in the 
   const phone = await createWatchingPhone();
   await phone.fixSource.stopBackgroundUpdates();
   phone.state.setState({ access: { ...FULL_ACCESS, isServiceEnabled: false } });
-  phone.passTime(120_000);
+  phone.advanceTime(120_000);
   await reopenApp(phone);
 
   phone.state.setState({ access: FULL_ACCESS });

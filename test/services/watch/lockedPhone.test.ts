@@ -40,13 +40,13 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
   test('the watchdog sounds 60 s after the last fix and then every minute', async () => {
     const phone = await createLockedAndroid();
     await phone.feedFixes(2, INSIDE_M);
-    phone.passTime(180_000);
+    phone.advanceTime(180_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([70, 130, 190]);
   });
 
   test('the next fix logs the blind alarm with its true time', async () => {
     const phone = await createLockedAndroid();
-    phone.passTime(600_000);
+    phone.advanceTime(600_000);
     await phone.feedFixes(1, INSIDE_M);
     expect(phone.sqlite.selectRows('SELECT kind, t FROM AlarmEvent')).toEqual([
       { kind: 'blind', t: START_TIME_MS + 60_000 },
@@ -55,7 +55,7 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
 
   test('the next fix removes the watchdog notification and returns to active', async () => {
     const phone = await createLockedAndroid();
-    phone.passTime(90_000);
+    phone.advanceTime(90_000);
     await phone.feedFixes(1, INSIDE_M);
     expect([listPresented(phone, 'watchdog'), getStoredStatus(phone)]).toEqual([[], 'active']);
   });

@@ -44,7 +44,7 @@ async function applyAction(phone, { type, ...fields }) {
       }
       return;
     case 'wait':
-      return phone.passTime(fields.durationMs);
+      return phone.advanceTime(fields.durationMs);
     case 'stepClock':
       return phone.clock.stepClock(fields.stepMs);
     case 'steps':

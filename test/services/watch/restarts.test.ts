@@ -38,7 +38,7 @@ describe('a kill', () => {
     const phone = await createWatchingPhone();
     await phone.feedFixes(5, OUTSIDE_M);
     phone.killProcess();
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([85]);
   });
 
@@ -66,7 +66,7 @@ describe('a reboot', () => {
   test.each([20_000, 150_000, HOUR_MS])('of %i ms is followed by the watchdog within 60 s', async (downtimeMs) => {
     const phone = await createWatchingPhone();
     await rebootPhone(phone, downtimeMs);
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(listSoundTimesS(phone, 'watchdog')).toHaveLength(1);
   });
 
@@ -74,7 +74,7 @@ describe('a reboot', () => {
     const phone = await createWatchingPhone();
     await sendCommand(phone, 'pause', { reason: 'pause' });
     await rebootPhone(phone, 2_130_000);
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([2160]);
   });
 
@@ -82,7 +82,7 @@ describe('a reboot', () => {
     const phone = await createWatchingPhone();
     await sendCommand(phone, 'pause', { reason: 'pause' });
     await rebootPhone(phone, HOUR_MS);
-    phone.passTime(HOUR_MS);
+    phone.advanceTime(HOUR_MS);
     expect(listSoundTimesS(phone, 'watchdog')).not.toEqual([]);
   });
 
@@ -107,7 +107,7 @@ describe('a reboot', () => {
 test('a late batch of outside fixes sounds the alarm', async () => {
   const phone = await createWatchingPhone();
   const fixes = Array.from({ length: 6 }, () => {
-    phone.passTime(5000);
+    phone.advanceTime(5000);
     return phone.createFix(OUTSIDE_M);
   });
   await phone.deliverFixes(fixes);
@@ -138,7 +138,7 @@ describe.each([HOUR_MS, -HOUR_MS])('with a new runtime for each fix, a clock ste
     phone.enterHeadlessMode();
     phone.clock.stepClock(stepMs);
     await phone.feedFixes(1, INSIDE_M);
-    phone.passTime(1_855_000);
+    phone.advanceTime(1_855_000);
     expect(listSoundTimesS(phone, 'watchdog')[0]).toBeLessThanOrEqual(1860);
   });
 });
@@ -146,7 +146,7 @@ describe.each([HOUR_MS, -HOUR_MS])('with a new runtime for each fix, a clock ste
 test('a kill and a backward clock step do not extend a pause that has had only ticks', async () => {
   const phone = await createWatchingPhone();
   await sendCommand(phone, 'pause', { reason: 'pause' });
-  phone.passTime(1_795_000);
+  phone.advanceTime(1_795_000);
   await phone.getServices().watch.handleTick();
   phone.killProcess();
   phone.clock.stepClock(-HOUR_MS);

@@ -59,7 +59,7 @@ describe('Start', () => {
     [15_001, 'noFix'],
   ])('with a fix %i ms old gives %s', async (ageMs, expectedResult) => {
     const phone = await createPhoneWithFix();
-    phone.passTime(ageMs);
+    phone.advanceTime(ageMs);
     expect(await startWatch(phone)).toBe(expectedResult);
   });
 
@@ -97,7 +97,7 @@ describe('Stop', () => {
   test.each([
     ['an alarm', (phone) => phone.feedFixes(5, OUTSIDE_M)],
     ['a pause', (phone) => sendCommand(phone, 'pause', { reason: 'weighAnchor' })],
-    ['a watchdog alarm', (phone) => phone.passTime(60_000)],
+    ['a watchdog alarm', (phone) => phone.advanceTime(60_000)],
   ])('during %s leaves nothing running', async (_name, preparePhone) => {
     const phone = await createWatchingPhone();
     await preparePhone(phone);
@@ -120,7 +120,7 @@ describe('Stop', () => {
 
   test('is not undone by a fix that was already queued', async () => {
     const phone = await createWatchingPhone();
-    phone.passTime(5000);
+    phone.advanceTime(5000);
     await Promise.all([sendCommand(phone, 'stop'), phone.deliverFixes([phone.createFix(INSIDE_M)])]);
     expect(getOutputs(phone)).toEqual(NO_OUTPUTS);
   });

@@ -59,7 +59,7 @@ async function runWeek() {
   for (const [index, { timeS, accuracyM, speedMs, ...point }] of night.fixes.entries()) {
     if (index === 0) continue;
     const fault = faults.get(index);
-    phone.passTime(5000);
+    phone.advanceTime(5000);
     if (fault?.kind === 'gpsGap') continue;
     if (fault?.kind === 'kill') appProcess = startKillableProcess(phone);
     const storageFault = fault?.kind === 'failedWrites' ? 'write' : 'none';

@@ -19,7 +19,7 @@ async function createPausedPhone() {
 async function createPhoneWithSilencedWatchdog() {
   const phone = await createWatchingPhone();
   phone.enterHeadlessMode();
-  phone.passTime(60_000);
+  phone.advanceTime(60_000);
   await phone.pressAcknowledge();
   return phone;
 }
@@ -45,9 +45,9 @@ test('is not postponed by repeats of a cached fix', async () => {
 
 test.each(['handleTick', 'refreshApp'])('is not postponed by %s', async (methodName) => {
   const phone = await createWatchingPhone();
-  phone.passTime(50_000);
+  phone.advanceTime(50_000);
   await phone.getServices().foreground[methodName]();
-  phone.passTime(10_000);
+  phone.advanceTime(10_000);
   expect(listSoundTimesS(phone, 'watchdog')).toEqual([60]);
 });
 
@@ -64,7 +64,7 @@ describe('through a pause', () => {
   test('sounds every minute from 60 s after its end', async () => {
     const phone = await createPausedPhone();
     phone.killProcess();
-    phone.passTime(1_980_000);
+    phone.advanceTime(1_980_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860, 1920, 1980]);
   });
 
@@ -89,7 +89,7 @@ describe('through a pause', () => {
       await schedule(...parameters);
       maxScheduledCount = Math.max(maxScheduledCount, listScheduled().length);
     });
-    phone.passTime(5000);
+    phone.advanceTime(5000);
     await sendCommand(phone, 'pause', { reason: 'weighAnchor' });
     expect(maxScheduledCount).toBeLessThanOrEqual(64);
   });
@@ -100,7 +100,7 @@ describe('through a pause', () => {
     await phone.notifier.cancelAll();
     jest.spyOn(phone.notifier, 'listScheduledIds').mockResolvedValue(scheduledIds);
     await reopenApp(phone);
-    phone.passTime(1_860_000);
+    phone.advanceTime(1_860_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860]);
   });
 });
@@ -108,20 +108,20 @@ describe('through a pause', () => {
 describe('through a silence', () => {
   test('of the blind alarm sounds every minute from its end', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
-    phone.passTime(180_000);
+    phone.advanceTime(180_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 180, 240]);
   });
 
   test('of the blind alarm returns to 60 s at the next fix', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
     await phone.feedFixes(1, INSIDE_M);
-    phone.passTime(120_000);
+    phone.advanceTime(120_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 125, 185]);
   });
 
   test('that went unanswered for an hour is removed from the tray by the next fix', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
-    phone.passTime(3_600_000);
+    phone.advanceTime(3_600_000);
     await phone.feedFixes(1, INSIDE_M);
     expect(listPresented(phone, 'watchdog')).toEqual([]);
   });
@@ -130,7 +130,7 @@ describe('through a silence', () => {
     const phone = await createWatchingPhone();
     await phone.feedFixes(5, OUTSIDE_M);
     await phone.pressAcknowledge();
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([85]);
   });
 
@@ -138,9 +138,9 @@ describe('through a silence', () => {
     const phone = await createWatchingPhone();
     await phone.feedFixes(5, OUTSIDE_M);
     await phone.pressAcknowledge();
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     await phone.pressAcknowledge();
-    phone.passTime(60_000);
+    phone.advanceTime(60_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([85, 145]);
   });
 });

@@ -1,4 +1,5 @@
-import type { LatLon } from '../../../lib/geo/geodesy';
+import { RADIANS_PER_DEGREE, type LatLon } from '../../../lib/geo/geodesy';
+import { clampToRange } from '../../../lib/limits';
 import { unwrapLongitude } from '../../../lib/track/longitude';
 
 export const MIN_ZOOM = 0;
@@ -8,7 +9,6 @@ export const MAX_ZOOM = 22;
 const WORLD_SIZE_PX = 512;
 const EQUATOR_LENGTH_M = 40_030_229;
 const MAX_LATITUDE_DEG = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A north-up Web Mercator camera. */
 export interface Camera {
@@ -28,7 +28,7 @@ export interface Size {
 }
 
 function clampLatitude(lat: number): number {
-  return Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, lat));
+  return clampToRange(lat, { min: -MAX_LATITUDE_DEG, max: MAX_LATITUDE_DEG });
 }
 
 function toMercatorDeg(lat: number): number {
@@ -40,7 +40,7 @@ function computePixelsPerDegree(zoom: number): number {
 }
 
 export function clampZoom(zoom: number): number {
-  return Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
+  return clampToRange(zoom, { min: MIN_ZOOM, max: MAX_ZOOM });
 }
 
 export function computeMetresPerPixel({ centre, zoom }: Camera): number {

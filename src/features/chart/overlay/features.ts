@@ -26,7 +26,7 @@ export type FeatureRole =
   | 'creep'
   | 'halo'
   | 'hull'
-  | 'manoeuvre'
+  | 'dropTrack'
   | 'offerConnector'
   | 'offeredCircle'
   | 'olderTrack'

@@ -11,4 +11,4 @@ export const ICON_PATHS = {
   exclamation: 'M11.4 5h1.2l-.3 8.4h-.6zM12 17.8a.7.7 0 1 0 0 1.4a.7.7 0 1 0 0-1.4',
 } as const;
 
-export type IconName = keyof typeof ICON_PATHS;
+export type MarkerIconName = keyof typeof ICON_PATHS;

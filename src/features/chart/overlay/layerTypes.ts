@@ -1,5 +1,5 @@
 import type { FeatureRole, SourceId } from './features';
-import type { IconName } from './icons';
+import type { MarkerIconName } from './icons';
 
 // The subset of the Mapbox style specification that all three views can draw.
 
@@ -41,7 +41,7 @@ export interface CircleLayer extends LayerBase {
 export interface SymbolLayer extends LayerBase {
   readonly type: 'symbol';
   readonly layout: {
-    'icon-image': IconName;
+    'icon-image': MarkerIconName;
     'icon-size': number;
     'icon-allow-overlap': true;
     'icon-ignore-placement': true;

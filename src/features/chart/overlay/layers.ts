@@ -1,6 +1,6 @@
 import { PALETTES, type ThemeName } from '../../../theme/palettes';
 import type { FeatureRole, SourceId } from './features';
-import { ICON_SIZE_PX, type IconName } from './icons';
+import { ICON_SIZE_PX, type MarkerIconName } from './icons';
 import type { ChartLayer, CircleLayer, LayerBase, LineLayer } from './layerTypes';
 
 const SOURCE_BY_ROLE: Partial<Record<FeatureRole, SourceId>> = { anchorage: 'anchorages', olderTrack: 'olderTrack' };
@@ -14,7 +14,7 @@ export interface LayerState {
 }
 
 interface Marker {
-  readonly icon: IconName;
+  readonly icon: MarkerIconName;
   readonly radius: number;
   readonly color: string;
   readonly iconColor: string;
@@ -85,7 +85,7 @@ export function buildChartLayers(themeName: ThemeName, { isAlarming, isStale, ha
     createStroke('accuracy', boatColor, 1, { 'line-opacity': 0.18 }),
     createStroke('armedCircle', secondaryText, 1.5, { 'line-opacity': 0.55 }),
     createStroke('olderTrack', track, 1, byAge),
-    createStroke('manoeuvre', warning, 1.75, { 'line-dasharray': [1.5, 2] }),
+    createStroke('dropTrack', warning, 1.75, { 'line-dasharray': [1.5, 2] }),
     createStroke('recentTrack', track, 1.75, byAge),
     createStroke('circle', circleColor, 2),
     createStroke('alarmRing', danger, 1.6, { 'line-dasharray': [2.2, 3.3] }),

@@ -58,7 +58,7 @@ export function getAnchorPosition({ offeredCircle, circle, dropPosition }: Chart
 
 /** Builds everything but the anchorages and the older track. `zoom` sizes the shapes that have a size in pixels. */
 export function buildSceneFeatures(scene: ChartScene, zoom: number, isAnchorMovable: boolean): ChartFeature[] {
-  const { boat, circle, alarmRadiusM, armedCircle, offeredCircle, startPosition, track, manoeuvre, creep } = scene;
+  const { boat, circle, alarmRadiusM, armedCircle, offeredCircle, startPosition, track, dropTrack, creep } = scene;
   const anchor = getAnchorPosition(scene);
   const features = (scene.alarmPositions ?? []).map((position) => createPoint('alarmPosition', position));
 
@@ -73,7 +73,7 @@ export function buildSceneFeatures(scene: ChartScene, zoom: number, isAnchorMova
   if (anchor) features.push(createPoint('anchor', anchor));
   if (anchor && isAnchorMovable) features.push(createPoint('halo', anchor));
   if (startPosition) features.push(createPoint('start', startPosition));
-  if (manoeuvre && manoeuvre.length > 1) features.push(createLine('manoeuvre', manoeuvre));
+  if (dropTrack && dropTrack.length > 1) features.push(createLine('dropTrack', dropTrack));
   if (track) features.push(...buildRecentTrackFeatures(track));
   if (creep) features.push(...buildArrowFeatures(creep.from, creep.to, zoom));
   if (boat) features.push(...buildBoatFeatures(boat, anchor, zoom));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { useRunAction } from '../../../ui/useRunAction';
 

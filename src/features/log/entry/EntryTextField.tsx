@@ -19,7 +19,7 @@ interface Props {
   readonly autoFocus: boolean;
 }
 
-/** Refuses a change that exceeds the limit. `maxLength` would cut a paste short without a word. */
+/** Refuses a change that exceeds the limit. `maxLength` would silently truncate pasted text. */
 export function EntryTextField({ field, draft, autoFocus }: Props): ReactElement {
   const { t, formatNumber } = useTranslator();
   const palette = usePalette();

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getEntryTitle } from '../../../lib/log/entryText';
 import type { EntryText, LogEntry } from '../../../lib/log/types';
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 import { FullScreenOverlay } from '../../../ui/FullScreenOverlay';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';

@@ -5,6 +5,7 @@ import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getLastTimeMs } from '../../../lib/log/replay';
 import { buildTimeline, type TimelineEvent } from '../../../lib/log/timeline';
 import type { LogEntry } from '../../../lib/log/types';
+import { DAY_MS } from '../../../lib/time';
 import { getToneColors } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeContext';
 import { Section } from '../../../ui/Card';
@@ -16,7 +17,6 @@ import { describeEvent } from './describeEvent';
 /** A longer timeline is cut short until the user asks for it, so that the notes stay within reach. */
 const MAX_COLLAPSED_COUNT = 12;
 /** Beyond it, a time alone is ambiguous. */
-const DAY_MS = 24 * 3_600_000;
 
 export function Timeline({ entry }: { readonly entry: LogEntry }): ReactElement {
   const { t } = useTranslator();

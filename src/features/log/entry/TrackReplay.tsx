@@ -10,7 +10,7 @@ import { Banner } from '../../../ui/Banner';
 import { IconButton } from '../../../ui/IconButton';
 import { Slider } from '../../../ui/Slider';
 import { Text } from '../../../ui/Text';
-import { LabelledChart } from '../../layout/LabelledChart';
+import { Chart } from '../../chart/Chart';
 import { useReplayScene } from './useReplayScene';
 
 /** The slider counts steps, because the native one holds a 32-bit float, which is too coarse for a timestamp. */
@@ -34,7 +34,7 @@ export function TrackReplay({ entry, onEnlarge }: Props): ReactElement {
   return (
     <View style={!onEnlarge && styles.fill}>
       <View style={onEnlarge ? [styles.card, { borderColor: palette.border }] : styles.fill}>
-        <LabelledChart scene={scene} isInteractive={!onEnlarge} />
+        <Chart scene={scene} isInteractive={!onEnlarge} />
         {step < STEP_RANGE.max && (
           <View style={styles.time}>
             <Banner tone="neutral" text={timeText} />

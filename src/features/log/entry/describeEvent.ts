@@ -4,6 +4,7 @@ import type { TimelineEvent } from '../../../lib/log/timeline';
 import type { LoggedAlarm } from '../../../lib/log/types';
 import type { Tone } from '../../../theme/palettes';
 import type { IconName } from '../../../ui/Icon';
+import { ALARM_ICONS } from '../../alarm/alarmIcons';
 
 /** A smaller move would be shown as 0 m. */
 const MIN_CENTRE_MOVE_M = 0.5;
@@ -32,13 +33,13 @@ const CHANGES: Readonly<Record<ChangeEvent['kind'], Appearance & { readonly titl
   ended: { icon: 'flag-checkered', tone: 'neutral', titleKey: 'timeline.ended' },
 };
 
-const ALARMS: Readonly<Record<LoggedAlarm['kind'], Appearance>> = {
-  drag: { icon: 'alert', tone: 'danger' },
-  creep: { icon: 'alert', tone: 'danger' },
-  blind: { icon: 'crosshairs-off', tone: 'warning' },
-  battery: { icon: 'battery-alert-variant-outline', tone: 'warning' },
-  suspended: CHANGES.suspended,
-  approach: { icon: 'bell-outline', tone: 'neutral' },
+const ALARM_TONES: Readonly<Record<LoggedAlarm['kind'], Appearance['tone']>> = {
+  drag: 'danger',
+  creep: 'danger',
+  blind: 'warning',
+  battery: 'warning',
+  suspended: 'warning',
+  approach: 'neutral',
 };
 
 function describeChange({ kind, previousCircle, circle }: ChangeEvent, translator: Translator): EventDescription {
@@ -53,12 +54,15 @@ function describeChange({ kind, previousCircle, circle }: ChangeEvent, translato
   return { icon, tone, lines: lines.length > 0 ? lines : [t('watch.circleChanged')] };
 }
 
-function describeAlarm({ kind, distanceM, acknowledgedAtMs }: LoggedAlarm, translator: Translator): EventDescription {
+function describeLoggedAlarm(
+  { kind, distanceM, acknowledgedAtMs }: LoggedAlarm,
+  translator: Translator,
+): EventDescription {
   const { t, formatLength, formatDate } = translator;
   const lines = [t(`alarm.${kind}Title`)];
   if (kind === 'drag' || kind === 'creep') lines.push(t('alarm.fromAnchor', { distance: formatLength(distanceM) }));
   if (acknowledgedAtMs !== null) lines.push(t('timeline.acknowledged', { time: formatDate(acknowledgedAtMs, 'time') }));
-  return { ...ALARMS[kind], lines };
+  return { icon: ALARM_ICONS[kind], tone: ALARM_TONES[kind], lines };
 }
 
 export function describeEvent(event: TimelineEvent, translator: Translator): EventDescription {
@@ -67,7 +71,7 @@ export function describeEvent(event: TimelineEvent, translator: Translator): Eve
     case 'change':
       return describeChange(event, translator);
     case 'alarm':
-      return describeAlarm(event.alarm, translator);
+      return describeLoggedAlarm(event.alarm, translator);
     case 'drop': {
       const values = { distance: formatLength(event.distanceM), duration: formatDuration(event.durationMs) };
       return { icon: 'anchor', tone: 'primary', lines: [t('map.anchorDown'), t('timeline.fallBack', values)] };
@@ -75,7 +79,7 @@ export function describeEvent(event: TimelineEvent, translator: Translator): Eve
     case 'approaches': {
       const lines = [t('timeline.approach', { count: event.count })];
       if (event.count > 1) lines.push(t('timeline.lastAt', { time: formatDate(event.lastTimeMs, 'time') }));
-      return { ...ALARMS.approach, lines };
+      return { icon: ALARM_ICONS.approach, tone: ALARM_TONES.approach, lines };
     }
   }
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { EntryRecord, EntryText } from '../../../lib/log/types';
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 
 export interface EntryDraft {
   readonly text: EntryText;

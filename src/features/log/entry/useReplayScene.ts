@@ -20,7 +20,7 @@ export function useReplayScene(entry: LogEntry, timeMs: number): ChartScene {
       alarmRadiusM: computeAlarmRadiusM(circle.radiusM, entry.setup.boatLengthM, entry.meanAccuracyM),
       startPosition: entry.startPosition,
       track,
-      manoeuvre: entry.fallBack.length > 0 ? [...entry.fallBack, entry.startPosition] : undefined,
+      dropTrack: entry.dropTrack.length > 0 ? [...entry.dropTrack, entry.startPosition] : undefined,
       alarmPositions: listMarkedAlarms(entry).filter((alarm) => alarm.timeMs <= timeMs),
       outermostPosition,
     };

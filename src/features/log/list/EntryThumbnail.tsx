@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { LatLon } from '../../../lib/geo/geodesy';
 import type { EntrySummary } from '../../../lib/log/types';
 import type { LogService } from '../../../services/log/logService';
+import { RADII } from '../../../theme/tokens';
 import { TrackThumbnail } from '../../chart/TrackThumbnail';
 import { PhotoImage } from '../photos/PhotoImage';
 import { useLogQuery } from '../useLogQuery';
@@ -28,5 +29,5 @@ function SampledTrack({ entry: { watchId, circle } }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: SIZE, height: SIZE, borderRadius: 12 },
+  photo: { width: SIZE, height: SIZE, borderRadius: RADII.thumbnail },
 });

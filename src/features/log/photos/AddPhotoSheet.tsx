@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import type { PhotoSource } from '../../../services/devices';
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { useToast } from '../../../ui/Toast';

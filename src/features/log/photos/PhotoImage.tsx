@@ -2,7 +2,7 @@ import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { StyleProp } from 'react-native';
 
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 import { useThemeName } from '../../../theme/ThemeContext';
 
 /** A photo at full brightness would spoil night vision. */

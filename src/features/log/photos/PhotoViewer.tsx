@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { clampToRange } from '../../../lib/limits';
 import type { Photo } from '../../../lib/log/types';
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../../../store/ServicesContext';
 import { SPACING } from '../../../theme/tokens';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { FullScreenOverlay } from '../../../ui/FullScreenOverlay';

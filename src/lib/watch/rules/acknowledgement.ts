@@ -2,9 +2,9 @@ import { clearAlarm, endSilence, setAcknowledged } from '../draft';
 import { listPendingAlarms } from '../selectors';
 import { ALARM_KINDS, type AlarmKind, type WatchDraft, type WatchState } from '../types';
 import { acknowledgeBattery } from './battery';
-import { settleDrag } from './drag';
+import { clearResolvedDragAlarm } from './drag';
 
-export const SILENCE_DURATION_MS = 120_000;
+const SILENCE_DURATION_MS = 120_000;
 
 export function acknowledgeAlarms(draft: WatchDraft): void {
   for (const { id, kind } of listPendingAlarms(draft)) {
@@ -24,7 +24,7 @@ function applyAcknowledgement(draft: WatchDraft, kind: AlarmKind): void {
   if (isSilencedTemporarily(draft, kind)) {
     draft.silencedUntilMs = { ...draft.silencedUntilMs, [kind]: draft.nowMs + SILENCE_DURATION_MS };
   }
-  if (kind === 'drag') settleDrag(draft);
+  if (kind === 'drag') clearResolvedDragAlarm(draft);
   if (kind === 'battery') acknowledgeBattery(draft);
   if (kind === 'creep' || kind === 'approach') clearAlarm(draft, kind);
 }

@@ -1,7 +1,7 @@
 import { clearAlarm, raiseAlarm } from '../draft';
 import type { WatchDraft } from '../types';
 
-export const BATTERY_CHIME_LEVEL_PCT = 20;
+const BATTERY_CHIME_LEVEL_PCT = 20;
 export const BATTERY_ALARM_LEVEL_PCT = 10;
 const REPEAT_DROP_PCT = 3;
 

@@ -10,12 +10,12 @@ export function restartBlindDeadlines(draft: WatchDraft, timeMs: number): void {
   draft.poorAccuracyDeadlineMs = null;
 }
 
-export function noteUsableFix(draft: WatchDraft): void {
+export function handleUsableFix(draft: WatchDraft): void {
   restartBlindDeadlines(draft, draft.nowMs);
   resetAlarm(draft, 'blind');
 }
 
-export function noteUnusableFix(draft: WatchDraft): void {
+export function handleUnusableFix(draft: WatchDraft): void {
   draft.noFixDeadlineMs = draft.nowMs + NO_FIX_TIMEOUT_MS;
   draft.poorAccuracyDeadlineMs ??= draft.nowMs + POOR_ACCURACY_TIMEOUT_MS;
   if (draft.blindCause === 'noFix') draft.blindCause = 'poorAccuracy';

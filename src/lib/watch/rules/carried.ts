@@ -6,8 +6,8 @@ import { restartApproach } from './approach';
 
 export const STEP_WINDOW_MS = 20_000;
 const MIN_STEP_COUNT = 15;
-const MIN_WALKING_SPEED_MS = 0.7;
-const MAX_WALKING_SPEED_MS = 2.5;
+const MIN_WALKING_SPEED_M_PER_S = 0.7;
+const MAX_WALKING_SPEED_M_PER_S = 2.5;
 const MIN_WALKING_DURATION_MS = 30_000;
 const NO_STEP_TIMEOUT_MS = 120_000;
 const MAX_SUSPENSION_MS = 30 * 60_000;
@@ -15,7 +15,8 @@ const MAX_SUSPENSION_MS = 30 * 60_000;
 /** Call it while `draft.fix` is still the previous fix: the speed during a gap is unknown. */
 export function trackWalkingSpeed(draft: WatchDraft, { speedMs, timeMs }: Fix): void {
   if (!isFresh(draft.fix.timeMs, timeMs)) draft.walkingSpeedSinceMs = null;
-  const isWalkingSpeed = speedMs !== null && speedMs >= MIN_WALKING_SPEED_MS && speedMs <= MAX_WALKING_SPEED_MS;
+  const isWalkingSpeed =
+    speedMs !== null && speedMs >= MIN_WALKING_SPEED_M_PER_S && speedMs <= MAX_WALKING_SPEED_M_PER_S;
   draft.walkingSpeedSinceMs = isWalkingSpeed ? (draft.walkingSpeedSinceMs ?? timeMs) : null;
 }
 

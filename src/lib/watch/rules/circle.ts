@@ -1,4 +1,4 @@
-import { restartSwingHistory } from '../../swing/analyseSwing';
+import { createSettlingSwingHistory } from '../../swing/analyseSwing';
 import { recordChange, resetAlarm } from '../draft';
 import { isBoatOutside } from '../geometry';
 import { hasFreshFix } from '../selectors';
@@ -25,7 +25,7 @@ export function changeCircle(draft: WatchDraft, circle: Circle, kind: CircleChan
 }
 
 function restartSwing(draft: WatchDraft): void {
-  draft.swingHistory = restartSwingHistory(draft.swingHistory, draft.nowMs);
+  draft.swingHistory = createSettlingSwingHistory(draft.nowMs);
   draft.swingSamples = [];
   draft.estimate = null;
   draft.creep = null;

@@ -3,7 +3,7 @@ import type { PauseReason, WatchDraft } from '../types';
 import { restartApproach } from './approach';
 import { restartBlindDeadlines } from './blind';
 
-export const MAX_PAUSE_MS = 30 * 60_000;
+const MAX_PAUSE_MS = 30 * 60_000;
 
 export function clearAllAlarms(draft: WatchDraft): void {
   draft.alarms = {};

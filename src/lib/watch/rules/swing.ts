@@ -1,5 +1,6 @@
 import { computeDistanceM, projectToLatLon, projectToPlane, type LatLon } from '../../geo/geodesy';
 import { analyseSwing } from '../../swing/analyseSwing';
+import { roundToHundredths } from '../../swing/track';
 import type { CreepDetection, SwingEstimate } from '../../swing/types';
 import { createRecordId, raiseAlarm } from '../draft';
 import { computeScopeM } from '../geometry';
@@ -9,12 +10,9 @@ export const ANALYSIS_INTERVAL_MS = 5 * 60_000;
 export const MIN_OFFER_OFFSET_M = 5;
 export const MIN_REPEAT_OFFER_SHIFT_M = 10;
 
-/** Centimetres keep the stored state short. */
-const roundToCentimetres = (valueM: number): number => Math.round(valueM * 100) / 100;
-
 export function addSwingSample(draft: WatchDraft): void {
   const { x, y } = projectToPlane(draft.startPosition, draft.fix);
-  const sample = { timeMs: draft.fix.timeMs, x: roundToCentimetres(x), y: roundToCentimetres(y) };
+  const sample = { timeMs: draft.fix.timeMs, x: roundToHundredths(x), y: roundToHundredths(y) };
   draft.swingSamples = [...draft.swingSamples, sample];
 }
 

@@ -67,41 +67,51 @@ function buildSeamarkLayers(themeName: ThemeName): BaseLayer[] {
 /** Vector tiles contain only the water, so the background is the land. Without tiles it has to look like water. */
 export function buildBaseLayers(themeName: ThemeName, hasTiles: boolean): BaseLayer[] {
   const { land, water, coastline, secondaryText } = PALETTES[themeName];
-  const from = (sourceLayer: string): Pick<BaseLayer, 'source' | 'source-layer'> => ({
+  const selectSourceLayer = (sourceLayer: string): Pick<BaseLayer, 'source' | 'source-layer'> => ({
     source: STREETS_SOURCE.id,
     'source-layer': sourceLayer,
   });
 
   return [
     { id: 'land', type: 'background', paint: { 'background-color': hasTiles ? land : water } },
-    { id: 'water', type: 'fill', ...from('water'), paint: { 'fill-color': water } },
-    { id: 'coastline', type: 'line', ...from('water'), paint: { 'line-color': coastline, 'line-width': 1 } },
+    { id: 'water', type: 'fill', ...selectSourceLayer('water'), paint: { 'fill-color': water } },
+    {
+      id: 'coastline',
+      type: 'line',
+      ...selectSourceLayer('water'),
+      paint: { 'line-color': coastline, 'line-width': 1 },
+    },
     {
       id: 'pier-areas',
       type: 'fill',
-      ...from('structure'),
+      ...selectSourceLayer('structure'),
       filter: ['==', ['geometry-type'], 'Polygon'],
       paint: { 'fill-color': land },
     },
-    { id: 'piers', type: 'line', ...from('structure'), paint: { 'line-color': coastline, 'line-width': 1.5 } },
+    {
+      id: 'piers',
+      type: 'line',
+      ...selectSourceLayer('structure'),
+      paint: { 'line-color': coastline, 'line-width': 1.5 },
+    },
     {
       id: 'roads',
       type: 'line',
-      ...from('road'),
+      ...selectSourceLayer('road'),
       minzoom: 10,
       paint: { 'line-color': coastline, 'line-opacity': 0.4, 'line-width': 1 },
     },
     {
       id: 'buildings',
       type: 'fill',
-      ...from('building'),
+      ...selectSourceLayer('building'),
       minzoom: 14,
       paint: { 'fill-color': coastline, 'fill-opacity': 0.3 },
     },
     {
       id: 'place-names',
       type: 'symbol',
-      ...from('place_label'),
+      ...selectSourceLayer('place_label'),
       minzoom: 4,
       layout: {
         'text-field': ['get', 'name'],

@@ -19,7 +19,7 @@ function createVibrationPattern(pulseCount: number): number[] {
   return Array.from({ length: pulseCount }, (_, index) => [index === 0 ? 0 : 300, 700]).flat();
 }
 
-function describeChannel(soundName: string, pulseCount: number): SoundChannel {
+function createSoundChannel(soundName: string, pulseCount: number): SoundChannel {
   return {
     id: `${soundName}-v${CHANNEL_VERSION}`,
     soundFile: `${soundName}.wav`,
@@ -29,8 +29,8 @@ function describeChannel(soundName: string, pulseCount: number): SoundChannel {
 
 /** The chime has no long version. */
 export function getSoundChannel(soundId: SoundId, length: 'short' | 'long'): SoundChannel {
-  if (soundId === 'chime') return describeChannel(soundId, 1);
-  return length === 'long' ? describeChannel(`${soundId}_long`, 28) : describeChannel(soundId, 8);
+  if (soundId === 'chime') return createSoundChannel(soundId, 1);
+  return length === 'long' ? createSoundChannel(`${soundId}_long`, 28) : createSoundChannel(soundId, 8);
 }
 
 async function setSoundChannel({ id, soundFile, vibrationPattern }: SoundChannel, name: string): Promise<void> {

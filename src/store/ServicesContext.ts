@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { Services } from './createServices';
+import type { Services } from '../services/createServices';
 
 export const ServicesContext = createContext<Services | null>(null);
 

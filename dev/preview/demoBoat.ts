@@ -1,6 +1,6 @@
 // The simulator's boat, steered live by the selected scenario.
-import type { PlanePoint } from '../../src/lib/geo/geodesy';
-import { computePlaneDistanceM, offsetPoint, RADIANS_PER_DEGREE } from '../../src/lib/swing/plane';
+import { RADIANS_PER_DEGREE, type PlanePoint } from '../../src/lib/geo/geodesy';
+import { computePlaneDistanceM, offsetPoint } from '../../src/lib/swing/plane';
 import { createBoat } from '../simulator/boat';
 import { createRandom } from '../simulator/random';
 import { createReceiver, type Observation } from '../simulator/receiver';

@@ -63,7 +63,7 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
     return [{ ...projectToLatLon(DEMO_ANCHOR, point), ...quality, timeMs: phone.clock.getTimeMs() }];
   }
 
-  /** A fast clock would race past whatever waits for an answer. */
+  /** True while an offer or a repeating alarm is pending. */
   function isWaitingForUser(): boolean {
     const { watch } = store.getState().services.stores.watch.getState();
     return watch !== null && (watch.offer !== null || getDisplayedAlarm(watch)?.sound === 'repeating');

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { COMPACT_PANEL_HEIGHT } from '../../dev/preview/panel/panelSize';
 import { test, type Preview } from '../support/preview';
 
-/** The height of the dev panel below the app. */
-const PANEL_HEIGHT = 96;
 /** Lets the camera and the sheets finish moving. */
 const SETTLE_DURATION_MS = 1_200;
 
@@ -22,21 +21,25 @@ export const ALL_VARIANTS = [
   ...['el', 'zh'].map((language) => ({ ...DEFAULT_VARIANT, name: language, language })),
 ];
 
-interface Tour {
+interface ScreenshotSession {
   readonly preview: Preview;
   /** The message of `key` in the variant's language. */
   t(key: string): string;
   /** Presses the button whose label starts with the message of `key`. */
   press(key: string): Promise<void>;
-  capture(name: string): Promise<void>;
+  captureScreenshot(name: string): Promise<void>;
 }
 
 /** Defines one walk through the app for each variant. The pictures go to `screenshots/<variant>/`. */
-export function defineTour(title: string, variants: typeof ALL_VARIANTS, runTour: (tour: Tour) => Promise<void>) {
+export function defineScreenshotTest(
+  title: string,
+  variants: typeof ALL_VARIANTS,
+  runSteps: (tour: ScreenshotSession) => Promise<void>,
+) {
   for (const { name, size, language, theme } of variants) {
     test.describe(name, () => {
       test.use({
-        viewport: { ...size, height: size.height + PANEL_HEIGHT },
+        viewport: { ...size, height: size.height + COMPACT_PANEL_HEIGHT },
         locale: language === 'en' ? 'en-GB' : language,
       });
 
@@ -48,15 +51,15 @@ export function defineTour(title: string, variants: typeof ALL_VARIANTS, runTour
         if (theme !== 'light') {
           await press('settings.title');
           await press('settings.theme');
-          await preview.choose(t(`settings.${theme}`));
+          await preview.selectRadio(t(`settings.${theme}`));
           await press('common.done');
           await press('common.back');
         }
-        await runTour({
+        await runSteps({
           preview,
           t,
           press,
-          async capture(screenName) {
+          async captureScreenshot(screenName) {
             await preview.page.waitForTimeout(SETTLE_DURATION_MS);
             await preview.app.screenshot({ path: `screenshots/${name}/${screenName}.png` });
           },

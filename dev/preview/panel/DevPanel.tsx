@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SCENARIOS, type ScenarioId } from '../simulation/scenarios';
-import { CLOCK_SPEEDS, type Simulation } from '../simulation/simulation';
+import { SCENARIOS, type ScenarioId } from '../scenarios';
+import { CLOCK_SPEEDS, type Simulation } from '../simulation';
 import { Chip, PANEL_COLORS } from './Chip';
-
-export const COMPACT_PANEL_HEIGHT = 96;
+import { COMPACT_PANEL_HEIGHT } from './panelSize';
 
 interface Props {
   readonly simulation: Simulation;

@@ -4,7 +4,7 @@ import type { Devices } from './devices';
 import type { FaultService } from './faultService';
 
 /** What every service is built from. */
-export interface ServiceContext {
+export interface ServiceDependencies {
   readonly devices: Devices;
   readonly database: Database;
   readonly stores: Stores;

@@ -2,9 +2,9 @@ import { use, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { App } from '../../App';
-import type { ChartViewProps } from '../../src/features/chart/ChartViewContext';
-import type { Simulation } from '../simulation/simulation';
+import { App } from '../../../App';
+import type { ChartViewProps } from '../../../src/features/chart/ChartViewContext';
+import type { Simulation } from '../simulation';
 import { PANEL_COLORS } from './Chip';
 import { DevPanel } from './DevPanel';
 
