@@ -113,7 +113,7 @@ test('shows the anchor drop and the fall-back', async () => {
   await layOutChart();
 
   expect(screen.getByText('Fell back 28 m in 1 min')).toBeOnTheScreen();
-  expect(queryLayers(/^chart-manoeuvre/)).not.toHaveLength(0);
+  expect(queryLayers(/^chart-dropTrack/)).not.toHaveLength(0);
 });
 
 test('shows the values of a Classic setup', async () => {
