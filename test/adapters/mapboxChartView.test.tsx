@@ -59,14 +59,14 @@ beforeEach(() => {
 });
 
 describe('start-up', () => {
-  it('shows the plot, and no map, until the token is set', async () => {
+  test('shows the plot, and no map, until the token is set', async () => {
     setAccessToken.mockReturnValue(new Promise(() => {}));
     await renderMap();
     expect(screen.getByTestId('chart-plot')).toBeOnTheScreen();
     expect(MapView).not.toHaveBeenCalled();
   });
 
-  it('shows the plot, and no map, if the token cannot be set', async () => {
+  test('shows the plot, and no map, if the token cannot be set', async () => {
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
     setAccessToken.mockRejectedValue(new Error('Refused'));
     await renderMap();
@@ -75,7 +75,7 @@ describe('start-up', () => {
     expect(MapView).not.toHaveBeenCalled();
   });
 
-  it('turns telemetry off before the map mounts', async () => {
+  test('turns telemetry off before the map mounts', async () => {
     await renderMap();
     expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
     expect(setTelemetryEnabled.mock.invocationCallOrder[0]).toBeLessThan(MapView.mock.invocationCallOrder[0]);
@@ -83,34 +83,34 @@ describe('start-up', () => {
 });
 
 describe('the map', () => {
-  it('has a style that needs no network', async () => {
+  test('has a style that needs no network', async () => {
     await renderMap();
     expect(JSON.parse(getProps(MapView).styleJSON).sources).toEqual({});
   });
 
-  it('stays flat and north up', async () => {
+  test('stays flat and north up', async () => {
     await renderMap();
     expect(getProps(MapView)).toMatchObject({ projection: 'mercator', rotateEnabled: false, pitchEnabled: false });
   });
 
-  it('keeps the overlay precise at zoom 22', async () => {
+  test('keeps the overlay precise at zoom 22', async () => {
     await renderMap();
     expect([getProps(Camera).maxZoomLevel, getProps(ShapeSource).maxZoomLevel]).toEqual([22, 22]);
   });
 
-  it('bundles every icon that a layer names', async () => {
+  test('bundles every icon that a layer names', async () => {
     await renderMap();
     const iconNames = getProps(Style).json.layers.flatMap((layer) => layer.layout?.['icon-image'] ?? []);
     expect(new Set(Object.keys(getProps(Images).images))).toEqual(new Set(iconNames));
   });
 
-  it('follows a change of theme', async () => {
+  test('follows a change of theme', async () => {
     const update = await renderMap();
     update({ themeName: 'night' });
     expect(getBackgroundColor()).toBe(PALETTES.night.land);
   });
 
-  it('moves the centre to a pressed position', async () => {
+  test('moves the centre to a pressed position', async () => {
     const onMoveCentre = jest.fn();
     await renderMap({ onMoveCentre });
     getProps(MapView).onPress({ geometry: { coordinates: [181, 54] } });
@@ -119,13 +119,13 @@ describe('the map', () => {
 });
 
 describe('after a loading error', () => {
-  it('shows water, not land, if no tile is cached', async () => {
+  test('shows water, not land, if no tile is cached', async () => {
     await renderMap();
     await failLoading([]);
     expect(getBackgroundColor()).toBe(PALETTES.light.water);
   });
 
-  it('shows land again once tiles are drawn', async () => {
+  test('shows land again once tiles are drawn', async () => {
     await renderMap();
     await failLoading([]);
     await failLoading([{ type: 'Feature' }]);
@@ -134,7 +134,7 @@ describe('after a loading error', () => {
 });
 
 describe('the camera', () => {
-  it('returns to the same fit after a pan and a fit request', async () => {
+  test('returns to the same fit after a pan and a fit request', async () => {
     const update = await renderMap();
     const { defaultSettings } = getProps(Camera);
     act(() => getProps(MapView).onCameraChanged(createMapState(true)));
@@ -144,7 +144,7 @@ describe('the camera', () => {
     ]);
   });
 
-  it('does not animate with reduced motion', async () => {
+  test('does not animate with reduced motion', async () => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
     const update = await renderMap();
     update({ fitRequestCount: 1 });

@@ -22,25 +22,25 @@ const buildLayers = (themeName, isSet) => [
   ...buildChartLayers(themeName, { isAlarming: isSet, isStale: isSet, hasOffer: isSet }),
 ];
 
-it.each(THEME_NAMES)('conforms to the style specification in the %s theme', (themeName) => {
+test.each(THEME_NAMES)('conforms to the style specification in the %s theme', (themeName) => {
   const style = { ...ROOT_STYLE, sources: SOURCES, layers: buildLayers(themeName, false) };
   expect(validate(JSON.stringify(style)).map((error) => error.message)).toEqual([]);
 });
 
-it('has the same layers and properties in every theme and state, so none is reordered or left over', () => {
+test('has the same layers and properties in every theme and state, so none is reordered or left over', () => {
   const describeLayers = (layers) => layers.map(({ id, paint }) => [id, Object.keys(paint)]);
   for (const themeName of THEME_NAMES) {
     expect(describeLayers(buildLayers(themeName, true))).toEqual(describeLayers(buildLayers('light', false)));
   }
 });
 
-it.each([false, true])('uses only reds at night (alarm, stale and offer: %s)', (isSet) => {
+test.each([false, true])('uses only reds at night (alarm, stale and offer: %s)', (isSet) => {
   const colors = JSON.stringify(buildLayers('night', isSet)).match(/#[0-9a-f]{6}/g);
   const isRed = (color) => color.slice(3, 5) === color.slice(5, 7) && color.slice(1, 3) > color.slice(3, 5);
   expect(colors.filter((color) => !isRed(color))).toEqual([]);
 });
 
-it('shows only the recoloured sea marks at night', () => {
+test('shows only the recoloured sea marks at night', () => {
   const visibleLayers = buildBaseLayers('night', true).filter((layer) => layer.layout?.visibility === 'visible');
   expect(visibleLayers.map((layer) => 'raster-color' in layer.paint)).toEqual([true]);
 });

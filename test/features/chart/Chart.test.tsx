@@ -18,27 +18,27 @@ const fireGesture = (testId, events) => act(async () => fireGestureHandler(getBy
 afterEach(() => jest.restoreAllMocks());
 
 describe('Chart', () => {
-  it('is a labelled image', () => {
+  test('is a labelled image', () => {
     renderChart();
     expect(screen.getByRole('img', { name: 'Chart' })).toBeOnTheScreen();
   });
 
-  it('draws the plot when there is no map', () => {
+  test('draws the plot when there is no map', () => {
     renderChart();
     expect(screen.getByTestId('chart-circle-line')).toBeOnTheScreen();
   });
 
-  it('labels the scale bar in the display unit', () => {
+  test('labels the scale bar in the display unit', () => {
     renderChart({ units: 'feet' });
     expect(screen.getByText('100 ft')).toBeOnTheScreen();
   });
 
-  it('credits the sources of a map', () => {
+  test('credits the sources of a map', () => {
     renderChart({ view: createRecordingView().view });
     expect(screen.getByText(/OpenSeaMap/)).toBeOnTheScreen();
   });
 
-  it('logs the error and draws the plot when the map throws', () => {
+  test('logs the error and draws the plot when the map throws', () => {
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const error = new Error('No graphics context');
     renderChart({
@@ -50,7 +50,7 @@ describe('Chart', () => {
     expect(logError).toHaveBeenCalledWith(expect.any(String), error);
   });
 
-  it('changes only the scene source when a fix arrives', () => {
+  test('changes only the scene source when a fix arrives', () => {
     const { view, getProps } = createRecordingView();
     const track = createDisplayTrack(Array.from({ length: 500 }, (_, index) => ({ ...ANCHOR, timeMs: index * 5_000 })));
     const update = renderChart({ view, scene: { ...WATCH_SCENE, track } });
@@ -60,7 +60,7 @@ describe('Chart', () => {
     expect(Object.keys(sources).filter((id) => sources[id] !== before.sources[id])).toEqual(['scene']);
   });
 
-  it('does not refit after the user has panned', () => {
+  test('does not refit after the user has panned', () => {
     const { view, getProps } = createRecordingView();
     const update = renderChart({ view });
     const { targetCamera, onCameraChange } = getProps();
@@ -69,7 +69,7 @@ describe('Chart', () => {
     expect(getProps().targetCamera).toBe(targetCamera);
   });
 
-  it.each([
+  test.each([
     ['on', 105, [['bay']]],
     ['away from', 0, []],
   ])('handles a press %s an anchorage', (_name, x, expectedCalls) => {
@@ -83,12 +83,12 @@ describe('Chart', () => {
 });
 
 describe('moving the centre', () => {
-  it('has no handle without onMoveCentre', () => {
+  test('has no handle without onMoveCentre', () => {
     renderChart();
     expect(screen.queryByTestId('chart-anchor-handle')).toBeNull();
   });
 
-  it('follows a drag of the handle', async () => {
+  test('follows a drag of the handle', async () => {
     const { view, getProps } = createRecordingView();
     const onMoveCentre = jest.fn();
     renderChart({ view, onMoveCentre });
@@ -98,7 +98,7 @@ describe('moving the centre', () => {
     expect(computeDistanceM(onMoveCentre.mock.lastCall[0], expected)).toBeLessThan(0.01);
   });
 
-  it('holds the camera still during a drag', async () => {
+  test('holds the camera still during a drag', async () => {
     const { view, getProps } = createRecordingView();
     const update = renderChart({ view, onMoveCentre: jest.fn() });
     const { targetCamera } = getProps();
@@ -107,7 +107,7 @@ describe('moving the centre', () => {
     expect(getProps().targetCamera).toBe(targetCamera);
   });
 
-  it('follows a tap on the plot', async () => {
+  test('follows a tap on the plot', async () => {
     const onMoveCentre = jest.fn();
     renderChart({ onMoveCentre });
     const point = { x: VIEWPORT.width / 2, y: (VIEWPORT.height - BOTTOM_INSET_PX) / 2 };
@@ -115,7 +115,7 @@ describe('moving the centre', () => {
     expect(computeDistanceM(onMoveCentre.mock.lastCall[0], ANCHOR)).toBeLessThan(0.01);
   });
 
-  it('ignores a pan of the plot', async () => {
+  test('ignores a pan of the plot', async () => {
     const onMoveCentre = jest.fn();
     renderChart({ onMoveCentre });
     await fireGesture('chart-plot-pan', [{}, {}, { translationX: 40 }]);
@@ -124,7 +124,7 @@ describe('moving the centre', () => {
 });
 
 describe('TrackThumbnail', () => {
-  it('scales a track that leaves the circle to fit', () => {
+  test('scales a track that leaves the circle to fit', () => {
     render(<TrackThumbnail circle={WATCH_SCENE.circle} points={[ANCHOR, getPosition(0, 300)]} size={100} />);
     expect(JSON.stringify(screen.toJSON())).toContain('M50.0 50.0L50.0 8.0');
   });

@@ -18,7 +18,7 @@ import { ANCHOR, createBoat, getPosition, VIEWPORT, WATCH_SCENE } from './fixtur
 const fitScene = (scene, viewport = VIEWPORT) => fitCamera(listFitPositions(scene), viewport);
 
 describe('fitCamera', () => {
-  it.each([ANCHOR, { lat: 80, lon: 179.9999 }, { lat: -80, lon: -180 }, { lat: 0, lon: 0 }])(
+  test.each([ANCHOR, { lat: 80, lon: 179.9999 }, { lat: -80, lon: -180 }, { lat: 0, lon: 0 }])(
     'spans the width, less padding, with the alarm ring at %j',
     (centre) => {
       const camera = fitScene({ circle: { centre, radiusM: 50 }, alarmRadiusM: 60 });
@@ -26,11 +26,11 @@ describe('fitCamera', () => {
     },
   );
 
-  it('centres the ring between the top and bottom insets', () => {
+  test('centres the ring between the top and bottom insets', () => {
     expect(projectToOffset(fitScene(WATCH_SCENE), ANCHOR).y).toBeCloseTo((VIEWPORT.topInset - BOTTOM_INSET_PX) / 2, 1);
   });
 
-  it.each([
+  test.each([
     ['boat', { boat: createBoat(200, 0) }],
     ['offered circle', { offeredCircle: { centre: getPosition(150, 0), radiusM: 50 } }],
     ['creep arrow', { creep: { from: ANCHOR, to: getPosition(200, 0) } }],
@@ -39,16 +39,16 @@ describe('fitCamera', () => {
     expect(areAllVisible([getPosition(200, 0)], fitScene({ ...WATCH_SCENE, ...fields }), VIEWPORT)).toBe(true);
   });
 
-  it('shows about 400 m around a boat without a circle', () => {
+  test('shows about 400 m around a boat without a circle', () => {
     expect(computeMetresPerPixel(fitScene({ boat: createBoat(0, 0) })) * VIEWPORT.width).toBeCloseTo(400, -2);
   });
 
-  it('frames anchorages on both sides of the antimeridian the short way round', () => {
+  test('frames anchorages on both sides of the antimeridian the short way round', () => {
     const anchorages = [179, -179].map((lon) => ({ id: String(lon), position: { lat: -17, lon } }));
     expect(Math.abs(fitScene({ anchorages }).centre.lon)).toBeCloseTo(180, 1);
   });
 
-  it('keeps the ring visible when the top inset exceeds the height', () => {
+  test('keeps the ring visible when the top inset exceeds the height', () => {
     const viewport = { width: 320, height: 80, topInset: 100 };
     expect(areAllVisible(listFitPositions(WATCH_SCENE), fitScene(WATCH_SCENE, viewport), viewport)).toBe(true);
   });
@@ -60,11 +60,11 @@ describe('updateCameraFit', () => {
   const overriddenFit = { ...fit, isOverridden: true };
   const changeScene = (fields) => ({ ...input, scene: { ...WATCH_SCENE, ...fields } });
 
-  it.each([56, 67])('ignores an accuracy that changes the alarm radius to %i m', (alarmRadiusM) => {
+  test.each([56, 67])('ignores an accuracy that changes the alarm radius to %i m', (alarmRadiusM) => {
     expect(updateCameraFit(fit, changeScene({ alarmRadiusM }))).toBe(fit);
   });
 
-  it.each([
+  test.each([
     ['the radius shrinks', changeScene({ circle: { centre: ANCHOR, radiusM: 35 }, alarmRadiusM: 45 })],
     ['the ring outgrows the view', changeScene({ alarmRadiusM: 80 })],
     ['the boat leaves the view', changeScene({ boat: createBoat(75, 0) })],
@@ -73,18 +73,18 @@ describe('updateCameraFit', () => {
     expect(updateCameraFit(fit, nextInput)).not.toBe(fit);
   });
 
-  it('keeps the camera that the user chose when the boat moves', () => {
+  test('keeps the camera that the user chose when the boat moves', () => {
     expect(updateCameraFit(overriddenFit, changeScene({ boat: createBoat(75, 0) }))).toBe(overriddenFit);
   });
 
-  it.each([
+  test.each([
     ['a fit request', { ...input, fitRequestCount: 1 }],
     ['an alarm', changeScene({ isAlarming: true })],
   ])('takes the camera back from the user on %s', (_name, nextInput) => {
     expect(updateCameraFit(overriddenFit, nextInput).isOverridden).toBe(false);
   });
 
-  it('settles when the anchorages do not fit at any zoom', () => {
+  test('settles when the anchorages do not fit at any zoom', () => {
     const anchorages = [0, 170, -170].map((lon) => ({ id: String(lon), position: { lat: 0, lon } }));
     const worldInput = { ...input, scene: { anchorages } };
     const worldFit = updateCameraFit(null, worldInput);
@@ -93,7 +93,7 @@ describe('updateCameraFit', () => {
 });
 
 describe('scaleCamera', () => {
-  it('keeps the position under the fingers in place', () => {
+  test('keeps the position under the fingers in place', () => {
     const camera = { centre: ANCHOR, zoom: 18 };
     const focus = { x: 80, y: -120 };
     const distanceM = computeDistanceM(
@@ -105,11 +105,11 @@ describe('scaleCamera', () => {
 });
 
 describe('computeScaleBar', () => {
-  it('picks the longest round length in metres', () => {
+  test('picks the longest round length in metres', () => {
     expect(computeScaleBar(0.25, 'metres')).toEqual({ value: 20, widthPx: 80 });
   });
 
-  it('picks the longest round length in feet', () => {
+  test('picks the longest round length in feet', () => {
     expect(computeScaleBar(0.3048, 'feet')).toEqual({ value: 100, widthPx: 100 });
   });
 });

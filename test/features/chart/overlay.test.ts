@@ -16,37 +16,37 @@ const createTrack = (timesS) =>
 describe('the boat', () => {
   const getBow = (zoom) => toLatLon(findGeometry(WATCH_SCENE, 'hull', zoom).coordinates[0][0]);
 
-  it('is a hull to scale that points at the anchor', () => {
+  test('is a hull to scale that points at the anchor', () => {
     expect(computeDistanceM(getBow(20), getPosition(25, 0))).toBeLessThan(0.01);
   });
 
-  it('is larger than scale when zoomed out', () => {
+  test('is larger than scale when zoomed out', () => {
     expect(computeDistanceM(getBow(16), WATCH_SCENE.boat.position)).toBeGreaterThan(10);
   });
 
-  it('is a dot without an anchor', () => {
+  test('is a dot without an anchor', () => {
     expect(findGeometry({ boat: WATCH_SCENE.boat }, 'boatDot')).toBeDefined();
   });
 
-  it('is a dot within a boat length of the anchor', () => {
+  test('is a dot within a boat length of the anchor', () => {
     expect(findGeometry({ ...WATCH_SCENE, boat: createBoat(9, 0) }, 'boatDot')).toBeDefined();
   });
 
-  it.each(THEME_NAMES)('changes colour when stale in the %s theme', (themeName) => {
+  test.each(THEME_NAMES)('changes colour when stale in the %s theme', (themeName) => {
     const getPaint = (isStale) => buildChartLayers(themeName, { isStale }).find(({ id }) => id === 'hull-fill').paint;
     expect(getPaint(true)).not.toEqual(getPaint(false));
   });
 });
 
 describe('circles', () => {
-  it('give the anchor marker to the offered circle', () => {
+  test('give the anchor marker to the offered circle', () => {
     const offeredCircle = { centre: getPosition(12, 0), radiusM: 50 };
     expect(toLatLon(findGeometry({ ...WATCH_SCENE, offeredCircle }, 'anchor').coordinates)).toEqual(
       offeredCircle.centre,
     );
   });
 
-  it('have continuous longitudes across the antimeridian', () => {
+  test('have continuous longitudes across the antimeridian', () => {
     const [ring] = findGeometry({ circle: { centre: { lat: 80, lon: 180 }, radiusM: 50 } }, 'circle').coordinates;
     const longitudes = ring.map(([lon]) => lon);
     expect(Math.max(...longitudes) - Math.min(...longitudes)).toBeLessThan(0.01);
@@ -54,14 +54,14 @@ describe('circles', () => {
 });
 
 describe('the track', () => {
-  it('gets brighter towards the present', () => {
+  test('gets brighter towards the present', () => {
     const track = createTrack(Array.from({ length: 2_000 }, (_, index) => index * 5));
     const features = [...buildOlderTrackFeatures(track.older), ...buildRecentTrackFeatures(track)];
     const opacities = features.map((feature) => feature.properties.opacity);
     expect(opacities).toEqual([...new Set(opacities)].sort((a, b) => a - b));
   });
 
-  it('has no line across a gap', () => {
+  test('has no line across a gap', () => {
     const features = buildRecentTrackFeatures(createTrack([0, 5, 10, 200, 205]));
     expect(features.map((feature) => feature.geometry.coordinates.length)).toEqual([3, 2]);
   });
@@ -70,11 +70,11 @@ describe('the track', () => {
 describe('anchorages', () => {
   const anchorages = [0, 100].map((x) => ({ id: String(x), position: getPosition(x, 0) }));
 
-  it('share one marker where they would overlap', () => {
+  test('share one marker where they would overlap', () => {
     expect(selectDrawnAnchorages(anchorages, 10)).toEqual([anchorages[0]]);
   });
 
-  it('separate when zoomed in', () => {
+  test('separate when zoomed in', () => {
     expect(selectDrawnAnchorages(anchorages, 16)).toEqual(anchorages);
   });
 });

@@ -37,30 +37,30 @@ describe('a seven-day track', () => {
       points = listTrackPoints(builders[name]());
     });
 
-    it('has at most 3,000 vertices', () => {
+    test('has at most 3,000 vertices', () => {
       expect(points.length).toBeLessThanOrEqual(3_000);
     });
 
-    it('keeps a single outermost position that lies on neither axis', () => {
+    test('keeps a single outermost position that lies on neither axis', () => {
       expect(findMaxDistanceM(points)).toBeCloseTo(38, 3);
     });
 
-    it('keeps its first and last positions', () => {
+    test('keeps its first and last positions', () => {
       expect([points[0].timeMs, points.at(-1).timeMs]).toEqual([0, week.at(-1).timeMs]);
     });
 
-    it('keeps as much of the first day as of the others', () => {
+    test('keeps as much of the first day as of the others', () => {
       expect(points.filter((point) => point.timeMs < DAY_MS).length).toBeGreaterThan(points.length / 9);
     });
 
-    it('does not take simplification for a gap', () => {
+    test('does not take simplification for a gap', () => {
       expect(points.at(-1).segmentIndex).toBe(0);
     });
   });
 });
 
 describe('appendToDisplayTrack', () => {
-  it('replaces the older part about every five minutes', () => {
+  test('replaces the older part about every five minutes', () => {
     let track = createDisplayTrack(week.slice(0, 5_000));
     const olderParts = new Set();
     for (const point of week.slice(5_000, 5_720)) {
@@ -70,18 +70,18 @@ describe('appendToDisplayTrack', () => {
     expect(olderParts.size).toBe(12);
   });
 
-  it('starts a new segment after a gap', () => {
+  test('starts a new segment after a gap', () => {
     const track = appendToDisplayTrack(createDisplayTrack(week.slice(0, 2)), week[50]);
     expect(listTrackPoints(track).map((point) => point.segmentIndex)).toEqual([0, 0, 1]);
   });
 });
 
 describe('createDisplayTrack', () => {
-  it('keeps every point of a short track', () => {
+  test('keeps every point of a short track', () => {
     expect(listTrackPoints(createDisplayTrack(week.slice(0, 500)))).toMatchObject(week.slice(0, 500));
   });
 
-  it('starts a new segment after a gap', () => {
+  test('starts a new segment after a gap', () => {
     const track = createDisplayTrack([week[0], week[6], week[50]]);
     expect(listTrackPoints(track).map((point) => point.segmentIndex)).toEqual([0, 0, 1]);
   });
@@ -90,22 +90,22 @@ describe('createDisplayTrack', () => {
 describe('sliceDisplayTrack', () => {
   const track = createDisplayTrack(week.slice(0, 2_000));
 
-  it('makes the five minutes up to the end time the recent part', () => {
+  test('makes the five minutes up to the end time the recent part', () => {
     const { recent } = sliceDisplayTrack(track, 3_600_000);
     expect([recent[0].timeMs, recent.at(-1).timeMs]).toEqual([3_300_000, 3_600_000]);
   });
 
-  it('is empty before the first point', () => {
+  test('is empty before the first point', () => {
     expect(listTrackPoints(sliceDisplayTrack(track, -1))).toEqual([]);
   });
 });
 
 describe('simplifyTrack', () => {
-  it.each([0, 2, 10, 200])('returns at most %i points', (maxCount) => {
+  test.each([0, 2, 10, 200])('returns at most %i points', (maxCount) => {
     expect(simplifyTrack(week.slice(0, 5_000), maxCount).length).toBeLessThanOrEqual(maxCount);
   });
 
-  it('keeps the outermost position across the antimeridian at 80° north', () => {
+  test('keeps the outermost position across the antimeridian at 80° north', () => {
     const anchor = { lat: 80, lon: 180 };
     const points = addExcursion(createSwing(8_000, anchor), 777, 225, anchor);
     expect(findMaxDistanceM(simplifyTrack(points, 100), anchor)).toBeCloseTo(38, 3);
