@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { SPECIAL_CHARACTER_NAME, silenceConsole } from '../services/log/fixtures';
-import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { silenceConsole, SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
+import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { feedFixes, launchApp, openAppWithWatch, press, typeText } from '../support/renderApp';
 import { OUTSIDE_M } from '../support/testPhone';
 

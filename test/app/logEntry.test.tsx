@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { computeDestination } from '../../src/lib/geo/geodesy';
-import { countRows, createAlarmRecord, HOUR_MS, MINUTE_MS } from '../services/log/fixtures';
-import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { countRows, createAlarmRecord, HOUR_MS, MINUTE_MS } from '../support/logFixtures';
+import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { feedFixes, layOutChart, openApp, openAppWithWatch, press, slide, typeText } from '../support/renderApp';
 import { CENTRE, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../support/testPhone';
 

@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   addEntry,
-  SPECIAL_CHARACTER_NAME,
   createAlarmRecord,
   DAY_MS,
   failStatements,
   HOUR_MS,
   silenceConsole,
-} from '../services/log/fixtures';
+  SPECIAL_CHARACTER_NAME,
+} from '../support/logFixtures';
 import { flushUpdates, layOutChart, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
 import { CENTRE, START_TIME_MS } from '../support/testPhone';
 

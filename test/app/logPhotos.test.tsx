@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { countRows, silenceConsole } from '../services/log/fixtures';
-import { openEntry, openRunningEntry } from '../services/log/openEntry';
+import { countRows, silenceConsole } from '../support/logFixtures';
+import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { feedFixes, openAppWithWatch, press } from '../support/renderApp';
 import { OUTSIDE_M } from '../support/testPhone';
 

@@ -1,10 +1,10 @@
 // The real services and real SQLite on a fake phone, with no user interface and no timer.
 import { createFakePhone, type FakePhone } from '../../dev/fakes/fakePhone';
-import { createMemoryFiles, type MemoryFiles } from '../../dev/fakes/memoryFiles';
 import { computeDestination, type LatLon } from '../../src/lib/geo/geodesy';
 import { FIX_INTERVAL_MS, type Fix, type RawFix } from '../../src/lib/watch/fix';
 import type { WatchSetup, WatchState } from '../../src/lib/watch/types';
 import { createServices, type Services } from '../../src/services/createServices';
+import { createMemoryFiles, type MemoryFiles } from '../fakes/memoryFiles';
 import {
   createRecordingSoundPlayer,
   recordSoundedNotifications,

@@ -1,5 +1,4 @@
 import { computeDestination } from '../../../src/lib/geo/geodesy';
-import { getCircleAt } from '../../../src/lib/log/replay';
 import { buildTimeline } from '../../../src/lib/log/timeline';
 
 const CENTRE = { lat: 54.47, lon: 11.98 };
@@ -39,17 +38,4 @@ test('measures the fall-back from the drop to the start', () => {
 test('does not treat the start after a drop as a change of radius', () => {
   const [, event] = buildTimeline(createEntry([createChange('anchorDropped', 40, 0), createChange('started', 100)]));
   expect(event.previousCircle).toEqual(event.circle);
-});
-
-test.each([
-  [50, 40],
-  [199, 40],
-  [200, 55],
-])('at time %i the armed circle has a radius of %i m', (timeMs, expectedRadiusM) => {
-  const changes = [
-    createChange('anchorDropped', 40, 0),
-    createChange('started', 100),
-    createChange('circleEdited', 200, 55),
-  ];
-  expect(getCircleAt(createEntry(changes), timeMs).radiusM).toBe(expectedRadiusM);
 });

@@ -1,5 +1,12 @@
+import {
+  addEntry,
+  countRows,
+  createAlarmRecord,
+  failStatements,
+  HOUR_MS,
+  silenceConsole,
+} from '../../support/logFixtures';
 import { createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, countRows, createAlarmRecord, failStatements, HOUR_MS, silenceConsole } from './fixtures';
 
 const TABLES = ['LogEntry', 'Watch', 'TrackPoint', 'AlarmEvent', 'WatchChange', 'Photo'];
 

@@ -1,7 +1,14 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { listTrackPoints } from '../../../src/lib/track/displayTrack';
+import {
+  addEntry,
+  createAlarmRecord,
+  DAY_MS,
+  HOUR_MS,
+  NO_TEXT,
+  SPECIAL_CHARACTER_NAME,
+} from '../../support/logFixtures';
 import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, SPECIAL_CHARACTER_NAME, createAlarmRecord, DAY_MS, HOUR_MS, NO_TEXT } from './fixtures';
 
 let phone;
 let log;

@@ -1,7 +1,7 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 
+import { addEntry, createAlarmRecord, DAY_MS, HOUR_MS, SPECIAL_CHARACTER_NAME } from '../../support/logFixtures';
 import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, SPECIAL_CHARACTER_NAME, createAlarmRecord, DAY_MS, HOUR_MS } from './fixtures';
 
 const STARTED_AT_MS = START_TIME_MS - DAY_MS;
 

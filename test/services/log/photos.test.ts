@@ -1,5 +1,5 @@
+import { addEntry, countRows, failStatements, silenceConsole } from '../../support/logFixtures';
 import { CENTRE, createTestPhone } from '../../support/testPhone';
-import { addEntry, countRows, failStatements, silenceConsole } from './fixtures';
 
 let phone;
 let log;

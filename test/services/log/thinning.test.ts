@@ -1,6 +1,6 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { addEntry, countRows, createAlarmRecord, DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/logFixtures';
 import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
-import { addEntry, countRows, createAlarmRecord, DAY_MS, HOUR_MS, MINUTE_MS } from './fixtures';
 
 const OLD_START_MS = START_TIME_MS - 3 * DAY_MS;
 

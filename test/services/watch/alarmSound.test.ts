@@ -1,12 +1,5 @@
-import {
-  failDevice,
-  getOutputs,
-  listFaults,
-  listPresented,
-  listSoundTimesS,
-  sendCommand,
-  silenceFaultLog,
-} from '../../support/phoneFaults';
+import { failDevice, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { getOutputs, listFaults, listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
 
 const ORIGINAL_VOLUME = { media: 0.4, alarm: 0.7 };

@@ -1,5 +1,6 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import { countRows, getOutputs, listSoundTimesS, NO_OUTPUTS, rebootPhone, reopenApp } from '../../support/phoneFaults';
+import { rebootPhone, reopenApp } from '../../support/phoneFaults';
+import { countRows, getOutputs, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { createTestPhone } from '../../support/testPhone';
 
 const HOUR_MS = 3_600_000;

@@ -1,12 +1,6 @@
 // Each test kills the process at every device call and SQL statement of one event in turn.
-import {
-  countRows,
-  getOutputs,
-  getStoredStatus,
-  listSoundTimesS,
-  NO_OUTPUTS,
-  startKillableProcess,
-} from '../../support/phoneFaults';
+import { startKillableProcess } from '../../support/phoneFaults';
+import { countRows, getOutputs, getStoredStatus, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M, SETUP } from '../../support/testPhone';
 
 const PAUSE = { type: 'pause', reason: 'pause' };

@@ -1,5 +1,6 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import { getStoredStatus, listPresented, listSoundTimesS, reopenApp, silenceFaultLog } from '../../support/phoneFaults';
+import { reopenApp, silenceFaultLog } from '../../support/phoneFaults';
+import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M } from '../../support/testPhone';
 
 beforeEach(silenceFaultLog);

@@ -1,4 +1,4 @@
-import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneFaults';
+import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testPhone';
 
 async function createLockedAndroid() {

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { getOutputs, getStoredStatus, NO_OUTPUTS, reopenApp, sendCommand } from '../../support/phoneFaults';
+import { reopenApp, sendCommand } from '../../support/phoneFaults';
+import { getOutputs, getStoredStatus, NO_OUTPUTS } from '../../support/phoneQueries';
 import { CENTRE, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
 
 const OPTIONS = { seed: 20260721, numRuns: 60 };

@@ -1,11 +1,5 @@
-import {
-  getOutputs,
-  getStoredStatus,
-  listSoundTimesS,
-  rebootPhone,
-  reopenApp,
-  sendCommand,
-} from '../../support/phoneFaults';
+import { rebootPhone, reopenApp, sendCommand } from '../../support/phoneFaults';
+import { getOutputs, getStoredStatus, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testPhone';
 
 const HOUR_MS = 3_600_000;

@@ -1,14 +1,6 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import {
-  countRows,
-  failDevice,
-  getOutputs,
-  getStoredStatus,
-  NO_OUTPUTS,
-  reopenApp,
-  sendCommand,
-  silenceFaultLog,
-} from '../../support/phoneFaults';
+import { failDevice, reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { countRows, getOutputs, getStoredStatus, NO_OUTPUTS } from '../../support/phoneQueries';
 import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M, SETUP } from '../../support/testPhone';
 
 afterEach(() => jest.restoreAllMocks());

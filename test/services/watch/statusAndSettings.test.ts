@@ -1,4 +1,5 @@
-import { listPresented, listSoundTimesS, sendCommand } from '../../support/phoneFaults';
+import { sendCommand } from '../../support/phoneFaults';
+import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
 
 const getStatusNotification = (phone) => listPresented(phone, 'status')[0];

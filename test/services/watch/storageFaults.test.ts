@@ -1,3 +1,4 @@
+import { reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
 import {
   countRows,
   getOutputs,
@@ -6,10 +7,7 @@ import {
   listPresented,
   listSoundTimesS,
   NO_OUTPUTS,
-  reopenApp,
-  sendCommand,
-  silenceFaultLog,
-} from '../../support/phoneFaults';
+} from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
 
 beforeEach(silenceFaultLog);

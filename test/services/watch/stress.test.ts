@@ -3,7 +3,8 @@ import { createRandom } from '../../../dev/simulator/random';
 import { simulateNight } from '../../../dev/simulator/simulateNight';
 import { projectToLatLon } from '../../../src/lib/geo/geodesy';
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
-import { listSoundTimesS, silenceFaultLog, startKillableProcess } from '../../support/phoneFaults';
+import { silenceFaultLog, startKillableProcess } from '../../support/phoneFaults';
+import { listSoundTimesS } from '../../support/phoneQueries';
 import { CENTRE, createTestPhone, SETUP, START_TIME_MS } from '../../support/testPhone';
 
 const SEED = 7;

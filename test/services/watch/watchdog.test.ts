@@ -1,11 +1,5 @@
-import {
-  failDevice,
-  listPresented,
-  listSoundTimesS,
-  reopenApp,
-  sendCommand,
-  silenceFaultLog,
-} from '../../support/phoneFaults';
+import { failDevice, reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
 
 afterEach(() => jest.restoreAllMocks());

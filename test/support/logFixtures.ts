@@ -1,6 +1,6 @@
-import { insertEndedWatch } from '../../../dev/demoLog/insertEndedWatch';
-import { computeDestination } from '../../../src/lib/geo/geodesy';
-import { CENTRE, SETUP, START_TIME_MS } from '../../support/testPhone';
+import { insertEndedWatch } from '../../dev/demoLog/insertEndedWatch';
+import { computeDestination } from '../../src/lib/geo/geodesy';
+import { CENTRE, SETUP, START_TIME_MS } from './testPhone';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

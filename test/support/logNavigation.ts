@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { openApp, press } from '../../support/renderApp';
-import { addEntry } from './fixtures';
+import { addEntry } from './logFixtures';
+import { openApp, press } from './renderApp';
 
 /** Opens the app, stores an entry named "Heron Sound", and opens it from the log. */
 export async function openEntry(options = {}, appOptions = {}) {
