@@ -3,7 +3,8 @@ import { writeFileSync } from 'node:fs';
 
 import { MIGRATIONS } from '../src/lib/db/migrations';
 import { computeDestination } from '../src/lib/geo/geodesy';
-import { CENTRE, createTestPhone, INSIDE_M, OUTSIDE_M, type TestPhone } from '../test/support/testPhone';
+import { createTestPhone, type TestPhone } from '../test/support/testPhone';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../test/support/watchConstants';
 
 const SWING_FIX_COUNT = 420;
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { computeBearingDeg, computeDistanceM } from '../../src/lib/geo/geodesy';
+import { getStoredStatus } from '../support/phoneQueries';
 import {
   feedFixes,
   layOutChart,
@@ -11,10 +12,9 @@ import {
   typeText,
   waitSeconds,
 } from '../support/renderApp';
-import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/testPhone';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 const listAlarmKinds = (phone) => phone.sqlite.selectRows('SELECT kind FROM AlarmEvent').map((row) => row.kind);
-const getStoredState = (phone) => phone.sqlite.selectRows('SELECT state FROM Watch')[0].state;
 
 test('acceptance check 2: a 40 m Simple watch draws its circle around the position and logs its start', async () => {
   const phone = await openApp();
@@ -46,7 +46,7 @@ test('acceptance check 3: only five consecutive fixes beyond the widened radius 
   await feedFixes(phone, 1, 51);
   expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
   expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
-  expect(getStoredState(phone)).toBe('alarm');
+  expect(getStoredStatus(phone)).toBe('alarm');
 });
 
 test('acceptance check 4: the alarm repeats until "I\'m on it" silences it', async () => {
@@ -73,12 +73,12 @@ test('acceptance check 7: 60 s without a fix sounds the blind alarm, and the nex
   await waitSeconds(phone, 1);
   expect(screen.getByRole('heading', { name: 'No position' })).toBeOnTheScreen();
   expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
-  expect(getStoredState(phone)).toBe('blind');
+  expect(getStoredStatus(phone)).toBe('blind');
 
   await feedFixes(phone, 1, INSIDE_M);
   expect(screen.getByText(/^Watching/)).toBeOnTheScreen();
   expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
-  expect(getStoredState(phone)).toBe('active');
+  expect(getStoredStatus(phone)).toBe('active');
 });
 
 test('acceptance check 8: a carried phone suspends the watch with its notice and raises no drag alarm', async () => {
@@ -88,7 +88,7 @@ test('acceptance check 8: a carried phone suspends the watch with its notice and
   for (let fixCount = 1; fixCount <= 16; fixCount += 1) {
     phone.stepSource.addSteps(5);
     await feedFixes(phone, 1, 6 * fixCount, { speedMs: 1.2 });
-    if (fixCount === 4) expect(getStoredState(phone)).toBe('suspended');
+    if (fixCount === 4) expect(getStoredStatus(phone)).toBe('suspended');
   }
 
   expect(screen.getByText("Watch suspended – phone is moving like it's being carried")).toBeOnTheScreen();

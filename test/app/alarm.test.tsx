@@ -12,7 +12,7 @@ import {
   waitSeconds,
 } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
-import { INSIDE_M, OUTSIDE_M } from '../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 

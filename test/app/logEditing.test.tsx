@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { silenceConsole, SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
+import { SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { feedFixes, launchApp, openAppWithWatch, press, typeText } from '../support/renderApp';
-import { OUTSIDE_M } from '../support/testPhone';
+import { silenceConsole } from '../support/silenceConsole';
+import { OUTSIDE_M } from '../support/watchConstants';
 
 async function openEditor() {
   const phone = await openEntry();
@@ -18,8 +19,6 @@ async function typeOnFullDisk() {
   await typeText('Notes', 'Mud');
   return phone;
 }
-
-afterEach(() => jest.mocked(console.error).mockRestore?.());
 
 test('shows the typed notes and manoeuvre in the entry', async () => {
   await openEditor();

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { computeDestination } from '../../src/lib/geo/geodesy';
-import { countRows, createAlarmRecord, HOUR_MS, MINUTE_MS } from '../support/logFixtures';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/time';
+import { createAlarmRecord } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
+import { countRows } from '../support/phoneQueries';
 import { feedFixes, layOutChart, openApp, openAppWithWatch, press, slide, typeText } from '../support/renderApp';
-import { CENTRE, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../support/testPhone';
+import { CENTRE, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../support/watchConstants';
 
 const HIDDEN = { includeHiddenElements: true };
 const STARTED_AT_MS = START_TIME_MS - 2 * HOUR_MS;

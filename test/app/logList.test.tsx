@@ -1,16 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  addEntry,
-  createAlarmRecord,
-  DAY_MS,
-  failStatements,
-  HOUR_MS,
-  silenceConsole,
-  SPECIAL_CHARACTER_NAME,
-} from '../support/logFixtures';
+import { DAY_MS, HOUR_MS } from '../../src/lib/time';
+import { addEntry, createAlarmRecord, failStatements, SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
 import { flushUpdates, layOutChart, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
-import { CENTRE, START_TIME_MS } from '../support/testPhone';
+import { silenceConsole } from '../support/silenceConsole';
+import { CENTRE, START_TIME_MS } from '../support/watchConstants';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -20,8 +14,6 @@ async function openLog(entries) {
   await press('Log');
   return phone;
 }
-
-afterEach(() => jest.mocked(console.error).mockRestore?.());
 
 test('acceptance check 1: the log of a fresh install shows the empty-state text', async () => {
   await openLog({});

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { countRows, silenceConsole } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
+import { countRows } from '../support/phoneQueries';
 import { feedFixes, openAppWithWatch, press } from '../support/renderApp';
-import { OUTSIDE_M } from '../support/testPhone';
+import { silenceConsole } from '../support/silenceConsole';
+import { OUTSIDE_M } from '../support/watchConstants';
 
 async function addPhoto(phone, sourceLabel) {
   phone.files.pickableUris.push('file:///cache/picked.jpg');
   await press('Add photo');
   await press(sourceLabel);
 }
-
-afterEach(() => jest.mocked(console.error).mockRestore?.());
 
 test.each(['Take a photo', 'Choose from the gallery'])('adds a photo with "%s"', async (sourceLabel) => {
   await addPhoto(await openEntry(), sourceLabel);

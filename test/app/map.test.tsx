@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { computeDistanceM } from '../../src/lib/geo/geodesy';
 import { feedFixes, openApp, press, waitSeconds } from '../support/renderApp';
-import { CENTRE } from '../support/testPhone';
+import { CENTRE } from '../support/watchConstants';
 
 describe('position', () => {
   test('is copied in degrees and decimal minutes', async () => {

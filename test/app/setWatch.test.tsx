@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { computeVariationDeg } from '../../src/lib/geo/compass';
-import { silenceConsole } from '../support/silenceConsole';
 import {
   feedFixes,
   launchApp,
@@ -14,7 +13,8 @@ import {
   typeText,
   waitSeconds,
 } from '../support/renderApp';
-import { CENTRE } from '../support/testPhone';
+import { silenceConsole } from '../support/silenceConsole';
+import { CENTRE } from '../support/watchConstants';
 
 const listWatches = (phone) => phone.sqlite.selectRows('SELECT * FROM Watch');
 

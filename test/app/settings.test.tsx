@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { PALETTES } from '../../src/theme/palettes';
+import { listPresented } from '../support/phoneQueries';
 import { feedFixes, launchApp, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
-import { INSIDE_M, OUTSIDE_M } from '../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 async function openSettings(options = {}) {
   const phone = await openApp(options);
@@ -23,8 +24,6 @@ async function switchToGerman() {
 }
 
 const getStoredSettings = (phone) => phone.sqlite.selectRows('SELECT * FROM Settings')[0];
-const findPresented = (phone, kind) =>
-  phone.notifier.tray.getState().notifications.find((notification) => notification.kind === kind);
 
 describe('language', () => {
   test('acceptance check 12: choosing German switches the interface', async () => {
@@ -89,7 +88,7 @@ describe('a running watch', () => {
     await press('Back');
     await feedFixes(phone, 1, INSIDE_M);
     expect(screen.getByLabelText('Room left 131 ft')).toBeOnTheScreen();
-    expect(findPresented(phone, 'status').title).toBe('Room left 131\u00a0ft');
+    expect(listPresented(phone, 'status')[0].title).toBe('Room left 131\u00a0ft');
   });
 });
 

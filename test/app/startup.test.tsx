@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { feedFixes, launchApp, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
-import { createTestPhone, createWatchingPhone, OUTSIDE_M } from '../support/testPhone';
+import { createTestPhone, createWatchingPhone } from '../support/testPhone';
+import { OUTSIDE_M } from '../support/watchConstants';
 
 describe('the first run', () => {
   async function openFirstRun(promptAnswer = 'granted') {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { simulateNight } from '../../dev/simulator/simulateNight';
 import { computeDestination, computeDistanceM, projectToLatLon } from '../../src/lib/geo/geodesy';
 import { feedFixes, flushUpdates, openApp, openAppWithWatch, press, slide } from '../support/renderApp';
-import { CENTRE, OUTSIDE_M } from '../support/testPhone';
+import { CENTRE, OUTSIDE_M } from '../support/watchConstants';
 
 const ANCHOR = computeDestination(CENTRE, 12, 315);
 const getCentre = (phone) => phone.getWatch().circle.centre;

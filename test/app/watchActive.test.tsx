@@ -12,8 +12,8 @@ import {
   tapChart,
   waitSeconds,
 } from '../support/renderApp';
-import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/testPhone';
 import { silenceConsole } from '../support/silenceConsole';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 const getCentreOffsetM = (phone) => computeDistanceM(phone.getWatch().circle.centre, CENTRE);
 

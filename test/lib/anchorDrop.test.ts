@@ -1,6 +1,6 @@
 import { appendDropFix, listDropRecords, suggestRadiusM } from '../../src/lib/anchorDrop';
 import { computeDestination } from '../../src/lib/geo/geodesy';
-import { CENTRE } from '../support/testWatch';
+import { CENTRE } from '../support/watchConstants';
 
 const createFix = (timeS, distanceM) => ({
   ...computeDestination(CENTRE, distanceM, 180),

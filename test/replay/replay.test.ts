@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { parseReplayInput } from '../../dev/replay/replayInput';
 import { replayWatch } from '../../dev/replay/replayWatch';
 import { computeDestination, computeDistanceM } from '../../src/lib/geo/geodesy';
-import { CENTRE } from '../support/testWatch';
+import { CENTRE } from '../support/watchConstants';
 
 const SETUP = { mode: 'simple', centre: CENTRE, radiusM: 40, boatLengthM: 10 };
 

@@ -1,10 +1,9 @@
 import { insertEndedWatch } from '../../dev/demoLog/insertEndedWatch';
 import { computeDestination } from '../../src/lib/geo/geodesy';
-import { CENTRE, SETUP, START_TIME_MS } from './testPhone';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/time';
+import { SETUP } from './testPhone';
+import { CENTRE, START_TIME_MS } from './watchConstants';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 export const SPECIAL_CHARACTER_NAME = `Ö'Neil <Bay> & "%_" 锚地/..`;
 export const NO_TEXT = { placeName: '', manoeuvre: '', notes: '' };
 
@@ -35,10 +34,6 @@ export async function addEntry(phone, id, options = {}) {
   await log.importPhotos({ logEntryId: id, position: null }, sourceUris);
 }
 
-export function countRows(phone, table) {
-  return phone.sqlite.selectRows(`SELECT count(*) AS rowCount FROM ${table}`)[0].rowCount;
-}
-
 /** Makes the matching calls of `database[method]` reject, after `allowedCount` of them have succeeded. */
 export function failStatements(phone, method, pattern, allowedCount = 0) {
   const { database } = phone.getServices();
@@ -48,8 +43,4 @@ export function failStatements(phone, method, pattern, allowedCount = 0) {
     if (pattern.test(sql) && (matchCount += 1) > allowedCount) throw new Error('SQLITE_IOERR: disk I/O error');
     return original(sql, parameters);
   });
-}
-
-export function silenceConsole(method) {
-  return jest.spyOn(console, method).mockImplementation(() => undefined);
 }

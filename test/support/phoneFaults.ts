@@ -3,11 +3,6 @@ import { createServices, type Services } from '../../src/services/createServices
 import type { Devices } from '../../src/services/devices';
 import type { TestPhone } from './testPhone';
 
-/** For a test that provokes a reported fault. Restore it with `jest.restoreAllMocks`. */
-export function silenceFaultLog(): void {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-}
-
 export const failDevice = (device, methodName: string) =>
   jest.spyOn(device, methodName).mockRejectedValue(new Error(`${methodName} failed`));
 

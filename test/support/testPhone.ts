@@ -1,6 +1,6 @@
 // The real services and real SQLite on a fake phone, with no user interface and no timer.
 import { createFakePhone, type FakePhone } from '../../dev/fakes/fakePhone';
-import { computeDestination, type LatLon } from '../../src/lib/geo/geodesy';
+import { computeDestination } from '../../src/lib/geo/geodesy';
 import { FIX_INTERVAL_MS, type Fix, type RawFix } from '../../src/lib/watch/fix';
 import type { WatchSetup, WatchState } from '../../src/lib/watch/types';
 import { createServices, type Services } from '../../src/services/createServices';
@@ -12,9 +12,8 @@ import {
   type SoundedNotification,
 } from '../fakes/recordingSound';
 import { createMemoryDatabase, type MemoryDatabase } from '../fakes/sqlJsDatabase';
+import { CENTRE, START_TIME_MS } from './watchConstants';
 
-export const CENTRE: LatLon = { lat: 54.47, lon: 11.98 };
-export const START_TIME_MS = Date.UTC(2026, 6, 21, 18, 0);
 /** With the default 10 m boat and 5 m accuracy, the alarm radius is 50 m. */
 export const SETUP: WatchSetup = {
   mode: 'simple',
@@ -23,8 +22,6 @@ export const SETUP: WatchSetup = {
   chainM: null,
   depthM: null,
 };
-export const INSIDE_M = 10;
-export const OUTSIDE_M = 60;
 
 export interface TestPhone extends FakePhone {
   readonly soundPlayer: RecordingSoundPlayer;

@@ -4,19 +4,12 @@ import { DEFAULT_SETTINGS, selectWatchSettings } from '../../src/lib/settings';
 import { reduceWatch } from '../../src/lib/watch/reduceWatch';
 import { getWatchStatus, listPendingAlarms } from '../../src/lib/watch/selectors';
 import { startWatch } from '../../src/lib/watch/startWatch';
-
-export const CENTRE = { lat: 54.47, lon: 11.98 };
-export const START_TIME_MS = Date.UTC(2026, 6, 21, 18, 0);
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-/** The default watch has a 40 m radius, a 32 m approach threshold and a 50 m alarm radius. */
-export const INSIDE_M = 10;
-export const OUTSIDE_M = 60;
+import { CENTRE, OUTSIDE_M, START_TIME_MS } from './watchConstants';
 
 export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM = 0, settings = {} } = {}) {
   let deviceTimeMs = START_TIME_MS;
-  const createFix = (distanceM, { bearingDeg = 90, ...overrides } = {}) => ({
-    ...computeDestination(centre, distanceM, bearingDeg),
+  const createFix = (distanceM, overrides = {}) => ({
+    ...computeDestination(centre, distanceM, 90),
     timeMs: deviceTimeMs,
     accuracyM: 5,
     speedMs: 0.1,

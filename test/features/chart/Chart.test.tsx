@@ -6,7 +6,9 @@ import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercat
 import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { appendToDisplayTrack, createDisplayTrack } from '../../../src/lib/track/displayTrack';
-import { ANCHOR, createBoat, getPosition, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
+import { silenceConsole } from '../../support/silenceConsole';
+import { CENTRE } from '../../support/watchConstants';
+import { createBoat, getPosition, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
 
 function createRecordingView() {
   const view = jest.fn(() => null);
@@ -14,8 +16,6 @@ function createRecordingView() {
 }
 
 const fireGesture = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('Chart', () => {
   test('is a labelled image', () => {
@@ -39,7 +39,7 @@ describe('Chart', () => {
   });
 
   test('logs the error and draws the plot when the map throws', () => {
-    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const logError = silenceConsole('error');
     const error = new Error('No graphics context');
     renderChart({
       view: () => {
@@ -52,10 +52,10 @@ describe('Chart', () => {
 
   test('changes only the scene source when a fix arrives', () => {
     const { view, getProps } = createRecordingView();
-    const track = createDisplayTrack(Array.from({ length: 500 }, (_, index) => ({ ...ANCHOR, timeMs: index * 5_000 })));
+    const track = createDisplayTrack(Array.from({ length: 500 }, (_, index) => ({ ...CENTRE, timeMs: index * 5_000 })));
     const update = renderChart({ view, scene: { ...WATCH_SCENE, track } });
     const before = getProps();
-    update({ scene: { ...WATCH_SCENE, track: appendToDisplayTrack(track, { ...ANCHOR, timeMs: 2_500_000 }) } });
+    update({ scene: { ...WATCH_SCENE, track: appendToDisplayTrack(track, { ...CENTRE, timeMs: 2_500_000 }) } });
     const { sources } = getProps();
     expect(Object.keys(sources).filter((id) => sources[id] !== before.sources[id])).toEqual(['scene']);
   });
@@ -112,7 +112,7 @@ describe('moving the centre', () => {
     renderChart({ onMoveCentre });
     const point = { x: VIEWPORT.width / 2, y: (VIEWPORT.height - BOTTOM_INSET_PX) / 2 };
     await fireGesture('chart-plot-tap', [point, point]);
-    expect(computeDistanceM(onMoveCentre.mock.lastCall[0], ANCHOR)).toBeLessThan(0.01);
+    expect(computeDistanceM(onMoveCentre.mock.lastCall[0], CENTRE)).toBeLessThan(0.01);
   });
 
   test('ignores a pan of the plot', async () => {
@@ -125,7 +125,7 @@ describe('moving the centre', () => {
 
 describe('TrackThumbnail', () => {
   test('scales a track that leaves the circle to fit', () => {
-    render(<TrackThumbnail circle={WATCH_SCENE.circle} points={[ANCHOR, getPosition(0, 300)]} size={100} />);
+    render(<TrackThumbnail circle={WATCH_SCENE.circle} points={[CENTRE, getPosition(0, 300)]} size={100} />);
     expect(JSON.stringify(screen.toJSON())).toContain('M50.0 50.0L50.0 8.0');
   });
 });

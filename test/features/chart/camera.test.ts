@@ -12,12 +12,13 @@ import {
 } from '../../../src/features/chart/camera/mercator';
 import { updateCameraFit } from '../../../src/features/chart/camera/refitPolicy';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
-import { ANCHOR, createBoat, getPosition, VIEWPORT, WATCH_SCENE } from './fixtures';
+import { CENTRE } from '../../support/watchConstants';
+import { createBoat, getPosition, VIEWPORT, WATCH_SCENE } from './fixtures';
 
 const fitScene = (scene, viewport = VIEWPORT) => fitCamera(listFitPositions(scene), viewport);
 
 describe('fitCamera', () => {
-  test.each([ANCHOR, { lat: 80, lon: 179.9999 }, { lat: -80, lon: -180 }, { lat: 0, lon: 0 }])(
+  test.each([CENTRE, { lat: 80, lon: 179.9999 }, { lat: -80, lon: -180 }, { lat: 0, lon: 0 }])(
     'spans the width, less padding, with the alarm ring at %j',
     (centre) => {
       const camera = fitScene({ circle: { centre, radiusM: 50 }, alarmRadiusM: 60 });
@@ -26,13 +27,13 @@ describe('fitCamera', () => {
   );
 
   test('centres the ring between the top and bottom insets', () => {
-    expect(projectToOffset(fitScene(WATCH_SCENE), ANCHOR).y).toBeCloseTo((VIEWPORT.topInset - BOTTOM_INSET_PX) / 2, 1);
+    expect(projectToOffset(fitScene(WATCH_SCENE), CENTRE).y).toBeCloseTo((VIEWPORT.topInset - BOTTOM_INSET_PX) / 2, 1);
   });
 
   test.each([
     ['boat', { boat: createBoat(200, 0) }],
     ['offered circle', { offeredCircle: { centre: getPosition(150, 0), radiusM: 50 } }],
-    ['creep arrow', { creep: { from: ANCHOR, to: getPosition(200, 0) } }],
+    ['creep arrow', { creep: { from: CENTRE, to: getPosition(200, 0) } }],
     ['outermost position', { outermostPosition: getPosition(200, 0) }],
   ])('includes a %s outside the ring', (_name, fields) => {
     expect(areAllVisible([getPosition(200, 0)], fitScene({ ...WATCH_SCENE, ...fields }), VIEWPORT)).toBe(true);
@@ -64,7 +65,7 @@ describe('updateCameraFit', () => {
   });
 
   test.each([
-    ['the radius shrinks', changeScene({ circle: { centre: ANCHOR, radiusM: 35 }, alarmRadiusM: 45 })],
+    ['the radius shrinks', changeScene({ circle: { centre: CENTRE, radiusM: 35 }, alarmRadiusM: 45 })],
     ['the ring outgrows the view', changeScene({ alarmRadiusM: 80 })],
     ['the boat leaves the view', changeScene({ boat: createBoat(75, 0) })],
     ['the chart is resized', { ...input, viewport: { ...VIEWPORT, height: 400 } }],
@@ -93,7 +94,7 @@ describe('updateCameraFit', () => {
 
 describe('scaleCamera', () => {
   test('keeps the position under the fingers in place', () => {
-    const camera = { centre: ANCHOR, zoom: 18 };
+    const camera = { centre: CENTRE, zoom: 18 };
     const focus = { x: 80, y: -120 };
     const distanceM = computeDistanceM(
       unprojectOffset(camera, focus),

@@ -7,15 +7,15 @@ import { createTranslator } from '../../../src/i18n/translator';
 import { TranslatorContext } from '../../../src/i18n/TranslatorContext';
 import { projectToLatLon } from '../../../src/lib/geo/geodesy';
 import { ThemeContext } from '../../../src/theme/ThemeContext';
+import { CENTRE } from '../../support/watchConstants';
 
-export const ANCHOR = { lat: 54.47, lon: 11.98 };
 export const VIEWPORT = { width: 390, height: 520, topInset: 100 };
 
-/** Returns the position `x` metres east and `y` metres north of the anchor. */
-export const getPosition = (x, y) => projectToLatLon(ANCHOR, { x, y });
+/** Returns the position `x` metres east and `y` metres north of `CENTRE`. */
+export const getPosition = (x, y) => projectToLatLon(CENTRE, { x, y });
 export const createBoat = (x, y) => ({ position: getPosition(x, y), accuracyM: 5, lengthM: 10, isStale: false });
 
-export const WATCH_SCENE = { boat: createBoat(30, 0), circle: { centre: ANCHOR, radiusM: 50 }, alarmRadiusM: 60 };
+export const WATCH_SCENE = { boat: createBoat(30, 0), circle: { centre: CENTRE, radiusM: 50 }, alarmRadiusM: 60 };
 
 /** Renders and lays out a chart. Returns a function that renders it again with changed props. */
 export function renderChart(initialProps = {}) {

@@ -1,12 +1,11 @@
 import { createDatabase, NewerDatabaseError } from '../../../src/lib/db/database';
 import { MIGRATIONS } from '../../../src/lib/db/migrations';
 import { createMemoryDatabase } from '../../fakes/sqlJsDatabase';
+import { silenceConsole } from '../../support/silenceConsole';
 
 const insertValue = (sql, key) => sql.run("INSERT INTO AppValue (key, json) VALUES (?, '1')", [key]);
 const listKeys = async (database) => (await database.query('SELECT key FROM AppValue')).map(({ key }) => key);
 const openDatabase = async () => createDatabase((await createMemoryDatabase()).openConnection);
-
-afterEach(() => jest.restoreAllMocks());
 
 async function createNewerFile() {
   const sqlite = await createMemoryDatabase();
@@ -48,7 +47,7 @@ test('rolls back a failed transaction without affecting an overlapping one', asy
 });
 
 test('recovers from a failed ROLLBACK that left its transaction open', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  silenceConsole('warn');
   const connection = await (await createMemoryDatabase()).openConnection();
   const database = createDatabase(async () => connection);
   await Promise.allSettled([

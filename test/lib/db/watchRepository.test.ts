@@ -1,8 +1,10 @@
 import { createDatabase } from '../../../src/lib/db/database';
 import { readTrack } from '../../../src/lib/db/trackQueries';
 import { insertWatch, readRunningWatch, updateWatch } from '../../../src/lib/db/watchRepository';
+import { MINUTE_MS } from '../../../src/lib/time';
 import { createMemoryDatabase } from '../../fakes/sqlJsDatabase';
-import { CENTRE, createDraggingWatch, MINUTE_MS, OUTSIDE_M, START_TIME_MS } from '../../support/testWatch';
+import { createDraggingWatch } from '../../support/testWatch';
+import { CENTRE, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 const ESTIMATE = {
   id: 'estimate',

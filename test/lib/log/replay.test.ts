@@ -1,5 +1,5 @@
 import { getCircleAt } from '../../../src/lib/log/replay';
-import { CENTRE } from '../../support/testWatch';
+import { CENTRE } from '../../support/watchConstants';
 
 const createChange = (kind, timeMs, radiusM = 40) => ({ kind, timeMs, circle: { centre: CENTRE, radiusM } });
 

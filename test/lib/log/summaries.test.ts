@@ -1,11 +1,13 @@
 import { groupByMonth } from '../../../src/lib/log/groupByMonth';
 import { getOutcome } from '../../../src/lib/log/outcome';
 import { computeTotals, countNights } from '../../../src/lib/log/totals';
+import { HOUR_MS } from '../../../src/lib/time';
+import { CENTRE } from '../../support/watchConstants';
 
 const getTimeMs = (day, hour) => new Date(2026, 6, day, hour).getTime();
 const createEntry = (fields) => ({
   placeName: '',
-  startPosition: { lat: 54.47, lon: 11.98 },
+  startPosition: CENTRE,
   startedAtMs: getTimeMs(1, 18),
   endedAtMs: getTimeMs(2, 8),
   alarmKinds: [],
@@ -22,7 +24,7 @@ test.each([
 });
 
 test('counts the running watch up to the current time', () => {
-  expect(computeTotals([createEntry({ endedAtMs: null })], getTimeMs(1, 20)).durationMs).toBe(2 * 3_600_000);
+  expect(computeTotals([createEntry({ endedAtMs: null })], getTimeMs(1, 20)).durationMs).toBe(2 * HOUR_MS);
 });
 
 test('counts a place once, however its name is capitalised', () => {

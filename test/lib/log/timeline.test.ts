@@ -1,7 +1,7 @@
 import { computeDestination } from '../../../src/lib/geo/geodesy';
 import { buildTimeline } from '../../../src/lib/log/timeline';
+import { CENTRE } from '../../support/watchConstants';
 
-const CENTRE = { lat: 54.47, lon: 11.98 };
 const createChange = (kind, timeMs, radiusM = 40) => ({ kind, timeMs, circle: { centre: CENTRE, radiusM } });
 const createEntry = (changes, alarms = []) => ({
   startPosition: computeDestination(CENTRE, 28, 90),

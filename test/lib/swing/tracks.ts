@@ -5,7 +5,7 @@ import { offsetPoint } from '../../../src/lib/swing/plane';
 
 // A track is a function from the time in minutes to a position in metres, or to null where there is no fix.
 
-export const ORIGIN = { x: 0, y: 0 };
+const ORIGIN = { x: 0, y: 0 };
 
 export const computeRamp = (minute, startMinute, durationMinutes) =>
   Math.min(1, Math.max(0, (minute - startMinute) / durationMinutes));

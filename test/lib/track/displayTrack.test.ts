@@ -1,4 +1,5 @@
 import { computeDestination, computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { DAY_MS } from '../../../src/lib/time';
 import {
   appendToDisplayTrack,
   createDisplayTrack,
@@ -6,22 +7,20 @@ import {
   sliceDisplayTrack,
 } from '../../../src/lib/track/displayTrack';
 import { simplifyTrack } from '../../../src/lib/track/simplifyTrack';
+import { CENTRE } from '../../support/watchConstants';
 
-const ANCHOR = { lat: 54.47, lon: 11.98 };
-const DAY_MS = 86_400_000;
-
-function createSwing(count, anchor = ANCHOR) {
+function createSwing(count, anchor = CENTRE) {
   return Array.from({ length: count }, (_, index) => ({
     ...computeDestination(anchor, 30 + 3 * Math.sin(index / 7), index / 20),
     timeMs: index * 5_000,
   }));
 }
 
-function addExcursion(points, index, bearingDeg, anchor = ANCHOR) {
+function addExcursion(points, index, bearingDeg, anchor = CENTRE) {
   return points.with(index, { ...points[index], ...computeDestination(anchor, 38, bearingDeg) });
 }
 
-const findMaxDistanceM = (points, anchor = ANCHOR) =>
+const findMaxDistanceM = (points, anchor = CENTRE) =>
   Math.max(...points.map((point) => computeDistanceM(anchor, point)));
 const week = addExcursion(createSwing(120_000), 12_345, 45);
 

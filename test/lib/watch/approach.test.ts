@@ -1,5 +1,6 @@
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
-import { createTestWatch, INSIDE_M } from '../../support/testWatch';
+import { createTestWatch } from '../../support/testWatch';
+import { INSIDE_M } from '../../support/watchConstants';
 
 const listSounds = (watch) => watch.listAlarms('approach').map(({ sound }) => sound);
 

@@ -1,4 +1,6 @@
-import { createTestWatch, INSIDE_M, MINUTE_MS } from '../../support/testWatch';
+import { MINUTE_MS } from '../../../src/lib/time';
+import { createTestWatch } from '../../support/testWatch';
+import { INSIDE_M } from '../../support/watchConstants';
 
 function reportLevels(watch, levelsPct, isCharging = false) {
   for (const levelPct of levelsPct) watch.sendEvent('battery', { levelPct, isCharging });

@@ -1,4 +1,6 @@
-import { createTestWatch, HOUR_MS, INSIDE_M, MINUTE_MS, START_TIME_MS } from '../../support/testWatch';
+import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 const POOR_ACCURACY = { accuracyM: 80 };
 

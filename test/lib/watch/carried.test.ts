@@ -1,4 +1,6 @@
-import { createDraggingWatch, createTestWatch, INSIDE_M, MINUTE_MS, OUTSIDE_M } from '../../support/testWatch';
+import { MINUTE_MS } from '../../../src/lib/time';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 /** Each fix is followed by a poll of the pedometer, as in the service. */
 function feedSteps(watch, fixCount, recentStepCount, distanceM = INSIDE_M, speedMs = 0.1) {

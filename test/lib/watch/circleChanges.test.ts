@@ -1,5 +1,6 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
-import { CENTRE, createDraggingWatch, createTestWatch, OUTSIDE_M } from '../../support/testWatch';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { CENTRE, OUTSIDE_M } from '../../support/watchConstants';
 
 const editRadius = (watch, radiusM) => watch.sendEvent('editCircle', { circle: { centre: CENTRE, radiusM } });
 

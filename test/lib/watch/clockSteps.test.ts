@@ -1,4 +1,6 @@
-import { createDraggingWatch, createTestWatch, HOUR_MS, INSIDE_M, MINUTE_MS, OUTSIDE_M } from '../../support/testWatch';
+import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 function feedFixesWithOffset(watch, count, distanceM, offsetMs) {
   for (let index = 0; index < count; index += 1) {

@@ -1,4 +1,5 @@
-import { createTestWatch, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testWatch';
+import { createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 function feedAtIntervals(watch, intervalsMs, distanceM, overrides = {}) {
   for (const intervalMs of intervalsMs) {

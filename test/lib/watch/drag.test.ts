@@ -1,4 +1,6 @@
-import { createDraggingWatch, createTestWatch, INSIDE_M, MINUTE_MS, OUTSIDE_M } from '../../support/testWatch';
+import { MINUTE_MS } from '../../../src/lib/time';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 describe.each([3, 5, 10])('with %i consecutive fixes required', (consecutiveFixes) => {
   test('stays silent one fix short of the count', () => {

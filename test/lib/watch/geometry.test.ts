@@ -1,6 +1,7 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { computeClassicCircle, getAlarmMarginM } from '../../../src/lib/watch/geometry';
-import { CENTRE, createTestWatch } from '../../support/testWatch';
+import { createTestWatch } from '../../support/testWatch';
+import { CENTRE } from '../../support/watchConstants';
 
 const METRES_PER_DEGREE = 111_195;
 

@@ -1,4 +1,6 @@
-import { createTestWatch, INSIDE_M, MINUTE_MS, OUTSIDE_M, START_TIME_MS } from '../../support/testWatch';
+import { MINUTE_MS } from '../../../src/lib/time';
+import { createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 const repeatDistance = (count, distanceM) => Array(count).fill(distanceM);
 

@@ -1,12 +1,6 @@
-import {
-  createDraggingWatch,
-  createTestWatch,
-  HOUR_MS,
-  INSIDE_M,
-  MINUTE_MS,
-  OUTSIDE_M,
-  START_TIME_MS,
-} from '../../support/testWatch';
+import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 describe.each([
   ['pause', 'paused'],

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '../../../src/lib/time';
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
-import { createDraggingWatch, createTestWatch, MINUTE_MS, OUTSIDE_M } from '../../support/testWatch';
+import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
+import { OUTSIDE_M } from '../../support/watchConstants';
 
 test('holds drag and blind at once', () => {
   const watch = createDraggingWatch();

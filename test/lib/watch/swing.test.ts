@@ -1,8 +1,10 @@
 // The analysis is scripted here: these tests cover what the engine does with its results.
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { analyseSwing } from '../../../src/lib/swing/analyseSwing';
+import { MINUTE_MS } from '../../../src/lib/time';
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
-import { CENTRE, createTestWatch, INSIDE_M, MINUTE_MS } from '../../support/testWatch';
+import { createTestWatch } from '../../support/testWatch';
+import { CENTRE, INSIDE_M } from '../../support/watchConstants';
 
 jest.mock('../../../src/lib/swing/analyseSwing', () => ({
   ...jest.requireActual('../../../src/lib/swing/analyseSwing'),

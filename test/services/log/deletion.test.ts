@@ -1,12 +1,9 @@
-import {
-  addEntry,
-  countRows,
-  createAlarmRecord,
-  failStatements,
-  HOUR_MS,
-  silenceConsole,
-} from '../../support/logFixtures';
-import { createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { HOUR_MS } from '../../../src/lib/time';
+import { addEntry, createAlarmRecord, failStatements } from '../../support/logFixtures';
+import { countRows } from '../../support/phoneQueries';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createTestPhone } from '../../support/testPhone';
+import { START_TIME_MS } from '../../support/watchConstants';
 
 const TABLES = ['LogEntry', 'Watch', 'TrackPoint', 'AlarmEvent', 'WatchChange', 'Photo'];
 
@@ -20,7 +17,6 @@ beforeEach(async () => {
   const records = [createAlarmRecord('drag', startedAtMs + HOUR_MS)];
   await addEntry(phone, 'a', { startedAtMs, durationMs: 8 * HOUR_MS, records, photoCount: 2 });
 });
-afterEach(() => jest.restoreAllMocks());
 
 async function interruptDeletion() {
   silenceConsole('warn');

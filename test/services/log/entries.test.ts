@@ -1,14 +1,9 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { DAY_MS, HOUR_MS } from '../../../src/lib/time';
 import { listTrackPoints } from '../../../src/lib/track/displayTrack';
-import {
-  addEntry,
-  createAlarmRecord,
-  DAY_MS,
-  HOUR_MS,
-  NO_TEXT,
-  SPECIAL_CHARACTER_NAME,
-} from '../../support/logFixtures';
-import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { addEntry, createAlarmRecord, NO_TEXT, SPECIAL_CHARACTER_NAME } from '../../support/logFixtures';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
 
 let phone;
 let log;

@@ -1,7 +1,9 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 
-import { addEntry, createAlarmRecord, DAY_MS, HOUR_MS, SPECIAL_CHARACTER_NAME } from '../../support/logFixtures';
-import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { DAY_MS, HOUR_MS } from '../../../src/lib/time';
+import { addEntry, createAlarmRecord, SPECIAL_CHARACTER_NAME } from '../../support/logFixtures';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
 
 const STARTED_AT_MS = START_TIME_MS - DAY_MS;
 

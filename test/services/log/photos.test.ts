@@ -1,5 +1,8 @@
-import { addEntry, countRows, failStatements, silenceConsole } from '../../support/logFixtures';
-import { CENTRE, createTestPhone } from '../../support/testPhone';
+import { addEntry, failStatements } from '../../support/logFixtures';
+import { countRows } from '../../support/phoneQueries';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE } from '../../support/watchConstants';
 
 let phone;
 let log;
@@ -11,7 +14,6 @@ beforeEach(async () => {
   await addEntry(phone, 'a');
   phone.files.pickableUris.push('file:///cache/first.jpg');
 });
-afterEach(() => jest.restoreAllMocks());
 
 test('stores the relative path of a copy, and not the picked URI', async () => {
   await log.pickPhotos('a', 'gallery');

@@ -1,6 +1,9 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
-import { addEntry, countRows, createAlarmRecord, DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/logFixtures';
-import { CENTRE, createTestPhone, START_TIME_MS } from '../../support/testPhone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { addEntry, createAlarmRecord } from '../../support/logFixtures';
+import { countRows } from '../../support/phoneQueries';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
 
 const OLD_START_MS = START_TIME_MS - 3 * DAY_MS;
 

@@ -1,11 +1,11 @@
-import { failDevice, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { failDevice, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, listFaults, listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createTestPhone, createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const ORIGINAL_VOLUME = { media: 0.4, alarm: 0.7 };
 const FULL_VOLUME = { media: 1, alarm: 1 };
-
-afterEach(() => jest.restoreAllMocks());
 
 async function createAlarmingPhone(settings = {}) {
   const phone = await createWatchingPhone();
@@ -62,7 +62,9 @@ test('removes the approach notification when the warning re-arms', async () => {
 });
 
 describe('when a device throws', () => {
-  beforeEach(silenceFaultLog);
+  beforeEach(() => {
+    silenceConsole('error');
+  });
 
   test('a failing audio player leaves the notification to sound', async () => {
     const phone = await createWatchingPhone();

@@ -1,9 +1,8 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
+import { HOUR_MS } from '../../../src/lib/time';
 import { rebootPhone, reopenApp } from '../../support/phoneFaults';
 import { countRows, getOutputs, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { createTestPhone } from '../../support/testPhone';
-
-const HOUR_MS = 3_600_000;
 
 async function createPhoneWithDrop(phoneState = {}) {
   const phone = await createTestPhone();

@@ -1,7 +1,8 @@
 // Each test kills the process at every device call and SQL statement of one event in turn.
 import { startKillableProcess } from '../../support/phoneFaults';
 import { countRows, getOutputs, getStoredStatus, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
-import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M, SETUP } from '../../support/testPhone';
+import { createTestPhone, createWatchingPhone, SETUP } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const PAUSE = { type: 'pause', reason: 'pause' };
 

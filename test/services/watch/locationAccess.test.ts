@@ -1,10 +1,13 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import { reopenApp, silenceFaultLog } from '../../support/phoneFaults';
+import { reopenApp } from '../../support/phoneFaults';
 import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M } from '../../support/testPhone';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M } from '../../support/watchConstants';
 
-beforeEach(silenceFaultLog);
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => {
+  silenceConsole('error');
+});
 
 describe.each([
   [{ foreground: 'blocked', background: 'blocked' }, 'no longer allowed'],

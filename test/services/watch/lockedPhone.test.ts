@@ -1,5 +1,6 @@
 import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testPhone';
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 async function createLockedAndroid() {
   const phone = await createWatchingPhone();

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
+import { HOUR_MS } from '../../../src/lib/time';
 import { reopenApp, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, getStoredStatus, NO_OUTPUTS } from '../../support/phoneQueries';
-import { CENTRE, createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+import { createWatchingPhone } from '../../support/testPhone';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const OPTIONS = { seed: 20260721, numRuns: 60 };
-const HOUR_MS = 3_600_000;
 /** Outside every circle that a sequence can produce. */
 const FAR_OUTSIDE_M = 1000;
 

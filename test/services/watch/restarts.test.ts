@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../../../src/lib/time';
 import { rebootPhone, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, getStoredStatus, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/testPhone';
-
-const HOUR_MS = 3_600_000;
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 describe('a kill', () => {
   test('during an outside count does not delay the alarm', async () => {

@@ -1,9 +1,9 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import { failDevice, reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { failDevice, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { countRows, getOutputs, getStoredStatus, NO_OUTPUTS } from '../../support/phoneQueries';
-import { createTestPhone, createWatchingPhone, INSIDE_M, OUTSIDE_M, SETUP } from '../../support/testPhone';
-
-afterEach(() => jest.restoreAllMocks());
+import { silenceConsole } from '../../support/silenceConsole';
+import { createTestPhone, createWatchingPhone, SETUP } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 async function createPhoneWithFix() {
   const phone = await createTestPhone();
@@ -128,7 +128,7 @@ describe('Stop', () => {
   });
 
   test('retries a cancellation that failed', async () => {
-    silenceFaultLog();
+    silenceConsole('error');
     const phone = await createWatchingPhone();
     jest.spyOn(phone.notifier, 'cancelAll').mockRejectedValueOnce(new Error('cancelAll failed'));
     await sendCommand(phone, 'stop');
@@ -149,7 +149,7 @@ describe('outputs without a stored watch', () => {
   });
 
   test('stay until a read has succeeded', async () => {
-    silenceFaultLog();
+    silenceConsole('error');
     const phone = await createPhoneWithOrphans();
     phone.state.setState({ storageFault: 'open' });
     await phone.feedFixes(1, INSIDE_M);

@@ -1,6 +1,7 @@
 import { sendCommand } from '../../support/phoneFaults';
 import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const getStatusNotification = (phone) => listPresented(phone, 'status')[0];
 const formatTime = (phone, timeMs) =>

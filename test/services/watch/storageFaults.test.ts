@@ -1,4 +1,4 @@
-import { reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { reopenApp, sendCommand } from '../../support/phoneFaults';
 import {
   countRows,
   getOutputs,
@@ -8,10 +8,13 @@ import {
   listSoundTimesS,
   NO_OUTPUTS,
 } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
-beforeEach(silenceFaultLog);
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => {
+  silenceConsole('error');
+});
 
 async function createPhoneWithFault(storageFault) {
   const phone = await createWatchingPhone();

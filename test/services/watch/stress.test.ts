@@ -3,9 +3,11 @@ import { createRandom } from '../../../dev/simulator/random';
 import { simulateNight } from '../../../dev/simulator/simulateNight';
 import { projectToLatLon } from '../../../src/lib/geo/geodesy';
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
-import { silenceFaultLog, startKillableProcess } from '../../support/phoneFaults';
+import { startKillableProcess } from '../../support/phoneFaults';
 import { listSoundTimesS } from '../../support/phoneQueries';
-import { CENTRE, createTestPhone, SETUP, START_TIME_MS } from '../../support/testPhone';
+import { silenceConsole } from '../../support/silenceConsole';
+import { createTestPhone, SETUP } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
 
 const SEED = 7;
 const WEEK_S = 7 * 86_400;
@@ -83,10 +85,9 @@ async function runWeek() {
 let week;
 
 beforeAll(async () => {
-  silenceFaultLog();
+  silenceConsole('error');
   week = await runWeek();
 }, TIMEOUT_MS);
-afterAll(() => jest.restoreAllMocks());
 
 const selectTimesS = (table) =>
   week.phone.sqlite.selectRows(`SELECT t FROM ${table} ORDER BY t`).map(({ t }) => (t - START_TIME_MS) / 1000);

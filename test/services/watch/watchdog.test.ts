@@ -1,8 +1,8 @@
-import { failDevice, reopenApp, sendCommand, silenceFaultLog } from '../../support/phoneFaults';
+import { failDevice, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone, INSIDE_M, OUTSIDE_M } from '../../support/testPhone';
-
-afterEach(() => jest.restoreAllMocks());
+import { silenceConsole } from '../../support/silenceConsole';
+import { createWatchingPhone } from '../../support/testPhone';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 async function createPausedPhone() {
   const phone = await createWatchingPhone();
@@ -46,7 +46,7 @@ test.each(['handleTick', 'refreshApp'])('is not postponed by %s', async (methodN
 });
 
 test('is postponed even if the scheduled notifications cannot be listed', async () => {
-  silenceFaultLog();
+  silenceConsole('error');
   const phone = await createWatchingPhone();
   phone.enterHeadlessMode();
   failDevice(phone.notifier, 'listScheduledIds');
