@@ -12,7 +12,9 @@ const countPhotoFiles = ({ page }: Preview) =>
 
 test.beforeEach(({ preview }) => preview.selectScenario('Demo log'));
 
-test('an edited entry and its new photo survive a reload, and go when the entry is deleted', async ({ preview }) => {
+test('an edited entry and its new photo survive a reload, and are removed when the entry is deleted', async ({
+  preview,
+}) => {
   const initialFileCount = await countPhotoFiles(preview);
   await preview.press('Log');
   await preview.press(/^Heron Sound.*1 drag alarm$/);

@@ -15,13 +15,13 @@ function computeContrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const pairWith = (foregrounds, backgrounds) =>
+const listColourPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 const TEXT_PAIRS = [
-  ...pairWith(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
-  ...pairWith(['onPrimary'], ['primary', 'danger']),
-  ...pairWith(['secondaryText'], ['water', 'land']),
+  ...listColourPairs(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
+  ...listColourPairs(['onPrimary'], ['primary', 'danger']),
+  ...listColourPairs(['secondaryText'], ['water', 'land']),
   ['success', 'successTint'],
   ['warning', 'warningTint'],
   ['danger', 'dangerTint'],
@@ -29,8 +29,8 @@ const TEXT_PAIRS = [
   ['onAlarmAmber', 'alarmAmber'],
 ];
 const GRAPHIC_PAIRS = [
-  ...pairWith(['outline'], ['background', 'surface']),
-  ...pairWith(['primary', 'danger', 'track'], ['water']),
+  ...listColourPairs(['outline'], ['background', 'surface']),
+  ...listColourPairs(['primary', 'danger', 'track'], ['water']),
 ];
 
 describe.each(THEME_NAMES)('the %s theme', (themeName) => {

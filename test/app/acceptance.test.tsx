@@ -7,8 +7,8 @@ import {
   layOutChart,
   openApp,
   openAppWithWatch,
-  press,
-  slide,
+  pressControl,
+  setSliderValue,
   typeText,
   waitSeconds,
 } from '../support/renderApp';
@@ -19,10 +19,10 @@ const listAlarmKinds = (phone) => phone.sqlite.selectRows('SELECT kind FROM Alar
 test('acceptance check 2: a 40 m Simple watch draws its circle around the position and logs its start', async () => {
   const phone = await openApp();
 
-  await press('Set anchor watch');
-  await press('Simple', 'radio');
-  await slide('Room to swing', 40);
-  await press('Start');
+  await pressControl('Set anchor watch');
+  await pressControl('Simple', 'radio');
+  await setSliderValue('Room to swing', 40);
+  await pressControl('Start');
   await layOutChart();
 
   const [watch] = phone.sqlite.selectRows('SELECT * FROM Watch JOIN LogEntry ON LogEntry.id = logEntryId');
@@ -57,7 +57,7 @@ test('acceptance check 4: the alarm repeats until "I\'m on it" silences it', asy
   expect(phone.soundPlayer.getLoopPlayCount()).toBeGreaterThanOrEqual(3);
   expect(phone.soundedNotifications.filter(({ kind }) => kind === 'drag').length).toBeGreaterThanOrEqual(3);
 
-  await press("I'm on it");
+  await pressControl("I'm on it");
   const soundedCount = phone.soundedNotifications.length;
   await feedFixes(phone, 6, OUTSIDE_M);
   expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
@@ -98,12 +98,12 @@ test('acceptance check 8: a carried phone suspends the watch with its notice and
 test('acceptance check 9: 30 m of chain in 10 m on bearing 0° puts the centre 28.3 m north', async () => {
   const phone = await openApp();
 
-  await press('Set anchor watch');
-  await press('Classic', 'radio');
+  await pressControl('Set anchor watch');
+  await pressControl('Classic', 'radio');
   await typeText('Bearing', '0');
   await typeText('Chain', '30');
   await typeText('Depth', '10');
-  await press('Start');
+  await pressControl('Start');
 
   const [watch] = phone.sqlite.selectRows('SELECT * FROM Watch');
   const centre = { lat: watch.centreLat, lon: watch.centreLon };

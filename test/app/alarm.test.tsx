@@ -7,7 +7,7 @@ import {
   flushUpdates,
   layOutChart,
   openAppWithWatch,
-  press,
+  pressControl,
   returnToForeground,
   waitSeconds,
 } from '../support/renderApp';
@@ -38,14 +38,14 @@ describe('the drag alarm', () => {
 
   test('copies the position for a radio call', async () => {
     const phone = await openDragAlarm();
-    await press(/^Position 54°/);
+    await pressControl(/^Position 54°/);
     expect(phone.state.getState().clipboardText).toBe('54° 28.200′ N 011° 58.856′ E');
   });
 
   test('opens over another screen', async () => {
     const phone = await openAppWithWatch();
-    await press('More');
-    await press('Settings');
+    await pressControl('More');
+    await pressControl('Settings');
     await feedFixes(phone, 5, OUTSIDE_M);
     expect(queryHeading('Anchor dragging')).toBeOnTheScreen();
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
@@ -53,7 +53,7 @@ describe('the drag alarm', () => {
 
   test('opens over a sheet', async () => {
     const phone = await openAppWithWatch();
-    await press('Stop');
+    await pressControl('Stop');
     await feedFixes(phone, 5, OUTSIDE_M);
     expect(screen.getByRole('button', { name: "I'm on it" })).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('the drag alarm', () => {
 
   test('returns after 2 minutes if the boat is still outside', async () => {
     const phone = await openDragAlarm();
-    await press("I'm on it");
+    await pressControl("I'm on it");
     await feedFixes(phone, 23, OUTSIDE_M);
     expect(screen.getByText(/It sounds again in 0:05/)).toBeOnTheScreen();
     await feedFixes(phone, 1, OUTSIDE_M);
@@ -78,15 +78,15 @@ describe('the drag alarm', () => {
 
   test('ends with a confirmed reset of the centre', async () => {
     await openDragAlarm();
-    await press('Reset centre here');
-    await press('Reset centre');
+    await pressControl('Reset centre here');
+    await pressControl('Reset centre');
     expect(screen.getByLabelText('To anchor 0 m')).toBeOnTheScreen();
   });
 
   test('ends with a confirmed stop', async () => {
     const phone = await openDragAlarm();
-    await press('Stop watch');
-    await press('Stop watch');
+    await pressControl('Stop watch');
+    await pressControl('Stop watch');
     expect(screen.getByRole('button', { name: 'Set anchor watch' })).toBeOnTheScreen();
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
@@ -109,7 +109,7 @@ describe('the blind alarm', () => {
   test('refuses to reset the centre without a fresh position', async () => {
     const phone = await openAppWithWatch();
     await waitSeconds(phone, 60);
-    await press('Reset centre here');
+    await pressControl('Reset centre here');
     expect(screen.getByText('The centre cannot be reset without a fresh position.')).toBeOnTheScreen();
   });
 

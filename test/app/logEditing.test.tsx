@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
-import { feedFixes, launchApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { feedFixes, launchApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { OUTSIDE_M } from '../support/watchConstants';
 
 async function openEditor() {
   const phone = await openEntry();
-  await press('Edit entry');
+  await pressControl('Edit entry');
   return phone;
 }
 
@@ -24,15 +24,15 @@ test('shows the typed notes and manoeuvre in the entry', async () => {
   await openEditor();
   await typeText('Notes', 'Sand in 6 m');
   await typeText('Anchoring manoeuvre', 'Set first time');
-  await press('Done');
+  await pressControl('Done');
   for (const text of ['Sand in 6 m', 'Set first time']) expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('keeps a typed name after Back, and shows it in the list', async () => {
   await openEditor();
   await typeText('Place name', SPECIAL_CHARACTER_NAME);
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
   expect(screen.getByRole('heading', { name: 'Anchor log' })).toBeOnTheScreen();
   expect(screen.getByText(SPECIAL_CHARACTER_NAME)).toBeOnTheScreen();
 });
@@ -40,18 +40,18 @@ test('keeps a typed name after Back, and shows it in the list', async () => {
 test('returns to the position when the name is cleared', async () => {
   await openEditor();
   await typeText('Place name', '  ');
-  await press('Done');
+  await pressControl('Done');
   expect(screen.getByRole('heading', { name: /^54° 28.2′ N/ })).toBeOnTheScreen();
 });
 
 test('keeps typed text through an alarm', async () => {
   const phone = await openAppWithWatch();
   await openRunningEntry();
-  await press('Add notes');
+  await pressControl('Add notes');
   await typeText('Notes', 'Wind is picking u');
 
   await feedFixes(phone, 5, OUTSIDE_M);
-  await press("I'm on it");
+  await pressControl("I'm on it");
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wind is picking u');
 });
@@ -63,8 +63,8 @@ test('keeps typed text when the app is killed', async () => {
   screen.unmount();
   phone.killProcess();
   await launchApp(phone);
-  await press('Log');
-  await press(/^Heron Sound/);
+  await pressControl('Log');
+  await pressControl(/^Heron Sound/);
 
   expect(screen.getByText('Half a sent')).toBeOnTheScreen();
 });
@@ -85,9 +85,9 @@ test('refuses an over-long paste with a message, and keeps what was typed', asyn
 
 test('shows a failed save, and still has the text after the entry is left', async () => {
   await typeOnFullDisk();
-  await press('Done');
-  await press('Back');
-  await press(/^Heron Sound/);
+  await pressControl('Done');
+  await pressControl('Back');
+  await pressControl(/^Heron Sound/);
   expect(screen.getByText(/^Your text is not saved yet/)).toBeOnTheScreen();
   expect(screen.getByText('Mud')).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test('shows a failed save, and still has the text after the entry is left', asyn
 test('saves the text on a retry', async () => {
   const phone = await typeOnFullDisk();
   phone.state.setState({ storageFault: 'none' });
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.queryByText(/^Your text is not saved yet/)).toBeNull();
   expect(phone.sqlite.selectRows('SELECT notes FROM LogEntry')).toEqual([{ notes: 'Mud' }]);
 });

@@ -5,7 +5,15 @@ import { HOUR_MS, MINUTE_MS } from '../../src/lib/time';
 import { createAlarmRecord } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { countRows } from '../support/phoneQueries';
-import { feedFixes, layOutChart, openApp, openAppWithWatch, press, slide, typeText } from '../support/renderApp';
+import {
+  feedFixes,
+  layOutChart,
+  openApp,
+  openAppWithWatch,
+  pressControl,
+  setSliderValue,
+  typeText,
+} from '../support/renderApp';
 import { CENTRE, INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../support/watchConstants';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -17,8 +25,8 @@ test('acceptance check 10: deleting an entry with 2 photos removes it, its photo
   expect(screen.getAllByRole('button', { name: /^Photo \d of 2$/ })).toHaveLength(2);
   expect(phone.files.storedPhotos.size).toBe(2);
 
-  await press('Delete entry');
-  await press('Delete');
+  await pressControl('Delete entry');
+  await pressControl('Delete');
 
   expect(screen.getByText(/^No anchorages yet/)).toBeOnTheScreen();
   expect(screen.queryByText('Heron Sound', HIDDEN)).toBeNull();
@@ -29,8 +37,8 @@ test('acceptance check 10: deleting an entry with 2 photos removes it, its photo
 
 test('keeps the entry when the deletion is cancelled', async () => {
   const phone = await openEntry();
-  await press('Delete entry');
-  await press('Cancel');
+  await pressControl('Delete entry');
+  await pressControl('Cancel');
   expect(countRows(phone, 'LogEntry WHERE NOT isDeleted')).toBe(1);
 });
 
@@ -58,7 +66,7 @@ test('draws the start marker, the circle and the alarm position', async () => {
 test('replays the night: before an alarm, its marker is absent', async () => {
   await openEntry({ records: [createAlarmRecord('drag', STARTED_AT_MS + 30_000)] });
   await layOutChart();
-  await slide('Replay the track', 250);
+  await setSliderValue('Replay the track', 250);
   expect(queryLayers(/^chart-alarmPosition/)).toHaveLength(0);
 });
 
@@ -73,10 +81,10 @@ test('frames the part of the track that lies far outside the final circle', asyn
 test('lists the alarms, the changes and the pauses of a watch in order', async () => {
   const phone = await openAppWithWatch();
   await feedFixes(phone, 5, OUTSIDE_M);
-  await press("I'm on it");
+  await pressControl("I'm on it");
   await act(() => phone.getServices().watch.sendCommand({ type: 'resetCentre' }));
-  await press('Pause');
-  await press('Resume');
+  await pressControl('Pause');
+  await pressControl('Resume');
   await openRunningEntry();
 
   const pattern = /^(Watch (started|paused|resumed)|Anchor dragging|Centre (reset|moved).*)$/;
@@ -101,16 +109,16 @@ test('shows the rest of a long timeline on request', async () => {
     records: Array.from({ length: 20 }, (_, index) => createAlarmRecord('blind', STARTED_AT_MS + index)),
   });
   expect(screen.queryByText('Watch ended')).toBeNull();
-  await press('Show all events');
+  await pressControl('Show all events');
   expect(screen.getByText('Watch ended')).toBeOnTheScreen();
 });
 
 test('shows the anchor drop and the fall-back', async () => {
   const phone = await openApp();
-  await press('Anchor down');
+  await pressControl('Anchor down');
   for (const distanceM of [10, 20, 28]) await feedFixes(phone, 4, distanceM);
-  await press('Set anchor watch');
-  await press('Start');
+  await pressControl('Set anchor watch');
+  await pressControl('Start');
   await openRunningEntry();
   await layOutChart();
 
@@ -120,34 +128,34 @@ test('shows the anchor drop and the fall-back', async () => {
 
 test('shows the values of a Classic setup', async () => {
   await openApp();
-  await press('Set anchor watch');
-  await press('Classic', 'radio');
+  await pressControl('Set anchor watch');
+  await pressControl('Classic', 'radio');
   await typeText('Bearing', '45');
   await typeText('Chain', '30');
   await typeText('Depth', '7.5');
-  await press('Start');
+  await pressControl('Start');
   await openRunningEntry();
   for (const text of ['Classic', '045° T', '30 m', '7.5 m']) expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('copies the anchor position on a tap', async () => {
   const phone = await openEntry();
-  await press(/^Anchor position/);
+  await pressControl(/^Anchor position/);
   expect(phone.state.getState().clipboardText).toBe('54° 28.200′ N 011° 58.800′ E');
 });
 
 test('shares the entry under its name', async () => {
   const phone = await openEntry();
-  await press('Share as GPX');
+  await pressControl('Share as GPX');
   expect(phone.files.sharedFiles).toMatchObject([{ name: expect.stringMatching(/ Heron Sound\.gpx$/) }]);
 });
 
 test('opens for a place name after the anchor is weighed', async () => {
   const phone = await openAppWithWatch();
   await feedFixes(phone, 2, INSIDE_M);
-  await press('Stop');
-  await press('Weigh anchor');
-  await press('Anchor is up');
-  await press('Stop watch');
+  await pressControl('Stop');
+  await pressControl('Weigh anchor');
+  await pressControl('Anchor is up');
+  await pressControl('Stop watch');
   expect(screen.getByLabelText('Place name')).toHaveProp('autoFocus', true);
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS } from '../../src/lib/time';
 import { addEntry, createAlarmRecord, failStatements, SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
-import { flushUpdates, layOutChart, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { flushUpdates, layOutChart, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { CENTRE, START_TIME_MS } from '../support/watchConstants';
 
@@ -11,7 +11,7 @@ const HIDDEN = { includeHiddenElements: true };
 async function openLog(entries) {
   const phone = await openApp();
   for (const [id, options] of Object.entries(entries)) await act(() => addEntry(phone, id, options));
-  await press('Log');
+  await pressControl('Log');
   return phone;
 }
 
@@ -47,8 +47,8 @@ test('totals the nights, the hours and the places', async () => {
 
 test('marks the running watch', async () => {
   await openAppWithWatch();
-  await press('More');
-  await press(/log/i);
+  await pressControl('More');
+  await pressControl(/log/i);
   expect(screen.getByText('Watch running')).toBeOnTheScreen();
 });
 
@@ -69,7 +69,7 @@ test('says that a search found nothing, and can clear it', async () => {
   await openLog({ a: { text: { placeName: 'Heron Sound' } } });
   await typeText('Search names and notes', 'tern');
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
-  await press('Clear search');
+  await pressControl('Clear search');
   expect(screen.getByText('Heron Sound')).toBeOnTheScreen();
 });
 
@@ -77,17 +77,17 @@ test('offers to try again when the log cannot be read', async () => {
   silenceConsole('error');
   const phone = await openApp();
   const failure = failStatements(phone, 'query', /FROM LogEntry/);
-  await press('Log');
+  await pressControl('Log');
   expect(screen.getByText('The log could not be read')).toBeOnTheScreen();
 
   failure.mockRestore();
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.getByText(/^No anchorages yet/)).toBeOnTheScreen();
 });
 
 test('shares the whole log as one file', async () => {
   const phone = await openLog({ a: {} });
-  await press('Share the whole log as GPX');
+  await pressControl('Share the whole log as GPX');
   expect(phone.files.sharedFiles).toMatchObject([{ name: expect.stringMatching(/^2026-07-2\d Anchor log\.gpx$/) }]);
 });
 
@@ -95,7 +95,7 @@ test('says so when the file cannot be written', async () => {
   silenceConsole('error');
   const phone = await openLog({ a: {} });
   phone.state.setState({ storageFault: 'write' });
-  await press('Share the whole log as GPX');
+  await pressControl('Share the whole log as GPX');
   expect(screen.getByText(/^The GPX file could not be shared/)).toBeOnTheScreen();
 });
 
@@ -114,8 +114,8 @@ test('opens an entry from its anchorage on the Map', async () => {
 test('shows an anchorage on the Map as soon as its watch ends', async () => {
   let chartProps;
   await openAppWithWatch({ chartView: (props) => ((chartProps = props), null) });
-  await press('Stop');
-  await press('Stop watch');
+  await pressControl('Stop');
+  await pressControl('Stop watch');
   await layOutChart();
   expect(chartProps.sources.anchorages.features).toHaveLength(1);
 });

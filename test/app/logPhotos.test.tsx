@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { countRows } from '../support/phoneQueries';
-import { feedFixes, openAppWithWatch, press } from '../support/renderApp';
+import { feedFixes, openAppWithWatch, pressControl } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { OUTSIDE_M } from '../support/watchConstants';
 
 async function addPhoto(phone, sourceLabel) {
   phone.files.pickableUris.push('file:///cache/picked.jpg');
-  await press('Add photo');
-  await press(sourceLabel);
+  await pressControl('Add photo');
+  await pressControl(sourceLabel);
 }
 
 test.each(['Take a photo', 'Choose from the gallery'])('adds a photo with "%s"', async (sourceLabel) => {
@@ -19,8 +19,8 @@ test.each(['Take a photo', 'Choose from the gallery'])('adds a photo with "%s"',
 
 test('says that a cancelled pick added nothing', async () => {
   await openEntry();
-  await press('Add photo');
-  await press('Choose from the gallery');
+  await pressControl('Add photo');
+  await pressControl('Choose from the gallery');
   expect(screen.getByText('No photo was added.')).toBeOnTheScreen();
 });
 
@@ -44,22 +44,22 @@ test('explains a full disk, and keeps the earlier photos', async () => {
 test('explains a missing file in the viewer', async () => {
   const phone = await openEntry({ photoCount: 1 });
   phone.files.storedPhotos.clear();
-  await press('Photo 1 of 1');
+  await pressControl('Photo 1 of 1');
   expect(screen.getByText("This photo's file is missing or cannot be read.")).toBeOnTheScreen();
 });
 
 test('steps through the photos in the viewer', async () => {
   await openEntry({ photoCount: 2 });
-  await press('Photo 1 of 2');
-  await press('Next photo');
+  await pressControl('Photo 1 of 2');
+  await pressControl('Next photo');
   expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });
 
 test('removes the viewed photo and its file after a confirmation', async () => {
   const phone = await openEntry({ photoCount: 2 });
-  await press('Photo 2 of 2');
-  await press('Remove photo');
-  await press('Remove');
+  await pressControl('Photo 2 of 2');
+  await pressControl('Remove photo');
+  await pressControl('Remove');
   expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   expect([...phone.files.storedPhotos.values()]).toEqual(['file:///cache/a-0.jpg']);
 });
@@ -68,7 +68,7 @@ test('lets an alarm cover the viewer', async () => {
   const phone = await openAppWithWatch();
   await openRunningEntry();
   await addPhoto(phone, 'Take a photo');
-  await press('Photo 1 of 1');
+  await pressControl('Photo 1 of 1');
 
   await feedFixes(phone, 5, OUTSIDE_M);
 

@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { computeDistanceM } from '../../src/lib/geo/geodesy';
-import { feedFixes, openApp, press, waitSeconds } from '../support/renderApp';
+import { feedFixes, openApp, pressControl, waitSeconds } from '../support/renderApp';
 import { CENTRE } from '../support/watchConstants';
 
 describe('position', () => {
   test('is copied in degrees and decimal minutes', async () => {
     const phone = await openApp();
-    await press(/^Position 54° 28.200′ N/);
+    await pressControl(/^Position 54° 28.200′ N/);
     expect(phone.state.getState().clipboardText).toBe('54° 28.200′ N 011° 58.800′ E');
     expect(screen.getByText('Position copied')).toBeOnTheScreen();
   });
@@ -36,54 +36,54 @@ describe('location access', () => {
     const phone = await openApp({ phoneState: { access: { ...FULL_ACCESS, ...access } }, hasFix: false });
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
-    await press(buttonLabel);
+    await pressControl(buttonLabel);
     await feedFixes(phone, 1, 0);
     expect(screen.getByText('GPS ±5 m')).toBeOnTheScreen();
   });
 });
 
-test('shows the offline banner when the network goes', async () => {
+test('shows the offline banner when the network disconnects', async () => {
   const phone = await openApp();
   act(() => phone.state.setState({ isOnline: false }));
   expect(screen.getByText('Chart offline – cached tiles only')).toBeOnTheScreen();
 });
 
 describe('Anchor down', () => {
-  async function dropAndFallBack() {
+  async function openAppWithDrop() {
     const phone = await openApp();
-    await press('Anchor down');
+    await pressControl('Anchor down');
     for (const distanceM of [10, 20, 28]) await feedFixes(phone, 1, distanceM);
     return phone;
   }
 
-  test('makes plain that no watch is running', async () => {
-    await dropAndFallBack();
+  test('states that no watch is running', async () => {
+    await openAppWithDrop();
     expect(screen.getByText('No watch running yet')).toBeOnTheScreen();
   });
 
   test('shows the distance fallen back', async () => {
-    await dropAndFallBack();
+    await openAppWithDrop();
     expect(screen.getByLabelText('Fallen back 28 m')).toBeOnTheScreen();
   });
 
   test('centres the watch on the mark, with a radius from the distance run', async () => {
-    const phone = await dropAndFallBack();
-    await press('Set anchor watch');
-    await press('Start');
+    const phone = await openAppWithDrop();
+    await pressControl('Set anchor watch');
+    await pressControl('Start');
     expect(computeDistanceM(phone.getWatch().circle.centre, CENTRE)).toBeCloseTo(0);
     expect(phone.getWatch().circle.radiusM).toBe(40);
   });
 
   test('reminds after 10 minutes without a watch', async () => {
-    const phone = await dropAndFallBack();
+    const phone = await openAppWithDrop();
     phone.advanceTime(10 * 60_000);
     expect(phone.soundedNotifications).toMatchObject([{ title: 'No anchor watch is running' }]);
   });
 
   test('leaves nothing running once the mark is cleared', async () => {
-    const phone = await dropAndFallBack();
-    await press('Clear mark');
-    await press('Clear mark');
+    const phone = await openAppWithDrop();
+    await pressControl('Clear mark');
+    await pressControl('Clear mark');
     expect(phone.notifier.listScheduled()).toEqual([]);
     expect(phone.fixSource.isUpdatingInBackground()).toBe(false);
   });

@@ -7,7 +7,7 @@ import {
   launchApp,
   openApp,
   openAppWithWatch,
-  press,
+  pressControl,
   pressTwice,
   tapChart,
   typeText,
@@ -20,13 +20,13 @@ const listWatches = (phone) => phone.sqlite.selectRows('SELECT * FROM Watch');
 
 async function openSetWatch(options = {}) {
   const phone = await openApp(options);
-  await press('Set anchor watch');
+  await pressControl('Set anchor watch');
   return phone;
 }
 
 async function openClassic(options = {}) {
   const phone = await openSetWatch(options);
-  await press('Classic', 'radio');
+  await pressControl('Classic', 'radio');
   return phone;
 }
 
@@ -39,7 +39,7 @@ async function fillClassic({ bearing = '90', chain = '30', depth = '10' } = {}) 
 describe('Simple mode', () => {
   test('starts with two taps from the Map, at 50 m', async () => {
     const phone = await openSetWatch();
-    await press('Start');
+    await pressControl('Start');
     expect(listWatches(phone)).toMatchObject([{ mode: 'simple', radiusM: 50 }]);
   });
 
@@ -50,30 +50,30 @@ describe('Simple mode', () => {
 
   test('opens with the last radius used', async () => {
     const phone = await openAppWithWatch();
-    await press('Stop');
-    await press('Stop watch');
+    await pressControl('Stop');
+    await pressControl('Stop watch');
     await feedFixes(phone, 1, 0);
-    await press('Set anchor watch');
+    await pressControl('Set anchor watch');
     expect(screen.getByLabelText('Room to swing 40 m')).toBeOnTheScreen();
   });
 
   test('asks for confirmation when the moved circle excludes the boat', async () => {
     const phone = await openSetWatch();
     await tapChart(5, 60);
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByRole('heading', { name: 'The boat is outside this circle' })).toBeOnTheScreen();
     expect(listWatches(phone)).toEqual([]);
 
-    await press('Start anyway');
+    await pressControl('Start anyway');
     expect(listWatches(phone)).toHaveLength(1);
   });
 
   test('uses a boat length that was changed on the screen', async () => {
     const phone = await openSetWatch();
-    await press('Boat 10 m');
+    await pressControl('Boat 10 m');
     await typeText('Boat length', '12,5');
-    await press('Save');
-    await press('Start');
+    await pressControl('Save');
+    await pressControl('Start');
     expect(listWatches(phone)).toMatchObject([{ boatLengthM: 12.5 }]);
   });
 });
@@ -82,21 +82,21 @@ describe('Classic mode', () => {
   test.each(['12,5', '12.5', ' 12, 5 ', '１２．５'])('reads the depth "%s" as 12.5 m', async (depth) => {
     const phone = await openClassic();
     await fillClassic({ depth });
-    await press('Start');
+    await pressControl('Start');
     expect(listWatches(phone)).toMatchObject([{ depthM: 12.5 }]);
   });
 
   test('names the allowed range and keeps what was typed', async () => {
     await openClassic();
     await fillClassic({ chain: '250' });
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByRole('alert')).toHaveTextContent('Chain must be from 1 to 200 m.');
     expect(screen.getByLabelText('Chain')).toHaveDisplayValue('250');
   });
 
   test('names each empty field when Start is pressed', async () => {
     await openClassic();
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getAllByRole('alert')).toHaveLength(3);
   });
 
@@ -115,36 +115,36 @@ describe('Classic mode', () => {
   test('stores lengths typed in feet as metres', async () => {
     const phone = await openClassic({ settings: { units: 'feet' } });
     await fillClassic({ chain: '100' });
-    await press('Start');
+    await pressControl('Start');
     expect(listWatches(phone)[0].chainM).toBeCloseTo(30.48);
   });
 
   test('converts a magnetic bearing to true', async () => {
     const phone = await openClassic();
     await fillClassic();
-    await press('Bearing: true or magnetic: True');
-    await press('Start');
+    await pressControl('Bearing: true or magnetic: True');
+    await pressControl('Start');
     expect(computeVariationDeg(CENTRE)).toBeGreaterThan(3);
     expect(listWatches(phone)[0].bearingDeg).toBeCloseTo(90 + computeVariationDeg(CENTRE));
   });
 
   test('takes the bearing from the compass', async () => {
     await openClassic();
-    await press('Point the phone at the anchor');
-    await press('Use this bearing');
+    await pressControl('Point the phone at the anchor');
+    await pressControl('Use this bearing');
     expect(screen.getByLabelText('Bearing')).toHaveDisplayValue('315');
   });
 
   test('labels the compass bearing as magnetic when the phone knows no true heading', async () => {
     await openClassic({ phoneState: { heading: { trueDeg: null, magneticDeg: 200, isCalibrated: true } } });
-    await press('Point the phone at the anchor');
-    await press('Use this bearing');
+    await pressControl('Point the phone at the anchor');
+    await pressControl('Use this bearing');
     expect(screen.getByRole('button', { name: 'Bearing: true or magnetic: Magnetic' })).toBeOnTheScreen();
   });
 
   test('refuses the bearing of an uncalibrated compass', async () => {
     await openClassic({ phoneState: { heading: { trueDeg: 10, magneticDeg: 5, isCalibrated: false } } });
-    await press('Point the phone at the anchor');
+    await pressControl('Point the phone at the anchor');
     expect(screen.getByText(/needs calibrating/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Use this bearing' })).toBeDisabled();
   });
@@ -152,7 +152,7 @@ describe('Classic mode', () => {
   test('says so when the phone has no compass', async () => {
     silenceConsole('warn');
     await openClassic({ phoneState: { heading: null } });
-    await press('Point the phone at the anchor');
+    await pressControl('Point the phone at the anchor');
     expect(screen.getByText(/gives no compass reading/)).toBeOnTheScreen();
   });
 });
@@ -177,7 +177,7 @@ describe('Start', () => {
 
   test('is blocked without background location, with an explanation', async () => {
     const phone = await openSetWatch({ phoneState: { access: { ...FULL_ACCESS, background: 'blocked' } } });
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByRole('heading', { name: 'Allow location all the time' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
     expect(listWatches(phone)).toEqual([]);
@@ -185,26 +185,26 @@ describe('Start', () => {
 
   test('works once background location is granted at the prompt', async () => {
     const phone = await openSetWatch({ phoneState: { access: { ...FULL_ACCESS, background: 'askable' } } });
-    await press('Start');
-    await press('Allow location');
-    await press('Start');
+    await pressControl('Start');
+    await pressControl('Allow location');
+    await pressControl('Start');
     expect(listWatches(phone)).toHaveLength(1);
   });
 
   test('needs an explicit confirmation on a muted phone', async () => {
     const phone = await openSetWatch({ phoneState: { isMuted: true } });
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByRole('heading', { name: 'Will it wake you?' })).toBeOnTheScreen();
     expect(listWatches(phone)).toEqual([]);
 
-    await press('Start anyway');
+    await pressControl('Start anyway');
     expect(listWatches(phone)).toHaveLength(1);
   });
 
   test('says that no watch started when the disk is full', async () => {
     silenceConsole('error');
     const phone = await openSetWatch({ phoneState: { storageFault: 'write' } });
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByText(/The watch did not start/)).toBeOnTheScreen();
     expect(phone.fixSource.isUpdatingInBackground()).toBe(false);
   });

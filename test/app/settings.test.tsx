@@ -2,25 +2,25 @@ import { screen } from '@testing-library/react-native';
 
 import { PALETTES } from '../../src/theme/palettes';
 import { listPresented } from '../support/phoneQueries';
-import { feedFixes, launchApp, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { feedFixes, launchApp, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
 import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 async function openSettings(options = {}) {
   const phone = await openApp(options);
-  await press('Settings');
+  await pressControl('Settings');
   return phone;
 }
 
 async function openSettingsDuringWatch() {
   const phone = await openAppWithWatch();
-  await press('More');
-  await press('Settings');
+  await pressControl('More');
+  await pressControl('Settings');
   return phone;
 }
 
 async function switchToGerman() {
-  await press(/^Language/);
-  await press('Deutsch', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('Deutsch', 'radio');
 }
 
 const getStoredSettings = (phone) => phone.sqlite.selectRows('SELECT * FROM Settings')[0];
@@ -29,9 +29,9 @@ describe('language', () => {
   test('acceptance check 12: choosing German switches the interface', async () => {
     await openSettings();
     await switchToGerman();
-    await press('Fertig');
+    await pressControl('Fertig');
     expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
-    await press('Zurück');
+    await pressControl('Zurück');
     expect(screen.getByRole('button', { name: /Ankerwache/ })).toBeOnTheScreen();
   });
 
@@ -58,34 +58,34 @@ describe('language', () => {
 });
 
 describe('a running watch', () => {
-  test('takes a new fix count at once', async () => {
+  test('applies a new fix count at once', async () => {
     const phone = await openSettingsDuringWatch();
-    await press('Decrease Positions outside before the alarm');
+    await pressControl('Decrease Positions outside before the alarm');
     await feedFixes(phone, 4, OUTSIDE_M);
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 
-  test('takes a new boat length at once', async () => {
+  test('applies a new boat length at once', async () => {
     const phone = await openSettingsDuringWatch();
-    await press(/^Boat length/);
+    await pressControl(/^Boat length/);
     await typeText('Boat length', '20');
-    await press('Save');
-    await press('Back');
+    await pressControl('Save');
+    await pressControl('Back');
     expect(screen.getByText('Alarm at 55 m')).toBeOnTheScreen();
     expect(phone.sqlite.selectRows('SELECT boatLengthM FROM Watch')).toEqual([{ boatLengthM: 20 }]);
   });
 
   test('repeats the approach warning when asked to', async () => {
     const phone = await openSettingsDuringWatch();
-    await press('Repeat the early warning', 'switch');
+    await pressControl('Repeat the early warning', 'switch');
     await feedFixes(phone, 3, 35);
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 
   test('shows feet on the screen and in the notification', async () => {
     const phone = await openSettingsDuringWatch();
-    await press('Feet', 'radio');
-    await press('Back');
+    await pressControl('Feet', 'radio');
+    await pressControl('Back');
     await feedFixes(phone, 1, INSIDE_M);
     expect(screen.getByLabelText('Room left 131 ft')).toBeOnTheScreen();
     expect(listPresented(phone, 'status')[0].title).toBe('Room left 131\u00a0ft');
@@ -94,24 +94,24 @@ describe('a running watch', () => {
 
 test('saving an untouched length in feet leaves the stored metres unchanged', async () => {
   const phone = await openSettings();
-  await press('Feet', 'radio');
-  await press(/^Boat length/);
+  await pressControl('Feet', 'radio');
+  await pressControl(/^Boat length/);
   expect(screen.getByLabelText('Boat length')).toHaveDisplayValue('32.8');
-  await press('Save');
+  await pressControl('Save');
   expect(getStoredSettings(phone).boatLengthM).toBe(10);
 });
 
 test('the approach threshold stops at its upper limit', async () => {
   await openSettings({ settings: { approachPct: 90 } });
-  await press('Increase Early warning');
+  await pressControl('Increase Early warning');
   expect(screen.getByText('95%')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Increase Early warning' })).toBeDisabled();
 });
 
 test('choosing a sound previews and stores it', async () => {
   const phone = await openSettings();
-  await press(/^Alarm sound/);
-  await press('Horn', 'radio');
+  await pressControl(/^Alarm sound/);
+  await pressControl('Horn', 'radio');
   expect(phone.soundPlayer.playedOnceIds).toEqual(['horn']);
   expect(getStoredSettings(phone).soundId).toBe('horn');
 });
@@ -126,20 +126,20 @@ test.each([
 
 test('night mode is one tap from the chart', async () => {
   await openApp();
-  await press('Turn on night mode');
+  await pressControl('Turn on night mode');
   expect(screen.getByTestId('chart')).toHaveStyle({ backgroundColor: PALETTES.night.water });
 });
 
 test('About states that the app does not replace seamanship', async () => {
   await openSettings();
-  await press('About Swingroom');
+  await pressControl('About Swingroom');
   expect(screen.getByText(/supplements seamanship and a human anchor watch/)).toBeOnTheScreen();
 });
 
 test('the licence list names every dependency', async () => {
   await openSettings();
-  await press('About Swingroom');
-  await press('Open-source licences');
+  await pressControl('About Swingroom');
+  await pressControl('Open-source licences');
   const missingNames = Object.keys(jest.requireActual('../../package.json').dependencies).filter(
     (name) => !screen.queryByText(name),
   );

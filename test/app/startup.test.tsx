@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
-import { feedFixes, launchApp, openApp, openAppWithWatch, press, typeText } from '../support/renderApp';
+import { feedFixes, launchApp, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { createTestPhone, createWatchingPhone } from '../support/testPhone';
 import { OUTSIDE_M } from '../support/watchConstants';
@@ -18,9 +18,9 @@ describe('the first run', () => {
     return phone;
   }
 
-  async function goToPermissions() {
-    await press('I understand');
-    await press('Continue');
+  async function openPermissionsStep() {
+    await pressControl('I understand');
+    await pressControl('Continue');
   }
 
   test('begins with the seamanship statement', async () => {
@@ -30,10 +30,10 @@ describe('the first run', () => {
 
   test('stores the boat length in the chosen units', async () => {
     const phone = await openFirstRun();
-    await press('I understand');
-    await press('Feet', 'radio');
+    await pressControl('I understand');
+    await pressControl('Feet', 'radio');
     await typeText('Boat length', '40');
-    await press('Continue');
+    await pressControl('Continue');
     expect(phone.sqlite.selectRows('SELECT units, boatLengthM FROM Settings')).toEqual([
       { units: 'feet', boatLengthM: 12.192 },
     ]);
@@ -41,26 +41,26 @@ describe('the first run', () => {
 
   test('asks for foreground location, then for background location', async () => {
     const phone = await openFirstRun();
-    await goToPermissions();
-    await press('Allow: Precise location, all the time');
-    await press('Allow: Allow location all the time');
+    await openPermissionsStep();
+    await pressControl('Allow: Precise location, all the time');
+    await pressControl('Allow: Allow location all the time');
     expect(phone.state.getState().access).toEqual(FULL_ACCESS);
   });
 
   test('ends with a test of the alarm', async () => {
     const phone = await openFirstRun();
-    await goToPermissions();
-    await press('Continue');
-    await press('Test alarm');
+    await openPermissionsStep();
+    await pressControl('Continue');
+    await pressControl('Test alarm');
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 
   test('leads to the Map and a way to the system settings when location is refused', async () => {
     await openFirstRun('blocked');
-    await goToPermissions();
-    await press('Allow: Precise location, all the time');
-    await press('Continue');
-    await press('Go to the chart');
+    await openPermissionsStep();
+    await pressControl('Allow: Precise location, all the time');
+    await pressControl('Continue');
+    await pressControl('Go to the chart');
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 });
@@ -84,13 +84,13 @@ describe('a database that does not open', () => {
   test('returns to the running watch when a retry succeeds', async () => {
     const phone = await openFailureScreen();
     phone.state.setState({ storageFault: 'none' });
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByLabelText('Room left 50 m')).toBeOnTheScreen();
   });
 
   test('lets the user stop the watchdog', async () => {
     const phone = await openFailureScreen();
-    await press('Stop all alarms');
+    await pressControl('Stop all alarms');
     expect(phone.notifier.listScheduled()).toEqual([]);
   });
 
@@ -107,8 +107,8 @@ describe('a crash of the screens', () => {
   async function crashAboutScreen(phone) {
     silenceConsole('error');
     phone.state.setState({ isAppVersionUnreadable: true });
-    await press('Settings');
-    await press('About Swingroom');
+    await pressControl('Settings');
+    await pressControl('About Swingroom');
   }
 
   test('says that no watch is running', async () => {
@@ -118,18 +118,18 @@ describe('a crash of the screens', () => {
 
   test('says that the watch is still running', async () => {
     const phone = await openAppWithWatch();
-    await press('More');
+    await pressControl('More');
     await crashAboutScreen(phone);
     expect(screen.getByText(/The anchor watch is still running/)).toBeOnTheScreen();
   });
 
   test('still sounds an alarm and lets the user silence it', async () => {
     const phone = await openAppWithWatch();
-    await press('More');
+    await pressControl('More');
     await crashAboutScreen(phone);
     await feedFixes(phone, 5, OUTSIDE_M);
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
-    await press("I'm on it");
+    await pressControl("I'm on it");
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
 });

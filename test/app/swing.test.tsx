@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { simulateNight } from '../../dev/simulator/simulateNight';
 import { computeDestination, computeDistanceM, projectToLatLon } from '../../src/lib/geo/geodesy';
-import { feedFixes, flushUpdates, openApp, openAppWithWatch, press, slide } from '../support/renderApp';
+import { feedFixes, flushUpdates, openApp, openAppWithWatch, pressControl, setSliderValue } from '../support/renderApp';
 import { CENTRE, OUTSIDE_M } from '../support/watchConstants';
 
 const ANCHOR = computeDestination(CENTRE, 12, 315);
@@ -25,12 +25,12 @@ describe('the centre offer', () => {
     const phone = await openOffer();
     expect(screen.getByRole('heading', { name: 'Your anchor seems to lie 12 m away' })).toBeOnTheScreen();
 
-    await press('Keep current');
+    await pressControl('Keep current');
     expect(computeDistanceM(getCentre(phone), CENTRE)).toBeCloseTo(0);
     expect(screen.getByText('The swing puts the anchor 12 m NW of the centre')).toBeOnTheScreen();
   });
 
-  test('names the room gained and lost', async () => {
+  test('shows the increase and the decrease of the alarm margin', async () => {
     await openOffer();
     expect(screen.getByLabelText('Room to the NW +12 m')).toBeOnTheScreen();
     expect(screen.getByLabelText('Room to the SE −12 m')).toBeOnTheScreen();
@@ -43,15 +43,15 @@ describe('the centre offer', () => {
 
   test('moves the centre when accepted', async () => {
     const phone = await openOffer();
-    await press('Accept');
+    await pressControl('Accept');
     expect(computeDistanceM(getCentre(phone), ANCHOR)).toBeLessThan(0.5);
   });
 
   test('can be undone after it was accepted', async () => {
     const phone = await openOffer();
-    await press('Accept');
-    await press('More');
-    await press('Undo the last change');
+    await pressControl('Accept');
+    await pressControl('More');
+    await pressControl('Undo the last change');
     expect(computeDistanceM(getCentre(phone), CENTRE)).toBeCloseTo(0);
   });
 
@@ -61,7 +61,7 @@ describe('the centre offer', () => {
     expect(screen.getByText(/would lie outside the moved circle/)).toBeOnTheScreen();
   });
 
-  test('gives way to an alarm', async () => {
+  test('is hidden during an alarm', async () => {
     const phone = await openOffer();
     await feedFixes(phone, 5, OUTSIDE_M);
     expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
@@ -79,9 +79,9 @@ test('the creep alarm says how far, which way and over how long', async () => {
     durationS: 4 * 3600,
   });
   const phone = await openApp();
-  await press('Set anchor watch');
-  await slide('Room to swing', 300);
-  await press('Start');
+  await pressControl('Set anchor watch');
+  await setSliderValue('Room to swing', 300);
+  await pressControl('Start');
 
   await act(async () => {
     for (const fix of night.fixes) {

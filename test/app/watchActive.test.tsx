@@ -5,10 +5,10 @@ import {
   feedFixes,
   openAppWithWatch,
   panChart,
-  press,
+  pressControl,
   pressTwice,
   returnToForeground,
-  slide,
+  setSliderValue,
   tapChart,
   waitSeconds,
 } from '../support/renderApp';
@@ -18,7 +18,7 @@ import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 const getCentreOffsetM = (phone) => computeDistanceM(phone.getWatch().circle.centre, CENTRE);
 
 describe('instruments', () => {
-  test('show the room left, the distance and the bearing to the anchor', async () => {
+  test('show the alarm margin, the distance and the bearing to the anchor', async () => {
     const phone = await openAppWithWatch();
     await feedFixes(phone, 1, 20);
     expect(screen.getByLabelText('Room left 30 m')).toBeOnTheScreen();
@@ -26,7 +26,7 @@ describe('instruments', () => {
     expect(screen.getByLabelText('Bearing 270° T')).toBeOnTheScreen();
   });
 
-  test('never look safe with a stale position', async () => {
+  test('show no safe state with a stale position', async () => {
     const phone = await openAppWithWatch();
     await waitSeconds(phone, 20);
     expect(screen.getByText('Position is 20 s old')).toBeOnTheScreen();
@@ -74,25 +74,25 @@ describe('readiness', () => {
     const phone = await openAppWithWatch();
     phone.state.setState(phoneState);
     await returnToForeground();
-    await press('1 thing to check');
-    await press(`Fix: ${title}`);
-    await press('Done');
+    await pressControl('1 thing to check');
+    await pressControl(`Fix: ${title}`);
+    await pressControl('Done');
     expect(screen.getByText('Ready for the night')).toBeOnTheScreen();
   });
 
   test('tests the alarm on both sound paths', async () => {
     const phone = await openAppWithWatch();
-    await press('Ready for the night');
-    await press('Test alarm');
+    await pressControl('Ready for the night');
+    await pressControl('Test alarm');
     expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
     expect(phone.soundedNotifications).toMatchObject([{ title: 'Test alarm', sound: 'siren' }]);
   });
 
   test('ends the test alarm when the sheet closes', async () => {
     const phone = await openAppWithWatch();
-    await press('Ready for the night');
-    await press('Test alarm');
-    await press('Done');
+    await pressControl('Ready for the night');
+    await pressControl('Test alarm');
+    await pressControl('Done');
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
 });
@@ -100,7 +100,7 @@ describe('readiness', () => {
 describe('Pause', () => {
   test('says that alarms are off, and for how long', async () => {
     const phone = await openAppWithWatch();
-    await press('Pause');
+    await pressControl('Pause');
     await feedFixes(phone, 6, OUTSIDE_M);
     expect(screen.getByText('Alarms are off. The watch resumes in 29:30.')).toBeOnTheScreen();
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
@@ -108,8 +108,8 @@ describe('Pause', () => {
 
   test('ends with Resume', async () => {
     await openAppWithWatch();
-    await press('Pause');
-    await press('Resume');
+    await pressControl('Pause');
+    await pressControl('Resume');
     expect(screen.getByText(/^Watching/)).toBeOnTheScreen();
   });
 });
@@ -117,14 +117,14 @@ describe('Pause', () => {
 describe('Stop', () => {
   test('keeps the watch unless it is confirmed', async () => {
     const phone = await openAppWithWatch();
-    await press('Stop');
-    await press('Keep watching');
+    await pressControl('Stop');
+    await pressControl('Keep watching');
     expect(phone.getWatch()).not.toBeNull();
   });
 
   test('ends the watch once when confirmed twice', async () => {
     const phone = await openAppWithWatch();
-    await press('Stop');
+    await pressControl('Stop');
     await pressTwice('Stop watch');
     expect(screen.getByRole('button', { name: 'Set anchor watch' })).toBeOnTheScreen();
     expect(phone.sqlite.selectRows("SELECT * FROM WatchChange WHERE kind = 'ended'")).toHaveLength(1);
@@ -134,8 +134,8 @@ describe('Stop', () => {
 describe('editing the circle', () => {
   test('keeps the old circle armed during the preview', async () => {
     const phone = await openAppWithWatch();
-    await press('Edit radius');
-    await slide('Room to swing', 100);
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 100);
     await feedFixes(phone, 5, OUTSIDE_M);
     expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
   });
@@ -143,24 +143,24 @@ describe('editing the circle', () => {
   test('applies a new radius and keeps the track', async () => {
     const phone = await openAppWithWatch();
     await feedFixes(phone, 3, INSIDE_M);
-    await press('Edit radius');
-    await slide('Room to swing', 70);
-    await press('Apply');
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 70);
+    await pressControl('Apply');
     expect(screen.getByLabelText('Room left 70 m')).toBeOnTheScreen();
     expect(phone.getServices().stores.watch.getState().track.recent).toHaveLength(4);
   });
 
   test('moves the centre', async () => {
     const phone = await openAppWithWatch();
-    await press('Edit radius');
+    await pressControl('Edit radius');
     await tapChart(150, 284);
-    await press('Apply');
+    await pressControl('Apply');
     expect(getCentreOffsetM(phone)).toBeGreaterThan(10);
   });
 
   test('does not move the anchor when the chart is panned', async () => {
     await openAppWithWatch();
-    await press('Edit radius');
+    await pressControl('Edit radius');
     await panChart(80, 40);
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
@@ -168,21 +168,21 @@ describe('editing the circle', () => {
   test('asks for confirmation if the boat would lie outside', async () => {
     const phone = await openAppWithWatch();
     await feedFixes(phone, 1, 25);
-    await press('Edit radius');
-    await slide('Room to swing', 15);
-    await press('Apply');
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 15);
+    await pressControl('Apply');
     expect(phone.getWatch().circle.radiusM).toBe(40);
 
-    await press('Apply anyway');
+    await pressControl('Apply anyway');
     expect(phone.getWatch().circle.radiusM).toBe(15);
   });
 
   test('can be undone', async () => {
     const phone = await openAppWithWatch();
-    await press('Edit radius');
-    await slide('Room to swing', 70);
-    await press('Apply');
-    await press('Undo');
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 70);
+    await pressControl('Apply');
+    await pressControl('Undo');
     expect(phone.getWatch().circle.radiusM).toBe(40);
   });
 });
@@ -190,8 +190,8 @@ describe('editing the circle', () => {
 describe('Weigh anchor', () => {
   async function startWeighing() {
     const phone = await openAppWithWatch();
-    await press('Stop');
-    await press('Weigh anchor');
+    await pressControl('Stop');
+    await pressControl('Weigh anchor');
     return phone;
   }
 
@@ -205,8 +205,8 @@ describe('Weigh anchor', () => {
 
   test('opens the log entry for a place name when finished', async () => {
     const phone = await startWeighing();
-    await press('Anchor is up');
-    await press('Stop watch');
+    await pressControl('Anchor is up');
+    await pressControl('Stop watch');
     expect(phone.getWatch()).toBeNull();
     expect(await screen.findByLabelText('Place name')).toBeOnTheScreen();
   });

@@ -35,13 +35,13 @@ export async function openApp({ settings = {}, phoneState = {}, hasFix = true, c
 /** Opens the app and starts a 40 m Simple watch as a user would. */
 export async function openAppWithWatch(options = {}) {
   const phone = await openApp(options);
-  await press('Set anchor watch');
-  await slide('Room to swing', 40);
-  await press('Start');
+  await pressControl('Set anchor watch');
+  await setSliderValue('Room to swing', 40);
+  await pressControl('Start');
   return phone;
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
@@ -56,7 +56,7 @@ export async function pressTwice(name) {
   await flushUpdates();
 }
 
-export async function slide(name, value) {
+export async function setSliderValue(name, value) {
   fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await flushUpdates();
 }

@@ -98,7 +98,7 @@ describe('moving the centre', () => {
     expect(computeDistanceM(onMoveCentre.mock.lastCall[0], expected)).toBeLessThan(0.01);
   });
 
-  test('holds the camera still during a drag', async () => {
+  test('keeps the camera fixed during a drag', async () => {
     const { view, getProps } = createRecordingView();
     const update = renderChart({ view, onMoveCentre: jest.fn() });
     const { targetCamera } = getProps();

@@ -43,7 +43,7 @@ describe('fitCamera', () => {
     expect(computeMetresPerPixel(fitScene({ boat: createBoat(0, 0) })) * VIEWPORT.width).toBeCloseTo(400, -2);
   });
 
-  test('frames anchorages on both sides of the antimeridian the short way round', () => {
+  test('frames anchorages on both sides of the antimeridian with the smaller longitude span', () => {
     const anchorages = [179, -179].map((lon) => ({ id: String(lon), position: { lat: -17, lon } }));
     expect(Math.abs(fitScene({ anchorages }).centre.lon)).toBeCloseTo(180, 1);
   });
@@ -66,7 +66,7 @@ describe('updateCameraFit', () => {
 
   test.each([
     ['the radius shrinks', changeScene({ circle: { centre: CENTRE, radiusM: 35 }, alarmRadiusM: 45 })],
-    ['the ring outgrows the view', changeScene({ alarmRadiusM: 80 })],
+    ['the ring exceeds the viewport', changeScene({ alarmRadiusM: 80 })],
     ['the boat leaves the view', changeScene({ boat: createBoat(75, 0) })],
     ['the chart is resized', { ...input, viewport: { ...VIEWPORT, height: 400 } }],
   ])('refits when %s', (_name, nextInput) => {
@@ -80,11 +80,11 @@ describe('updateCameraFit', () => {
   test.each([
     ['a fit request', { ...input, fitRequestCount: 1 }],
     ['an alarm', changeScene({ isAlarming: true })],
-  ])('takes the camera back from the user on %s', (_name, nextInput) => {
+  ])('clears isOverridden on %s', (_name, nextInput) => {
     expect(updateCameraFit(overriddenFit, nextInput).isOverridden).toBe(false);
   });
 
-  test('settles when the anchorages do not fit at any zoom', () => {
+  test('does not refit repeatedly when the anchorages do not fit at any zoom', () => {
     const anchorages = [0, 170, -170].map((lon) => ({ id: String(lon), position: { lat: 0, lon } }));
     const worldInput = { ...input, scene: { anchorages } };
     const worldFit = updateCameraFit(null, worldInput);
@@ -93,7 +93,7 @@ describe('updateCameraFit', () => {
 });
 
 describe('scaleCamera', () => {
-  test('keeps the position under the fingers in place', () => {
+  test('keeps the position at the pinch focus fixed', () => {
     const camera = { centre: CENTRE, zoom: 18 };
     const focus = { x: 80, y: -120 };
     const distanceM = computeDistanceM(

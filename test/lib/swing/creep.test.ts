@@ -13,8 +13,8 @@ import {
   getErrorM,
 } from './tracks';
 
-const yaw = createOscillation(24, 3);
-const swing = createOscillation(150, 10);
+const getYawAngleDeg = createOscillation(24, 3);
+const getSwingAngleDeg = createOscillation(150, 10);
 
 /** The anchor moves east, which is downwind. */
 const createSlip = (distanceM, startMinute, durationMinutes) => (minute) => ({
@@ -26,44 +26,47 @@ const listCreeps = (motion, endMinute) => analyseTrack(addNoise(createTrack(moti
 
 describe('in steady wind', () => {
   test.each([8, 15, 25])('detects a creep of %d m/h within 20 m', (speedMh) => {
-    const [creep] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(5 * speedMh, 60, 300) }, 360);
+    const [creep] = listCreeps({ getAngleDeg: getYawAngleDeg, getAnchor: createSlip(5 * speedMh, 60, 300) }, 360);
     expect(((creep.minute - 60) * speedMh) / 60).toBeLessThan(20);
   });
 
   test('reports the direction and speed of the creep', () => {
-    const [{ from, to, durationMs }] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(60, 0, 240) }, 240);
+    const [{ from, to, durationMs }] = listCreeps(
+      { getAngleDeg: getYawAngleDeg, getAnchor: createSlip(60, 0, 240) },
+      240,
+    );
     expect(to.y - from.y).toBeCloseTo(0, 0);
     expect((to.x - from.x) / (durationMs / 3_600_000)).toBeCloseTo(15, 0);
   });
 
   test('does not detect again after the anchor has stopped', () => {
-    expect(listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(16, 60, 60) }, 420)).toHaveLength(1);
+    expect(listCreeps({ getAngleDeg: getYawAngleDeg, getAnchor: createSlip(16, 60, 60) }, 420)).toHaveLength(1);
   });
 
   test('detects again after further displacement of the same size', () => {
-    const [first, second] = listCreeps({ getAngleDeg: yaw, getAnchor: createSlip(60, 60, 240) }, 300);
+    const [first, second] = listCreeps({ getAngleDeg: getYawAngleDeg, getAnchor: createSlip(60, 60, 240) }, 300);
     expect(((second.minute - first.minute) * 15) / 60).toBeGreaterThan(computePlaneDistanceM(first.from, first.to));
   });
 
   test('ignores one step along the rode', () => {
     const getRadiusM = (minute) => 30 + 15 * computeRamp(minute, 120, 3);
-    expect(listCreeps({ getAngleDeg: yaw, getRadiusM }, 360)).toEqual([]);
+    expect(listCreeps({ getAngleDeg: getYawAngleDeg, getRadiusM }, 360)).toEqual([]);
   });
 
   test('ignores a swing to the opposite side', () => {
-    const turn = createSweep(180, 25, 120);
-    expect(listCreeps({ getAngleDeg: (minute) => turn(minute) + yaw(minute) }, 360)).toEqual([]);
+    const getTurnAngleDeg = createSweep(180, 25, 120);
+    expect(listCreeps({ getAngleDeg: (minute) => getTurnAngleDeg(minute) + getYawAngleDeg(minute) }, 360)).toEqual([]);
   });
 
   test('ignores a chain that straightens as the yaw grows', () => {
     const getLoad = (minute) => computeRamp(minute, 60, 90);
-    const getAngleDeg = (minute) => yaw(minute) * (0.5 + getLoad(minute));
+    const getAngleDeg = (minute) => getYawAngleDeg(minute) * (0.5 + getLoad(minute));
     expect(listCreeps({ getAngleDeg, getRadiusM: (minute) => 25 + 15 * getLoad(minute) }, 300)).toEqual([]);
   });
 
   test('ignores a return to an earlier position', () => {
     const getRadiusM = (minute) => 60 - 15 * computeRamp(minute, 30, 2) + 15 * computeRamp(minute, 240, 60);
-    expect(listCreeps({ getAngleDeg: yaw, getRadiusM }, 420)).toEqual([]);
+    expect(listCreeps({ getAngleDeg: getYawAngleDeg, getRadiusM }, 420)).toEqual([]);
   });
 
   test('ignores the drift of a position with no yaw', () => {
@@ -71,29 +74,31 @@ describe('in steady wind', () => {
   });
 
   test('ignores a change of side during a gap', () => {
-    const track = createTrack({ getAngleDeg: (minute) => yaw(minute) + (minute > 200 ? 180 : 0) });
+    const track = createTrack({ getAngleDeg: (minute) => getYawAngleDeg(minute) + (minute > 200 ? 180 : 0) });
     expect(analyseTrack((minute) => (minute <= 60 || minute > 660 ? track(minute) : null), 780).creeps).toEqual([]);
   });
 });
 
 describe('while swinging', () => {
   test('detects a single slip of 8 m once', () => {
-    expect(listCreeps({ getAngleDeg: swing, getAnchor: createSlip(8, 60, 1) }, 300)).toHaveLength(1);
+    expect(listCreeps({ getAngleDeg: getSwingAngleDeg, getAnchor: createSlip(8, 60, 1) }, 300)).toHaveLength(1);
   });
 
   test('ignores a displacement below 5 m', () => {
-    expect(listCreeps({ getAngleDeg: swing, getAnchor: createSlip(4, 60, 1) }, 300)).toEqual([]);
+    expect(listCreeps({ getAngleDeg: getSwingAngleDeg, getAnchor: createSlip(4, 60, 1) }, 300)).toEqual([]);
   });
 
   test('ignores a shift of the centre that a change of radius explains', () => {
     const getRadiusM = (minute) => 30 + 8 * computeRamp(minute, 60, 1);
-    expect(listCreeps({ getAngleDeg: swing, getRadiusM, getAnchor: createSlip(-8, 60, 1) }, 300)).toEqual([]);
+    expect(listCreeps({ getAngleDeg: getSwingAngleDeg, getRadiusM, getAnchor: createSlip(-8, 60, 1) }, 300)).toEqual(
+      [],
+    );
   });
 });
 
 describe.each([
-  ['yawing', yaw],
-  ['swinging', swing],
+  ['yawing', getYawAngleDeg],
+  ['swinging', getSwingAngleDeg],
 ])('after a restart of a %s boat', (_name, getAngleDeg) => {
   function analyseWithMoreChain(startMinute) {
     const getRadiusM = (minute) => 30 + 20 * computeRamp(minute, startMinute, 4);

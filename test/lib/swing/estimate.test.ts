@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { analyseSwing, createSwingHistory } from '../../../src/lib/swing/analyseSwing';
 import { addNoise, analyseTrack, computeRamp, createOscillation, createSweep, createTrack, getErrorM } from './tracks';
 
-const wideSwing = createTrack({ getAngleDeg: createOscillation(140, 10) });
+const getWideSwingPoint = createTrack({ getAngleDeg: createOscillation(140, 10) });
 
 function expectAccurateOffers({ offers }, maxErrorM = 1) {
   expect(offers.length).toBeGreaterThan(0);
@@ -11,7 +11,7 @@ function expectAccurateOffers({ offers }, maxErrorM = 1) {
 
 describe('validity', () => {
   test('gives the first estimate after 30 minutes', () => {
-    expect(analyseTrack(wideSwing, 40).estimates[0].minute).toBe(30);
+    expect(analyseTrack(getWideSwingPoint, 40).estimates[0].minute).toBe(30);
   });
 
   test('gives no estimate for a sweep below 90°', () => {
@@ -39,24 +39,26 @@ describe('validity', () => {
   });
 
   test('gives no estimate for a radius well below the scope', () => {
-    expect(analyseTrack(wideSwing, 60, { scopeM: 50 }).estimates).toEqual([]);
+    expect(analyseTrack(getWideSwingPoint, 60, { scopeM: 50 }).estimates).toEqual([]);
   });
 
   test('gives an estimate for a radius equal to the scope', () => {
-    expectAccurateOffers(analyseTrack(wideSwing, 60, { scopeM: 35 }));
+    expectAccurateOffers(analyseTrack(getWideSwingPoint, 60, { scopeM: 35 }));
   });
 
   test('gives no estimate after the yaw has faded', () => {
-    const yaw = createOscillation(30, 3);
-    const drift = createSweep(150, 50, 70);
-    const track = createTrack({ getAngleDeg: (minute) => drift(minute) + (minute < 60 ? yaw(minute) : 0) });
+    const getYawAngleDeg = createOscillation(30, 3);
+    const getDriftAngleDeg = createSweep(150, 50, 70);
+    const track = createTrack({
+      getAngleDeg: (minute) => getDriftAngleDeg(minute) + (minute < 60 ? getYawAngleDeg(minute) : 0),
+    });
     expect(analyseTrack(track, 120).estimates).toEqual([]);
   });
 
   test('does not offer a circle that the earlier track lies outside', () => {
     const track = (minute) => {
       if (minute <= 60) return { x: 50, y: 0 };
-      return minute > 120 ? wideSwing(minute) : null;
+      return minute > 120 ? getWideSwingPoint(minute) : null;
     };
     expect(analyseTrack(track, 150).estimates.at(-1)).toMatchObject({ minute: 150, isOfferable: false });
   });
@@ -67,16 +69,16 @@ describe('validity', () => {
   });
 
   test('ignores multipath spikes of 20 s', () => {
-    const track = (minute) => (minute % 7 < 0.3 ? { x: 70, y: 40 } : wideSwing(minute));
+    const track = (minute) => (minute % 7 < 0.3 ? { x: 70, y: 40 } : getWideSwingPoint(minute));
     expectAccurateOffers(analyseTrack(track, 60));
   });
 });
 
 describe('slow swing', () => {
-  const tidalSwing = createTrack({ getAngleDeg: createSweep(180, 360) });
+  const getTidalSwingPoint = createTrack({ getAngleDeg: createSweep(180, 360) });
 
   test('locates the anchor from a swing of six hours', () => {
-    expectAccurateOffers(analyseTrack(addNoise(tidalSwing, 1), 360));
+    expectAccurateOffers(analyseTrack(addNoise(getTidalSwingPoint, 1), 360));
   });
 
   test('locates the anchor if the watch starts above it', () => {
@@ -106,11 +108,13 @@ describe('degenerate input', () => {
   });
 
   test('locates the anchor across long gaps', () => {
-    expectAccurateOffers(analyseTrack((minute) => (minute % 200 <= 20 ? wideSwing(minute) : null), 620));
+    expectAccurateOffers(analyseTrack((minute) => (minute % 200 <= 20 ? getWideSwingPoint(minute) : null), 620));
   });
 
   test('gives no estimate during a gap', () => {
-    expect(analyseTrack((minute) => (minute <= 40 ? wideSwing(minute) : null), 120).estimates.at(-1).minute).toBe(40);
+    expect(
+      analyseTrack((minute) => (minute <= 40 ? getWideSwingPoint(minute) : null), 120).estimates.at(-1).minute,
+    ).toBe(40);
   });
 
   test('locates the anchor from one fix a minute', () => {
@@ -141,12 +145,12 @@ describe('degenerate input', () => {
 
 describe('history', () => {
   test('stays below 40 KB on the seventh day', () => {
-    const { history } = analyseTrack(addNoise(wideSwing, 1), 7 * 24 * 60, { intervalS: 20 });
+    const { history } = analyseTrack(addNoise(getWideSwingPoint, 1), 7 * 24 * 60, { intervalS: 20 });
     expect(JSON.stringify(history).length).toBeLessThan(40_000);
   });
 
   test('is unchanged by a JSON round trip', () => {
-    const { history } = analyseTrack(addNoise(wideSwing, 1), 60);
+    const { history } = analyseTrack(addNoise(getWideSwingPoint, 1), 60);
     expect(JSON.parse(JSON.stringify(history))).toStrictEqual(history);
   });
 });

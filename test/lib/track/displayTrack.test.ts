@@ -52,7 +52,7 @@ describe('a seven-day track', () => {
       expect(points.filter((point) => point.timeMs < DAY_MS).length).toBeGreaterThan(points.length / 9);
     });
 
-    test('does not take simplification for a gap', () => {
+    test('does not treat simplification as a gap', () => {
       expect(points.at(-1).segmentIndex).toBe(0);
     });
   });

@@ -6,7 +6,7 @@ import { CENTRE } from '../../support/watchConstants';
 const METRES_PER_DEGREE = 111_195;
 
 /** Independent of the app's geodesy. */
-function offsetEast({ lat, lon }, distanceM) {
+function offsetPositionEast({ lat, lon }, distanceM) {
   const eastLon = lon + distanceM / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180));
   return { lat, lon: ((eastLon + 540) % 360) - 180 };
 }
@@ -22,13 +22,13 @@ describe.each([
     [50.5, ['drag']],
   ])('fixes %d m east sound %p', (distanceM, expectedKinds) => {
     const watch = createTestWatch({ centre });
-    watch.feedFixes(5, 0, offsetEast(centre, distanceM));
+    watch.feedFixes(5, 0, offsetPositionEast(centre, distanceM));
     expect(watch.listSoundingKinds()).toEqual(expectedKinds);
   });
 
   test('puts a Classic centre on bearing 90° to the east, with a valid longitude', () => {
     const circle = computeClassicCircle(centre, { bearingDeg: 90, chainM: 50, depthM: 30 }, 10);
-    expect(circle.centre.lon).toBeCloseTo(offsetEast(centre, 40).lon, 5);
+    expect(circle.centre.lon).toBeCloseTo(offsetPositionEast(centre, 40).lon, 5);
   });
 });
 

@@ -57,7 +57,7 @@ test('counts the fixes of a late batch that follow the end of a pause', () => {
   expect(watch.listAlarms('drag')).toMatchObject([{ raisedAtMs: START_TIME_MS + 30 * MINUTE_MS + 20_000 }]);
 });
 
-test('does not judge late fixes by a circle that was set after them', () => {
+test('does not evaluate late fixes against a circle that was set after them', () => {
   const watch = createTestWatch();
   const fixes = watch.collectFixes(repeatDistance(6, 30));
   watch.moveClock(1000);

@@ -77,7 +77,7 @@ describe('an offer', () => {
     expect(watch.listRecords('estimate')).toMatchObject([{ isOffered }]);
   });
 
-  test('is not made for a doubtful estimate', () => {
+  test('is not made for an estimate that is not offerable', () => {
     const watch = createTestWatch();
     estimateAnchor(watch, 12, false);
     expect(watch.state.offer).toBeNull();

@@ -31,7 +31,7 @@ test('removes every row and file of the entry', async () => {
   expect(phone.files.storedPhotos.size).toBe(0);
 });
 
-test('leaves other entries whole', async () => {
+test('leaves other entries unchanged', async () => {
   await addEntry(phone, 'b', { photoCount: 1 });
   const expectedEntry = await log.readEntry('b');
   await log.deleteEntry('a');
@@ -46,7 +46,7 @@ test('refuses the entry of the running watch', async () => {
   expect(await log.readEntry(logEntryId)).not.toBeNull();
 });
 
-test('keeps the entry whole if nothing can be written', async () => {
+test('keeps the entry unchanged if nothing can be written', async () => {
   const expectedEntry = await log.readEntry('a');
   phone.state.setState({ storageFault: 'write' });
   await expect(log.deleteEntry('a')).rejects.toThrow('SQLITE_FULL');

@@ -24,7 +24,7 @@ test('leaves one fix per 30 s of a track older than 24 hours', async () => {
   expect(countPoints(OLD_START_MS + 1, OLD_START_MS + 3 * HOUR_MS)).toBe(3 * 120);
 });
 
-test('leaves the last 24 hours alone', async () => {
+test('leaves the last 24 hours unchanged', async () => {
   await addOldEntry({ startedAtMs: START_TIME_MS - DAY_MS - HOUR_MS });
   await runMaintenance();
   expect(countPoints(START_TIME_MS - DAY_MS, START_TIME_MS - DAY_MS + HOUR_MS)).toBe(720);

@@ -78,7 +78,7 @@ test('the location task starts when location is switched on with the app in the 
   expect(getStoredStatus(phone)).toBe('active');
 });
 
-test('a readiness check that never answers does not hold up the watch', async () => {
+test('a readiness check that never resolves does not block the watch', async () => {
   const phone = await createWatchingPhone();
   jest.spyOn(phone.volume, 'isMuted').mockReturnValue(new Promise(() => undefined));
   void phone.getServices().foreground.refreshApp();

@@ -76,7 +76,7 @@ describe('Start', () => {
     expect(countRows(phone, 'Watch')).toBe(0);
   });
 
-  test('right after a Stop gives a watch that the clean-up leaves alone', async () => {
+  test('right after a Stop gives a watch that the clean-up does not affect', async () => {
     const phone = await createWatchingPhone();
     await sendCommand(phone, 'stop');
     await phone.startWatch();

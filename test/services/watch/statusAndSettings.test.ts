@@ -17,7 +17,7 @@ async function changeSettings(phone, changes) {
 }
 
 describe('the status notification', () => {
-  test('is one silent notification with the room left', async () => {
+  test('is one silent notification with the alarm margin', async () => {
     const phone = await createWatchingPhone();
     await phone.feedFixes(2, 20);
     expect(listPresented(phone)).toMatchObject([{ title: expect.stringMatching(/^Room left 30\sm$/), sound: null }]);
@@ -37,7 +37,7 @@ describe('the status notification', () => {
     expect(getStatusNotification(phone).body).toBe(`Position at ${formatTime(phone, fixTimeMs)}`);
   });
 
-  test('claims no room left while the watch is blind', async () => {
+  test('shows no alarm margin while the watch is blind', async () => {
     const phone = await createWatchingPhone();
     await phone.feedFixes(25, INSIDE_M, { accuracyM: 80 });
     expect(getStatusNotification(phone).title).toBe('No GPS');

@@ -74,7 +74,7 @@ async function runWeek() {
     deliveries.push({ timeS, isInterrupted });
     if (isInterrupted) appProcess = startKillableProcess(phone);
 
-    // The crew answers every alarm but the drag.
+    // The user acknowledges every alarm except the drag alarm.
     const { watch } = appProcess.services.stores.watch.getState();
     const alarm = watch && getDisplayedAlarm(watch);
     if (alarm && !watch.alarms.drag) await phone.notifier.pressAcknowledge();
@@ -99,7 +99,7 @@ function listGaps() {
     .filter(({ startS, endS }) => endS - startS >= 60);
 }
 
-test('the drag alarm first sounds at the fifth outside fix after the anchor lets go', () => {
+test('the drag alarm first sounds at the fifth outside fix after the anchor starts to drag', () => {
   expect(week.dragTimeS).toBeGreaterThan(WEEK_S);
   expect(listSoundTimesS(week.phone, 'drag')[0]).toBe(week.dragTimeS);
 });

@@ -113,7 +113,7 @@ describe('through a silence', () => {
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 125, 185]);
   });
 
-  test('that went unanswered for an hour is removed from the tray by the next fix', async () => {
+  test('that was unacknowledged for an hour is removed from the tray by the next fix', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
     phone.advanceTime(3_600_000);
     await phone.feedFixes(1, INSIDE_M);
