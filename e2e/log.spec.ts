@@ -6,9 +6,22 @@ import { test, type Preview } from './support/preview';
 
 const PLACE_NAME = `Ö'Neil <Bay> & "%_" 锚地/..`;
 const PHOTO_PATH = 'assets/splash.png';
+const DEMO_STAY_COUNT = 11;
 
 const countPhotoFiles = ({ page }: Preview) =>
   page.evaluate(async () => (await (await caches.open('simulated-photos')).keys()).length);
+
+/** Downloads the whole log as GPX, and returns the name of each track in the file. */
+async function downloadTrackNames(preview: Preview) {
+  await preview.press('Log');
+  const download = preview.page.waitForEvent('download');
+  await preview.press('Share the whole log as GPX');
+  const xml = await readFile(await (await download).path(), 'utf8');
+  return preview.page.evaluate((text) => {
+    const gpx = new DOMParser().parseFromString(text, 'application/xml');
+    return Array.from(gpx.querySelectorAll('trk > name'), (element) => element.textContent);
+  }, xml);
+}
 
 test.beforeEach(({ preview }) => preview.selectScenario('Demo log'));
 
@@ -43,17 +56,13 @@ test('an edited entry and its new photo survive a reload, and are removed when t
   expect(await countPhotoFiles(preview)).toBe(initialFileCount);
 });
 
-test('the whole log downloads as GPX, with each demo stay once however often it is added', async ({ preview }) => {
-  await preview.selectScenario('Demo log');
-  await preview.press('Log');
-  const download = preview.page.waitForEvent('download');
-  await preview.press('Share the whole log as GPX');
-  const xml = await readFile(await (await download).path(), 'utf8');
-
-  const trackNames = await preview.page.evaluate((text) => {
-    const gpx = new DOMParser().parseFromString(text, 'application/xml');
-    return Array.from(gpx.querySelectorAll('trk > name'), (element) => element.textContent);
-  }, xml);
-  expect(trackNames).toHaveLength(11);
+test('the whole log downloads as GPX, with one track for each stay', async ({ preview }) => {
+  const trackNames = await downloadTrackNames(preview);
+  expect(trackNames).toHaveLength(DEMO_STAY_COUNT);
   expect(trackNames).toContain('Sælø North');
+});
+
+test('selecting the demo log twice adds each stay once', async ({ preview }) => {
+  await preview.selectScenario('Demo log');
+  expect(await downloadTrackNames(preview)).toHaveLength(DEMO_STAY_COUNT);
 });

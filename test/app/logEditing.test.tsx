@@ -83,13 +83,23 @@ test('refuses an over-long paste with a message, and keeps what was typed', asyn
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Mud');
 });
 
-test('shows a failed save, and still has the text after the entry is left', async () => {
-  await typeOnFullDisk();
-  await pressControl('Done');
-  await pressControl('Back');
-  await pressControl(/^Heron Sound/);
-  expect(screen.getByText(/^Your text is not saved yet/)).toBeOnTheScreen();
-  expect(screen.getByText('Mud')).toBeOnTheScreen();
+describe('an entry that is reopened after a failed save', () => {
+  async function reopenUnsavedEntry() {
+    await typeOnFullDisk();
+    await pressControl('Done');
+    await pressControl('Back');
+    await pressControl(/^Heron Sound/);
+  }
+
+  test('shows the save error', async () => {
+    await reopenUnsavedEntry();
+    expect(screen.getByText(/^Your text is not saved yet/)).toBeOnTheScreen();
+  });
+
+  test('keeps the unsaved text', async () => {
+    await reopenUnsavedEntry();
+    expect(screen.getByText('Mud')).toBeOnTheScreen();
+  });
 });
 
 test('saves the text on a retry', async () => {

@@ -65,12 +65,20 @@ test('narrows the list to the entries that match the search', async () => {
   expect(screen.queryByText('Heron Sound')).toBeNull();
 });
 
-test('says that a search found nothing, and can clear it', async () => {
-  await openLog({ a: { text: { placeName: 'Heron Sound' } } });
-  await typeText('Search names and notes', 'tern');
-  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
-  await pressControl('Clear search');
-  expect(screen.getByText('Heron Sound')).toBeOnTheScreen();
+describe('a search without a match', () => {
+  beforeEach(async () => {
+    await openLog({ a: { text: { placeName: 'Heron Sound' } } });
+    await typeText('Search names and notes', 'tern');
+  });
+
+  test('says that nothing was found', () => {
+    expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+  });
+
+  test('can be cleared', async () => {
+    await pressControl('Clear search');
+    expect(screen.getByText('Heron Sound')).toBeOnTheScreen();
+  });
 });
 
 test('offers to try again when the log cannot be read', async () => {

@@ -49,10 +49,15 @@ describe('language', () => {
     expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
   });
 
-  test('reaches the scheduled watchdog and the channel names at once', async () => {
+  test('updates the scheduled watchdog at once', async () => {
     const phone = await openSettingsDuringWatch();
     await switchToGerman();
     expect(phone.notifier.listScheduled()).toMatchObject([{ title: expect.stringContaining('Ankerwache') }]);
+  });
+
+  test('updates the channel names at once', async () => {
+    const phone = await openSettingsDuringWatch();
+    await switchToGerman();
     expect(phone.notifier.getLabels().soundChannels.siren).toContain('Ankeralarm');
   });
 });

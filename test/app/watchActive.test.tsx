@@ -209,6 +209,7 @@ describe('Weigh anchor', () => {
     await pressControl('Stop watch');
     expect(phone.getWatch()).toBeNull();
     expect(await screen.findByLabelText('Place name')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Place name')).toHaveProp('autoFocus', true);
   });
 
   test('returns to watching after 30 minutes, wherever the boat is', async () => {

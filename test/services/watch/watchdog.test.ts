@@ -28,6 +28,8 @@ test('is postponed without being cancelled first', async () => {
   const cancel = jest.spyOn(phone.notifier, 'cancel');
   await phone.feedFixes(2, INSIDE_M);
   expect(cancel).not.toHaveBeenCalledWith('watchdog');
+  phone.advanceTime(60_000);
+  expect(listSoundTimesS(phone, 'watchdog')).toEqual([70]);
 });
 
 test('is not postponed by repeats of a cached fix', async () => {
