@@ -74,6 +74,27 @@ describe('Anchor down', () => {
     expect(phone.getWatch().circle.radiusM).toBe(40);
   });
 
+  describe('more than 300 m from the boat', () => {
+    async function startWatchFarFromDrop() {
+      const phone = await openAppWithDrop();
+      await feedFixes(phone, 1, 310);
+      await pressControl('Set anchor watch');
+      await pressControl('Start');
+      return phone;
+    }
+
+    test('leaves the watch centred on the boat', async () => {
+      const phone = await startWatchFarFromDrop();
+      expect(computeDistanceM(phone.getWatch().circle.centre, phone.createFix(310))).toBeCloseTo(0);
+    });
+
+    test('is not part of the new log entry', async () => {
+      const phone = await startWatchFarFromDrop();
+      const entry = await phone.getServices().log.readEntry(phone.getWatch().logEntryId);
+      expect(entry).toMatchObject({ changes: [{ kind: 'started' }], dropTrack: [] });
+    });
+  });
+
   test('reminds after 10 minutes without a watch', async () => {
     const phone = await openAppWithDrop();
     phone.advanceTime(10 * 60_000);

@@ -95,6 +95,14 @@ describe('a running watch', () => {
     expect(screen.getByLabelText('Room left 131 ft')).toBeOnTheScreen();
     expect(listPresented(phone, 'status')[0].title).toBe('Room left 131\u00a0ft');
   });
+
+  test('does not restart the location task when night mode is turned on', async () => {
+    const phone = await openAppWithWatch();
+    const startBackgroundUpdates = jest.spyOn(phone.fixSource, 'startBackgroundUpdates');
+    await pressControl('Turn on night mode');
+    expect(screen.getByTestId('chart')).toHaveStyle({ backgroundColor: PALETTES.night.water });
+    expect(startBackgroundUpdates).not.toHaveBeenCalled();
+  });
 });
 
 test('saving an untouched length in feet leaves the stored metres unchanged', async () => {

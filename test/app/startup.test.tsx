@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { feedFixes, launchApp, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
@@ -37,6 +38,19 @@ describe('the first run', () => {
     expect(phone.sqlite.selectRows('SELECT units, boatLengthM FROM Settings')).toEqual([
       { units: 'feet', boatLengthM: 12.192 },
     ]);
+  });
+
+  test("returns to the previous step at Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFirstRun();
+    await openPermissionsStep();
+    expect(screen.queryByLabelText('Boat length')).toBeNull();
+
+    // Android calls the most recently added listener first.
+    const [, handleBackPress] = addListener.mock.lastCall;
+    act(() => void handleBackPress());
+
+    expect(screen.getByLabelText('Boat length')).toBeOnTheScreen();
   });
 
   test('asks for foreground location, then for background location', async () => {

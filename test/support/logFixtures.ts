@@ -12,19 +12,20 @@ export function createAlarmRecord(kind, timeMs) {
   return { type: 'alarmRaised', alarm, position: computeDestination(CENTRE, 60, 90), distanceM: 60 };
 }
 
-/** Stores an ended watch with a fix every 5 s, by default 20 m east of the centre. Its watch has the same `id`. */
+/** Stores an ended watch with a fix every 5 s, by default 20 m east of `centre`. Its watch has the same `id`. */
 export async function addEntry(phone, id, options = {}) {
   const { startedAtMs = START_TIME_MS - 2 * HOUR_MS, durationMs = MINUTE_MS, getDistanceM = () => 20 } = options;
-  const { text = {}, records = [], dropTrack = [], photoCount = 0 } = options;
+  const { text = {}, records = [], dropTrack = [], photoCount = 0, centre = CENTRE } = options;
+  const circle = { ...SETUP.circle, centre };
   const { database, log } = phone.getServices();
   const fixes = Array.from({ length: durationMs / 5_000 + 1 }, (_, index) =>
-    phone.createFix(getDistanceM(index), { timeMs: startedAtMs + index * 5_000 }),
+    phone.createFix(0, { ...computeDestination(centre, getDistanceM(index), 90), timeMs: startedAtMs + index * 5_000 }),
   );
-  const createChange = (kind, timeMs) => ({ type: 'change', kind, timeMs, circle: SETUP.circle });
+  const createChange = (kind, timeMs) => ({ type: 'change', kind, timeMs, circle });
   await insertEndedWatch(database, {
     id,
-    setup: SETUP,
-    finalCircle: SETUP.circle,
+    setup: { ...SETUP, circle },
+    finalCircle: circle,
     fixes,
     dropTrack,
     records: [createChange('started', startedAtMs), ...records, createChange('ended', startedAtMs + durationMs)],

@@ -120,6 +120,14 @@ describe('entry', () => {
     expect(track.recent.at(-1)).toMatchObject({ segmentIndex: 0, timeMs: endedAtMs });
   });
 
+  test.each([11.98, 179.9999])('that is reduced in SQL has the same maxDistanceM at longitude %d', async (lon) => {
+    // One fix per minute lies 45 m west. At 179.9999° E, the other fixes lie across the antimeridian.
+    const getDistanceM = (index) => (index % 12 === 6 ? -45 : 20);
+    const centre = { ...CENTRE, lon };
+    await addEntry(phone, 'a', { centre, startedAtMs: START_TIME_MS - DAY_MS, durationMs: DAY_MS, getDistanceM });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(45);
+  });
+
   test('ignores a single bad fix in its greatest distance', async () => {
     await addEntry(phone, 'a', { getDistanceM: (index) => ({ 3: 90, 7: 30, 8: 30 })[index] ?? 20 });
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(30);

@@ -1,5 +1,5 @@
 import { FULL_ACCESS } from '../../../dev/fakes/phoneState';
-import { HOUR_MS } from '../../../src/lib/time';
+import { DAY_MS, HOUR_MS } from '../../../src/lib/time';
 import { rebootPhone, reopenApp } from '../../support/phoneFaults';
 import { countRows, getOutputs, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { createTestPhone } from '../../support/testPhone';
@@ -84,6 +84,19 @@ test('leaves nothing running when the mark is cleared', async () => {
   await phone.getServices().watch.clearDrop();
   await reopenApp(phone);
   expect([getOutputs(phone), phone.getServices().stores.watch.getState().drop]).toEqual([NO_OUTPUTS, null]);
+});
+
+test('keeps a drop that is a day old when the app opens', async () => {
+  const phone = await createPhoneWithDrop();
+  phone.advanceTime(DAY_MS);
+  expect(await countDropFixes(phone)).toBe(1);
+});
+
+test('clears a drop that is older than a day when the app opens', async () => {
+  const phone = await createPhoneWithDrop();
+  phone.advanceTime(DAY_MS + 1000);
+  await reopenApp(phone);
+  expect(phone.getServices().stores.watch.getState().drop).toBeNull();
 });
 
 test('moves the manoeuvre into the log at Start', async () => {
