@@ -4,7 +4,10 @@ defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, press, captureSc
   await preview.selectScenario('Demo log');
   await press('map.log');
   await captureScreenshot('log');
-  await preview.press(/^Heron Sound/);
+  await preview.app
+    .getByRole('button', { name: /^Demo Bay/ })
+    .first()
+    .click();
   await captureScreenshot('log-entry');
   await preview.scrollToEnd();
   await captureScreenshot('log-entry-end');

@@ -13,7 +13,7 @@ type LeafPaths<Tree> = {
 export type MessageKey = LeafPaths<Messages>;
 
 const DATE_FORMATS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { hour: '2-digit', minute: '2-digit' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },

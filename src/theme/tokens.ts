@@ -48,3 +48,11 @@ export const COMPACT_TEXT_STYLES: Partial<Record<TextVariant, TextStyle>> = {
   action: { fontSize: 15, lineHeight: 18 },
   label: { fontSize: 11, lineHeight: 14, letterSpacing: 0.2 },
 };
+
+/** For Chinese: Inter has no such characters, and the system's fallback would draw every weight as regular. */
+export function getSystemFont(variant: TextVariant): TextStyle {
+  return {
+    fontFamily: 'System',
+    fontWeight: TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.regular ? '400' : '700',
+  };
+}

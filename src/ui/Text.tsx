@@ -5,7 +5,7 @@ import type { Language } from '../i18n/languages';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { useIsCompact } from '../theme/CompactContext';
 import { usePalette } from '../theme/ThemeContext';
-import { COMPACT_TEXT_STYLES, TEXT_STYLES, type TextVariant } from '../theme/tokens';
+import { COMPACT_TEXT_STYLES, getSystemFont, TEXT_STYLES, type TextVariant } from '../theme/tokens';
 
 /** Text that is already large grows less with the system's text size, so that it stays on screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -47,6 +47,7 @@ export function Text({
       {...textProps}
       style={[
         TEXT_STYLES[variant],
+        language.startsWith('zh') && getSystemFont(variant),
         isCompact && COMPACT_TEXT_STYLES[variant],
         { color: color ?? defaultColor, flexShrink: 1 },
         isCentred && { textAlign: 'center' },
