@@ -79,6 +79,7 @@ export function createFakeNotifier(clock: FakeClock, phone: PhoneStore): FakeNot
     getPermission: async () => phone.getState().notificationPermission,
     requestPermission: async () => phone.setState(({ promptAnswer }) => ({ notificationPermission: promptAnswer })),
     isSoundEnabled: async () => phone.getState().isNotificationSoundEnabled,
+    canBypassDoNotDisturb: async () => phone.getState().canBypassDoNotDisturb,
     listScheduled: () => [...scheduled.values()],
     getLabels: () => labels,
     presentDueNotifications() {

@@ -6,7 +6,7 @@ import { FULL_ACCESS, READY_PHONE_STATE, type PhoneState, type PhoneStore } from
 const SETTINGS_CHANGES: Readonly<Record<SystemSettingsPage, Partial<PhoneState>>> = {
   app: { access: FULL_ACCESS, motionPermission: 'granted' },
   location: { access: FULL_ACCESS },
-  notifications: { notificationPermission: 'granted', isNotificationSoundEnabled: true },
+  notifications: { notificationPermission: 'granted', isNotificationSoundEnabled: true, canBypassDoNotDisturb: true },
   batteryOptimisation: { powerSaving: READY_PHONE_STATE.powerSaving },
   lowPower: { powerSaving: READY_PHONE_STATE.powerSaving },
   sound: { isMuted: false },
@@ -18,6 +18,7 @@ export function createFakeSystem(phone: PhoneStore): SystemServices {
       if (phone.getState().isAppVersionUnreadable) throw new Error('appVersion is unreadable');
       return version;
     },
+    canOpenDeviceSettings: true,
     openSettings: async (page) => phone.setState(SETTINGS_CHANGES[page]),
     copyText: async (clipboardText) => phone.setState({ clipboardText }),
     getLanguageTags: () => phone.getState().languageTags,

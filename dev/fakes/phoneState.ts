@@ -14,6 +14,7 @@ export interface PhoneState {
   readonly access: LocationAccess;
   readonly notificationPermission: PermissionState;
   readonly isNotificationSoundEnabled: boolean;
+  readonly canBypassDoNotDisturb: boolean;
   readonly motionPermission: PermissionState | 'unavailable';
   /** What the user answers to any permission prompt. */
   readonly promptAnswer: 'granted' | 'blocked';
@@ -45,6 +46,7 @@ export const READY_PHONE_STATE: PhoneState = {
   access: FULL_ACCESS,
   notificationPermission: 'granted',
   isNotificationSoundEnabled: true,
+  canBypassDoNotDisturb: true,
   motionPermission: 'granted',
   promptAnswer: 'granted',
   powerSaving: { isOptimised: false, isLowPowerMode: false },

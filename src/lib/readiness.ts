@@ -22,17 +22,23 @@ export interface PowerSaving {
   readonly isLowPowerMode: boolean;
 }
 
-/** Levels from 0 to 1. `alarm` is the level at which notifications sound; null where it cannot be read (iOS). */
+/** Levels from 0 to 1. */
 export interface VolumeLevels {
   readonly media: number;
+  /** Null on iOS, which has no alarm stream. */
   readonly alarm: number | null;
+  /** Present only where alarm notifications may play at this level. */
+  readonly notification?: number;
 }
+
+export const FULL_VOLUME: VolumeLevels = { media: 1, alarm: 1, notification: 1 };
 
 /** A field is null if the phone failed to report it. */
 export interface PhoneStatus {
   readonly access: LocationAccess | null;
   readonly notificationPermission: PermissionState | null;
   readonly isNotificationSoundEnabled: boolean | null;
+  readonly canBypassDoNotDisturb: boolean | null;
   readonly motionPermission: PermissionState | 'unavailable' | null;
   readonly powerSaving: PowerSaving | null;
   readonly battery: BatteryStatus | null;
@@ -55,6 +61,7 @@ export type ReadinessProblem =
   | MissingAccess
   | 'notificationsRefused'
   | 'notificationsSilent'
+  | 'doNotDisturb'
   | 'optimised'
   | 'lowPower'
   | 'notCharging'
@@ -86,9 +93,12 @@ export function countProblems(checks: readonly ReadinessCheck[]): number {
 }
 
 function findNotificationProblem(status: PhoneStatus): ReadinessProblem | null {
-  if (status.notificationPermission === null || status.isNotificationSoundEnabled === null) return 'unknown';
-  if (status.notificationPermission !== 'granted') return 'notificationsRefused';
-  return status.isNotificationSoundEnabled ? null : 'notificationsSilent';
+  const { notificationPermission, isNotificationSoundEnabled, canBypassDoNotDisturb } = status;
+  if (notificationPermission === null || isNotificationSoundEnabled === null || canBypassDoNotDisturb === null)
+    return 'unknown';
+  if (notificationPermission !== 'granted') return 'notificationsRefused';
+  if (!isNotificationSoundEnabled) return 'notificationsSilent';
+  return canBypassDoNotDisturb ? null : 'doNotDisturb';
 }
 
 function findPowerSavingProblem({ isOptimised, isLowPowerMode }: PowerSaving): ReadinessProblem | null {
@@ -100,9 +110,12 @@ function findChargerProblem({ isCharging }: BatteryStatus): ReadinessProblem | n
   return isCharging ? null : 'notCharging';
 }
 
-function findVolumeProblem({ media, alarm }: VolumeLevels, isVolumeOverridden: boolean): ReadinessProblem | null {
-  // The watchdog sounds with no JavaScript running, so the override cannot raise the alarm level for it.
-  const lowestLevel = Math.min(alarm ?? 1, isVolumeOverridden ? 1 : media);
+function findVolumeProblem(
+  { media, alarm, notification = 1 }: VolumeLevels,
+  isVolumeOverridden: boolean,
+): ReadinessProblem | null {
+  // The override cannot help the watchdog, which sounds with no JavaScript running, and may fail on a locked iPhone.
+  const lowestLevel = Math.min(alarm ?? media, notification, isVolumeOverridden ? 1 : media);
   return lowestLevel < MIN_VOLUME_LEVEL ? 'volumeLow' : null;
 }
 

@@ -19,6 +19,7 @@ import { isDarkTheme } from '../theme/palettes';
 import { usePalette, useThemeName } from '../theme/ThemeContext';
 import { ToastProvider } from '../ui/Toast';
 import { useReducedMotion } from '../ui/useReducedMotion';
+import { ModalDeferralContext } from './ModalDeferralContext';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -36,11 +37,15 @@ export function RootNavigator(): ReactElement {
   const [routeName, setRouteName] = useState<string>();
   const updateRouteName = (): void => setRouteName(navigationRef.getCurrentRoute()?.name);
 
-  const { isWatchRunning, hasAlarm, hasOffer } = useWatchModel(({ watch }) => ({
-    isWatchRunning: watch !== null,
-    hasAlarm: watch !== null && getDisplayedAlarm(watch) !== null,
-    hasOffer: watch !== null && watch.offer !== null,
-  }));
+  const [areModalsDeferred, setModalsDeferred] = useState(false);
+  const { isWatchRunning, hasAlarm, hasOffer } = useWatchModel(({ watch }) => {
+    const alarm = watch && getDisplayedAlarm(watch);
+    return {
+      isWatchRunning: watch !== null,
+      hasAlarm: alarm !== null && (alarm.sound === 'repeating' || !areModalsDeferred),
+      hasOffer: watch !== null && watch.offer !== null && !areModalsDeferred,
+    };
+  });
   const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle';
 
   useEffect(() => {
@@ -58,38 +63,40 @@ export function RootNavigator(): ReactElement {
       onReady={updateRouteName}
       onStateChange={updateRouteName}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-        screenLayout={({ children }) => <ToastProvider>{children}</ToastProvider>}
-      >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        {/* The swipe back would compete with the radius slider and with dragging the anchor. */}
-        {isWatchRunning ? (
-          <Stack.Screen name="EditCircle" component={EditCircleScreen} options={{ gestureEnabled: false }} />
-        ) : (
-          <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
-        )}
-        <Stack.Screen name="LogList" component={LogListScreen} />
-        {/* From iOS 26 the swipe back starts anywhere, and would compete with the replay slider and the photos. */}
-        <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
-        {hasOffer && !hasAlarm && (
-          <Stack.Screen
-            name="CentreOffer"
-            component={CentreOfferScreen}
-            options={{ presentation: 'transparentModal', animation: 'fade' }}
-          />
-        )}
-        {hasAlarm && (
-          <Stack.Screen
-            name="Alarm"
-            component={AlarmScreen}
-            options={{ presentation: 'fullScreenModal', animation: 'none', gestureEnabled: false }}
-          />
-        )}
-      </Stack.Navigator>
+      <ModalDeferralContext value={setModalsDeferred}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          screenLayout={({ children }) => <ToastProvider>{children}</ToastProvider>}
+        >
+          <Stack.Screen name="Home" component={HomeScreen} />
+          {/* The swipe back would compete with the radius slider and with dragging the anchor. */}
+          {isWatchRunning ? (
+            <Stack.Screen name="EditCircle" component={EditCircleScreen} options={{ gestureEnabled: false }} />
+          ) : (
+            <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
+          )}
+          <Stack.Screen name="LogList" component={LogListScreen} />
+          {/* From iOS 26 the swipe back starts anywhere, and would compete with the replay slider and the photos. */}
+          <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+          {hasOffer && !hasAlarm && (
+            <Stack.Screen
+              name="CentreOffer"
+              component={CentreOfferScreen}
+              options={{ presentation: 'transparentModal', animation: 'fade' }}
+            />
+          )}
+          {hasAlarm && (
+            <Stack.Screen
+              name="Alarm"
+              component={AlarmScreen}
+              options={{ presentation: 'fullScreenModal', animation: 'none', gestureEnabled: false }}
+            />
+          )}
+        </Stack.Navigator>
+      </ModalDeferralContext>
     </NavigationContainer>
   );
 }

@@ -34,7 +34,7 @@ export function createServices(devices: Devices): Services {
   const watch = createWatchService(dependencies, settings);
   const phoneStatus = createPhoneStatusService(dependencies);
   const log = createLogService(dependencies);
-  const foreground = createForegroundService(dependencies, watch, phoneStatus, log);
+  const foreground = createForegroundService(dependencies, settings, watch, phoneStatus, log);
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
   async function runTask(work: () => Promise<void>): Promise<void> {

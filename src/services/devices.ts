@@ -84,6 +84,8 @@ export interface AlarmNotifier {
   requestPermission(): Promise<void>;
   /** False if the user has blocked or silenced the channel of `soundId`, or notification sounds on iOS. */
   isSoundEnabled(soundId: AlarmSoundId): Promise<boolean>;
+  /** False if Do Not Disturb is known to silence `soundId`. iOS does not tell. */
+  canBypassDoNotDisturb(soundId: AlarmSoundId): Promise<boolean>;
 }
 
 export interface SoundPlayer {
@@ -125,6 +127,8 @@ export type SystemSettingsPage = 'app' | 'location' | 'notifications' | 'battery
 
 export interface SystemServices {
   readonly appVersion: string;
+  /** False if `openSettings` can open only the app's own page. */
+  readonly canOpenDeviceSettings: boolean;
   /** Opens the closest page that the platform allows. */
   openSettings(page: SystemSettingsPage): Promise<void>;
   copyText(text: string): Promise<void>;

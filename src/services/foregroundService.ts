@@ -4,6 +4,7 @@ import type { Unsubscribe } from './devices';
 import type { LogService } from './log/logService';
 import type { PhoneStatusService } from './phoneStatusService';
 import type { ServiceDependencies } from './serviceDependencies';
+import type { SettingsService } from './settingsService';
 import type { WatchService } from './watch/watchService';
 
 export interface ForegroundService {
@@ -21,6 +22,7 @@ export interface ForegroundService {
 
 export function createForegroundService(
   { devices, stores, faults: { reportFault, runReported } }: ServiceDependencies,
+  settings: SettingsService,
   watch: WatchService,
   phoneStatus: PhoneStatusService,
   log: LogService,
@@ -45,6 +47,7 @@ export function createForegroundService(
 
   async function refreshApp(): Promise<void> {
     stores.device.setState({ nowMs: devices.clock.getTimeMs() });
+    settings.refreshLocale();
     await watch.resumeWatch();
     await phoneStatus.refreshStatus();
     void log.runMaintenance();
@@ -61,6 +64,7 @@ export function createForegroundService(
   return {
     refreshApp,
     async openApp() {
+      settings.refreshLocale();
       await watch.resumeWatch();
       await configureNotifications();
       // None of these delays the first screen.
@@ -78,7 +82,11 @@ export function createForegroundService(
         stores.device.setState({ isOnline }),
       );
       const unsubscribeFromSettings = stores.settings.subscribe((model, previousModel) => {
-        if (model.translator.language !== previousModel.translator.language) void configureNotifications();
+        if (model.translator.language !== previousModel.translator.language) {
+          void configureNotifications();
+          // Only a restart of the location task changes the text of Android's foreground service.
+          void runReported('storage', watch.resumeWatch);
+        }
         // Each sound has its own notification channel, which the user may have silenced.
         if (model.settings.soundId !== previousModel.settings.soundId) void phoneStatus.refreshStatus();
         void runReported('storage', watch.applySettings);

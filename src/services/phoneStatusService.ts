@@ -1,4 +1,4 @@
-import type { PhoneStatus, ReadinessProblem } from '../lib/readiness';
+import { FULL_VOLUME, type PhoneStatus, type ReadinessProblem } from '../lib/readiness';
 import type { PermissionState } from './devices';
 import type { ServiceDependencies } from './serviceDependencies';
 
@@ -9,6 +9,8 @@ export interface PhoneStatusService {
   refreshStatus(): Promise<PhoneStatus>;
   /** Shows the system prompt if there is one to show, and otherwise opens the system settings. */
   applyRemedy(problem: RemediableProblem): Promise<void>;
+  /** False if only the user can solve `problem`, with a cable, a switch or a settings page that has no link. */
+  hasRemedy(problem: ReadinessProblem): problem is ReadinessProblem & RemediableProblem;
 }
 
 export function createPhoneStatusService({ devices, stores }: ServiceDependencies): PhoneStatusService {
@@ -16,35 +18,17 @@ export function createPhoneStatusService({ devices, stores }: ServiceDependencie
 
   async function refreshStatus(): Promise<PhoneStatus> {
     const { soundId } = stores.settings.getState().settings;
-    const [
-      access,
-      notificationPermission,
-      isNotificationSoundEnabled,
-      motionPermission,
-      powerSaving,
-      battery,
-      levels,
-      isMuted,
-    ] = await Promise.all([
-      readOrNull(fixSource.getAccess()),
-      readOrNull(notifier.getPermission()),
-      readOrNull(notifier.isSoundEnabled(soundId)),
-      readOrNull(stepSource.getPermission()),
-      readOrNull(power.getPowerSaving()),
-      readOrNull(power.getBatteryStatus()),
-      readOrNull(volume.getLevels()),
-      readOrNull(volume.isMuted()),
-    ]);
-    const status = {
-      access,
-      notificationPermission,
-      isNotificationSoundEnabled,
-      motionPermission,
-      powerSaving,
-      battery,
-      volume: levels,
-      isMuted,
-    };
+    const status = await resolveFields<PhoneStatus>({
+      access: fixSource.getAccess(),
+      notificationPermission: notifier.getPermission(),
+      isNotificationSoundEnabled: notifier.isSoundEnabled(soundId),
+      canBypassDoNotDisturb: notifier.canBypassDoNotDisturb(soundId),
+      motionPermission: stepSource.getPermission(),
+      powerSaving: power.getPowerSaving(),
+      battery: power.getBatteryStatus(),
+      volume: volume.getLevels(),
+      isMuted: volume.isMuted(),
+    });
     stores.device.setState({ status });
     return status;
   }
@@ -66,6 +50,7 @@ export function createPhoneStatusService({ devices, stores }: ServiceDependencie
           ? notifier.requestPermission()
           : system.openSettings('notifications');
       case 'notificationsSilent':
+      case 'doNotDisturb':
         return system.openSettings('notifications');
       case 'optimised':
         return system.openSettings('batteryOptimisation');
@@ -74,7 +59,7 @@ export function createPhoneStatusService({ devices, stores }: ServiceDependencie
       case 'muted':
         return system.openSettings('sound');
       case 'volumeLow':
-        return volume.setLevels({ media: 1, alarm: 1 });
+        return volume.setLevels(FULL_VOLUME);
     }
   }
 
@@ -84,6 +69,10 @@ export function createPhoneStatusService({ devices, stores }: ServiceDependencie
 
   return {
     refreshStatus,
+    hasRemedy(problem): problem is ReadinessProblem & RemediableProblem {
+      if (problem === 'muted' || problem === 'lowPower') return system.canOpenDeviceSettings;
+      return problem !== 'notCharging' && problem !== 'unknown';
+    },
     async applyRemedy(problem) {
       await startRemedy(problem);
       await refreshStatus();
@@ -91,10 +80,15 @@ export function createPhoneStatusService({ devices, stores }: ServiceDependencie
   };
 }
 
-/** The readiness sheet shows a null value as a failed check. */
-function readOrNull<Value>(reading: Promise<Value>): Promise<Value | null> {
-  return reading.catch((error: unknown) => {
-    console.error('phone status reading failed', error);
-    return null;
+/** A reading that fails becomes null, which the readiness sheet shows as a failed check. */
+async function resolveFields<Fields>(readings: { [Key in keyof Fields]: Promise<Fields[Key]> }): Promise<Fields> {
+  const entries = Object.entries<Promise<unknown>>(readings).map(async ([name, reading]) => {
+    try {
+      return [name, await reading];
+    } catch (error) {
+      console.error(`reading the phone's ${name} failed`, error);
+      return [name, null];
+    }
   });
+  return Object.fromEntries(await Promise.all(entries)) as Fields;
 }

@@ -11,16 +11,20 @@ export interface SettingsService {
   /** Applies `changes` at once, and rejects if they could not also be saved. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
   setLanguage(preference: LanguagePreference): Promise<void>;
+  /** Follows a change of the phone's language or time zone. */
+  refreshLocale(): void;
 }
 
 export function createSettingsService({ devices, database, stores, faults }: ServiceDependencies): SettingsService {
+  let translatorKey: string | null = null;
+
   function publishSettings(settings: Settings, languagePreference: LanguagePreference): void {
-    const current = stores.settings.getState();
-    const isTextUnchanged =
-      settings.units === current.settings.units && languagePreference === current.languagePreference;
-    const translator = isTextUnchanged
-      ? current.translator
-      : createTranslator(resolveLocale(languagePreference, devices.system.getLanguageTags()), settings.units);
+    const locale = resolveLocale(languagePreference, devices.system.getLanguageTags());
+    // A date formatter keeps the time zone in which it was created.
+    const key = [locale.language, locale.formatTag, settings.units, new Date().getTimezoneOffset()].join();
+    const translator =
+      key === translatorKey ? stores.settings.getState().translator : createTranslator(locale, settings.units);
+    translatorKey = key;
     stores.settings.setState({ settings, languagePreference, translator });
   }
 
@@ -38,6 +42,10 @@ export function createSettingsService({ devices, database, stores, faults }: Ser
       const settings = { ...current.settings, ...changes };
       publishSettings(settings, current.languagePreference);
       return writeSettings(database, settings);
+    },
+    refreshLocale() {
+      const { settings, languagePreference } = stores.settings.getState();
+      publishSettings(settings, languagePreference);
     },
     setLanguage(preference) {
       publishSettings(stores.settings.getState().settings, preference);

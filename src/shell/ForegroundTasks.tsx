@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useServices } from '../store/ServicesContext';
 import { useDeviceModel, useWatchModel } from '../store/hooks';
@@ -8,7 +8,7 @@ const TICK_INTERVAL_MS = 1_000;
 
 /** Ties the foreground service to the lifetime of the user interface. */
 export function ForegroundTasks(): null {
-  const { foreground, faults } = useServices();
+  const { foreground, faults, phoneStatus } = useServices();
   const isWatchRunning = useWatchModel((model) => model.watch !== null);
   const canLocate = useDeviceModel(
     ({ status }) => status?.access?.foreground === 'granted' && status.access.isServiceEnabled,
@@ -31,6 +31,13 @@ export function ForegroundTasks(): null {
       subscription.remove();
     };
   }, [foreground, faults]);
+
+  useEffect(() => {
+    // Android's quick settings switch location and sound while the app stays active. Only Android has this event.
+    if (Platform.OS !== 'android') return;
+    const subscription = AppState.addEventListener('focus', () => void phoneStatus.refreshStatus());
+    return () => subscription.remove();
+  }, [phoneStatus]);
 
   return null;
 }

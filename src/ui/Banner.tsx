@@ -23,7 +23,7 @@ export function Banner({ text, tone, icon, children }: Props): ReactElement {
       <Text variant="badge" color={foreground} style={styles.text}>
         {text}
       </Text>
-      {children}
+      {children !== undefined && <View style={styles.control}>{children}</View>}
     </View>
   );
 }
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     borderWidth: 1,
   },
-  text: { flexGrow: 1, paddingVertical: 9 },
+  text: { paddingVertical: 9 },
+  control: { marginLeft: 'auto' },
 });

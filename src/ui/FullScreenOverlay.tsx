@@ -23,7 +23,7 @@ export function FullScreenOverlay({ title, onClose, actions, sheet, children }: 
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.background, paddingBottom: insets.bottom }]}

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,12 +33,14 @@ export function Sheet(props: Props): ReactElement {
   const { t } = useTranslator();
 
   useHardwareBack(onClose);
+  // `KeyboardAvoidingView` does not notice a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={props.title}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}

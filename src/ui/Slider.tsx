@@ -20,9 +20,10 @@ export function Slider({ label, value, valueText, range, step, onChange }: Props
   const palette = usePalette();
   return (
     <NativeSlider
-      role="slider"
-      aria-label={label}
-      aria-valuetext={valueText}
+      // A native component that is no `View` ignores the `aria-*` spellings.
+      accessibilityRole="adjustable"
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       value={value}
       minimumValue={range.min}
       maximumValue={range.max}

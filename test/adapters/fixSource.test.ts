@@ -55,6 +55,7 @@ describe('background updates', () => {
       distanceInterval: 0,
       timeInterval: 5000,
       pausesUpdatesAutomatically: false,
+      deferredUpdatesInterval: Number.MIN_SAFE_INTEGER,
       activityType: Location.ActivityType.OtherNavigation,
       showsBackgroundLocationIndicator: true,
       foregroundService: {

@@ -85,3 +85,16 @@ describe('isSoundEnabled', () => {
     expect(await notifier.isSoundEnabled('horn')).toBe(allowsSound);
   });
 });
+
+describe('canBypassDoNotDisturb', () => {
+  test.each([true, false])('follows the channels on Android 15 (%s)', async (bypassDnd) => {
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ bypassDnd });
+    expect(await notifier.canBypassDoNotDisturb('horn')).toBe(bypassDnd);
+  });
+
+  test('is true on Android 14, where notifications use the alarm stream', async () => {
+    setPlatform('android', 34);
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ bypassDnd: false });
+    expect(await notifier.canBypassDoNotDisturb('horn')).toBe(true);
+  });
+});

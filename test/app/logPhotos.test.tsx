@@ -75,3 +75,32 @@ test('lets an alarm cover the viewer', async () => {
   expect(screen.getByRole('button', { name: "I'm on it" })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Photo 1 of 1' })).toBeNull();
 });
+
+describe('while the camera is open', () => {
+  /** The pick never ends, as when iOS dismisses the camera. */
+  async function openCamera() {
+    const phone = await openAppWithWatch();
+    jest.spyOn(phone.photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+    await openRunningEntry();
+    await addPhoto(phone, 'Take a photo');
+    return phone;
+  }
+
+  test('an approach warning does not open its screen', async () => {
+    const phone = await openCamera();
+    await feedFixes(phone, 3, 35);
+    expect(phone.getWatch().alarms.approach).toBeDefined();
+    expect(screen.queryByRole('heading', { name: 'Near the edge' })).toBeNull();
+  });
+
+  test('a drag alarm opens its screen', async () => {
+    await feedFixes(await openCamera(), 5, OUTSIDE_M);
+    expect(screen.getByRole('heading', { name: 'Anchor dragging' })).toBeOnTheScreen();
+  });
+
+  test('an alarm leaves the camera button usable', async () => {
+    await feedFixes(await openCamera(), 5, OUTSIDE_M);
+    await pressControl("I'm on it");
+    expect(screen.getByRole('button', { name: 'Take a photo' })).toBeEnabled();
+  });
+});

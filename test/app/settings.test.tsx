@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { PALETTES } from '../../src/theme/palettes';
 import { listPresented } from '../support/phoneQueries';
-import { feedFixes, launchApp, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
+import {
+  feedFixes,
+  launchApp,
+  openApp,
+  openAppWithWatch,
+  pressControl,
+  returnToForeground,
+  typeText,
+} from '../support/renderApp';
 import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 
 async function openSettings(options = {}) {
@@ -41,6 +49,13 @@ describe('language', () => {
     screen.unmount();
     phone.killProcess();
     await launchApp(phone);
+    expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
+  });
+
+  test("follows a change of the phone's language on return to the app", async () => {
+    const phone = await openApp();
+    phone.state.setState({ languageTags: ['de-DE'] });
+    await returnToForeground();
     expect(screen.getByRole('button', { name: 'Einstellungen' })).toBeOnTheScreen();
   });
 

@@ -69,6 +69,9 @@ describe('readiness', () => {
     ['Battery saving', { powerSaving: { isOptimised: true, isLowPowerMode: false } }],
     ['Battery saving', { powerSaving: { isOptimised: false, isLowPowerMode: true } }],
     ['Alarm volume', { volume: { media: 1, alarm: 0.1 } }],
+    ['Alarm volume', { volume: { media: 1, alarm: 1, notification: 0.1 } }],
+    ['Alarm volume', { volume: { media: 0.1, alarm: null } }],
+    ['Alarm notifications', { canBypassDoNotDisturb: false }],
     ['Silent mode', { isMuted: true }],
   ])('offers a remedy for "%s"', async (title, phoneState) => {
     const phone = await openAppWithWatch();

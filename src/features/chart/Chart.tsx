@@ -36,14 +36,9 @@ export function Chart(props: ChartProps): ReactElement {
   };
 
   return (
-    <View
-      testID="chart"
-      accessible
-      role="img"
-      aria-label={t('chart.description')}
-      onLayout={onLayout}
-      style={[styles.chart, { backgroundColor: usePalette().water }, style]}
-    >
+    <View testID="chart" onLayout={onLayout} style={[styles.chart, { backgroundColor: usePalette().water }, style]}>
+      {/* A sibling, because a labelled parent would hide the map's attribution button from screen readers. */}
+      <View accessible role="img" aria-label={t('chart.description')} style={StyleSheet.absoluteFill} />
       <ChartErrorBoundary>{viewport && <ChartContent {...props} viewport={viewport} />}</ChartErrorBoundary>
     </View>
   );

@@ -6,6 +6,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { usePalette } from '../../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import type { ChartProps } from '../chart/Chart';
 import { NightModeButton } from '../settings/NightModeButton';
 import { NoticeBanners } from './NoticeBanners';
@@ -31,12 +32,13 @@ export function ChartLayout({ renderChart, header, menuButton, dock, actions, ch
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useTranslator();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [fitRequestCount, setFitRequestCount] = useState(0);
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.water }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.chart}>
+        <View style={[styles.chart, isKeyboardVisible && { minHeight: insets.top }]}>
           {renderChart({ fitRequestCount, topInset: insets.top + MIN_TARGET_SIZE })}
           <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
             <View style={[styles.column, styles.fill]}>
@@ -62,7 +64,9 @@ export function ChartLayout({ renderChart, header, menuButton, dock, actions, ch
           >
             {dock}
           </ScrollView>
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>{actions}</View>
+          <View style={[styles.content, { paddingBottom: (isKeyboardVisible ? 0 : insets.bottom) + SPACING.md }]}>
+            {actions}
+          </View>
         </View>
       </KeyboardAvoidingView>
       {children}

@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Figure } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
+import { PositionButton } from '../position/PositionButton';
 
 /** The fall-back from the anchor mark. It states that no alarm is set, because the chart looks much like a watch. */
 export function DropDock({ drop, fix }: { readonly drop: AnchorDrop; readonly fix: Fix | null }): ReactElement {
@@ -26,6 +27,7 @@ export function DropDock({ drop, fix }: { readonly drop: AnchorDrop; readonly fi
           </Text>
         </View>
       </View>
+      {fix && <PositionButton position={fix} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ export function ReadinessRow({ check }: { readonly check: ReadinessCheck }): Rea
       icon={problem ? 'alert' : 'check-circle'}
       iconColor={problem ? palette.warning : palette.success}
     >
-      {problem && problem !== 'notCharging' && problem !== 'unknown' && (
+      {problem && phoneStatus.hasRemedy(problem) && (
         <LinkButton
           label={t('readiness.fix')}
           accessibilityLabel={`${t('readiness.fix')}: ${title}`}

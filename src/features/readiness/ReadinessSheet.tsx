@@ -60,7 +60,7 @@ export function ReadinessSheet({ onClose, onStart }: Props): ReactElement {
         <Loading />
       )}
       <Text variant="caption" isSecondary>
-        {t('readiness.limits')}
+        {`${t('readiness.advice')}\n${t('readiness.limits')}`}
       </Text>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { FIX_INTERVAL_MS, type RawFix } from '../../lib/watch/fix';
 import type { FixSource, LocationAccess } from '../devices';
@@ -52,6 +53,9 @@ async function startBackgroundUpdates({ title, body }: { title: string; body: st
     timeInterval: FIX_INTERVAL_MS,
     // The native default is true, which stops the updates on a still boat.
     pausesUpdatesAutomatically: false,
+    // iOS holds a background fix until it is this much newer than the last. With the default of 0, a backward clock
+    // step or one future-dated fix would hold back every fix until the timestamps catch up.
+    ...(Platform.OS === 'ios' && { deferredUpdatesInterval: Number.MIN_SAFE_INTEGER }),
     activityType: Location.ActivityType.OtherNavigation,
     showsBackgroundLocationIndicator: true,
     foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },

@@ -21,6 +21,7 @@ export function createSystemServices(): SystemServices {
 
   return {
     appVersion: nativeApplicationVersion ?? '',
+    canOpenDeviceSettings: Platform.OS === 'android',
     openSettings,
     async copyText(text) {
       await setStringAsync(text);

@@ -2,19 +2,20 @@ import { Platform } from 'react-native';
 import { RINGER_MODE, VolumeManager } from 'react-native-volume-manager';
 
 import type { VolumeControl, VolumeLevels } from '../devices';
+import { isAlarmStreamRestricted } from './alarmStream';
 import { createMuteSwitchReader } from './muteSwitch';
 
 /** Android truncates `level * stepCount` in single precision, which can restore a level one step too low. */
 const ANDROID_ROUNDING_MARGIN = 0.001;
 
 async function getLevels(): Promise<VolumeLevels> {
-  const result = await VolumeManager.getVolume();
   // Android returns every stream, although the result type lists only one.
-  const alarm = 'alarm' in result && typeof result.alarm === 'number' ? result.alarm : null;
-  return { media: result.volume, alarm };
+  const result: { volume: number; alarm?: number; notification?: number } = await VolumeManager.getVolume();
+  const levels = { media: result.volume, alarm: result.alarm ?? null };
+  return isAlarmStreamRestricted() ? { ...levels, notification: result.notification } : levels;
 }
 
-async function setAndroidLevel(type: 'music' | 'alarm', level: number): Promise<void> {
+async function setAndroidLevel(type: 'music' | 'alarm' | 'notification', level: number): Promise<void> {
   await VolumeManager.setVolume(Math.min(1, level + ANDROID_ROUNDING_MARGIN), { type, showUI: false });
 }
 
@@ -30,9 +31,10 @@ export function createVolumeControl(): VolumeControl {
   }
   return {
     getLevels,
-    async setLevels({ media, alarm }) {
+    async setLevels({ media, alarm, notification }) {
       if (alarm !== null) await setAndroidLevel('alarm', alarm);
       await setAndroidLevel('music', media);
+      if (notification !== undefined && isAlarmStreamRestricted()) await setAndroidLevel('notification', notification);
     },
     // `isAndroidDeviceSilent` is also true at zero media volume, which the volume override corrects.
     isMuted: async () => (await VolumeManager.getRingerMode()) !== RINGER_MODE.normal,

@@ -1,5 +1,5 @@
 import { defineAppValue } from '../../lib/db/appValues';
-import type { VolumeLevels } from '../devices';
+import { FULL_VOLUME, type VolumeLevels } from '../../lib/readiness';
 import type { ServiceDependencies } from '../serviceDependencies';
 
 /** Stored, because the process that raised the volume may be dead by the time the alarm is acknowledged. */
@@ -23,7 +23,7 @@ export function createVolumeOverride({ devices: { volume }, database, faults }: 
         faults.reportFault('sound', error);
         return null;
       });
-      await volume.setLevels({ media: 1, alarm: 1 });
+      await volume.setLevels(FULL_VOLUME);
       state = 'raised';
       if (!levels) return;
       originalLevels = levels;

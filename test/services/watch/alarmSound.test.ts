@@ -5,7 +5,7 @@ import { createTestPhone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const ORIGINAL_VOLUME = { media: 0.4, alarm: 0.7 };
-const FULL_VOLUME = { media: 1, alarm: 1 };
+const FULL_VOLUME = { media: 1, alarm: 1, notification: 1 };
 
 async function createAlarmingPhone(settings = {}) {
   const phone = await createWatchingPhone();

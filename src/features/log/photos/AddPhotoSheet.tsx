@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
+import { useDeferModals } from '../../../navigation/ModalDeferralContext';
 import type { PhotoSource } from '../../../services/devices';
 import { useServices } from '../../../store/ServicesContext';
 import { Button } from '../../../ui/Button';
@@ -21,6 +23,9 @@ export function AddPhotoSheet({ logEntryId, onClose }: Props): ReactElement {
   const runAction = useRunAction();
   const [busySource, setBusySource] = useState<PhotoSource | null>(null);
   const [isCameraRefused, setCameraRefused] = useState(false);
+  useDeferModals(busySource !== null);
+  // A picker that an alarm has dismissed never reports a result.
+  useFocusEffect(useCallback(() => () => setBusySource(null), []));
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     setBusySource(source);

@@ -79,3 +79,13 @@ export async function areChannelsAudible(soundId: AlarmSoundId): Promise<boolean
     (await isChannelAudible(getSoundChannel(soundId, 'short'))) && isChannelAudible(getSoundChannel(soundId, 'long'))
   );
 }
+
+/** Only the user can set `bypassDnd`: Android ignores it from an app without Do Not Disturb access. */
+export async function canChannelsBypassDoNotDisturb(soundId: AlarmSoundId): Promise<boolean> {
+  const channels = await Promise.all(
+    (['short', 'long'] as const).map((length) =>
+      Notifications.getNotificationChannelAsync(getSoundChannel(soundId, length).id),
+    ),
+  );
+  return channels.every((channel) => channel?.bypassDnd);
+}

@@ -3,9 +3,10 @@ import { Platform } from 'react-native';
 
 import type { AlarmSoundId, SoundId } from '../../../lib/sounds';
 import type { AlarmNotifier } from '../../devices';
+import { isAlarmStreamRestricted } from '../alarmStream';
 import { toPermissionState } from '../permissionState';
 import { registerAcknowledgeAction, setAcknowledgeListener } from './acknowledgeAction';
-import { areChannelsAudible, setChannels } from './channels';
+import { areChannelsAudible, canChannelsBypassDoNotDisturb, setChannels } from './channels';
 import { createRequest, toCriticalRequest } from './request';
 
 const FIRST_API_LEVEL_WITH_CHANNELS = 26;
@@ -48,6 +49,8 @@ export function createNotifier({
   return {
     setAcknowledgeListener,
     isSoundEnabled,
+    // The alarm stream passes Do Not Disturb by default.
+    canBypassDoNotDisturb: async (soundId) => !isAlarmStreamRestricted() || canChannelsBypassDoNotDisturb(soundId),
     async configure(labels) {
       if (Platform.OS === 'android') await setChannels(labels);
       await registerAcknowledgeAction(labels.acknowledgeAction);
