@@ -45,6 +45,12 @@ test('a 40 m watch sounds when the anchor drags, is silenced and is stopped', as
   await expect(preview.panel.getByText('None.')).toBeVisible();
 });
 
+test('the slider sets the radius', async ({ preview }) => {
+  await preview.press('Set anchor watch');
+  await preview.app.getByRole('slider', { name: 'Room to swing' }).click();
+  await expect(preview.app.getByLabel(/^Room to swing 15\d m$/)).toBeVisible();
+});
+
 test('a reload returns to the running watch', async ({ preview }) => {
   await startWatch(preview);
   await preview.open();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { formatPosition } from '../../lib/geo/formatPosition';
+import { addNoBreakSpaces, formatPosition } from '../../lib/geo/formatPosition';
 import type { LatLon } from '../../lib/geo/geodesy';
 import { useServices } from '../../store/ServicesContext';
 import { usePalette } from '../../theme/ThemeContext';
@@ -47,7 +47,7 @@ export function PositionButton({ position, label, color }: Props): ReactElement 
           {labelText}
         </Text>
         <Text variant="heading" color={color} style={styles.digits}>
-          {positionText}
+          {addNoBreakSpaces(positionText)}
         </Text>
       </View>
       <Icon name="content-copy" size={18} color={color ?? palette.secondaryText} />

@@ -7,6 +7,11 @@ export function formatPosition({ lat, lon }: LatLon, fractionDigits = 3): string
   return `${latitude} ${longitude}`;
 }
 
+/** For display: lets `positionText` wrap only between latitude and longitude. */
+export function addNoBreakSpaces(positionText: string): string {
+  return positionText.replace(/([°′]) /g, '$1\u00a0');
+}
+
 function formatAngle(angleDeg: number, degreeDigits: number, fractionDigits: number): string {
   // Rounding comes before the split into degrees and minutes, so that 59.9996′ carries into the next degree.
   const totalMinutes = Number((Math.abs(angleDeg) * 60).toFixed(fractionDigits));

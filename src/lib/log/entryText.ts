@@ -1,4 +1,4 @@
-import { formatPosition } from '../geo/formatPosition';
+import { addNoBreakSpaces, formatPosition } from '../geo/formatPosition';
 import type { EntrySummary, EntryText } from './types';
 
 /** In code points. */
@@ -42,5 +42,5 @@ export function getEntryName({ placeName, startPosition }: Pick<EntrySummary, 'p
 /** The name for a heading. A position gets no-break spaces, so that it wraps only between latitude and longitude. */
 export function getEntryTitle(entry: Pick<EntrySummary, 'placeName' | 'startPosition'>): string {
   const name = getEntryName(entry);
-  return entry.placeName.trim() ? name : name.replace(/([°′]) /g, '$1\u00a0');
+  return entry.placeName.trim() ? name : addNoBreakSpaces(name);
 }
