@@ -1,5 +1,6 @@
 // What runs only while the app has a user interface.
-import { isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
+import type { AlarmSoundId } from '../lib/sounds';
+import { clampFixTime, isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
 import type { Unsubscribe } from './devices';
 import type { LogService } from './log/logService';
 import type { PhoneStatusService } from './phoneStatusService';
@@ -29,15 +30,15 @@ export function createForegroundService(
 ): ForegroundService {
   function configureNotifications(): Promise<boolean> {
     const { t } = stores.settings.getState().translator;
-    const getChannelName = (soundKey: `sounds.${'siren' | 'horn' | 'bell'}`): string =>
-      t('notification.alarmChannel', { sound: t(soundKey) });
+    const getChannelName = (soundId: AlarmSoundId): string =>
+      t('notification.alarmChannel', { sound: t(`sounds.${soundId}`) });
     return runReported('notification', () =>
       devices.notifier.configure({
         acknowledgeAction: t('alarm.acknowledge'),
         soundChannels: {
-          siren: getChannelName('sounds.siren'),
-          horn: getChannelName('sounds.horn'),
-          bell: getChannelName('sounds.bell'),
+          siren: getChannelName('siren'),
+          horn: getChannelName('horn'),
+          bell: getChannelName('bell'),
           chime: t('notification.warningChannel'),
         },
         statusChannel: t('notification.statusChannel'),
@@ -55,10 +56,9 @@ export function createForegroundService(
 
   function handleFix(rawFix: RawFix): void {
     if (!isWellFormedFix(rawFix)) return;
-    const currentFix = { ...rawFix, timeMs: Math.min(rawFix.timeMs, devices.clock.getTimeMs()) };
-    const fix = toUsableFix(currentFix);
+    const fix = toUsableFix(clampFixTime(rawFix, devices.clock.getTimeMs()));
     stores.device.setState(fix ? { fix, isSignalWeak: false } : { isSignalWeak: true });
-    void runReported('storage', () => watch.handleForegroundFix(currentFix));
+    void runReported('storage', () => watch.handleForegroundFix(rawFix));
   }
 
   return {
@@ -84,12 +84,13 @@ export function createForegroundService(
       const unsubscribeFromSettings = stores.settings.subscribe((model, previousModel) => {
         if (model.translator.language !== previousModel.translator.language) {
           void configureNotifications();
-          // Only a restart of the location task changes the text of Android's foreground service.
+          // This also restarts the location task, which alone changes the text of Android's foreground service.
           void runReported('storage', watch.resumeWatch);
+        } else if (model.settings !== previousModel.settings) {
+          void runReported('storage', watch.applySettings);
         }
         // Each sound has its own notification channel, which the user may have silenced.
         if (model.settings.soundId !== previousModel.settings.soundId) void phoneStatus.refreshStatus();
-        void runReported('storage', watch.applySettings);
       });
       return () => {
         unsubscribeFromConnectivity();

@@ -1,5 +1,6 @@
 import { computeMaxDistanceM } from '../log/replay';
 import type { EntryRecord, LogEntry } from '../log/types';
+import { HOUR_MS } from '../time';
 import { createDisplayTrack } from '../track/displayTrack';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
@@ -13,7 +14,7 @@ import {
 } from './trackQueries';
 
 /** A longer track is reduced in SQL: transferring its rows would take most of the time, and few of them are drawn. */
-const MAX_UNREDUCED_DURATION_MS = 18 * 3_600_000;
+const MAX_UNREDUCED_DURATION_MS = 18 * HOUR_MS;
 
 async function readWatchPoints(sql: SqlExecutor, record: EntryRecord): Promise<TimedPosition[]> {
   const { watchId, startedAtMs, circle } = record;

@@ -1,10 +1,11 @@
 import { ALARM_WINDOW_MS, getIntervalStartMs, selectSurplusPoints, THINNING_AGE_MS } from '../log/thinning';
+import { HOUR_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 import type { Database } from './database';
 
 /** 720 points per transaction. It is a multiple of the thinned interval, so no interval is split between batches. */
-const BATCH_DURATION_MS = 3_600_000;
+const BATCH_DURATION_MS = HOUR_MS;
 
 interface DueWatch {
   readonly id: string;

@@ -1,10 +1,11 @@
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
+import { DAY_MS, MINUTE_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 
-export const THINNING_AGE_MS = 24 * 3_600_000;
+export const THINNING_AGE_MS = DAY_MS;
 export const THINNED_INTERVAL_MS = 30_000;
 /** Every fix this close to an alarm is kept, before it and after it. */
-export const ALARM_WINDOW_MS = 5 * 60_000;
+export const ALARM_WINDOW_MS = 5 * MINUTE_MS;
 
 /** Returns the start of the 30 s interval that contains `timeMs`. */
 export function getIntervalStartMs(timeMs: number): number {

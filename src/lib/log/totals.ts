@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../time';
 import { foldText } from './entryText';
 import type { EntrySummary } from './types';
 
@@ -16,8 +17,8 @@ export function getDurationMs({ startedAtMs, endedAtMs }: EntrySummary, nowMs: n
 }
 
 function getNightIndex(timeMs: number): number {
-  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * 60_000;
-  return Math.floor((localTimeMs / 3_600_000 - NIGHT_HOUR) / 24);
+  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
+  return Math.floor((localTimeMs / HOUR_MS - NIGHT_HOUR) / 24);
 }
 
 export function countNights(entry: EntrySummary, nowMs: number): number {

@@ -1,11 +1,12 @@
+import { MINUTE_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 import { selectTrackIndices } from './simplifyTrack';
 
 const MAX_OLDER_COUNT = 2_760;
 /** The recent part is cut back to these limits when it reaches twice either of them. */
 const RECENT_COUNT = 120;
-const RECENT_DURATION_MS = 5 * 60_000;
-export const MAX_JOINED_INTERVAL_MS = 2 * 60_000;
+const RECENT_DURATION_MS = 5 * MINUTE_MS;
+export const MAX_JOINED_INTERVAL_MS = 2 * MINUTE_MS;
 
 export interface TrackVertex extends TimedPosition {
   /** Increases after each gap in the positions. Only vertices of the same segment are joined by a line. */

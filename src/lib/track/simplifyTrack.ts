@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo/geodesy';
+import { RADIANS_PER_DEGREE, type LatLon } from '../geo/geodesy';
 import { unwrapLongitude } from './longitude';
 
 const MAX_SECTOR_COUNT = 72;
@@ -8,7 +8,7 @@ const FIXED_INDEX_COUNT = 6;
 /** Returns the extreme points on both axes, and the farthest point in each sector around their centre. */
 function findOutermostIndices(points: readonly LatLon[], sectorCount: number): number[] {
   const origin = points[0]!;
-  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   // An equirectangular projection ranks distances well enough, and costs far less than a geodesic per point.
   const xs = new Float64Array(points.length);
   let [west, east, south, north] = [0, 0, 0, 0];

@@ -30,6 +30,11 @@ export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMs }: RawFix): F
   return { timeMs, lat, lon, accuracyM, speedMs: speedMs !== null && speedMs >= 0 ? speedMs : null };
 }
 
+/** A future-dated fix counts as current; its own timestamp would make all later fixes look too early. */
+export function clampFixTime(fix: RawFix, nowMs: number): RawFix {
+  return { ...fix, timeMs: Math.min(fix.timeMs, nowMs) };
+}
+
 export function isFresh(fixTimeMs: number, nowMs: number): boolean {
   return nowMs - fixTimeMs <= MAX_FIX_AGE_MS;
 }

@@ -1,8 +1,10 @@
 import { Pedometer } from 'expo-sensors';
 import { AppState } from 'react-native';
 
+import { MINUTE_MS } from '../../lib/time';
+
 /** Longer than any window that is queried. */
-const RETENTION_MS = 10 * 60_000;
+const RETENTION_MS = 10 * MINUTE_MS;
 
 export interface StepCounter {
   countSteps(windowMs: number): Promise<number>;

@@ -9,13 +9,14 @@ import { thinTracks } from '../../lib/db/thinTracks';
 import { readTrackSample } from '../../lib/db/trackQueries';
 import type { LatLon } from '../../lib/geo/geodesy';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
+import { MINUTE_MS } from '../../lib/time';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { createEntryTextWriter, type EntryTextWriter } from './entryTextWriter';
 import { createGpxExport, type GpxExport } from './gpxExport';
 import { createPhotoLibrary, type PhotoLibrary } from './photoLibrary';
 import { runBestEffort } from './runBestEffort';
 
-const MAINTENANCE_INTERVAL_MS = 15 * 60_000;
+const MAINTENANCE_INTERVAL_MS = 15 * MINUTE_MS;
 
 export interface LogService
   extends

@@ -6,7 +6,7 @@ import {
   type AnchorDrop,
 } from '../../lib/anchorDrop';
 import { ANCHOR_DROP } from '../../lib/db/watchValues';
-import { isWellFormedFix, toUsableFix, type Fix, type RawFix } from '../../lib/watch/fix';
+import { clampFixTime, isWellFormedFix, toUsableFix, type Fix, type RawFix } from '../../lib/watch/fix';
 import type { ServiceDependencies } from '../serviceDependencies';
 
 export const DROP_REMINDER_ID = 'reminder';
@@ -69,10 +69,9 @@ export function createDropRecorder({
     async recordFixes(rawFixes) {
       const { drop } = stores.watch.getState();
       if (!drop) return;
-      // A future-dated fix counts as current; its own timestamp would make all later fixes look too early.
       const fixes = rawFixes
         .filter(isWellFormedFix)
-        .flatMap((rawFix) => toUsableFix({ ...rawFix, timeMs: Math.min(rawFix.timeMs, clock.getTimeMs()) }) ?? []);
+        .flatMap((rawFix) => toUsableFix(clampFixTime(rawFix, clock.getTimeMs())) ?? []);
       const extendedDrop = fixes.reduce(appendDropFix, drop);
       if (extendedDrop !== drop) await saveDrop(extendedDrop);
     },

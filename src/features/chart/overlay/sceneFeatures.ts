@@ -1,4 +1,10 @@
-import { computeBearingDeg, computeDestination, computeDistanceM, type LatLon } from '../../../lib/geo/geodesy';
+import {
+  computeBearingDeg,
+  computeDestination,
+  computeDistanceM,
+  RADIANS_PER_DEGREE,
+  type LatLon,
+} from '../../../lib/geo/geodesy';
 import { computeMetresPerPixel } from '../camera/mercator';
 import type { ChartBoat, ChartScene } from '../chartScene';
 import { createCircle, createLine, createPoint, createPolygon, type ChartFeature } from './features';
@@ -24,7 +30,7 @@ function createHull(position: LatLon, lengthM: number, headingDeg: number): Char
     computeDestination(
       position,
       Math.hypot(ahead, abeam) * lengthM,
-      headingDeg + (Math.atan2(abeam, ahead) * 180) / Math.PI,
+      headingDeg + Math.atan2(abeam, ahead) / RADIANS_PER_DEGREE,
     ),
   );
   return createPolygon('hull', outline);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../lib/time';
 import type { DisplayTrack, TrackVertex } from '../../../lib/track/displayTrack';
 import { createLine, type ChartFeature } from './features';
 
@@ -11,8 +12,8 @@ interface Fade {
   readonly halfLifeMs: number;
 }
 
-const OLDER_FADE: Fade = { from: 0.4, to: 0.17, halfLifeMs: 30 * 60_000 };
-const RECENT_FADE: Fade = { from: 1, to: OLDER_FADE.from, halfLifeMs: 3 * 60_000 };
+const OLDER_FADE: Fade = { from: 0.4, to: 0.17, halfLifeMs: 30 * MINUTE_MS };
+const RECENT_FADE: Fade = { from: 1, to: OLDER_FADE.from, halfLifeMs: 3 * MINUTE_MS };
 
 /** Consecutive lines share a vertex, except across a gap in the positions. */
 function splitIntoLines(vertices: readonly TrackVertex[], maxEdgeCount: number): TrackVertex[][] {

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { getLastTimeMs } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
+import { MINUTE_MS } from '../../../lib/time';
 import { StatRow, StatTile } from '../../../ui/StatTile';
 
 function formatHoursAndMinutes(durationMs: number): string {
-  const minuteCount = Math.max(0, Math.floor(durationMs / 60_000));
+  const minuteCount = Math.max(0, Math.floor(durationMs / MINUTE_MS));
   return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
 }
 

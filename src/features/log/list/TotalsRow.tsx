@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { computeTotals } from '../../../lib/log/totals';
 import type { EntrySummary } from '../../../lib/log/types';
+import { HOUR_MS } from '../../../lib/time';
 import { StatRow, StatTile } from '../../../ui/StatTile';
 import { useMinuteClock } from '../useMinuteClock';
 
@@ -10,7 +11,7 @@ export function TotalsRow({ entries }: { readonly entries: readonly EntrySummary
   const { t, formatNumber } = useTranslator();
   const nowMs = useMinuteClock();
   const { nightCount, durationMs, placeCount } = useMemo(() => computeTotals(entries, nowMs), [entries, nowMs]);
-  const hourCount = Math.round(durationMs / 3_600_000);
+  const hourCount = Math.round(durationMs / HOUR_MS);
   return (
     <StatRow>
       <StatTile label={t('log.nights')} value={formatNumber(nightCount)} />

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../time';
 import { raiseAlarm, recordChange, resetAlarm } from '../draft';
 import { FIX_INTERVAL_MS, isFresh, type Fix } from '../fix';
 import { isBoatOutside } from '../geometry';
@@ -10,7 +11,7 @@ const MIN_WALKING_SPEED_M_PER_S = 0.7;
 const MAX_WALKING_SPEED_M_PER_S = 2.5;
 const MIN_WALKING_DURATION_MS = 30_000;
 const NO_STEP_TIMEOUT_MS = 120_000;
-const MAX_SUSPENSION_MS = 30 * 60_000;
+const MAX_SUSPENSION_MS = 30 * MINUTE_MS;
 
 /** Call it while `draft.fix` is still the previous fix: the speed during a gap is unknown. */
 export function trackWalkingSpeed(draft: WatchDraft, { speedMs, timeMs }: Fix): void {

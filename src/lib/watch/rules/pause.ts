@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '../../time';
 import { recordChange } from '../draft';
 import type { PauseReason, WatchDraft } from '../types';
 import { restartApproach } from './approach';
 import { restartBlindDeadlines } from './blind';
 
-const MAX_PAUSE_MS = 30 * 60_000;
+const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
 export function clearAllAlarms(draft: WatchDraft): void {
   draft.alarms = {};

@@ -2,11 +2,12 @@ import { computeDistanceM, projectToLatLon, projectToPlane, type LatLon } from '
 import { analyseSwing } from '../../swing/analyseSwing';
 import { roundToHundredths } from '../../swing/track';
 import type { CreepDetection, SwingEstimate } from '../../swing/types';
+import { MINUTE_MS } from '../../time';
 import { createRecordId, raiseAlarm } from '../draft';
 import { computeScopeM } from '../geometry';
 import type { WatchDraft, WatchState } from '../types';
 
-export const ANALYSIS_INTERVAL_MS = 5 * 60_000;
+export const ANALYSIS_INTERVAL_MS = 5 * MINUTE_MS;
 export const MIN_OFFER_OFFSET_M = 5;
 export const MIN_REPEAT_OFFER_SHIFT_M = 10;
 

@@ -68,24 +68,20 @@ export async function setChannels({ soundChannels, statusChannel }: Notification
   ]);
 }
 
-async function isChannelAudible({ id }: SoundChannel): Promise<boolean> {
-  // A notification for a missing channel falls back to the default sound on the notification stream.
-  const channel = await Notifications.getNotificationChannelAsync(id);
-  return Boolean(channel?.sound && channel.importance >= Notifications.AndroidImportance.DEFAULT);
+/** The channels of the alarm and of the watchdog. A missing channel is null. */
+function readAlarmChannels(soundId: AlarmSoundId): Promise<(Notifications.NotificationChannel | null)[]> {
+  const channels = [getSoundChannel(soundId, 'short'), getSoundChannel(soundId, 'long')];
+  return Promise.all(channels.map(({ id }) => Notifications.getNotificationChannelAsync(id)));
 }
 
+/** A notification for a missing channel falls back to the default sound on the notification stream. */
 export async function areChannelsAudible(soundId: AlarmSoundId): Promise<boolean> {
-  return (
-    (await isChannelAudible(getSoundChannel(soundId, 'short'))) && isChannelAudible(getSoundChannel(soundId, 'long'))
-  );
+  const channels = await readAlarmChannels(soundId);
+  return channels.every((channel) => channel?.sound && channel.importance >= Notifications.AndroidImportance.DEFAULT);
 }
 
 /** Only the user can set `bypassDnd`: Android ignores it from an app without Do Not Disturb access. */
 export async function canChannelsBypassDoNotDisturb(soundId: AlarmSoundId): Promise<boolean> {
-  const channels = await Promise.all(
-    (['short', 'long'] as const).map((length) =>
-      Notifications.getNotificationChannelAsync(getSoundChannel(soundId, length).id),
-    ),
-  );
+  const channels = await readAlarmChannels(soundId);
   return channels.every((channel) => channel?.bypassDnd);
 }
