@@ -4,8 +4,10 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpJest.ts'],
-  // make-plural ships only ES modules.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(make-plural|')),
+  // These packages ship only ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(make-plural|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
+  ),
   // Looking up globals through Jest's sandbox dominates the simulated nights.
   sandboxInjectedGlobals: ['Math'],
   testTimeout: 60_000,

@@ -51,7 +51,7 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
     await updateWatch(sql, null, { ...state, circle: finalCircle, endedAtMs }, records);
     await sql.run(
       `INSERT INTO TrackPoint (watchId, t, lat, lon, accuracyM, speedMs)
-       SELECT ?, value ->> 'timeMs', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM', value ->> 'speedMs'
+       SELECT ?, value ->> 'timeMs', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM', value ->> 'speedMps'
        FROM json_each(?)`,
       [id, JSON.stringify([...dropTrack, ...fixes])],
     );

@@ -21,7 +21,7 @@ const TIME_STRETCH = 2;
 /** The interval of a thinned track. */
 const FIX_INTERVAL_S = 30;
 const DROP_TRACK_FIX_COUNT = 36;
-const DRAG = { startS: 26_400, speedMs: 0.12, distanceM: 48 };
+const DRAG = { startS: 26_400, speedMps: 0.12, distanceM: 48 };
 
 export interface SimulatedStay {
   readonly setup: WatchSetup;
@@ -48,11 +48,11 @@ function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix
   const maxPlausibleDistanceM = stay.depthM * SCOPE_RATIO + BOAT_LENGTH_M + 4;
   return fixes
     .filter(({ timeS, x, y }) => timeS % FIX_INTERVAL_S === 0 && Math.hypot(x, y) < maxPlausibleDistanceM)
-    .map(({ timeS, x, y, accuracyM, speedMs }) => {
-      const dragM = stay.incident === 'drag' ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMs : 0;
+    .map(({ timeS, x, y, accuracyM, speedMps }) => {
+      const dragM = stay.incident === 'drag' ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMps : 0;
       const scale = Math.min(dragM, DRAG.distanceM) / Math.hypot(downwind.x, downwind.y);
       const position = projectToLatLon(anchor, { x: x + scale * downwind.x, y: y + scale * downwind.y });
-      return { ...position, accuracyM, speedMs, timeMs: startedAtMs + timeS * 1000 };
+      return { ...position, accuracyM, speedMps, timeMs: startedAtMs + timeS * 1000 };
     });
 }
 

@@ -1,4 +1,4 @@
-import type { FileSharer, PhotoStorage } from '../../src/services/devices';
+import type { FileSharer, PhotoStorage } from '../../src/services/fileDevices';
 
 const CACHE_NAME = 'simulated-photos';
 

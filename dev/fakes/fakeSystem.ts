@@ -1,5 +1,5 @@
 import { version } from '../../package.json';
-import type { SystemServices, SystemSettingsPage } from '../../src/services/devices';
+import type { SystemServices, SystemSettingsPage } from '../../src/services/systemServices';
 import { FULL_ACCESS, READY_PHONE_STATE, type PhoneState, type PhoneStore } from './phoneState';
 
 /** What a cooperative user changes on each page of the system settings. */

@@ -1,7 +1,5 @@
-import type { Devices } from '../../src/services/devices';
+import type { FileDevices } from '../../src/services/fileDevices';
 import type { PhoneStore } from './phoneState';
-
-export type FileDevices = Pick<Devices, 'photoPicker' | 'photoStorage' | 'fileSharer'>;
 
 /** Wraps working devices, and fails as the phone's `storageFault` and `promptAnswer` say. */
 export function createFaultyFileDevices(phone: PhoneStore, devices: FileDevices): FileDevices {

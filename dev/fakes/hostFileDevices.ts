@@ -4,7 +4,7 @@ import { createFileSharer } from '../../src/services/adapters/fileSharer';
 import { createPhotoPicker } from '../../src/services/adapters/photoPicker';
 import { createPhotoStorage } from '../../src/services/adapters/photoStorage';
 import { createBrowserFileSharer, createBrowserPhotoStorage } from './browserFiles';
-import type { FileDevices } from './faultyFileDevices';
+import type { FileDevices } from '../../src/services/fileDevices';
 
 /** Its own directory: on a development build, the simulated log would remove the real log's photos as orphans. */
 const PHOTO_DIRECTORY_NAME = 'simulated-photos';

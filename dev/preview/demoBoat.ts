@@ -36,7 +36,7 @@ export const INITIAL_PLACEMENT: BoatPlacement = {
 };
 
 export interface DemoBoat {
-  advanceOneSecond(motion: Motion): Observation & { readonly speedMs: number };
+  advanceOneSecond(motion: Motion): Observation & { readonly speedMps: number };
   getPlacement(): BoatPlacement;
 }
 
@@ -60,9 +60,9 @@ export function createDemoBoat(initialPlacement: BoatPlacement): DemoBoat {
       const { phone } = advanceBoat(addTurbulence({ speedKn: WIND_SPEED_KN, directionRad: windDirectionRad }), 0);
       const boat = { x: anchor.x + rodeFraction * phone.x, y: anchor.y + rodeFraction * phone.y };
       const position = offsetPoint(boat, Math.PI / 2, carriedDistanceM);
-      const speedMs = computePlaneDistanceM(previousPosition ?? position, position);
+      const speedMps = computePlaneDistanceM(previousPosition ?? position, position);
       previousPosition = position;
-      return { ...observePosition(timeS, position), speedMs };
+      return { ...observePosition(timeS, position), speedMps };
     },
   };
 }

@@ -55,11 +55,13 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
     scenarioElapsedS += 1;
     phone.clock.advanceTime(1000);
     phone.stepSource.addSteps(scenario.getStepCount?.(scenarioElapsedS) ?? 0);
-    const { speedMs, accuracyM, ...point } = boat.advanceOneSecond(scenario.getMotion?.(scenarioElapsedS, model) ?? {});
+    const { speedMps, accuracyM, ...point } = boat.advanceOneSecond(
+      scenario.getMotion?.(scenarioElapsedS, model) ?? {},
+    );
 
     const isFixDue = !model.watch || phone.clock.getElapsedMs() % FIX_INTERVAL_MS === 0;
     if (!isFixDue || scenario.signal === 'lost') return [];
-    const quality = { speedMs, accuracyM: scenario.signal === 'weak' ? WEAK_ACCURACY_M : accuracyM };
+    const quality = { speedMps, accuracyM: scenario.signal === 'weak' ? WEAK_ACCURACY_M : accuracyM };
     return [{ ...projectToLatLon(DEMO_ANCHOR, point), ...quality, timeMs: phone.clock.getTimeMs() }];
   }
 

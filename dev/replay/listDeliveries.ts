@@ -23,7 +23,7 @@ export function listDeliveries(fixes: ReplayInput['fixes']): Delivery[] {
     if (clockS > MAX_REPLAY_DURATION_S) {
       throw new Error(`fixes[${index}].timeS: ${timeS} exceeds the maximum of ${MAX_REPLAY_DURATION_S}`);
     }
-    const fix = { timeMs: timeS * 1000, lat, lon, accuracyM: accuracyM ?? null, speedMs: speedMs ?? null };
+    const fix = { timeMs: timeS * 1000, lat, lon, accuracyM: accuracyM ?? null, speedMps: speedMs ?? null };
     return { deviceTimeMs: clockS * 1000, fix };
   });
 }

@@ -60,7 +60,7 @@ export function replayWatch(input: ReplayInput): ReplayEvent[] {
 
 function createInitialState({ setup }: ReplayInput, deliveries: readonly Delivery[]): WatchState {
   const { mode, centre, radiusM, boatLengthM, chainM = null, depthM = null } = setup;
-  const centreFix: Fix = { ...centre, timeMs: 0, accuracyM: 5, speedMs: null };
+  const centreFix: Fix = { ...centre, timeMs: 0, accuracyM: 5, speedMps: null };
   const firstUsable = deliveries.find(({ fix }) => isWellFormedFix(fix) && toUsableFix(fix));
   return startWatch({
     id: 'replay',

@@ -3,6 +3,7 @@ import { I18n } from 'i18n-js';
 import { getCompassPoint } from '../lib/geo/compass';
 import { normaliseBearing } from '../lib/geo/geodesy';
 import { convertFromMetres, type Units } from '../lib/units';
+import { DRAFTS } from './drafts';
 import { LANGUAGES, type Language, type Messages } from './languages';
 import type { ResolvedLocale } from './resolveLocale';
 
@@ -40,20 +41,22 @@ export interface Translator {
   /** The two largest units, or seconds below a minute. */
   formatDuration(durationMs: number): string;
   formatCountdown(remainingMs: number): string;
-  formatDate(timeMs: number, format: keyof typeof DATE_FORMATS): string;
+  /** `timeZone` is an IANA name. Without it, the phone's time zone applies. */
+  formatDate(timeMs: number, format: keyof typeof DATE_FORMATS, timeZone?: string): string;
 }
 
 export function createTranslator({ language, formatTag }: ResolvedLocale, units: Units): Translator {
   const { messages, pluralizer } = LANGUAGES[language];
   const i18n = new I18n({ [language]: messages }, { locale: language });
-  i18n.pluralization.register(language, (_i18n, count) => [pluralizer(count)]);
+  for (const draft of DRAFTS) i18n.store({ [language]: draft });
+  i18n.pluralization.register(language, (_i18n, count) => [pluralizer(count), 'other']);
   const t: Translator['t'] = (key, values) => i18n.t(key, values);
 
   // Units are appended as text: on iOS the unit style of `Intl.NumberFormat` can convert metres to miles.
   const appendUnit = (value: string | number, unit: string): string => `${value}${NO_BREAK_SPACE}${unit}`;
   const numberFormat = new Intl.NumberFormat(formatTag, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(formatTag, { style: 'percent' });
-  const dateFormats: Partial<Record<keyof typeof DATE_FORMATS, Intl.DateTimeFormat>> = {};
+  const dateFormats: Record<string, Intl.DateTimeFormat> = {};
   const lengthUnit = t(`units.${units}`);
   const formatLengthValue = (lengthM: number): string =>
     numberFormat.format(Math.round(convertFromMetres(lengthM, units)));
@@ -78,9 +81,10 @@ export function createTranslator({ language, formatTag }: ResolvedLocale, units:
       const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     },
-    formatDate(timeMs, format) {
-      dateFormats[format] ??= new Intl.DateTimeFormat(formatTag, DATE_FORMATS[format]);
-      return dateFormats[format].format(timeMs);
+    formatDate(timeMs, format, timeZone) {
+      const key = `${format} ${timeZone}`;
+      dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, { ...DATE_FORMATS[format], timeZone });
+      return dateFormats[key].format(timeMs);
     },
   };
 }

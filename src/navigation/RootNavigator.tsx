@@ -6,12 +6,16 @@ import { Keyboard } from 'react-native';
 import { getDisplayedAlarm } from '../lib/watch/selectors';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AlarmScreen } from '../screens/AlarmScreen';
+import { BackupScreen } from '../screens/BackupScreen';
 import { CentreOfferScreen } from '../screens/CentreOfferScreen';
 import { EditCircleScreen } from '../screens/EditCircleScreen';
+import { EditZonesScreen } from '../screens/EditZonesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
 import { LogEntryScreen } from '../screens/LogEntryScreen';
 import { LogListScreen } from '../screens/LogListScreen';
+import { NightCheckScreen } from '../screens/NightCheckScreen';
+import { SavedChartsScreen } from '../screens/SavedChartsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetWatchScreen } from '../screens/SetWatchScreen';
 import { useWatchModel } from '../store/hooks';
@@ -46,7 +50,7 @@ export function RootNavigator(): ReactElement {
       hasOffer: watch !== null && watch.offer !== null && !areModalsDeferred,
     };
   });
-  const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle';
+  const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle' && routeName !== 'EditZones';
 
   useEffect(() => {
     const modalName = hasAlarm ? 'Alarm' : isOfferDue && 'CentreOffer';
@@ -71,7 +75,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeScreen} />
           {/* The swipe back would compete with the radius slider and with dragging the anchor. */}
           {isWatchRunning ? (
-            <Stack.Screen name="EditCircle" component={EditCircleScreen} options={{ gestureEnabled: false }} />
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen name="EditCircle" component={EditCircleScreen} />
+              <Stack.Screen name="EditZones" component={EditZonesScreen} />
+            </Stack.Group>
           ) : (
             <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
           )}
@@ -79,6 +86,9 @@ export function RootNavigator(): ReactElement {
           {/* From iOS 26 the swipe back starts anywhere, and would compete with the replay slider and the photos. */}
           <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SavedCharts" component={SavedChartsScreen} />
+          <Stack.Screen name="NightCheck" component={NightCheckScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           {hasOffer && !hasAlarm && (

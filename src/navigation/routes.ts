@@ -5,6 +5,10 @@ export type RootStackParamList = {
   LogList: undefined;
   LogEntry: { logEntryId: string; isEditing?: boolean };
   Settings: undefined;
+  EditZones: undefined;
+  SavedCharts: undefined;
+  NightCheck: undefined;
+  Backup: undefined;
   About: undefined;
   Licences: undefined;
   CentreOffer: undefined;

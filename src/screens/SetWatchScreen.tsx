@@ -73,7 +73,7 @@ export function SetWatchScreen(): ReactElement {
           <SetupSummary
             setup={form.setup}
             alarmRadiusM={alarmRadiusM}
-            hasFreshFix={freshFix !== null}
+            hasCurrentFix={freshFix !== null}
             onEditBoat={() => setOpenSheet('boat')}
           />
         </>

@@ -9,11 +9,10 @@ import { createForegroundService, type ForegroundService } from './foregroundSer
 import { createLogService, type LogService } from './log/logService';
 import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
 import type { ServiceDependencies } from './serviceDependencies';
-import { createSettingsService, type SettingsService } from './settingsService';
+import { createSettingsService } from './settingsService';
 import { createWatchService, type WatchService } from './watch/watchService';
 
 export interface Services extends ServiceDependencies {
-  readonly settings: SettingsService;
   readonly watch: WatchService;
   readonly phoneStatus: PhoneStatusService;
   readonly log: LogService;
@@ -28,9 +27,10 @@ export function createServices(devices: Devices): Services {
   );
   const stores = createStores(devices.clock.getTimeMs(), translator);
   const faults = createFaultService(stores.fault);
-  const dependencies = { devices, stores, faults, database: createDatabase(() => devices.openDatabase()) };
+  const database = createDatabase(() => devices.openDatabase());
+  const settings = createSettingsService({ devices, stores, faults, database }, translator);
+  const dependencies = { devices, stores, faults, database, settings };
 
-  const settings = createSettingsService(dependencies);
   const watch = createWatchService(dependencies, settings);
   const phoneStatus = createPhoneStatusService(dependencies);
   const log = createLogService(dependencies);
@@ -38,7 +38,7 @@ export function createServices(devices: Devices): Services {
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
   async function runTask(work: () => Promise<void>): Promise<void> {
-    await faults.runReported('storage', work);
+    await faults.runAndReportFault('storage', work);
   }
   devices.fixSource.setBackgroundListener({
     onFixes: (fixes) => runTask(() => watch.handleBackgroundFixes(fixes)),
@@ -51,5 +51,5 @@ export function createServices(devices: Devices): Services {
     }),
   );
 
-  return { ...dependencies, settings, watch, phoneStatus, log, foreground };
+  return { ...dependencies, watch, phoneStatus, log, foreground };
 }

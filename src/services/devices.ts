@@ -5,6 +5,8 @@ import type { BatteryStatus, LocationAccess, PermissionState, PowerSaving, Volum
 import type { RawFix } from '../lib/watch/fix';
 import type { AlarmKind } from '../lib/watch/types';
 import type { AlarmSoundId, SoundId } from '../lib/sounds';
+import type { FileDevices } from './fileDevices';
+import type { SystemServices } from './systemServices';
 
 export type { BatteryStatus, LocationAccess, PermissionState, PowerSaving, VolumeLevels };
 
@@ -123,61 +125,12 @@ export interface PowerSource {
   getPowerSaving(): Promise<PowerSaving>;
 }
 
-export type SystemSettingsPage = 'app' | 'location' | 'notifications' | 'batteryOptimisation' | 'lowPower' | 'sound';
-
-export interface SystemServices {
-  readonly appVersion: string;
-  /** False if `openSettings` can open only the app's own page. */
-  readonly canOpenDeviceSettings: boolean;
-  /** Opens the closest page that the platform allows. */
-  openSettings(page: SystemSettingsPage): Promise<void>;
-  copyText(text: string): Promise<void>;
-  /** The user's BCP 47 language tags, most preferred first. */
-  getLanguageTags(): readonly string[];
-  subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
-  hideSplashScreen(): void;
-}
-
 export interface LanguageStorage {
   read(): Promise<string | null>;
   write(language: string): Promise<void>;
 }
 
-export type PhotoSource = 'camera' | 'gallery';
-
-export interface PhotoPicker {
-  /** Resolves to the URIs of temporary files, which is an empty list if the user cancels. */
-  pickPhotos(source: PhotoSource): Promise<readonly string[] | 'refused'>;
-  /** Returns, once, the result of a pick during which Android destroyed the activity. */
-  takePendingPhotos(): Promise<readonly string[]>;
-}
-
-/** A `path` is relative to the document directory. */
-export interface PhotoStorage {
-  /** Copies `sourceUri` to a file named after `id`, and resolves to its path. */
-  importFile(sourceUri: string, id: string): Promise<string>;
-  /** Resolves to a URI that an image can load, or to null if the file is missing. */
-  resolveUri(path: string): Promise<string | null>;
-  /** A missing file is no error. */
-  removeFile(path: string): Promise<void>;
-  listPaths(): Promise<string[]>;
-}
-
-export interface SharedFile {
-  readonly name: string;
-  readonly mimeType: string;
-  /** The uniform type identifier, for iOS. */
-  readonly uti: string;
-  /** Produces the content in chunks, so that it is never in memory as a whole. */
-  writeContent(appendText: (text: string) => void): Promise<void>;
-}
-
-export interface FileSharer {
-  /** Writes a temporary file and opens the share sheet. Dismissing the sheet is no error. */
-  shareFile(file: SharedFile): Promise<void>;
-}
-
-export interface Devices {
+export interface Devices extends FileDevices {
   readonly clock: Clock;
   readonly fixSource: FixSource;
   readonly compass: Compass;
@@ -189,8 +142,5 @@ export interface Devices {
   readonly power: PowerSource;
   readonly system: SystemServices;
   readonly languageStorage: LanguageStorage;
-  readonly photoPicker: PhotoPicker;
-  readonly photoStorage: PhotoStorage;
-  readonly fileSharer: FileSharer;
   openDatabase(): Promise<SqlConnection>;
 }

@@ -4,7 +4,7 @@ export interface FaultService {
   /** Logs `error` and shows a banner until the user dismisses it. */
   reportFault(kind: FaultKind, error: unknown): void;
   /** Runs `work` and reports its failure, so that one failing output never blocks another. Resolves to its success. */
-  runReported(kind: FaultKind, work: () => Promise<unknown>): Promise<boolean>;
+  runAndReportFault(kind: FaultKind, work: () => Promise<unknown>): Promise<boolean>;
   dismissFault(kind: FaultKind): void;
 }
 
@@ -17,7 +17,7 @@ export function createFaultService(store: Stores['fault']): FaultService {
 
   return {
     reportFault,
-    async runReported(kind, work) {
+    async runAndReportFault(kind, work) {
       try {
         await work();
         return true;

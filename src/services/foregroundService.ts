@@ -22,7 +22,7 @@ export interface ForegroundService {
 }
 
 export function createForegroundService(
-  { devices, stores, faults: { reportFault, runReported } }: ServiceDependencies,
+  { devices, stores, faults: { reportFault, runAndReportFault } }: ServiceDependencies,
   settings: SettingsService,
   watch: WatchService,
   phoneStatus: PhoneStatusService,
@@ -32,7 +32,7 @@ export function createForegroundService(
     const { t } = stores.settings.getState().translator;
     const getChannelName = (soundId: AlarmSoundId): string =>
       t('notification.alarmChannel', { sound: t(`sounds.${soundId}`) });
-    return runReported('notification', () =>
+    return runAndReportFault('notification', () =>
       devices.notifier.configure({
         acknowledgeAction: t('alarm.acknowledge'),
         soundChannels: {
@@ -58,7 +58,7 @@ export function createForegroundService(
     if (!isWellFormedFix(rawFix)) return;
     const fix = toUsableFix(clampFixTime(rawFix, devices.clock.getTimeMs()));
     stores.device.setState(fix ? { fix, isSignalWeak: false } : { isSignalWeak: true });
-    void runReported('storage', () => watch.handleForegroundFix(rawFix));
+    void runAndReportFault('storage', () => watch.handleForegroundFix(rawFix));
   }
 
   return {
@@ -69,7 +69,7 @@ export function createForegroundService(
       await configureNotifications();
       // None of these delays the first screen.
       void phoneStatus.refreshStatus();
-      void runReported('storage', () => watch.loadTrack());
+      void runAndReportFault('storage', () => watch.loadTrack());
       void log.runMaintenance();
     },
     handleTick() {
@@ -85,9 +85,9 @@ export function createForegroundService(
         if (model.translator.language !== previousModel.translator.language) {
           void configureNotifications();
           // This also restarts the location task, which alone changes the text of Android's foreground service.
-          void runReported('storage', watch.resumeWatch);
+          void runAndReportFault('storage', watch.resumeWatch);
         } else if (model.settings !== previousModel.settings) {
-          void runReported('storage', watch.applySettings);
+          void runAndReportFault('storage', watch.applySettings);
         }
         // Each sound has its own notification channel, which the user may have silenced.
         if (model.settings.soundId !== previousModel.settings.soundId) void phoneStatus.refreshStatus();

@@ -13,11 +13,11 @@ export interface PhoneStatusService {
   hasRemedy(problem: ReadinessProblem): problem is ReadinessProblem & RemediableProblem;
 }
 
-export function createPhoneStatusService({ devices, stores }: ServiceDependencies): PhoneStatusService {
+export function createPhoneStatusService({ devices, stores, settings }: ServiceDependencies): PhoneStatusService {
   const { fixSource, notifier, power, stepSource, system, volume } = devices;
 
   async function refreshStatus(): Promise<PhoneStatus> {
-    const { soundId } = stores.settings.getState().settings;
+    const { soundId } = settings.getSettings();
     const status = await resolveFields<PhoneStatus>({
       access: fixSource.getAccess(),
       notificationPermission: notifier.getPermission(),

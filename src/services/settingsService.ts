@@ -1,11 +1,13 @@
 import { isLanguage, type LanguagePreference } from '../i18n/languages';
 import { resolveLocale } from '../i18n/resolveLocale';
-import { createTranslator } from '../i18n/translator';
+import { createTranslator, type Translator } from '../i18n/translator';
 import { readSettings, writeSettings } from '../lib/db/settingsRepository';
-import type { Settings } from '../lib/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../lib/settings';
 import type { ServiceDependencies } from './serviceDependencies';
 
 export interface SettingsService {
+  getSettings(): Settings;
+  getTranslator(): Translator;
   /** Rejects if the database cannot be read. */
   loadSettings(): Promise<void>;
   /** Applies `changes` at once, and rejects if they could not also be saved. */
@@ -15,40 +17,46 @@ export interface SettingsService {
   refreshLocale(): void;
 }
 
-export function createSettingsService({ devices, database, stores, faults }: ServiceDependencies): SettingsService {
+export function createSettingsService(
+  { devices, database, stores, faults }: Omit<ServiceDependencies, 'settings'>,
+  initialTranslator: Translator,
+): SettingsService {
+  let settings = DEFAULT_SETTINGS;
+  let languagePreference: LanguagePreference = 'system';
+  let translator = initialTranslator;
   let translatorKey: string | null = null;
 
-  function publishSettings(settings: Settings, languagePreference: LanguagePreference): void {
+  function publishSettings(): void {
     const locale = resolveLocale(languagePreference, devices.system.getLanguageTags());
     // A date formatter keeps the time zone in which it was created.
     const key = [locale.language, locale.formatTag, settings.units, new Date().getTimezoneOffset()].join();
-    const translator =
-      key === translatorKey ? stores.settings.getState().translator : createTranslator(locale, settings.units);
+    if (key !== translatorKey) translator = createTranslator(locale, settings.units);
     translatorKey = key;
     stores.settings.setState({ settings, languagePreference, translator });
   }
 
   return {
+    getSettings: () => settings,
+    getTranslator: () => translator,
     async loadSettings() {
       // The language comes first, so that a database failure is explained in it.
-      await faults.runReported('storage', async () => {
+      await faults.runAndReportFault('storage', async () => {
         const language = await devices.languageStorage.read();
-        publishSettings(stores.settings.getState().settings, isLanguage(language) ? language : 'system');
+        languagePreference = isLanguage(language) ? language : 'system';
+        publishSettings();
       });
-      publishSettings(await readSettings(database), stores.settings.getState().languagePreference);
+      settings = await readSettings(database);
+      publishSettings();
     },
     updateSettings(changes) {
-      const current = stores.settings.getState();
-      const settings = { ...current.settings, ...changes };
-      publishSettings(settings, current.languagePreference);
+      settings = { ...settings, ...changes };
+      publishSettings();
       return writeSettings(database, settings);
     },
-    refreshLocale() {
-      const { settings, languagePreference } = stores.settings.getState();
-      publishSettings(settings, languagePreference);
-    },
+    refreshLocale: publishSettings,
     setLanguage(preference) {
-      publishSettings(stores.settings.getState().settings, preference);
+      languagePreference = preference;
+      publishSettings();
       return devices.languageStorage.write(preference);
     },
   };

@@ -22,9 +22,12 @@ export function ForegroundTasks(): null {
   );
 
   useEffect(() => {
-    const interval = setInterval(() => void faults.runReported('storage', foreground.handleTick), TICK_INTERVAL_MS);
+    const interval = setInterval(
+      () => void faults.runAndReportFault('storage', foreground.handleTick),
+      TICK_INTERVAL_MS,
+    );
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void faults.runReported('storage', foreground.refreshApp);
+      if (appState === 'active') void faults.runAndReportFault('storage', foreground.refreshApp);
     });
     return () => {
       clearInterval(interval);

@@ -19,7 +19,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const SERVICE_TEXT = { title: 'Anchor watch', body: 'Running' };
 const LOCATION = { timestamp: 1000.4, coords: { latitude: 54, longitude: 10, accuracy: 4, speed: 0.2 } };
-const FIX = { timeMs: 1000, lat: 54, lon: 10, accuracyM: 4, speedMs: 0.2 };
+const FIX = { timeMs: 1000, lat: 54, lon: 10, accuracyM: 4, speedMps: 0.2 };
 const fixSource = createFixSource();
 
 beforeEach(() => {

@@ -87,7 +87,7 @@ test('acceptance check 8: a carried phone suspends the watch with its notice and
   // 5 steps and 6 m per fix: 20 steps in 20 s at 1.2 m/s, and on past the alarm radius.
   for (let fixCount = 1; fixCount <= 16; fixCount += 1) {
     phone.stepSource.addSteps(5);
-    await feedFixes(phone, 1, 6 * fixCount, { speedMs: 1.2 });
+    await feedFixes(phone, 1, 6 * fixCount, { speedMps: 1.2 });
     if (fixCount === 4) expect(getStoredStatus(phone)).toBe('suspended');
   }
 

@@ -1,4 +1,4 @@
-import type { FileDevices } from '../../dev/fakes/faultyFileDevices';
+import type { FileDevices } from '../../src/services/fileDevices';
 
 /** A picker, a photo directory and a share sheet in memory. A test fills and reads the collections. */
 export interface MemoryFiles {

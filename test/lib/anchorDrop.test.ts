@@ -6,7 +6,7 @@ const createFix = (timeS, distanceM) => ({
   ...computeDestination(CENTRE, distanceM, 180),
   timeMs: timeS * 1000,
   accuracyM: 5,
-  speedMs: 0.5,
+  speedMps: 0.5,
 });
 
 function createDrop(distancesM) {

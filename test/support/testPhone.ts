@@ -87,7 +87,7 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
         ...computeDestination(CENTRE, distanceM, 90),
         timeMs: devices.clock.getTimeMs(),
         accuracyM: 5,
-        speedMs: 0.1,
+        speedMps: 0.1,
         ...overrides,
       }) as Fix,
     deliverFixes: (fixes) => runInProcess(() => devices.fixSource.deliverFixes(fixes)),

@@ -12,7 +12,7 @@ export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM 
     ...computeDestination(centre, distanceM, 90),
     timeMs: deviceTimeMs,
     accuracyM: 5,
-    speedMs: 0.1,
+    speedMps: 0.1,
     ...overrides,
   });
   const start = startWatch({

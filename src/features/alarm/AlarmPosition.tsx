@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { hasFreshFix } from '../../lib/watch/selectors';
+import { hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { PositionButton } from '../position/PositionButton';
 
@@ -10,7 +10,7 @@ export function AlarmPosition({ color }: { readonly color: string }): ReactEleme
   const { t, formatDuration } = useTranslator();
   const props = useWatch((watch) => ({
     position: watch.fix,
-    label: hasFreshFix(watch)
+    label: hasCurrentFix(watch)
       ? undefined
       : t('gps.stale', { age: formatDuration(watch.nowMs - watch.fixReceivedAtMs) }),
   }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { hasFreshFix } from '../../lib/watch/selectors';
+import { hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
@@ -11,7 +11,7 @@ import { useSendCommand } from '../watch/useSendCommand';
 export function ResetCentreSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslator();
   const sendCommand = useSendCommand();
-  const isFixFresh = useWatch(hasFreshFix);
+  const isFixFresh = useWatch(hasCurrentFix);
 
   if (!isFixFresh) {
     return (

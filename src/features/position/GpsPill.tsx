@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findMissingAccess } from '../../lib/readiness';
-import { isFresh } from '../../lib/watch/fix';
+import { isFixCurrent } from '../../lib/watch/fix';
 import { useDeviceModel } from '../../store/hooks';
 import type { DeviceModel } from '../../store/stores';
 import type { Tone } from '../../theme/palettes';
@@ -18,7 +18,7 @@ function describeSignal(
   { fix, nowMs, isSignalWeak, status }: DeviceModel,
   { t, formatLength, formatDuration }: Translator,
 ): { label: string; tone: Tone } {
-  if (fix && isFresh(fix.timeMs, nowMs))
+  if (fix && isFixCurrent(fix.timeMs, nowMs))
     return { label: t('gps.accuracy', { accuracy: formatLength(fix.accuracyM) }), tone: 'success' };
   const missingAccess = status?.access && findMissingAccess(status.access);
   if (missingAccess === 'serviceOff' || missingAccess === 'foreground') return { label: t('gps.off'), tone: 'danger' };

@@ -1,4 +1,4 @@
-import { isFresh, type Fix } from '../../lib/watch/fix';
+import { isFixCurrent, type Fix } from '../../lib/watch/fix';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 import type { ChartBoat } from '../chart/chartScene';
 
@@ -15,7 +15,7 @@ export function useLivePosition(): LivePosition {
   const { boatLengthM } = useSettings();
   const { fix, isStale } = useDeviceModel((model) => ({
     fix: model.fix,
-    isStale: !model.fix || !isFresh(model.fix.timeMs, model.nowMs),
+    isStale: !model.fix || !isFixCurrent(model.fix.timeMs, model.nowMs),
   }));
   return {
     fix,

@@ -13,7 +13,7 @@ export function TestAlarmButton(): ReactElement {
   const runAction = useRunAction();
   const isSounding = useWatchModel((model) => model.isTestAlarmSounding);
 
-  useEffect(() => () => void faults.runReported('sound', () => watch.setTestAlarm(false)), [faults, watch]);
+  useEffect(() => () => void faults.runAndReportFault('sound', () => watch.setTestAlarm(false)), [faults, watch]);
 
   return (
     <Button

@@ -20,7 +20,10 @@ export function SoundSheet({ onClose }: Props): ReactElement {
   const updateSettings = useUpdateSettings();
   const runAction = useRunAction();
 
-  useEffect(() => () => void faults.runReported('sound', () => devices.soundPlayer.stopOnce()), [devices, faults]);
+  useEffect(
+    () => () => void faults.runAndReportFault('sound', () => devices.soundPlayer.stopOnce()),
+    [devices, faults],
+  );
 
   function selectSound(soundId: AlarmSoundId): void {
     updateSettings({ soundId });

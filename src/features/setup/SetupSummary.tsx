@@ -14,18 +14,18 @@ interface Props {
   readonly setup: WatchSetup | null;
   /** Undefined without a position. */
   readonly alarmRadiusM: number | undefined;
-  readonly hasFreshFix: boolean;
+  readonly hasCurrentFix: boolean;
   readonly onEditBoat: () => void;
 }
 
 /** States the distance at which the alarm really sounds, beside the boat length that is part of it. */
-export function SetupSummary({ setup, alarmRadiusM, hasFreshFix, onEditBoat }: Props): ReactElement {
+export function SetupSummary({ setup, alarmRadiusM, hasCurrentFix, onEditBoat }: Props): ReactElement {
   const translator = useTranslator();
   const { t, formatExactLength } = translator;
   const { boatLengthM } = useSettings();
 
   function getSummary(): string {
-    if (!hasFreshFix) return t('gps.waitingHint');
+    if (!hasCurrentFix) return t('gps.waitingHint');
     return setup && alarmRadiusM !== undefined
       ? describeSetup(setup, alarmRadiusM, translator)
       : t('setup.classicHint');

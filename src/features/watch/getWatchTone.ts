@@ -1,6 +1,6 @@
 import { getCentreDistanceM, isBoatOutside } from '../../lib/watch/geometry';
 import { getApproachDistanceM } from '../../lib/watch/rules/approach';
-import { getWatchStatus, hasFreshFix } from '../../lib/watch/selectors';
+import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { Tone } from '../../theme/palettes';
 
@@ -9,12 +9,12 @@ export function getStatusTone(watch: WatchState): Tone {
   const status = getWatchStatus(watch);
   if (status === 'alarm') return 'danger';
   if (status !== 'active') return 'warning';
-  if (!hasFreshFix(watch)) return 'neutral';
+  if (!hasCurrentFix(watch)) return 'neutral';
   return isBoatOutside(watch) ? 'danger' : 'success';
 }
 
 export function getMarginTone(watch: WatchState): Tone {
-  if (!hasFreshFix(watch) || watch.pause || watch.suspension) return 'neutral';
+  if (!hasCurrentFix(watch) || watch.pause || watch.suspension) return 'neutral';
   if (isBoatOutside(watch)) return 'danger';
   return getCentreDistanceM(watch) > getApproachDistanceM(watch) ? 'warning' : 'success';
 }

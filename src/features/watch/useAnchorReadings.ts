@@ -1,7 +1,7 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeBearingDeg } from '../../lib/geo/geodesy';
 import { getCentreDistanceM } from '../../lib/watch/geometry';
-import { hasFreshFix } from '../../lib/watch/selectors';
+import { hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 
@@ -21,7 +21,7 @@ export function useAnchorReadings(): AnchorReadings | null {
       distance: formatLengthValue(distanceM),
       // On top of the centre, a bearing is only noise.
       bearing: distanceM < 1 ? '–' : formatBearing(computeBearingDeg(watch.fix, watch.circle.centre)),
-      color: hasFreshFix(watch) ? undefined : palette.secondaryText,
+      color: hasCurrentFix(watch) ? undefined : palette.secondaryText,
     };
   });
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { computeAlarmRadiusM } from '../../lib/watch/geometry';
-import { getWatchStatus, hasFreshFix } from '../../lib/watch/selectors';
+import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch, useWatchModel } from '../../store/hooks';
 import type { ChartScene } from '../chart/chartScene';
 
@@ -14,7 +14,7 @@ export function useWatchScene(): ChartScene {
     startPosition: watch.startPosition,
     boatLengthM: watch.settings.boatLengthM,
     creep: watch.creep,
-    isStale: !hasFreshFix(watch),
+    isStale: !hasCurrentFix(watch),
     isAlarming: getWatchStatus(watch) === 'alarm',
   }));
 

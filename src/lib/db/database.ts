@@ -49,11 +49,12 @@ async function prepareConnection(connection: SqlConnection): Promise<SqlConnecti
 
     // With WAL, NORMAL survives a killed process without a disk sync per fix; a power cut can lose the last commits.
     await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON');
-    for (const [index, migration] of MIGRATIONS.entries()) {
+    for (const [index, migrate] of MIGRATIONS.entries()) {
       if (index < version) continue;
-      await runInTransaction(connection, () =>
-        connection.runScript(`${migration}; PRAGMA user_version = ${index + 1}`),
-      );
+      await runInTransaction(connection, async () => {
+        await migrate(connection);
+        await connection.runScript(`PRAGMA user_version = ${index + 1}`);
+      });
     }
     return connection;
   } catch (error) {

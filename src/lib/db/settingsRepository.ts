@@ -15,6 +15,8 @@ export async function readSettings(sql: SqlExecutor): Promise<Settings> {
     isVolumeOverridden: Boolean(row.isVolumeOverridden),
     isNightMode: Boolean(row.isNightMode),
     isOnboarded: Boolean(row.isOnboarded),
+    areSeamarksShown: Boolean(row.areSeamarksShown),
+    isNightModeFromSunset: Boolean(row.isNightModeFromSunset),
   };
 }
 
@@ -26,6 +28,8 @@ export function writeSettings(database: Database, settings: Settings): Promise<v
     isVolumeOverridden: Number(settings.isVolumeOverridden),
     isNightMode: Number(settings.isNightMode),
     isOnboarded: Number(settings.isOnboarded),
+    areSeamarksShown: Number(settings.areSeamarksShown),
+    isNightModeFromSunset: Number(settings.isNightModeFromSunset),
   };
   return database.runTransaction(async (sql) => {
     await sql.run('DELETE FROM Settings');

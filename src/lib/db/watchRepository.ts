@@ -75,8 +75,8 @@ function writeJson(sql: SqlExecutor, table: string, watchId: string, value: unkn
 function writeRecord(sql: SqlExecutor, watchId: string, record: WatchRecord): Promise<void> {
   switch (record.type) {
     case 'trackPoint': {
-      const { timeMs, lat, lon, accuracyM, speedMs } = record.fix;
-      return insertRow(sql, 'TrackPoint', { watchId, t: timeMs, lat, lon, accuracyM, speedMs });
+      const { timeMs, lat, lon, accuracyM, speedMps } = record.fix;
+      return insertRow(sql, 'TrackPoint', { watchId, t: timeMs, lat, lon, accuracyM, speedMs: speedMps });
     }
     case 'alarmRaised': {
       const { alarm, position, distanceM } = record;

@@ -1,11 +1,10 @@
 import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
+import { z } from 'zod';
 
-export interface LatLon {
-  readonly lat: number;
-  readonly lon: number;
-}
+export const latLonSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export type LatLon = Readonly<z.infer<typeof latLonSchema>>;
 
 /** Metres east (`x`) and north (`y`) of an origin. */
 export interface PlanePoint {

@@ -8,7 +8,7 @@ const MAX_FIX_AGE_MS = 15_000;
 export interface RawFix extends LatLon {
   readonly timeMs: number;
   readonly accuracyM: number | null;
-  readonly speedMs: number | null;
+  readonly speedMps: number | null;
 }
 
 /** A fix that is accurate enough to be counted, drawn and recorded. */
@@ -25,9 +25,9 @@ export function isWellFormedFix({ lat, lon, timeMs }: RawFix): boolean {
 }
 
 /** Returns null if the accuracy is missing, not positive or above `MAX_ACCURACY_M`. A negative speed is unknown. */
-export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMs }: RawFix): Fix | null {
+export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMps }: RawFix): Fix | null {
   if (accuracyM === null || !(accuracyM > 0 && accuracyM <= MAX_ACCURACY_M)) return null;
-  return { timeMs, lat, lon, accuracyM, speedMs: speedMs !== null && speedMs >= 0 ? speedMs : null };
+  return { timeMs, lat, lon, accuracyM, speedMps: speedMps !== null && speedMps >= 0 ? speedMps : null };
 }
 
 /** A future-dated fix counts as current; its own timestamp would make all later fixes look too early. */
@@ -35,6 +35,6 @@ export function clampFixTime(fix: RawFix, nowMs: number): RawFix {
   return { ...fix, timeMs: Math.min(fix.timeMs, nowMs) };
 }
 
-export function isFresh(fixTimeMs: number, nowMs: number): boolean {
+export function isFixCurrent(fixTimeMs: number, nowMs: number): boolean {
   return nowMs - fixTimeMs <= MAX_FIX_AGE_MS;
 }

@@ -1,4 +1,4 @@
-import { isFresh } from './fix';
+import { isFixCurrent } from './fix';
 import { ALARM_KINDS, type Alarm, type WatchState, type WatchStatus } from './types';
 
 export function getWatchStatus({ endedAtMs, pause, alarms, suspension }: WatchState): WatchStatus {
@@ -24,6 +24,6 @@ export function getDisplayedAlarm(state: WatchState): Alarm | null {
   return alarms.find((alarm) => alarm.sound === 'repeating') ?? alarms[0] ?? null;
 }
 
-export function hasFreshFix(state: WatchState): boolean {
-  return isFresh(state.fixReceivedAtMs, state.nowMs);
+export function hasCurrentFix(state: WatchState): boolean {
+  return isFixCurrent(state.fixReceivedAtMs, state.nowMs);
 }

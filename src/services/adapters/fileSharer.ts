@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer, SharedFile } from '../devices';
+import type { FileSharer, SharedFile } from '../fileDevices';
 
 /** Writes through a handle: on iOS, `File.write` appends with a call that raises a native exception on a full disk. */
 async function writeFile(file: File, writeContent: SharedFile['writeContent']): Promise<void> {

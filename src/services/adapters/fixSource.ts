@@ -22,7 +22,7 @@ function toRawFix({ timestamp, coords }: Location.LocationObject): RawFix {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy ?? null,
-    speedMs: coords.speed ?? null,
+    speedMps: coords.speed ?? null,
   };
 }
 

@@ -1,13 +1,11 @@
 import type { Devices } from '../devices';
 import { createCompass } from './compass';
 import { openDatabase } from './database';
-import { createFileSharer } from './fileSharer';
 import { createFixSource } from './fixSource';
 import { createHaptics } from './haptics';
 import { createLanguageStorage } from './languageStorage';
 import { createNotifier } from './notifications/notifier';
-import { createPhotoPicker } from './photoPicker';
-import { createPhotoStorage } from './photoStorage';
+import { createPhoneFileDevices } from './phoneFileDevices';
 import { createPowerSource } from './powerSource';
 import { createSoundPlayer } from './soundPlayer';
 import { createStepSource } from './stepSource';
@@ -29,9 +27,7 @@ export function createPhoneDevices(): Devices {
     power: createPowerSource(),
     system: createSystemServices(),
     languageStorage: createLanguageStorage(),
-    photoPicker: createPhotoPicker(),
-    photoStorage: createPhotoStorage(),
-    fileSharer: createFileSharer(),
+    ...createPhoneFileDevices(),
     openDatabase,
   };
 }

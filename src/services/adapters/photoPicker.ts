@@ -7,7 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import type { PhotoPicker } from '../devices';
+import type { PhotoPicker } from '../fileDevices';
 
 const OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
 

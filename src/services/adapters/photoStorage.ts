@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { PhotoStorage } from '../devices';
+import type { PhotoStorage } from '../fileDevices';
 
 export function createPhotoStorage(directoryName = 'photos'): PhotoStorage {
   const getDirectory = (): Directory => new Directory(Paths.document, directoryName);

@@ -5,7 +5,7 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
-import type { SystemServices } from '../devices';
+import type { SystemServices } from '../systemServices';
 import { openSettings } from './systemSettings';
 
 /** An unknown state counts as online. Only Android reports reachability without a request of our own. */

@@ -2,7 +2,7 @@ import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync, type IntentLauncherParams } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 
-import type { SystemSettingsPage } from '../devices';
+import type { SystemSettingsPage } from '../systemServices';
 
 const ANDROID_INTENTS: Readonly<Record<Exclude<SystemSettingsPage, 'app'>, [ActivityAction, IntentLauncherParams]>> = {
   location: [ActivityAction.LOCATION_SOURCE_SETTINGS, {}],

@@ -11,9 +11,9 @@ export interface GpxExport {
   shareLog(): Promise<void>;
 }
 
-export function createGpxExport({ devices, database, stores }: ServiceDependencies): GpxExport {
+export function createGpxExport({ devices, database, settings }: ServiceDependencies): GpxExport {
   function shareGpx(name: string, fileTimeMs: number, logEntryIds: readonly string[]): Promise<void> {
-    const { translator } = stores.settings.getState();
+    const translator = settings.getTranslator();
     const document = buildDocument(name, devices.clock.getTimeMs());
     return devices.fileSharer.shareFile({
       ...GPX_FILE_TYPE,
@@ -30,7 +30,7 @@ export function createGpxExport({ devices, database, stores }: ServiceDependenci
     },
     async shareLog() {
       const logEntryIds = (await readSummaries(database, '')).map((entry) => entry.id).reverse();
-      await shareGpx(stores.settings.getState().translator.t('log.title'), devices.clock.getTimeMs(), logEntryIds);
+      await shareGpx(settings.getTranslator().t('log.title'), devices.clock.getTimeMs(), logEntryIds);
     },
   };
 }

@@ -6,9 +6,9 @@ import uuid from 'react-native-uuid';
 import { defineAppValue } from '../../lib/db/appValues';
 import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';
 import type { LatLon } from '../../lib/geo/geodesy';
-import { isFresh } from '../../lib/watch/fix';
-import { hasFreshFix } from '../../lib/watch/selectors';
-import type { PhotoSource } from '../devices';
+import { isFixCurrent } from '../../lib/watch/fix';
+import { hasCurrentFix } from '../../lib/watch/selectors';
+import type { PhotoSource } from '../fileDevices';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { runBestEffort } from './runBestEffort';
 
@@ -41,7 +41,7 @@ export function createPhotoLibrary(
     const { watch } = stores.watch.getState();
     const fix = watch?.fix ?? stores.device.getState().fix;
     if (!fix) return null;
-    const isCurrent = watch ? hasFreshFix(watch) : isFresh(fix.timeMs, clock.getTimeMs());
+    const isCurrent = watch ? hasCurrentFix(watch) : isFixCurrent(fix.timeMs, clock.getTimeMs());
     return isCurrent ? { lat: fix.lat, lon: fix.lon } : null;
   }
 

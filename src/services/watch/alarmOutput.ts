@@ -21,7 +21,7 @@ export interface AlarmOutput {
 
 export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutput {
   const { notifier, soundPlayer, haptics } = dependencies.devices;
-  const { runReported } = dependencies.faults;
+  const { runAndReportFault } = dependencies.faults;
   const volumeOverride = createVolumeOverride(dependencies);
   /** False in a new runtime: an earlier one may have left an alarm sounding. */
   let isKnownSilent = false;
@@ -30,7 +30,7 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
 
   async function playLoop(soundId: AlarmSoundId): Promise<void> {
     if (soundId !== DEFAULT_ALARM_SOUND_ID && soundId !== failedSoundId) {
-      if (await runReported('sound', () => soundPlayer.playLoop(soundId))) return;
+      if (await runAndReportFault('sound', () => soundPlayer.playLoop(soundId))) return;
       failedSoundId = soundId;
     }
     await soundPlayer.playLoop(DEFAULT_ALARM_SOUND_ID);
@@ -45,22 +45,22 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
     // Half a second of tolerance keeps the period of `ALARM_PERIOD_MS` when two 5 s fixes arrive slightly early.
     if (lastPost?.key === key && nowMs - lastPost.timeMs < ALARM_PERIOD_MS - 500) return;
     const [isPosted] = await Promise.all([
-      runReported('notification', () =>
+      runAndReportFault('notification', () =>
         notifier.schedule(kind, body, { id: ALARM_NOTIFICATION_ID, title, sound, trigger: null }),
       ),
-      runReported('sound', () => haptics.vibrateAlarm()),
+      runAndReportFault('sound', () => haptics.vibrateAlarm()),
     ]);
     if (isPosted) lastPost = { key, timeMs: nowMs };
   }
 
   async function startSounding(alarm: SoundingAlarm, nowMs: number): Promise<void> {
-    const { soundId, isVolumeOverridden } = dependencies.stores.settings.getState().settings;
+    const { soundId, isVolumeOverridden } = dependencies.settings.getSettings();
     isKnownSilent = false;
     await Promise.all([
-      isVolumeOverridden && runReported('sound', () => volumeOverride.raiseVolume()),
+      isVolumeOverridden && runAndReportFault('sound', () => volumeOverride.raiseVolume()),
       postAlarm(alarm, soundId, nowMs),
       // Asserted on every event, because a call or a Bluetooth disconnect pauses the player.
-      runReported('sound', () => playLoop(soundId)),
+      runAndReportFault('sound', () => playLoop(soundId)),
     ]);
   }
 
@@ -69,9 +69,9 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
     lastPost = null;
     failedSoundId = null;
     const results = await Promise.all([
-      runReported('notification', () => notifier.cancel(ALARM_NOTIFICATION_ID)),
-      runReported('sound', () => soundPlayer.stopLoop()),
-      runReported('sound', () => volumeOverride.restoreVolume()),
+      runAndReportFault('notification', () => notifier.cancel(ALARM_NOTIFICATION_ID)),
+      runAndReportFault('sound', () => soundPlayer.stopLoop()),
+      runAndReportFault('sound', () => volumeOverride.restoreVolume()),
     ]);
     isKnownSilent = results.every(Boolean);
   }

@@ -7,7 +7,7 @@ import { updateLastSetup } from '../../lib/lastSetup';
 import { findMissingAccess } from '../../lib/readiness';
 import { selectWatchSettings } from '../../lib/settings';
 import { createDisplayTrack } from '../../lib/track/displayTrack';
-import { isFresh } from '../../lib/watch/fix';
+import { isFixCurrent } from '../../lib/watch/fix';
 import { startWatch } from '../../lib/watch/startWatch';
 import type { WatchSetup, WatchState } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
@@ -29,7 +29,7 @@ export async function beginWatch(
   const { devices, database, stores, faults } = dependencies;
   if (findMissingAccess(await devices.fixSource.getAccess())) return 'noAccess';
   const { fix } = stores.device.getState();
-  if (!fix || !isFresh(fix.timeMs, devices.clock.getTimeMs())) return 'noFix';
+  if (!fix || !isFixCurrent(fix.timeMs, devices.clock.getTimeMs())) return 'noFix';
 
   await startLocationUpdates(dependencies);
   const { state, records } = startWatch({
@@ -52,7 +52,7 @@ export async function beginWatch(
     await LAST_SETUP.write(sql, lastSetup);
   });
 
-  if (drop) await faults.runReported('notification', () => devices.notifier.cancel(DROP_REMINDER_ID));
+  if (drop) await faults.runAndReportFault('notification', () => devices.notifier.cancel(DROP_REMINDER_ID));
   stores.watch.setState({ watch: state, track: createDisplayTrack([state.fix]), drop: null, lastSetup });
   return state;
 }

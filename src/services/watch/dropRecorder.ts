@@ -24,13 +24,13 @@ export function createDropRecorder({
   devices,
   database,
   stores,
-  faults: { runReported },
+  faults: { runAndReportFault },
 }: ServiceDependencies): DropRecorder {
   const { clock, fixSource, notifier } = devices;
 
   async function saveDrop(drop: AnchorDrop): Promise<void> {
     stores.watch.setState({ drop });
-    await runReported('storage', () => ANCHOR_DROP.write(database, drop));
+    await runAndReportFault('storage', () => ANCHOR_DROP.write(database, drop));
   }
 
   async function clearDrop(): Promise<void> {
@@ -40,7 +40,7 @@ export function createDropRecorder({
 
   async function resumeDrop(): Promise<void> {
     const { drop } = stores.watch.getState();
-    if (drop && isDropExpired(drop, clock.getTimeMs())) await runReported('storage', clearDrop);
+    if (drop && isDropExpired(drop, clock.getTimeMs())) await runAndReportFault('storage', clearDrop);
     if (!drop || !isDropRecording(drop, clock.getTimeMs())) return;
     const { t } = stores.settings.getState().translator;
 
@@ -50,9 +50,9 @@ export function createDropRecorder({
     if (delayS > 0) {
       const trigger = { delayS, repeats: false };
       const options = { id: DROP_REMINDER_ID, title: t('drop.reminderTitle'), sound: 'chime' as const, trigger };
-      await runReported('notification', () => notifier.schedule('reminder', t('drop.reminderBody'), options));
+      await runAndReportFault('notification', () => notifier.schedule('reminder', t('drop.reminderBody'), options));
     }
-    await runReported('location', async () => {
+    await runAndReportFault('location', async () => {
       // Without background permission, the fixes of the open app are recorded.
       if ((await fixSource.getAccess()).background !== 'granted') return;
       await fixSource.startBackgroundUpdates({ title: t('drop.notWatching'), body: t('drop.recording') });

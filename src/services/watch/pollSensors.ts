@@ -5,14 +5,14 @@ import type { ServiceDependencies } from '../serviceDependencies';
 import type { WatchRunner } from './watchRunner';
 
 export async function pollSteps({ devices, faults }: ServiceDependencies, runner: WatchRunner): Promise<void> {
-  await faults.runReported('sensor', async () => {
+  await faults.runAndReportFault('sensor', async () => {
     const recentStepCount = await devices.stepSource.countRecentSteps(STEP_WINDOW_MS);
     if (recentStepCount > 0) await runner.processEvent({ type: 'steps', recentStepCount });
   });
 }
 
 export async function pollBattery({ devices, faults }: ServiceDependencies, runner: WatchRunner): Promise<void> {
-  await faults.runReported('sensor', async () => {
+  await faults.runAndReportFault('sensor', async () => {
     const { levelPct, isCharging } = await devices.power.getBatteryStatus();
     if (levelPct !== null) await runner.processEvent({ type: 'battery', levelPct, isCharging });
   });
@@ -24,7 +24,7 @@ export async function pollLocationAccess(
   runner: WatchRunner,
 ): Promise<boolean> {
   let hasAccess = false;
-  await faults.runReported('location', async () => {
+  await faults.runAndReportFault('location', async () => {
     const missingAccess = findMissingAccess(await devices.fixSource.getAccess());
     const problem = missingAccess && (missingAccess === 'serviceOff' ? 'locationOff' : 'permissionRevoked');
     hasAccess = !problem;

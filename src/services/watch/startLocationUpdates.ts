@@ -1,7 +1,7 @@
 import type { ServiceDependencies } from '../serviceDependencies';
 
-export function startLocationUpdates({ devices, stores }: ServiceDependencies): Promise<void> {
-  const { t } = stores.settings.getState().translator;
+export function startLocationUpdates({ devices, settings }: ServiceDependencies): Promise<void> {
+  const { t } = settings.getTranslator();
   return devices.fixSource.startBackgroundUpdates({
     title: t('notification.serviceTitle'),
     body: t('notification.serviceBody'),

@@ -14,12 +14,16 @@ export interface StatusNotification {
   resetStatus(): void;
 }
 
-export function createStatusNotification({ devices: { notifier }, stores }: ServiceDependencies): StatusNotification {
+export function createStatusNotification({
+  devices: { notifier },
+  stores,
+  settings,
+}: ServiceDependencies): StatusNotification {
   let postedText: string | null = null;
 
   return {
     async updateStatus(state) {
-      const { translator } = stores.settings.getState();
+      const translator = settings.getTranslator();
       const title = formatTitle(state, translator);
       const details = [formatTimeLine(state, translator)];
       if (stores.fault.getState().faults.includes('storage')) details.push(translator.t('fault.storage'));

@@ -27,7 +27,7 @@ export function createVolumeOverride({ devices: { volume }, database, faults }: 
       state = 'raised';
       if (!levels) return;
       originalLevels = levels;
-      await faults.runReported('storage', async () => {
+      await faults.runAndReportFault('storage', async () => {
         originalLevels = (await VOLUME_BEFORE_ALARM.read(database)) ?? levels;
         await VOLUME_BEFORE_ALARM.write(database, originalLevels);
       });
@@ -38,7 +38,7 @@ export function createVolumeOverride({ devices: { volume }, database, faults }: 
       if (levels) await volume.setLevels(levels);
       state = 'restored';
       originalLevels = null;
-      if (levels) await faults.runReported('storage', () => VOLUME_BEFORE_ALARM.remove(database));
+      if (levels) await faults.runAndReportFault('storage', () => VOLUME_BEFORE_ALARM.remove(database));
     },
   };
 }

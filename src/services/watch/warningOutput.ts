@@ -5,7 +5,7 @@ import type { ServiceDependencies } from '../serviceDependencies';
 
 /** A warning notifies and chimes once, when it is raised, and its notification goes when it ends. Never rejects. */
 export async function applyWarningOutput(
-  { devices: { notifier, soundPlayer }, stores, faults: { runReported } }: ServiceDependencies,
+  { devices: { notifier, soundPlayer }, settings, faults: { runAndReportFault } }: ServiceDependencies,
   previousState: WatchState,
   state: WatchState,
 ): Promise<void> {
@@ -13,13 +13,13 @@ export async function applyWarningOutput(
   const warnings = listWarnings(state);
 
   for (const { kind } of subtractWarnings(previousWarnings, warnings)) {
-    await runReported('notification', () => notifier.cancel(kind));
+    await runAndReportFault('notification', () => notifier.cancel(kind));
   }
   for (const { kind, sound } of subtractWarnings(warnings, previousWarnings)) {
-    const description = describeAlarm(kind, state, stores.settings.getState().translator);
+    const description = describeAlarm(kind, state, settings.getTranslator());
     const options = { id: kind, title: description.title, sound: sound === 'chime' ? sound : null, trigger: null };
-    await runReported('notification', () => notifier.schedule(kind, joinAlarmText(description), options));
-    if (sound === 'chime') await runReported('sound', () => soundPlayer.playOnce(sound));
+    await runAndReportFault('notification', () => notifier.schedule(kind, joinAlarmText(description), options));
+    if (sound === 'chime') await runAndReportFault('sound', () => soundPlayer.playOnce(sound));
   }
 }
 

@@ -24,13 +24,13 @@ export interface WatchOutputs {
 
 export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutputs {
   const { devices, stores } = dependencies;
-  const { runReported } = dependencies.faults;
+  const { runAndReportFault } = dependencies.faults;
   const alarmOutput = createAlarmOutput(dependencies);
   const status = createStatusNotification(dependencies);
   const watchdog = createWatchdog(dependencies);
 
   function applySound(state: WatchState | null): Promise<void> {
-    const { translator } = stores.settings.getState();
+    const translator = dependencies.settings.getTranslator();
     const alarm = state && selectSoundingAlarm(state, translator);
     // A real alarm ends the test, so that acknowledging it leaves the phone silent.
     if (alarm && stores.watch.getState().isTestAlarmSounding) stores.watch.setState({ isTestAlarmSounding: false });
@@ -42,23 +42,23 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
     applySound,
     applyWarnings: (previousState, state) => applyWarningOutput(dependencies, previousState, state),
     async applyNotifications(state, shouldPostponeWatchdog) {
-      await runReported('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
-      await runReported('notification', () => status.updateStatus(state));
+      await runAndReportFault('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
+      await runAndReportFault('notification', () => status.updateStatus(state));
     },
     async ensureWatchdog(state) {
-      await runReported('notification', () => watchdog.ensureWatchdog(state));
+      await runAndReportFault('notification', () => watchdog.ensureWatchdog(state));
     },
     async releaseWatchOutputs() {
       await applySound(null);
-      await runReported('notification', () => watchdog.cancelWatchdog());
-      await runReported('notification', () => devices.notifier.cancel(STATUS_NOTIFICATION_ID));
+      await runAndReportFault('notification', () => watchdog.cancelWatchdog());
+      await runAndReportFault('notification', () => devices.notifier.cancel(STATUS_NOTIFICATION_ID));
       status.resetStatus();
     },
     async releaseOutputs() {
       await applySound(null);
-      await runReported('location', () => devices.fixSource.stopBackgroundUpdates());
-      await runReported('notification', () => devices.notifier.cancelAll());
-      await runReported('sensor', async () => devices.stepSource.stop());
+      await runAndReportFault('location', () => devices.fixSource.stopBackgroundUpdates());
+      await runAndReportFault('notification', () => devices.notifier.cancelAll());
+      await runAndReportFault('sensor', async () => devices.stepSource.stop());
       watchdog.resetWatchdog();
       status.resetStatus();
     },

@@ -21,7 +21,7 @@ export function createWatchRecorder(
   return {
     async saveTransition({ state, records }) {
       unsavedRecords.push(...records);
-      const isSaved = await faults.runReported('storage', () =>
+      const isSaved = await faults.runAndReportFault('storage', () =>
         database.runTransaction((sql) => updateWatch(sql, savedState, state, unsavedRecords)),
       );
       if (isSaved) {

@@ -9,7 +9,7 @@ import { DEFAULT_SETUP } from '../../lib/lastSetup';
 import { selectWatchSettings } from '../../lib/settings';
 import type { Fix, RawFix } from '../../lib/watch/fix';
 import type { WatchEvent } from '../../lib/watch/reduceWatch';
-import { hasFreshFix } from '../../lib/watch/selectors';
+import { hasCurrentFix } from '../../lib/watch/selectors';
 import type { WatchSetup } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
 import type { SettingsService } from '../settingsService';
@@ -88,14 +88,14 @@ export function createWatchService(dependencies: ServiceDependencies, settingsSe
     if (!drop) return outputs.releaseOutputs();
     await outputs.releaseWatchOutputs();
     if (isDropRecording(drop, devices.clock.getTimeMs())) return;
-    await faults.runReported('location', () => devices.fixSource.stopBackgroundUpdates());
+    await faults.runAndReportFault('location', () => devices.fixSource.stopBackgroundUpdates());
   }
 
   /** Raises the blind alarm while location access is missing, and restarts the location task once it is back. */
   async function recoverLocationUpdates(activeRunner: WatchRunner): Promise<void> {
     if (!(await pollLocationAccess(dependencies, activeRunner))) isLocationRestartDue = true;
     else if (isLocationRestartDue) {
-      isLocationRestartDue = !(await faults.runReported('location', () => startLocationUpdates(dependencies)));
+      isLocationRestartDue = !(await faults.runAndReportFault('location', () => startLocationUpdates(dependencies)));
     }
   }
 
@@ -137,7 +137,7 @@ export function createWatchService(dependencies: ServiceDependencies, settingsSe
       return releaseOrphans();
     }
     // Location can be switched off and on from the quick settings, without the app leaving the foreground.
-    if (!hasFreshFix(activeRunner.getState())) await recoverLocationUpdates(activeRunner);
+    if (!hasCurrentFix(activeRunner.getState())) await recoverLocationUpdates(activeRunner);
   }
 
   async function sendCommand(command: WatchCommand): Promise<void> {

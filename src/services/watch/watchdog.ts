@@ -29,23 +29,23 @@ export interface Watchdog {
   resetWatchdog(): void;
 }
 
-export function createWatchdog({ devices: { notifier }, stores }: ServiceDependencies): Watchdog {
+export function createWatchdog({ devices: { notifier }, settings }: ServiceDependencies): Watchdog {
   /** Null until this runtime has asked the operating system. */
   let scheduledIds: readonly string[] | null = null;
   /** Null until this runtime has scheduled the repeating notification. */
   let scheduledContentKey: string | null = null;
 
   function getContentKey(): string {
-    const { settings, translator } = stores.settings.getState();
-    return `${translator.language}_${settings.soundId}`;
+    const translator = settings.getTranslator();
+    return `${translator.language}_${settings.getSettings().soundId}`;
   }
 
   function scheduleNotification(id: string, delayS: number, repeats: boolean): Promise<void> {
-    const { settings, translator } = stores.settings.getState();
+    const translator = settings.getTranslator();
     return notifier.schedule('watchdog', translator.t('notification.watchdogBody'), {
       id,
       title: translator.t('notification.watchdogTitle'),
-      sound: settings.soundId,
+      sound: settings.getSettings().soundId,
       trigger: { delayS, repeats },
     });
   }

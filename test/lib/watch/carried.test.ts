@@ -3,9 +3,9 @@ import { createDraggingWatch, createTestWatch } from '../../support/testWatch';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 /** Each fix is followed by a poll of the pedometer, as in the service. */
-function feedSteps(watch, fixCount, recentStepCount, distanceM = INSIDE_M, speedMs = 0.1) {
+function feedSteps(watch, fixCount, recentStepCount, distanceM = INSIDE_M, speedMps = 0.1) {
   for (let index = 0; index < fixCount; index += 1) {
-    watch.feedFixes(1, distanceM, { speedMs });
+    watch.feedFixes(1, distanceM, { speedMps });
     watch.sendEvent('steps', { recentStepCount });
   }
 }
@@ -40,9 +40,9 @@ test.each([
   [0.6, 60, 3, 'active'],
   [2.6, 60, 3, 'active'],
   [1.2, 60, 0, 'active'],
-])('at %d m/s for %i s with %i steps the watch is %s', (speedMs, durationS, stepCount, expectedStatus) => {
+])('at %d m/s for %i s with %i steps the watch is %s', (speedMps, durationS, stepCount, expectedStatus) => {
   const watch = createTestWatch();
-  feedSteps(watch, 1 + durationS / 5, stepCount, INSIDE_M, speedMs);
+  feedSteps(watch, 1 + durationS / 5, stepCount, INSIDE_M, speedMps);
   expect(watch.getStatus()).toBe(expectedStatus);
 });
 

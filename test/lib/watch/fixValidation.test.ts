@@ -73,6 +73,6 @@ test('counts a fix with an accuracy of exactly 50 m', () => {
 
 test('records a negative speed as unknown', () => {
   const watch = createTestWatch();
-  watch.feedFixes(1, INSIDE_M, { speedMs: -1 });
-  expect(watch.listRecords('trackPoint')[0].fix.speedMs).toBeNull();
+  watch.feedFixes(1, INSIDE_M, { speedMps: -1 });
+  expect(watch.listRecords('trackPoint')[0].fix.speedMps).toBeNull();
 });

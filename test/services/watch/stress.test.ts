@@ -59,7 +59,7 @@ async function runWeek() {
   let appProcess = startKillableProcess(phone);
   const deliveries = [{ timeS: 0, isInterrupted: false }];
 
-  for (const [index, { timeS, accuracyM, speedMs, ...point }] of night.fixes.entries()) {
+  for (const [index, { timeS, accuracyM, speedMps, ...point }] of night.fixes.entries()) {
     if (index === 0) continue;
     const fault = faults.get(index);
     phone.advanceTime(5000);
@@ -68,7 +68,7 @@ async function runWeek() {
     const storageFault = fault?.kind === 'failedWrites' ? 'write' : 'none';
     if (phone.state.getState().storageFault !== storageFault) phone.state.setState({ storageFault });
 
-    const fix = { ...projectToLatLon(CENTRE, point), timeMs: phone.clock.getTimeMs(), accuracyM, speedMs };
+    const fix = { ...projectToLatLon(CENTRE, point), timeMs: phone.clock.getTimeMs(), accuracyM, speedMps };
     const callCount = fault?.kind === 'killDuringFix' ? fault.callCount : Infinity;
     const isInterrupted = await appProcess.runUntilKilled(callCount, () => phone.fixSource.deliverFixes([fix]));
     deliveries.push({ timeS, isInterrupted });

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { useDeferModals } from '../../../navigation/ModalDeferralContext';
-import type { PhotoSource } from '../../../services/devices';
+import type { PhotoSource } from '../../../services/fileDevices';
 import { useServices } from '../../../store/ServicesContext';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../time';
 import { raiseAlarm, recordChange, resetAlarm } from '../draft';
-import { FIX_INTERVAL_MS, isFresh, type Fix } from '../fix';
+import { FIX_INTERVAL_MS, isFixCurrent, type Fix } from '../fix';
 import { isBoatOutside } from '../geometry';
 import type { WatchDraft, WatchState } from '../types';
 import { restartApproach } from './approach';
@@ -14,10 +14,10 @@ const NO_STEP_TIMEOUT_MS = 120_000;
 const MAX_SUSPENSION_MS = 30 * MINUTE_MS;
 
 /** Call it while `draft.fix` is still the previous fix: the speed during a gap is unknown. */
-export function trackWalkingSpeed(draft: WatchDraft, { speedMs, timeMs }: Fix): void {
-  if (!isFresh(draft.fix.timeMs, timeMs)) draft.walkingSpeedSinceMs = null;
+export function trackWalkingSpeed(draft: WatchDraft, { speedMps, timeMs }: Fix): void {
+  if (!isFixCurrent(draft.fix.timeMs, timeMs)) draft.walkingSpeedSinceMs = null;
   const isWalkingSpeed =
-    speedMs !== null && speedMs >= MIN_WALKING_SPEED_M_PER_S && speedMs <= MAX_WALKING_SPEED_M_PER_S;
+    speedMps !== null && speedMps >= MIN_WALKING_SPEED_M_PER_S && speedMps <= MAX_WALKING_SPEED_M_PER_S;
   draft.walkingSpeedSinceMs = isWalkingSpeed ? (draft.walkingSpeedSinceMs ?? timeMs) : null;
 }
 

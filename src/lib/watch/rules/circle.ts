@@ -1,7 +1,7 @@
 import { createSettlingSwingHistory } from '../../swing/analyseSwing';
 import { recordChange, resetAlarm } from '../draft';
 import { isBoatOutside } from '../geometry';
-import { hasFreshFix } from '../selectors';
+import { hasCurrentFix } from '../selectors';
 import type { Circle, CircleChangeKind, WatchDraft } from '../types';
 import { restartApproach } from './approach';
 import { endSuspension } from './carried';
@@ -34,7 +34,7 @@ function restartSwing(draft: WatchDraft): void {
 
 /** Does nothing without a fresh usable fix. */
 export function resetCentre(draft: WatchDraft): void {
-  if (!hasFreshFix(draft)) return;
+  if (!hasCurrentFix(draft)) return;
   const centre = { lat: draft.fix.lat, lon: draft.fix.lon };
   changeCircle(draft, { centre, radiusM: draft.circle.radiusM }, 'centreReset');
   draft.lastOfferPosition = null;

@@ -1,7 +1,7 @@
-// Migration N takes a database from `user_version` N - 1 to N. A released migration is never edited.
+import type { SqlConnection } from '../connection';
+
 // Times are milliseconds since the epoch.
-export const MIGRATIONS: readonly string[] = [
-  `
+const SCHEMA = `
   -- isDeleted hides an entry at once, while its track is removed in batches. searchText is the typed text, case-folded.
   -- The long texts come last, so that reading the other columns loads no overflow page.
   CREATE TABLE LogEntry (
@@ -46,7 +46,7 @@ export const MIGRATIONS: readonly string[] = [
     json TEXT NOT NULL
   );
 
-  -- Points before Watch.startedAt are the fall-back from the anchor drop.
+  -- Points before Watch.startedAt are the drop track.
   CREATE TABLE TrackPoint (
     id INTEGER PRIMARY KEY,
     watchId TEXT NOT NULL REFERENCES Watch (id) ON DELETE CASCADE,
@@ -128,5 +128,8 @@ export const MIGRATIONS: readonly string[] = [
     key TEXT PRIMARY KEY NOT NULL,
     json TEXT NOT NULL
   );
-  `,
-];
+  `;
+
+export function migrateToVersion1(connection: SqlConnection): Promise<void> {
+  return connection.runScript(SCHEMA);
+}

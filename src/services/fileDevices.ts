@@ -1,0 +1,41 @@
+// The part of `Devices` that picks, stores and shares files.
+
+export type PhotoSource = 'camera' | 'gallery';
+
+export interface PhotoPicker {
+  /** Resolves to the URIs of temporary files, which is an empty list if the user cancels. */
+  pickPhotos(source: PhotoSource): Promise<readonly string[] | 'refused'>;
+  /** Returns, once, the result of a pick during which Android destroyed the activity. */
+  takePendingPhotos(): Promise<readonly string[]>;
+}
+
+/** A `path` is relative to the document directory. */
+export interface PhotoStorage {
+  /** Copies `sourceUri` to a file named after `id`, and resolves to its path. */
+  importFile(sourceUri: string, id: string): Promise<string>;
+  /** Resolves to a URI that an image can load, or to null if the file is missing. */
+  resolveUri(path: string): Promise<string | null>;
+  /** A missing file is no error. */
+  removeFile(path: string): Promise<void>;
+  listPaths(): Promise<string[]>;
+}
+
+export interface SharedFile {
+  readonly name: string;
+  readonly mimeType: string;
+  /** The uniform type identifier, for iOS. */
+  readonly uti: string;
+  /** Produces the content in chunks, so that it is never in memory as a whole. */
+  writeContent(appendText: (text: string) => void): Promise<void>;
+}
+
+export interface FileSharer {
+  /** Writes a temporary file and opens the share sheet. Dismissing the sheet is no error. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export interface FileDevices {
+  readonly photoPicker: PhotoPicker;
+  readonly photoStorage: PhotoStorage;
+  readonly fileSharer: FileSharer;
+}
