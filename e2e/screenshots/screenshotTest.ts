@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { COMPACT_PANEL_HEIGHT } from '../../dev/preview/panel/panelSize';
 import { test, type Preview } from '../support/preview';
@@ -30,11 +30,23 @@ interface ScreenshotSession {
   captureScreenshot(name: string): Promise<void>;
 }
 
-/** Defines one walk through the app for each variant. The pictures go to `screenshots/<variant>/`. */
+/** Draft messages take precedence over the locale's, as in the app. */
+function createMessageLookup(language: string) {
+  const draftPaths = readdirSync('src/i18n/drafts')
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => `src/i18n/drafts/${fileName}`);
+  const catalogues = [...draftPaths, `src/i18n/locales/${language}.json`].map((path) =>
+    JSON.parse(readFileSync(path, 'utf8')),
+  );
+  return (key: string): string =>
+    catalogues.map((catalogue) => key.split('.').reduce((tree, part) => tree?.[part], catalogue)).find(Boolean);
+}
+
+/** Defines one test that runs `runSteps` for each variant. The pictures go to `screenshots/<variant>/`. */
 export function defineScreenshotTest(
   title: string,
   variants: typeof ALL_VARIANTS,
-  runSteps: (tour: ScreenshotSession) => Promise<void>,
+  runSteps: (session: ScreenshotSession) => Promise<void>,
 ) {
   for (const { name, size, language, theme } of variants) {
     test.describe(name, () => {
@@ -44,8 +56,7 @@ export function defineScreenshotTest(
       });
 
       test(title, async ({ preview }) => {
-        const messages = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
-        const t = (key) => key.split('.').reduce((tree, part) => tree[part], messages);
+        const t = createMessageLookup(language);
         const press = (key) => preview.press(new RegExp(`^${t(key).replace(/[.*+?()[\]]/g, '\\$&')}(,|$)`));
 
         if (theme !== 'light') {
