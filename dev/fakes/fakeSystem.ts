@@ -22,6 +22,7 @@ export function createFakeSystem(phone: PhoneStore): SystemServices {
     openSettings: async (page) => phone.setState(SETTINGS_CHANGES[page]),
     copyText: async (clipboardText) => phone.setState({ clipboardText }),
     getLanguageTags: () => phone.getState().languageTags,
+    getClockSettings: () => ({ hourCycle: 'h23', timeZone: null }),
     subscribeToConnectivity(listener) {
       listener(phone.getState().isOnline);
       return phone.subscribe(

@@ -4,6 +4,7 @@ import { getCompassPoint } from '../lib/geo/compass';
 import { normaliseBearing } from '../lib/geo/geodesy';
 import { convertFromMetres, type Units } from '../lib/units';
 import { DRAFTS } from './drafts';
+import { roundUpCountdownMs, splitDuration } from './duration';
 import { LANGUAGES, type Language, type Messages } from './languages';
 import type { ResolvedLocale } from './resolveLocale';
 
@@ -21,6 +22,7 @@ const DATE_FORMATS = {
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const NO_BREAK_SPACE = '\u00a0';
+const MPS_PER_KNOT = 1852 / 3600;
 
 /** Turns values into text for one language and one unit system. */
 export interface Translator {
@@ -38,14 +40,17 @@ export interface Translator {
   formatExactLength(lengthM: number): string;
   formatBearing(bearingDeg: number): string;
   formatDirection(bearingDeg: number): string;
-  /** The two largest units, or seconds below a minute. */
+  /** In knots with one decimal, whatever the length units: "0.8 kn". */
+  formatSpeed(speedMps: number): string;
+  /** Elapsed or fixed time, rounded down: "40 s", "12 min", "7 h 41 min", "3 h", "1 d 14 h". */
   formatDuration(durationMs: number): string;
+  /** Remaining time, rounded up, with seconds in the last 5 minutes: "30 min", "1 min 40 s". */
   formatCountdown(remainingMs: number): string;
   /** `timeZone` is an IANA name. Without it, the phone's time zone applies. */
   formatDate(timeMs: number, format: keyof typeof DATE_FORMATS, timeZone?: string): string;
 }
 
-export function createTranslator({ language, formatTag }: ResolvedLocale, units: Units): Translator {
+export function createTranslator({ language, formatTag, hourCycle }: ResolvedLocale, units: Units): Translator {
   const { messages, pluralizer } = LANGUAGES[language];
   const i18n = new I18n({ [language]: messages }, { locale: language });
   for (const draft of DRAFTS) i18n.store({ [language]: draft });
@@ -55,11 +60,16 @@ export function createTranslator({ language, formatTag }: ResolvedLocale, units:
   // Units are appended as text: on iOS the unit style of `Intl.NumberFormat` can convert metres to miles.
   const appendUnit = (value: string | number, unit: string): string => `${value}${NO_BREAK_SPACE}${unit}`;
   const numberFormat = new Intl.NumberFormat(formatTag, { maximumFractionDigits: 1 });
+  const speedFormat = new Intl.NumberFormat(formatTag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(formatTag, { style: 'percent' });
   const dateFormats: Record<string, Intl.DateTimeFormat> = {};
   const lengthUnit = t(`units.${units}`);
   const formatLengthValue = (lengthM: number): string =>
     numberFormat.format(Math.round(convertFromMetres(lengthM, units)));
+  const formatTimeSpan = (durationMs: number, resolution: 'seconds' | 'minutes'): string =>
+    splitDuration(durationMs, resolution)
+      .map(({ count, unit }) => appendUnit(count, t(`units.${unit}`)))
+      .join(' ');
 
   return {
     language,
@@ -73,35 +83,13 @@ export function createTranslator({ language, formatTag }: ResolvedLocale, units:
     formatExactLength: (lengthM) => appendUnit(numberFormat.format(convertFromMetres(lengthM, units)), lengthUnit),
     formatBearing: (bearingDeg) => `${String(normaliseBearing(Math.round(bearingDeg))).padStart(3, '0')}°`,
     formatDirection: (bearingDeg) => t(`compass.${getCompassPoint(bearingDeg)}`),
-    formatDuration: (durationMs) =>
-      splitDuration(durationMs)
-        .map(([count, unit]) => appendUnit(count, t(`units.${unit}`)))
-        .join(' '),
-    formatCountdown(remainingMs) {
-      const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
-      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-    },
+    formatSpeed: (speedMps) => appendUnit(speedFormat.format(speedMps / MPS_PER_KNOT), t('units.knots')),
+    formatDuration: (durationMs) => formatTimeSpan(durationMs, 'minutes'),
+    formatCountdown: (remainingMs) => formatTimeSpan(roundUpCountdownMs(remainingMs), 'seconds'),
     formatDate(timeMs, format, timeZone) {
       const key = `${format} ${timeZone}`;
-      dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, { ...DATE_FORMATS[format], timeZone });
+      dateFormats[key] ??= new Intl.DateTimeFormat(formatTag, { ...DATE_FORMATS[format], hourCycle, timeZone });
       return dateFormats[key].format(timeMs);
     },
   };
-}
-
-function splitDuration(durationMs: number): [count: number, unit: 'seconds' | 'minutes' | 'hours' | 'days'][] {
-  const seconds = Math.max(0, Math.floor(durationMs / 1000));
-  const minutes = Math.floor(seconds / 60);
-  const hours = Math.floor(minutes / 60);
-  if (minutes === 0) return [[seconds, 'seconds']];
-  if (hours === 0) return [[minutes, 'minutes']];
-  if (hours < 24)
-    return [
-      [hours, 'hours'],
-      [minutes % 60, 'minutes'],
-    ];
-  return [
-    [Math.floor(hours / 24), 'days'],
-    [hours % 24, 'hours'],
-  ];
 }

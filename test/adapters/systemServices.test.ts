@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
 
@@ -14,7 +15,10 @@ jest.mock('expo-intent-launcher', () => ({
   ...jest.requireActual('expo-intent-launcher'),
   startActivityAsync: jest.fn(),
 }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-CH' }, { languageTag: 'en-GB' }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(),
+  getLocales: () => [{ languageTag: 'de-CH' }, { languageTag: 'en-GB' }],
+}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }));
 
 let system;
@@ -77,6 +81,14 @@ test('keeps the splash screen until hideSplashScreen', () => {
 
 test('lists the language tags in order of preference', () => {
   expect(system.getLanguageTags()).toEqual(['de-CH', 'en-GB']);
+});
+
+test.each([
+  [true, 'h23'],
+  [false, 'h12'],
+])('maps uses24hourClock %s to the hour cycle %s', (uses24hourClock, hourCycle) => {
+  getCalendars.mockReturnValue([{ uses24hourClock, timeZone: 'Europe/Athens' }]);
+  expect(system.getClockSettings()).toEqual({ hourCycle, timeZone: 'Europe/Athens' });
 });
 
 test('copies text to the clipboard', async () => {

@@ -1,7 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { nativeApplicationVersion } from 'expo-application';
 import { setStringAsync } from 'expo-clipboard';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
@@ -27,6 +27,10 @@ export function createSystemServices(): SystemServices {
       await setStringAsync(text);
     },
     getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+    getClockSettings() {
+      const [{ uses24hourClock, timeZone }] = getCalendars();
+      return { hourCycle: uses24hourClock === false ? 'h12' : 'h23', timeZone };
+    },
     subscribeToConnectivity: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
     hideSplashScreen: () => SplashScreen.hide(),
   };
