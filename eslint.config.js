@@ -8,6 +8,60 @@ const UI_AND_SERVICES = {
   message: 'src/lib is plain TypeScript: no React, Expo, service or UI import.',
 };
 
+const FEATURES = {
+  regex: '/(features|navigation|screens|shell|ui)/',
+  message: 'A service imports no feature, screen or UI component.',
+};
+
+// Node and Chromium have these built-ins, so neither the tests nor the preview would fail on them.
+const NOT_IN_HERMES = 'Hermes lacks this built-in on at least one platform.';
+const MISSING_GLOBALS = [
+  'Atomics',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+  'crypto',
+];
+const MISSING_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+};
+const MISSING_METHODS = ['toSorted', 'formatRange', 'formatRangeToParts'];
+const ITERATOR_HELPER_CALL =
+  'CallExpression[callee.property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+  '[callee.object.callee.property.name=/^(entries|keys|values|matchAll)$/]' +
+  ':not([callee.object.callee.object.name="Object"])';
+
+const HERMES_RULES = {
+  'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: NOT_IN_HERMES }))],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: NOT_IN_HERMES })),
+    ),
+    ...MISSING_METHODS.map((property) => ({ property, message: NOT_IN_HERMES })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    { selector: ITERATOR_HELPER_CALL, message: 'Hermes lacks iterator helpers: spread the iterator into an array.' },
+  ],
+};
+
 const restrictImports = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } });
 
 module.exports = defineConfig([
@@ -23,6 +77,7 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
     },
   },
+  { files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'], rules: HERMES_RULES },
   restrictImports(['index.ts', 'src/services/adapters/**'], [DEV_CODE]),
   { ...restrictImports(['App.tsx', 'src/**'], [DEV_CODE, ADAPTERS]), ignores: ['src/services/adapters/**'] },
   restrictImports(['src/lib/**'], [DEV_CODE, ADAPTERS, UI_AND_SERVICES]),
