@@ -1,6 +1,11 @@
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+
+import { expect, test as baseTest, type Locator, type Page } from '@playwright/test';
+
+import { TAP_GUARD_DURATION_MS } from '../../src/theme/tokens';
 
 const FIRST_BUNDLE_TIMEOUT_MS = 150_000;
+const DOUBLE_TAP_INTERVAL_MS = 200;
 
 /** The running preview: the app, and the panel that steers its simulation. */
 export class Preview {
@@ -42,13 +47,32 @@ export class Preview {
     return this.app.getByRole('button', { name, exact: true }).last();
   }
 
+  /** Waits until the control is uncovered and its tap guard has expired, then taps it. */
+  async tap(control: Locator, options: Parameters<Locator['click']>[0] = {}) {
+    await control.click({ ...options, trial: true });
+    await this.page.waitForTimeout(TAP_GUARD_DURATION_MS);
+    await control.click(options);
+  }
+
   async press(name: string | RegExp) {
-    await this.getButton(name).click();
+    await this.tap(this.getButton(name));
+  }
+
+  /** Taps one point of a button twice, whatever lies there the second time. `x` and `y` are fractions of its size. */
+  async doubleTap(name: string | RegExp, { x = 0.5, y = 0.5 } = {}) {
+    const button = this.getButton(name);
+    await button.click({ trial: true });
+    await this.page.waitForTimeout(TAP_GUARD_DURATION_MS);
+    const box = await button.boundingBox();
+    const tapPoint = () => this.page.mouse.click(box.x + box.width * x, box.y + box.height * y);
+    // The first tap is not awaited: it resolves only after the app has reacted, which would lengthen the interval.
+    await Promise.all([tapPoint(), setTimeout(DOUBLE_TAP_INTERVAL_MS).then(tapPoint)]);
+    await this.page.waitForTimeout(TAP_GUARD_DURATION_MS);
   }
 
   /** Taps the top of the backdrop. */
   async closeSheet() {
-    await this.getButton('Close').click({ position: { x: 20, y: 10 } });
+    await this.tap(this.getButton('Close'), { position: { x: 20, y: 10 } });
   }
 
   async scrollToEnd() {
@@ -59,7 +83,7 @@ export class Preview {
   }
 
   async selectRadio(name: string) {
-    await this.app.getByRole('radio', { name, exact: true }).click();
+    await this.tap(this.app.getByRole('radio', { name, exact: true }));
   }
 
   async typeText(name: string, text: string) {
@@ -70,10 +94,12 @@ export class Preview {
   async dismissWarnings(title = 'Near the edge', buttonLabel = "I'm on it") {
     await this.page.addLocatorHandler(
       this.app.getByRole('heading', { name: title }),
-      () =>
-        this.getButton(buttonLabel)
-          .click({ timeout: 2_000 })
-          .catch(() => console.info('the warning closed itself')),
+      async () => {
+        await this.tap(this.getButton(buttonLabel), { timeout: 2_000 }).catch(() =>
+          console.info('the warning closed itself'),
+        );
+        await this.page.waitForTimeout(2 * TAP_GUARD_DURATION_MS);
+      },
       { noWaitAfter: true },
     );
   }

@@ -4,6 +4,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADII = { thumbnail: 12, control: 14, card: 16, sheet: 20, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 48;
+/** A control ignores taps for this long after it appears or changes. */
+export const TAP_GUARD_DURATION_MS = 500;
 /** On a tablet, forms and docks keep this width. */
 export const MAX_CONTENT_WIDTH = 600;
 

@@ -58,6 +58,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      actionKey={label}
       onPress={onPress}
       style={[
         styles.button,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../theme/ThemeContext';
+import { ModalLayer } from './ModalLayer';
 import { Screen } from './Screen';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -21,17 +22,19 @@ export function FullScreenOverlay({ title, onClose, actions, sheet, children }: 
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
   return (
-    <View
-      role="dialog"
-      accessibilityViewIsModal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.background, paddingBottom: insets.bottom }]}
-    >
-      <Screen title={title} onBack={onClose} actions={actions}>
-        {children}
-      </Screen>
-      {sheet}
-    </View>
+    <ModalLayer>
+      <View
+        role="dialog"
+        accessibilityViewIsModal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.background, paddingBottom: insets.bottom }]}
+      >
+        <Screen title={title} onBack={onClose} actions={actions}>
+          {children}
+        </Screen>
+        {sheet}
+      </View>
+    </ModalLayer>
   );
 }

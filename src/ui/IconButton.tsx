@@ -22,6 +22,7 @@ export function IconButton({ icon, label, onPress, isPlain, isDisabled, color }:
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      actionKey={icon}
       onPress={onPress}
       style={[
         styles.button,

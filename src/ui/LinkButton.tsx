@@ -18,7 +18,7 @@ interface Props {
 export function LinkButton({ label, onPress, icon, color, isCompact, accessibilityLabel }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.link}>
+    <Touchable aria-label={accessibilityLabel ?? label} actionKey={label} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} size={isCompact ? 16 : 20} color={color ?? palette.primary} />}
       <Text variant={isCompact ? 'badge' : 'strong'} color={color ?? palette.primary}>
         {label}

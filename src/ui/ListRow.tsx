@@ -49,7 +49,7 @@ export function NavigationRow({
   const palette = usePalette();
   const label = [text.title, value, text.detail].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={label} actionKey={text.title} onPress={onPress} style={styles.row}>
       <RowContent {...text} />
       {value !== undefined && (
         <Text isSecondary style={styles.value}>

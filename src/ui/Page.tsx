@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { useIsCovered } from './ModalLayer';
 
 interface Props {
   readonly children: ReactNode;
@@ -16,9 +17,11 @@ interface Props {
 export function Page({ children, footer, backgroundColor }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      aria-hidden={isCovered}
       style={[styles.page, { backgroundColor: backgroundColor ?? palette.background, paddingTop: insets.top }]}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>

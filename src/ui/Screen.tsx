@@ -6,6 +6,7 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import { usePalette } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { useIsCovered } from './ModalLayer';
 import { Text } from './Text';
 
 interface Props {
@@ -21,9 +22,10 @@ export function Screen({ title, onBack, actions, children }: Props): ReactElemen
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useTranslator();
+  const isCovered = useIsCovered();
   return (
     <View style={[styles.screen, { backgroundColor: palette.background }]}>
-      <View style={[styles.column, styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+      <View aria-hidden={isCovered} style={[styles.column, styles.header, { paddingTop: insets.top + SPACING.xs }]}>
         <IconButton icon="arrow-left" label={t('common.back')} isPlain onPress={onBack} />
         <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
           {title}
@@ -43,8 +45,9 @@ export function useContentStyle(): ViewStyle {
 
 export function ScreenContent({ children }: { readonly children: ReactNode }): ReactElement {
   const contentStyle = useContentStyle();
+  const isCovered = useIsCovered();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" aria-hidden={isCovered} style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[contentStyle, styles.spaced]}>
         {children}
       </ScrollView>

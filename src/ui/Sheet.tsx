@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '../i18n/TranslatorContext';
 import { usePalette } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useHardwareBack } from './useHardwareBack';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -37,22 +39,23 @@ export function Sheet(props: Props): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      role="dialog"
-      accessibilityViewIsModal
-      aria-label={props.title}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
-    >
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={onClose}
-        style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}
-      />
-      <SheetPanel {...props} />
-    </KeyboardAvoidingView>
+    <ModalLayer>
+      <KeyboardAvoidingView
+        behavior="padding"
+        role="dialog"
+        accessibilityViewIsModal
+        aria-label={props.title}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+      >
+        <Touchable
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}
+        />
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+    </ModalLayer>
   );
 }
 

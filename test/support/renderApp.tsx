@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '../../App';
 import { writeSettings } from '../../src/lib/db/settingsRepository';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
+import { TAP_GUARD_DURATION_MS } from '../../src/theme/tokens';
 import { createTestPhone } from './testPhone';
 
 beforeEach(() => jest.useFakeTimers());
@@ -41,13 +42,25 @@ export async function openAppWithWatch(options = {}) {
   return phone;
 }
 
+/** Waits until the visible controls accept taps. The phone's clock stands still meanwhile. */
+export async function waitForTapGuard() {
+  await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_DURATION_MS));
+}
+
 export async function pressControl(name, role = 'button') {
+  await waitForTapGuard();
+  await pressImmediately(name, role);
+}
+
+/** Presses without waiting for the tap guard, like the second tap of a double tap. */
+export async function pressImmediately(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
 
 /** Both taps land before the screen has reacted to the first. */
 export async function pressTwice(name) {
+  await waitForTapGuard();
   const button = screen.getByRole('button', { name });
   act(() => {
     fireEvent.press(button);
@@ -93,6 +106,7 @@ export async function layOutChart() {
 
 export async function tapChart(x, y) {
   await layOutChart();
+  await waitForTapGuard();
   act(() =>
     fireGestureHandler(getByGestureTestId('chart-plot-tap'), [
       { x, y },
