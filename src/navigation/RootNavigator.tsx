@@ -18,10 +18,10 @@ import { NightCheckScreen } from '../screens/NightCheckScreen';
 import { SavedChartsScreen } from '../screens/SavedChartsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetWatchScreen } from '../screens/SetWatchScreen';
+import { RouteProviders } from '../shell/RouteProviders';
 import { useWatchModel } from '../store/hooks';
 import { isDarkTheme } from '../theme/palettes';
 import { usePalette, useThemeName } from '../theme/ThemeContext';
-import { ToastProvider } from '../ui/Toast';
 import { useReducedMotion } from '../ui/useReducedMotion';
 import { ModalDeferralContext } from './ModalDeferralContext';
 import type { RootStackParamList } from './routes';
@@ -70,7 +70,7 @@ export function RootNavigator(): ReactElement {
       <ModalDeferralContext value={setModalsDeferred}>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-          screenLayout={({ children }) => <ToastProvider>{children}</ToastProvider>}
+          screenLayout={({ children }) => <RouteProviders>{children}</RouteProviders>}
         >
           <Stack.Screen name="Home" component={HomeScreen} />
           {/* The swipe back would compete with the radius slider and with dragging the anchor. */}

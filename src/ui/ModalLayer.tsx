@@ -47,6 +47,10 @@ export function ModalLayer({ children }: { readonly children: ReactNode }): Reac
   return <LayerIdContext value={layerId}>{children}</LayerIdContext>;
 }
 
+export function useIsRouteFocused(): boolean {
+  return useContext(LayerStackContext)?.isRouteFocused ?? true;
+}
+
 /**
  * True while a sheet, an overlay or another route lies above the caller. Pass it to `aria-hidden`: TalkBack ignores
  * `accessibilityViewIsModal`, which only iOS implements.

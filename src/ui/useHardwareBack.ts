@@ -1,14 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While the component is mounted, Android's back gesture calls `onBack` and leaves the route in place. */
+import { useIsRouteFocused } from './ModalLayer';
+
+/** While the component is mounted and its route focused, Android's back gesture calls `onBack` and leaves the route in place. */
 export function useHardwareBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const isRouteFocused = useIsRouteFocused();
+  const handleBack = useEffectEvent(() => {
+    if (isRouteFocused) onBack();
+    return isRouteFocused;
+  });
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, []);
 }

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  feedFixes,
+  flushUpdates,
+  openApp,
+  openAppWithWatch,
+  pressControl,
+  pressImmediately,
+  waitForTapGuard,
+} from '../support/renderApp';
+
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+async function touchButton(name, { pageX, timestamp }) {
+  fireEvent(queryButton(name), 'pressIn', { nativeEvent: { pageX, pageY: 700, timestamp } });
+  fireEvent.press(queryButton(name));
+  await flushUpdates();
+}
+
+describe('the tap guard', () => {
+  it('ignores a tap on a control that just appeared', async () => {
+    await openAppWithWatch();
+    await pressControl('Stop');
+    await pressImmediately('Stop watch');
+    expect(queryButton('Keep watching')).toBeOnTheScreen();
+  });
+
+  it('ignores a tap on a control that a closing sheet just uncovered', async () => {
+    await openAppWithWatch();
+    await pressControl('Stop');
+    await pressControl('Keep watching');
+    await pressImmediately('Pause');
+    expect(queryButton('Resume')).toBeNull();
+  });
+
+  it('ignores a tap on a control that a closing screen just uncovered', async () => {
+    await openAppWithWatch();
+    await pressControl('Edit radius');
+    await pressControl('Cancel');
+    await pressImmediately('Pause');
+    expect(queryButton('Resume')).toBeNull();
+  });
+
+  it('ignores a tap on a button whose label just changed', async () => {
+    await openAppWithWatch();
+    await pressControl('Pause');
+    await pressImmediately('Resume');
+    expect(queryButton('Resume')).toBeOnTheScreen();
+  });
+
+  it('ignores a tap on an alarm that just opened', async () => {
+    const phone = await openAppWithWatch();
+    await feedFixes(phone, 5, 80);
+    await pressImmediately("I'm on it");
+    expect(queryButton("I'm on it")).toBeOnTheScreen();
+  });
+
+  it('ignores a late-delivered second touch at the same point on another control', async () => {
+    await openAppWithWatch();
+    await waitForTapGuard();
+    await touchButton('Stop', { pageX: 300, timestamp: 10_000 });
+    await waitForTapGuard();
+    await touchButton('Stop watch', { pageX: 305, timestamp: 10_200 });
+    expect(queryButton('Keep watching')).toBeOnTheScreen();
+  });
+
+  it('accepts every rapid touch on a stepper', async () => {
+    await openAppWithWatch();
+    await pressControl('Edit radius');
+    await waitForTapGuard();
+    await touchButton('Increase Room to swing', { pageX: 300, timestamp: 20_000 });
+    await touchButton('Increase Room to swing', { pageX: 300, timestamp: 20_150 });
+    expect(screen.getByLabelText('Room to swing 42 m')).toBeOnTheScreen();
+  });
+});
+
+describe('TalkBack', () => {
+  const getCoveredButton = (name) => screen.getByLabelText(name, { includeHiddenElements: true });
+
+  it('cannot reach a control behind a sheet', async () => {
+    await openAppWithWatch();
+    await pressControl('Stop');
+    expect(getCoveredButton('Pause')).toHaveProp('aria-hidden', true);
+  });
+
+  it('reaches the control again after the sheet closes', async () => {
+    await openApp();
+    await pressControl('Settings');
+    await pressControl(/^Language/);
+    await pressControl('Done');
+    expect(queryButton(/^Language/)).toBeOnTheScreen();
+  });
+});
