@@ -73,6 +73,7 @@ export function createFakeNotifier(clock: FakeClock, phone: PhoneStore): FakeNot
       tray.setState({ notifications: [] });
     },
     listScheduledIds: async () => [...scheduled.keys()],
+    listPresentedIds: async () => tray.getState().notifications.map(({ id }) => id),
     setAcknowledgeListener(listener) {
       acknowledgeListener = listener;
     },

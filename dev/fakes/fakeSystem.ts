@@ -6,7 +6,7 @@ import { FULL_ACCESS, READY_PHONE_STATE, type PhoneState, type PhoneStore } from
 const SETTINGS_CHANGES: Readonly<Record<SystemSettingsPage, Partial<PhoneState>>> = {
   app: { access: FULL_ACCESS, motionPermission: 'granted' },
   location: { access: FULL_ACCESS },
-  notifications: { notificationPermission: 'granted', isNotificationSoundEnabled: true, canBypassDoNotDisturb: true },
+  notifications: { notificationPermission: 'granted', isNotificationSoundEnabled: true },
   batteryOptimisation: { powerSaving: READY_PHONE_STATE.powerSaving },
   lowPower: { powerSaving: READY_PHONE_STATE.powerSaving },
   sound: { isMuted: false },
@@ -18,11 +18,14 @@ export function createFakeSystem(phone: PhoneStore): SystemServices {
       if (phone.getState().isAppVersionUnreadable) throw new Error('appVersion is unreadable');
       return version;
     },
-    canOpenDeviceSettings: true,
+    platform: 'android',
+    deviceDescription: 'Simulated Android phone',
+    isAppActive: () => !phone.getState().isLocked,
     openSettings: async (page) => phone.setState(SETTINGS_CHANGES[page]),
     copyText: async (clipboardText) => phone.setState({ clipboardText }),
+    shareText: async (sharedText) => phone.setState({ sharedText }),
     getLanguageTags: () => phone.getState().languageTags,
-    getClockSettings: () => ({ hourCycle: 'h23', timeZone: null }),
+    getClockSettings: () => phone.getState().clockSettings,
     subscribeToConnectivity(listener) {
       listener(phone.getState().isOnline);
       return phone.subscribe(

@@ -8,6 +8,7 @@ import type {
   PowerSaving,
   VolumeLevels,
 } from '../../src/services/devices';
+import type { ClockSettings } from '../../src/services/systemServices';
 
 /** Everything about the fake phone that a scenario or a test can set. */
 export interface PhoneState {
@@ -26,10 +27,14 @@ export interface PhoneState {
   /** Null for a phone without a compass. */
   readonly heading: Heading | null;
   readonly languageTags: readonly string[];
+  readonly clockSettings: ClockSettings;
+  /** While true, the app is not in the foreground. */
+  readonly isLocked: boolean;
   readonly storageFault: 'none' | 'write' | 'open';
   /** Makes the About screen throw while it renders. */
   readonly isAppVersionUnreadable: boolean;
   readonly clipboardText: string;
+  readonly sharedText: string;
 }
 
 export type PhoneStore = StoreApi<PhoneState>;
@@ -56,7 +61,10 @@ export const READY_PHONE_STATE: PhoneState = {
   isOnline: true,
   heading: { trueDeg: 315, magneticDeg: 310, isCalibrated: true },
   languageTags: ['en-GB'],
+  clockSettings: { hourCycle: 'h23', timeZone: null },
+  isLocked: false,
   storageFault: 'none',
   isAppVersionUnreadable: false,
   clipboardText: '',
+  sharedText: '',
 };

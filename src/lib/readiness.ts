@@ -16,6 +16,17 @@ export interface BatteryStatus {
   readonly isCharging: boolean;
 }
 
+export interface BatteryTrend extends BatteryStatus {
+  /** The level when it last rose, or when the charger was connected. */
+  readonly peakLevelPct: number | null;
+}
+
+export function updateBatteryTrend(previous: BatteryTrend | null, battery: BatteryStatus): BatteryTrend {
+  const isSameCharge = previous?.isCharging && battery.isCharging;
+  const hasRisen = (battery.levelPct ?? 0) > (previous?.levelPct ?? 0);
+  return { ...battery, peakLevelPct: isSameCharge && !hasRisen ? previous.peakLevelPct : battery.levelPct };
+}
+
 export interface PowerSaving {
   /** Android's battery optimisation applies to this app. */
   readonly isOptimised: boolean;
@@ -38,10 +49,10 @@ export interface PhoneStatus {
   readonly access: LocationAccess | null;
   readonly notificationPermission: PermissionState | null;
   readonly isNotificationSoundEnabled: boolean | null;
-  readonly canBypassDoNotDisturb: boolean | null;
   readonly motionPermission: PermissionState | 'unavailable' | null;
   readonly powerSaving: PowerSaving | null;
-  readonly battery: BatteryStatus | null;
+  readonly battery: BatteryTrend | null;
+  /** The user's own levels, also while an alarm has raised the volume. */
   readonly volume: VolumeLevels | null;
   readonly isMuted: boolean | null;
 }
@@ -61,13 +72,33 @@ export type ReadinessProblem =
   | MissingAccess
   | 'notificationsRefused'
   | 'notificationsSilent'
-  | 'doNotDisturb'
   | 'optimised'
   | 'lowPower'
   | 'notCharging'
+  | 'batteryDraining'
+  | 'batteryLow'
   | 'volumeLow'
   | 'muted'
   | 'unknown';
+
+/** A problem for which the app can show a prompt, open a settings page or make the change itself. */
+export type RemediableProblem =
+  Exclude<ReadinessProblem, 'notCharging' | 'batteryDraining' | 'batteryLow' | 'unknown'> | 'motionRefused';
+
+/** True if the remedy of `problem` is a system prompt rather than a settings page. */
+export function hasSystemPrompt(status: PhoneStatus, problem: RemediableProblem): boolean {
+  switch (problem) {
+    case 'foreground':
+    case 'background':
+      return status.access?.[problem] === 'askable';
+    case 'notificationsRefused':
+      return status.notificationPermission === 'askable';
+    case 'motionRefused':
+      return status.motionPermission === 'askable';
+    default:
+      return problem === 'optimised';
+  }
+}
 
 export interface ReadinessCheck {
   readonly id: 'location' | 'notifications' | 'powerSaving' | 'charger' | 'volume' | 'mute';
@@ -75,6 +106,11 @@ export interface ReadinessCheck {
 }
 
 const MIN_VOLUME_LEVEL = 0.5;
+const LOW_BATTERY_LEVEL_PCT = 20;
+/** A drop of one point can be rounding. */
+const MIN_DRAIN_PCT = 2;
+/** Battery protection lets a connected phone discharge to about this level on purpose. */
+const MIN_PROTECTED_LEVEL_PCT = 75;
 
 export function getReadinessChecks(status: PhoneStatus, isVolumeOverridden: boolean): ReadinessCheck[] {
   const { access, powerSaving, battery, volume, isMuted } = status;
@@ -92,13 +128,13 @@ export function countProblems(checks: readonly ReadinessCheck[]): number {
   return checks.filter((check) => check.problem !== null).length;
 }
 
-function findNotificationProblem(status: PhoneStatus): ReadinessProblem | null {
-  const { notificationPermission, isNotificationSoundEnabled, canBypassDoNotDisturb } = status;
-  if (notificationPermission === null || isNotificationSoundEnabled === null || canBypassDoNotDisturb === null)
-    return 'unknown';
+function findNotificationProblem({
+  notificationPermission,
+  isNotificationSoundEnabled,
+}: PhoneStatus): ReadinessProblem | null {
+  if (notificationPermission === null || isNotificationSoundEnabled === null) return 'unknown';
   if (notificationPermission !== 'granted') return 'notificationsRefused';
-  if (!isNotificationSoundEnabled) return 'notificationsSilent';
-  return canBypassDoNotDisturb ? null : 'doNotDisturb';
+  return isNotificationSoundEnabled ? null : 'notificationsSilent';
 }
 
 function findPowerSavingProblem({ isOptimised, isLowPowerMode }: PowerSaving): ReadinessProblem | null {
@@ -106,20 +142,35 @@ function findPowerSavingProblem({ isOptimised, isLowPowerMode }: PowerSaving): R
   return isLowPowerMode ? 'lowPower' : null;
 }
 
-function findChargerProblem({ isCharging }: BatteryStatus): ReadinessProblem | null {
-  return isCharging ? null : 'notCharging';
+function findChargerProblem({ isCharging, levelPct, peakLevelPct }: BatteryTrend): ReadinessProblem | null {
+  if (!isCharging) return 'notCharging';
+  if (levelPct === null) return null;
+  const drainPct = (peakLevelPct ?? levelPct) - levelPct;
+  if (drainPct >= MIN_DRAIN_PCT && levelPct < MIN_PROTECTED_LEVEL_PCT) return 'batteryDraining';
+  return levelPct <= LOW_BATTERY_LEVEL_PCT ? 'batteryLow' : null;
 }
 
-function findVolumeProblem(
-  { media, alarm, notification = 1 }: VolumeLevels,
-  isVolumeOverridden: boolean,
-): ReadinessProblem | null {
+function findVolumeProblem({ media, alarm }: VolumeLevels, isVolumeOverridden: boolean): ReadinessProblem | null {
   // The override cannot help the watchdog, which sounds with no JavaScript running, and may fail on a locked iPhone.
-  const lowestLevel = Math.min(alarm ?? media, notification, isVolumeOverridden ? 1 : media);
+  const lowestLevel = Math.min(alarm ?? media, isVolumeOverridden ? 1 : media);
   return lowestLevel < MIN_VOLUME_LEVEL ? 'volumeLow' : null;
 }
 
 function findMuteProblem(isMuted: boolean | null): ReadinessProblem | null {
   if (isMuted === null) return 'unknown';
   return isMuted ? 'muted' : null;
+}
+
+/** A limit of the phone that the app can neither read nor remove. */
+export type Caveat = 'ringer' | 'focus' | 'swipeAway' | 'doNotDisturb' | 'forceStop' | 'reboot' | 'noStepCount';
+
+export type PhonePlatform = 'android' | 'ios';
+
+const PLATFORM_CAVEATS: Readonly<Record<PhonePlatform, readonly Caveat[]>> = {
+  android: ['doNotDisturb', 'forceStop', 'reboot'],
+  ios: ['ringer', 'focus', 'swipeAway', 'reboot'],
+};
+
+export function listCaveats(platform: PhonePlatform, { motionPermission }: PhoneStatus): readonly Caveat[] {
+  return motionPermission === 'granted' ? PLATFORM_CAVEATS[platform] : [...PLATFORM_CAVEATS[platform], 'noStepCount'];
 }

@@ -17,7 +17,14 @@ import { Text } from '../ui/Text';
 const TOPICS: readonly (readonly [title: MessageKey, ...paragraphs: MessageKey[]])[] = [
   ['about.seamanshipTitle', 'about.seamanship'],
   ['about.decidesTitle', 'about.decidesDrag', 'about.decidesCreep', 'about.decidesBlind'],
-  ['about.privacyTitle', 'about.privacy'],
+  [
+    'about.privacyTitle',
+    'about.privacy',
+    'about.privacyLocation',
+    'about.privacySensors',
+    'about.privacyNetwork',
+    'about.privacyDeletion',
+  ],
   ['about.creditsTitle', 'about.credits'],
 ];
 

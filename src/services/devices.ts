@@ -80,6 +80,7 @@ export interface AlarmNotifier {
   dismiss(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  listPresentedIds(): Promise<string[]>;
   /** Called once, while the entry module loads. */
   setAcknowledgeListener(listener: () => Promise<void>): void;
   getPermission(): Promise<PermissionState>;

@@ -1,8 +1,20 @@
-import { FULL_VOLUME, type PhoneStatus, type ReadinessProblem } from '../lib/readiness';
+import {
+  FULL_VOLUME,
+  updateBatteryTrend,
+  type BatteryTrend,
+  type PhoneStatus,
+  type ReadinessProblem,
+  type RemediableProblem,
+} from '../lib/readiness';
 import type { PermissionState } from './devices';
 import type { ServiceDependencies } from './serviceDependencies';
 
-export type RemediableProblem = Exclude<ReadinessProblem, 'notCharging' | 'unknown'> | 'motionRefused';
+const PROBLEMS_WITHOUT_REMEDY: readonly ReadinessProblem[] = [
+  'notCharging',
+  'batteryDraining',
+  'batteryLow',
+  'unknown',
+];
 
 export interface PhoneStatusService {
   /** Reads permissions, power and volume again. Never rejects: a value that cannot be read is null. */
@@ -15,6 +27,14 @@ export interface PhoneStatusService {
 
 export function createPhoneStatusService({ devices, stores, settings }: ServiceDependencies): PhoneStatusService {
   const { fixSource, notifier, power, stepSource, system, volume } = devices;
+  let batteryTrend: BatteryTrend | null = null;
+  let publishedJson: string | null = null;
+
+  async function readBatteryTrend(): Promise<BatteryTrend> {
+    const battery = await power.getBatteryStatus();
+    batteryTrend = updateBatteryTrend(batteryTrend, battery);
+    return batteryTrend;
+  }
 
   async function refreshStatus(): Promise<PhoneStatus> {
     const { soundId } = settings.getSettings();
@@ -22,14 +42,16 @@ export function createPhoneStatusService({ devices, stores, settings }: ServiceD
       access: fixSource.getAccess(),
       notificationPermission: notifier.getPermission(),
       isNotificationSoundEnabled: notifier.isSoundEnabled(soundId),
-      canBypassDoNotDisturb: notifier.canBypassDoNotDisturb(soundId),
       motionPermission: stepSource.getPermission(),
       powerSaving: power.getPowerSaving(),
-      battery: power.getBatteryStatus(),
+      battery: readBatteryTrend(),
       volume: volume.getLevels(),
       isMuted: volume.isMuted(),
     });
-    stores.device.setState({ status });
+    // The status is polled, and an equal one must not render the screens again.
+    const json = JSON.stringify(status);
+    if (json !== publishedJson) stores.device.setState({ status });
+    publishedJson = json;
     return status;
   }
 
@@ -50,7 +72,6 @@ export function createPhoneStatusService({ devices, stores, settings }: ServiceD
           ? notifier.requestPermission()
           : system.openSettings('notifications');
       case 'notificationsSilent':
-      case 'doNotDisturb':
         return system.openSettings('notifications');
       case 'optimised':
         return system.openSettings('batteryOptimisation');
@@ -70,8 +91,8 @@ export function createPhoneStatusService({ devices, stores, settings }: ServiceD
   return {
     refreshStatus,
     hasRemedy(problem): problem is ReadinessProblem & RemediableProblem {
-      if (problem === 'muted' || problem === 'lowPower') return system.canOpenDeviceSettings;
-      return problem !== 'notCharging' && problem !== 'unknown';
+      if (problem === 'muted' || problem === 'lowPower') return system.platform === 'android';
+      return !PROBLEMS_WITHOUT_REMEDY.includes(problem);
     },
     async applyRemedy(problem) {
       await startRemedy(problem);

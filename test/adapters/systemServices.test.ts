@@ -3,10 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { createSystemServices } from '../../src/services/adapters/systemServices';
-import { setPlatform } from './platform';
+import { mockAppState, setPlatform } from './platform';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo-application', () => ({ applicationId: 'app.swingroom', nativeApplicationVersion: '1.2.3' }));
@@ -94,4 +94,19 @@ test.each([
 test('copies text to the clipboard', async () => {
   await system.copyText('54°N');
   expect(setStringAsync).toHaveBeenCalledWith('54°N');
+});
+
+test('hands text to the share sheet', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await system.shareText('Report');
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Report' });
+});
+
+test.each([
+  ['active', true],
+  ['inactive', false],
+  ['background', false],
+])('maps the app state %s to isAppActive %s', (appState, expected) => {
+  mockAppState()(appState);
+  expect(system.isAppActive()).toBe(expected);
 });

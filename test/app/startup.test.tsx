@@ -53,12 +53,33 @@ describe('the first run', () => {
     expect(screen.getByLabelText('Boat length')).toBeOnTheScreen();
   });
 
-  test('asks for foreground location, then for background location', async () => {
+  test('converts the typed boat length when the units change', async () => {
+    await openFirstRun();
+    await pressControl('I understand');
+    await pressControl('Feet', 'radio');
+    await typeText('Boat length', '36');
+    await pressControl('Metres', 'radio');
+    expect(screen.getByLabelText('Boat length')).toHaveDisplayValue('11');
+  });
+
+  test('says before the prompts that location is used while the app is closed', async () => {
+    await openFirstRun();
+    await openPermissionsStep();
+    expect(screen.getByText(/even when the app is closed/)).toBeOnTheScreen();
+  });
+
+  test('shows every permission prompt after Continue', async () => {
     const phone = await openFirstRun();
     await openPermissionsStep();
-    await pressControl('Allow: Precise location, all the time');
-    await pressControl('Allow: Allow location all the time');
-    expect(phone.state.getState().access).toEqual(FULL_ACCESS);
+    await pressControl('Continue');
+    expect(phone.state.getState()).toMatchObject({ access: FULL_ACCESS, notificationPermission: 'granted' });
+  });
+
+  test('shows what was refused before it goes on', async () => {
+    await openFirstRun('blocked');
+    await openPermissionsStep();
+    await pressControl('Continue');
+    expect(screen.getByRole('button', { name: 'Fix: Alarm notifications' })).toBeOnTheScreen();
   });
 
   test('ends with a test of the alarm', async () => {
@@ -72,7 +93,7 @@ describe('the first run', () => {
   test('leads to the Map and a way to the system settings when location is refused', async () => {
     await openFirstRun('blocked');
     await openPermissionsStep();
-    await pressControl('Allow: Precise location, all the time');
+    await pressControl('Continue');
     await pressControl('Continue');
     await pressControl('Go to the chart');
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();

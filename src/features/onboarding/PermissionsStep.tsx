@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { RemediableProblem } from '../../services/phoneStatusService';
-import { useServices } from '../../store/ServicesContext';
+import { hasSystemPrompt, type RemediableProblem } from '../../lib/readiness';
 import { useDeviceModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Section } from '../../ui/Card';
-import { LinkButton } from '../../ui/LinkButton';
 import { ListRow } from '../../ui/ListRow';
 import { Loading } from '../../ui/Loading';
-import { useRunAction } from '../../ui/useRunAction';
+import { RemedyLink } from '../readiness/RemedyLink';
 import { useMissingAccess } from '../readiness/useReadiness';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
+import { usePermissionPrompts } from './usePermissionPrompts';
 
 export function PermissionsStep(props: StepProps): ReactElement {
   const { t } = useTranslator();
   const status = useDeviceModel((model) => model.status);
   const missingAccess = useMissingAccess();
+  const { isPromptPending, advanceStep } = usePermissionPrompts(props.onNext);
 
   return (
     <OnboardingStep
       {...props}
+      onNext={advanceStep}
       icon="shield-check-outline"
       title={t('onboarding.permissionsTitle')}
       body={t('onboarding.permissionsBody')}
@@ -29,15 +30,17 @@ export function PermissionsStep(props: StepProps): ReactElement {
       {status ? (
         <Section>
           <PermissionRow
+            isPromptPending={isPromptPending}
             title={
               missingAccess && missingAccess !== 'foreground'
                 ? t(`access.${missingAccess}Title`)
                 : t('readiness.location')
             }
-            reason={t('onboarding.locationReason')}
+            reason={t('access.backgroundBody')}
             problem={status.access ? missingAccess : 'foreground'}
           />
           <PermissionRow
+            isPromptPending={isPromptPending}
             title={t('readiness.notifications')}
             reason={t(
               status.notificationPermission === 'blocked'
@@ -47,10 +50,16 @@ export function PermissionsStep(props: StepProps): ReactElement {
             problem={status.notificationPermission === 'granted' ? null : 'notificationsRefused'}
           />
           {status.powerSaving?.isOptimised && (
-            <PermissionRow title={t('readiness.powerSaving')} reason={t('readiness.optimised')} problem="optimised" />
+            <PermissionRow
+              isPromptPending={isPromptPending}
+              title={t('readiness.powerSaving')}
+              reason={t('readiness.optimised')}
+              problem="optimised"
+            />
           )}
           {status.motionPermission !== 'unavailable' && (
             <PermissionRow
+              isPromptPending={isPromptPending}
               title={t('onboarding.motion')}
               reason={t('onboarding.motionReason')}
               problem={status.motionPermission === 'granted' ? null : 'motionRefused'}
@@ -68,23 +77,20 @@ interface RowProps {
   readonly title: string;
   readonly reason: string;
   readonly problem: RemediableProblem | null;
+  /** While true, the step's own button leads to the system prompt, and the row needs no link to it. */
+  readonly isPromptPending: boolean;
 }
 
-function PermissionRow({ title, reason, problem }: RowProps): ReactElement {
+function PermissionRow({ title, reason, problem, isPromptPending }: RowProps): ReactElement {
   const { t } = useTranslator();
   const palette = usePalette();
-  const { phoneStatus } = useServices();
-  const runAction = useRunAction();
+  const isAskable = useDeviceModel(({ status }) => status && problem && hasSystemPrompt(status, problem));
 
   if (!problem)
     return <ListRow title={title} detail={t('onboarding.allowed')} icon="check-circle" iconColor={palette.success} />;
   return (
     <ListRow title={title} detail={reason} icon="circle-outline" iconColor={palette.outline}>
-      <LinkButton
-        label={t('onboarding.allow')}
-        accessibilityLabel={`${t('onboarding.allow')}: ${title}`}
-        onPress={() => runAction(phoneStatus.applyRemedy(problem))}
-      />
+      {!(isPromptPending && isAskable) && <RemedyLink problem={problem} rowTitle={title} />}
     </ListRow>
   );
 }

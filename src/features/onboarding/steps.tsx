@@ -5,6 +5,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { Section } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { FieldError, NumberField } from '../../ui/NumberField';
+import { BluetoothNote } from '../readiness/BluetoothNote';
 import { TestAlarmButton } from '../readiness/TestAlarmButton';
 import { UnitsControl } from '../settings/UnitsControl';
 import { useBoatLengthInput } from '../settings/useBoatLengthInput';
@@ -67,6 +68,7 @@ function AlarmTestStep(props: StepProps): ReactElement {
       <View>
         <TestAlarmButton />
       </View>
+      <BluetoothNote />
     </OnboardingStep>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { MissingAccess } from '../../lib/readiness';
+import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { AccessButton } from './AccessButton';
@@ -25,6 +26,8 @@ export function AccessSheet({
           <AccessButton missingAccess={missingAccess} />
         </ButtonRow>
       }
-    />
+    >
+      <Banner tone="warning" icon="bell-off-outline" text={t('drop.notWatching')} />
+    </Sheet>
   );
 }

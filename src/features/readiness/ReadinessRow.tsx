@@ -6,9 +6,8 @@ import type { ReadinessCheck } from '../../lib/readiness';
 import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
-import { LinkButton } from '../../ui/LinkButton';
 import { ListRow } from '../../ui/ListRow';
-import { useRunAction } from '../../ui/useRunAction';
+import { RemedyLink } from './RemedyLink';
 
 export function ReadinessRow({ check }: { readonly check: ReadinessCheck }): ReactElement {
   const { id, problem } = check;
@@ -17,7 +16,6 @@ export function ReadinessRow({ check }: { readonly check: ReadinessCheck }): Rea
   const { phoneStatus } = useServices();
   const { isVolumeOverridden } = useSettings();
   const levelPct = useDeviceModel(({ status }) => status?.battery?.levelPct ?? null);
-  const runAction = useRunAction();
   const title = t(`readiness.${id}`);
 
   return (
@@ -27,13 +25,7 @@ export function ReadinessRow({ check }: { readonly check: ReadinessCheck }): Rea
       icon={problem ? 'alert' : 'check-circle'}
       iconColor={problem ? palette.warning : palette.success}
     >
-      {problem && phoneStatus.hasRemedy(problem) && (
-        <LinkButton
-          label={t('readiness.fix')}
-          accessibilityLabel={`${t('readiness.fix')}: ${title}`}
-          onPress={() => runAction(phoneStatus.applyRemedy(problem))}
-        />
-      )}
+      {problem && phoneStatus.hasRemedy(problem) && <RemedyLink problem={problem} rowTitle={title} />}
     </ListRow>
   );
 }
@@ -43,10 +35,11 @@ function getDetailKey({ id, problem }: ReadinessCheck, isVolumeOverridden: boole
     case null:
       if (id === 'charger') return 'readiness.charging';
       return id === 'volume' && isVolumeOverridden ? 'readiness.volumeOverridden' : `readiness.${id}Ok`;
-    case 'serviceOff':
     case 'foreground':
-    case 'approximate':
     case 'background':
+      return 'access.backgroundBody';
+    case 'serviceOff':
+    case 'approximate':
       return `access.${problem}Title`;
     default:
       return `readiness.${problem}`;

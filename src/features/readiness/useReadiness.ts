@@ -5,13 +5,17 @@ import {
   countProblems,
   findMissingAccess,
   getReadinessChecks,
+  hasSystemPrompt,
   type MissingAccess,
   type ReadinessCheck,
+  type RemediableProblem,
 } from '../../lib/readiness';
 import { useDeviceModel, useSettings } from '../../store/hooks';
+import { usePhoneStatusPolling } from './usePhoneStatusPolling';
 
-/** Null until the phone has been asked. */
+/** Follows the phone while the caller is mounted. Null until the first reading. */
 export function useReadinessChecks(): ReadinessCheck[] | null {
+  usePhoneStatusPolling();
   const status = useDeviceModel((model) => model.status);
   const { isVolumeOverridden } = useSettings();
   return useMemo(() => status && getReadinessChecks(status, isVolumeOverridden), [status, isVolumeOverridden]);
@@ -19,6 +23,10 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
 
 export function useMissingAccess(): MissingAccess | null {
   return useDeviceModel(({ status }) => (status?.access ? findMissingAccess(status.access) : null));
+}
+
+export function useHasSystemPrompt(problem: RemediableProblem): boolean {
+  return useDeviceModel(({ status }) => status !== null && hasSystemPrompt(status, problem));
 }
 
 export function useReadinessSummary(): { readonly text: string; readonly isReady: boolean } | null {

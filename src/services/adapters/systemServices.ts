@@ -3,7 +3,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { setStringAsync } from 'expo-clipboard';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
 import type { SystemServices } from '../systemServices';
 import { openSettings } from './systemSettings';
@@ -11,6 +11,12 @@ import { openSettings } from './systemSettings';
 /** An unknown state counts as online. Only Android reports reachability without a request of our own. */
 function isOnline({ isConnected, isInternetReachable }: NetInfoState): boolean {
   return isConnected !== false && !(Platform.OS === 'android' && isInternetReachable === false);
+}
+
+function describeDevice(): string {
+  if (Platform.OS !== 'android') return `iOS ${Platform.Version}`;
+  const { Release, Manufacturer, Model } = Platform.constants;
+  return `Android ${Release}, ${Manufacturer} ${Model}`;
 }
 
 /** Call it while the entry module loads: it keeps the splash screen visible until `hideSplashScreen`. */
@@ -21,10 +27,15 @@ export function createSystemServices(): SystemServices {
 
   return {
     appVersion: nativeApplicationVersion ?? '',
-    canOpenDeviceSettings: Platform.OS === 'android',
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    deviceDescription: describeDevice(),
+    isAppActive: () => AppState.currentState === 'active',
     openSettings,
     async copyText(text) {
       await setStringAsync(text);
+    },
+    async shareText(message) {
+      await Share.share({ message });
     },
     getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     getClockSettings() {

@@ -84,6 +84,10 @@ export function createNotifier({
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
+    async listPresentedIds() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.map(({ request }) => request.identifier);
+    },
     async getPermission() {
       return toPermissionState(await Notifications.getPermissionsAsync());
     },
