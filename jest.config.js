@@ -1,10 +1,11 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpJest.ts'],
   // These packages ship only ES modules.
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(make-plural|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
   ),
