@@ -12,7 +12,7 @@ const services = createServices(createPhoneDevices());
 const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 const chartView = mapboxToken
   ? lazy(async () =>
-      (await import('./src/services/adapters/mapbox/loadMapboxChartView')).loadMapboxChartView(mapboxToken),
+      (await import('./src/features/chart/mapbox/loadMapboxChartView')).loadMapboxChartView(mapboxToken),
     )
   : null;
 

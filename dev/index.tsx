@@ -15,7 +15,7 @@ function selectChartView(): ComponentType<ChartViewProps> | null {
   const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   if (!token) return null;
   return lazy(async () =>
-    (await import('../src/services/adapters/mapbox/loadMapboxChartView')).loadMapboxChartView(token),
+    (await import('../src/features/chart/mapbox/loadMapboxChartView')).loadMapboxChartView(token),
   );
 }
 

@@ -1,13 +1,14 @@
-// Renders the chart's icons as signed distance fields, which a map can tint in any colour and scale without blur.
+// Renders the chart's icons as signed distance fields, which a map can tint in any colour and scale without blur,
+// and the hatch of each theme.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { ICON_IMAGE_SCALE, ICON_PATHS, ICON_SIZE_PX, ICON_STROKE_WIDTH_PX } from '../src/features/chart/overlay/icons';
+import { HATCH_PATH, HATCH_SIZE_PX, HATCH_STROKE_WIDTH_PX, ICON_IMAGE_SCALE, ICON_PATHS, ICON_SIZE_PX, ICON_STROKE_WIDTH_PX } from '../src/features/chart/overlay/icons';
+import { PALETTES, THEME_NAMES } from '../src/theme/palettes';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../assets/chart');
-const IMAGE_SIZE = ICON_SIZE_PX * ICON_IMAGE_SCALE;
 /** The map's shader expects this alpha at the outline, changing by 1/8 per density-independent pixel. */
 const OUTLINE_ALPHA = 0.75;
 const ALPHA_PER_PX = 1 / 8;
@@ -28,7 +29,16 @@ function createFieldSvg(path: string): string {
   </svg>`;
 }
 
-for (const [name, path] of Object.entries(ICON_PATHS)) {
-  const image = new Resvg(createFieldSvg(path), { fitTo: { mode: 'width', value: IMAGE_SIZE } }).render();
+function createHatchSvg(color: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${HATCH_SIZE_PX} ${HATCH_SIZE_PX}">
+    <path d="${HATCH_PATH}" stroke="${color}" stroke-width="${HATCH_STROKE_WIDTH_PX}"/>
+  </svg>`;
+}
+
+function writeImage(name: string, svg: string): void {
+  const image = new Resvg(svg, { fitTo: { mode: 'zoom', value: ICON_IMAGE_SCALE } }).render();
   writeFileSync(join(OUTPUT_DIRECTORY, `${name}.png`), image.asPng());
 }
+
+for (const [name, path] of Object.entries(ICON_PATHS)) writeImage(name, createFieldSvg(path));
+for (const themeName of THEME_NAMES) writeImage(`hatch-${themeName}`, createHatchSvg(PALETTES[themeName].danger));

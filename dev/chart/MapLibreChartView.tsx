@@ -8,7 +8,7 @@ import { ICON_IMAGE_SCALE } from '../../src/features/chart/overlay/icons';
 import { useThemeName } from '../../src/theme/ThemeContext';
 import { applyLayers, createMap } from './createMap';
 import { buildDemoBayLayers } from './demoBayLayers';
-import { loadIconImages, setMarkImages } from './mapImages';
+import { loadMapImages, setMarkImages } from './mapImages';
 
 function useSourceData(map: MapLibreMap | null, id: SourceId, collection: ChartCollection): void {
   useEffect(() => {
@@ -35,9 +35,11 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
     newMap.on('move', ({ originalEvent }) => reportCamera(newMap, originalEvent !== undefined));
 
     let isRemoved = false;
-    Promise.all([loadIconImages(), newMap.once('style.load')]).then(([icons]) => {
+    Promise.all([loadMapImages(), newMap.once('style.load')]).then(([images]) => {
       if (isRemoved) return;
-      for (const [name, image] of icons) newMap.addImage(name, image, { sdf: true, pixelRatio: ICON_IMAGE_SCALE });
+      for (const { name, image, isSdf } of images) {
+ newMap.addImage(name, image, { sdf: isSdf, pixelRatio: ICON_IMAGE_SCALE });
+}
       setMap(newMap);
     }, console.error);
     return () => {
@@ -56,6 +58,7 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
   }, [map, themeName, layers]);
 
   useSourceData(map, 'anchorages', sources.anchorages);
+  useSourceData(map, 'zones', sources.zones);
   useSourceData(map, 'olderTrack', sources.olderTrack);
   useSourceData(map, 'scene', sources.scene);
 

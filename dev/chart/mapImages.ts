@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
-import { ICON_IMAGES } from '../../src/features/chart/overlay/iconImages';
+import { MAP_IMAGES } from '../../src/features/chart/overlay/iconImages';
 import { ICON_IMAGE_SCALE, ICON_PATHS } from '../../src/features/chart/overlay/icons';
 import { PALETTES, type ThemeName } from '../../src/theme/palettes';
 import { FONT_FAMILIES } from '../../src/theme/tokens';
@@ -51,13 +51,13 @@ export function setMarkImages(map: MapLibreMap, themeName: ThemeName): void {
 }
 
 /** Loads the same files that Mapbox uses on the phone. */
-export function loadIconImages(): Promise<[name: string, image: HTMLImageElement][]> {
+export function loadMapImages(): Promise<{ name: string; image: HTMLImageElement; isSdf: boolean }[]> {
   return Promise.all(
-    Object.entries(ICON_IMAGES).map(async ([name, assetId]): Promise<[string, HTMLImageElement]> => {
+    MAP_IMAGES.map(async ({ name, assetId, isSdf }) => {
       const image = new Image();
       image.src = Asset.fromModule(assetId).uri;
       await image.decode();
-      return [name, image];
+      return { name, image, isSdf };
     }),
   );
 }

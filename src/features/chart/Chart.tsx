@@ -1,38 +1,26 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { LatLon } from '../../lib/geo/geodesy';
 import { usePalette } from '../../theme/ThemeContext';
 import type { Size } from './camera/mercator';
 import { ChartContent } from './ChartContent';
 import { ChartErrorBoundary } from './ChartErrorBoundary';
-import type { ChartScene } from './chartScene';
+import type { ChartProps } from './chartProps';
 
-export interface ChartProps {
-  readonly scene: ChartScene;
-  /** Lets the user drag the anchor marker, or move it with a tap. */
-  readonly onMoveCentre?: (position: LatLon) => void;
-  readonly onPressAnchorage?: (id: string) => void;
-  /** Each change fits the camera to the scene again, also after a pan or zoom. */
-  readonly fitRequestCount?: number;
-  /** False passes all touches to the parent, such as a scroll view. */
-  readonly isInteractive?: boolean;
-  /** Height of the strip at the top that controls cover. */
-  readonly topInset?: number;
-  readonly style?: StyleProp<ViewStyle>;
-}
+export type { ChartProps };
 
 /** Fills its parent. */
 export function Chart(props: ChartProps): ReactElement {
-  const { topInset = 0, style } = props;
+  const { topInset = 0, cornerInset, style } = props;
   const { t } = useTranslator();
   const [size, setSize] = useState<Size | null>(null);
-  const viewport = useMemo(() => size && { ...size, topInset }, [size, topInset]);
+  const viewport = useMemo(() => size && { ...size, topInset, cornerInset }, [size, topInset, cornerInset]);
 
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A hidden or collapsed chart has no area, and keeps its camera.
-    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+    const { width, height } = layout;
+    if (width > 0 && height > 0 && (width !== size?.width || height !== size.height)) setSize({ width, height });
   };
 
   return (

@@ -17,16 +17,19 @@ const MAX_FONT_SCALE = 1.3;
 interface Props {
   readonly camera: Camera;
   readonly hasAttribution: boolean;
+  readonly isOverImagery: boolean;
 }
 
-export function ChartFooter({ camera, hasAttribution }: Props): ReactElement {
+export function ChartFooter({ camera, hasAttribution, isOverImagery }: Props): ReactElement {
   const { formatNumber, lengthUnit, units } = useTranslator();
-  const color = usePalette().secondaryText;
+  const palette = usePalette();
+  const color = isOverImagery ? palette.text : palette.secondaryText;
+  const backing = isOverImagery && [styles.backing, { backgroundColor: `${palette.water}b3` }];
   const { value, widthPx } = computeScaleBar(computeMetresPerPixel(camera), units);
   return (
     <View style={styles.footer}>
       {camera.zoom >= MIN_SCALE_ZOOM && (
-        <View testID="chart-scale">
+        <View testID="chart-scale" style={backing}>
           <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.scaleText, { color }]}>
             {`${formatNumber(value)} ${lengthUnit}`}
           </Text>
@@ -34,7 +37,7 @@ export function ChartFooter({ camera, hasAttribution }: Props): ReactElement {
         </View>
       )}
       {hasAttribution && (
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.attribution, { color }]}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.attribution, { color }, backing]}>
           {ATTRIBUTION}
         </Text>
       )}
@@ -55,5 +58,6 @@ const styles = StyleSheet.create({
   },
   scaleText: { ...TEXT_STYLES.credit, marginLeft: 6, marginBottom: -2 },
   bar: { height: 6, borderWidth: 1, borderTopWidth: 0 },
-  attribution: { ...TEXT_STYLES.credit, flex: 1, textAlign: 'right' },
+  attribution: { ...TEXT_STYLES.credit, flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  backing: { borderRadius: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: 2 },
 });

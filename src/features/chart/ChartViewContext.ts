@@ -1,6 +1,7 @@
 import { createContext, type ComponentType } from 'react';
 
 import type { LatLon } from '../../lib/geo/geodesy';
+import type { BaseMap } from './BaseMapContext';
 import type { Camera, Size } from './camera/mercator';
 import type { ChartSources } from './overlay/features';
 import type { ChartLayer } from './overlay/layerTypes';
@@ -11,6 +12,7 @@ export interface ChartViewProps {
   readonly sources: ChartSources;
   /** Bottom first. The identifiers and their order are constant. */
   readonly layers: readonly ChartLayer[];
+  readonly baseMap: BaseMap;
   /** The view moves here whenever the identity of this object changes. */
   readonly targetCamera: Camera;
   readonly size: Size;

@@ -7,7 +7,7 @@ import { usePalette } from '../../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
-import type { ChartProps } from '../chart/Chart';
+import type { ChartProps } from '../chart/chartProps';
 import { NightModeButton } from '../settings/NightModeButton';
 import { NoticeBanners } from './NoticeBanners';
 
@@ -19,6 +19,8 @@ interface Props {
   readonly header: ReactNode;
   /** The first of the square buttons on the right. */
   readonly menuButton?: ReactNode;
+  /** The last of those buttons, in place of the night mode button. */
+  readonly toolButton?: ReactNode;
   /** The dock's instruments and fields. They scroll if they do not fit. */
   readonly dock: ReactNode;
   /** The dock's buttons, always visible. */
@@ -28,7 +30,7 @@ interface Props {
 }
 
 /** The chart above and the instrument dock below. */
-export function ChartLayout({ renderChart, header, menuButton, dock, actions, children }: Props): ReactElement {
+export function ChartLayout({ renderChart, header, menuButton, toolButton, dock, actions, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { t } = useTranslator();
@@ -52,7 +54,7 @@ export function ChartLayout({ renderChart, header, menuButton, dock, actions, ch
                 label={t('chart.locate')}
                 onPress={() => setFitRequestCount(fitRequestCount + 1)}
               />
-              <NightModeButton />
+              {toolButton ?? <NightModeButton />}
             </View>
           </View>
         </View>

@@ -1,24 +1,25 @@
-import { computeDestination, computeDistanceM, type LatLon } from '../../../lib/geo/geodesy';
-import type { Circle } from '../../../lib/watch/types';
-import type { ChartScene } from '../chartScene';
+import { extent, greatest, pairs, sort } from 'd3-array';
+
+import type { LatLon } from '../../../lib/geo/geodesy';
 import { clampZoom, projectToOffset, unprojectOffset, type Camera, type PixelOffset, type Size } from './mercator';
 
 const WORLD_CAMERA: Camera = { centre: { lat: 30, lon: 0 }, zoom: 1 };
-const SURROUNDINGS_RADIUS_M = 180;
-/** About the length of a fall-back from the drop position. */
-const DROP_RADIUS_M = 50;
 const MAX_FIT_ZOOM = 20.5;
-/** The padding is this share of the free area's shorter side, up to the maximum. */
+/** The padding is this fraction of the free area's shorter side, up to the maximum. */
 const PADDING_RATIO = 0.07;
 const MAX_PADDING_PX = 32;
-/** With the padding, this keeps the alarm ring clear of the attribution. */
-export const BOTTOM_INSET_PX = 18;
+const MIN_FREE_HEIGHT_PX = 48;
+/** With the padding, this keeps the alarm ring and its label clear of the attribution. */
+export const BOTTOM_INSET_PX = 26;
 
 export interface Viewport extends Size {
   /** Height of the strip at the top that controls cover. */
   readonly topInset: number;
+  /** Size of the area in the top right corner that buttons cover. */
+  readonly cornerInset?: Size;
 }
 
+/** In pixels from the centre of the viewport. */
 interface Bounds {
   readonly left: number;
   readonly right: number;
@@ -26,72 +27,53 @@ interface Bounds {
   readonly bottom: number;
 }
 
-function listExtremes({ centre, radiusM }: Circle): LatLon[] {
-  return [0, 90, 180, 270].map((bearingDeg) => computeDestination(centre, radiusM, bearingDeg));
-}
-
-/** Returns the positions that a fitted camera shows. */
-export function listFitPositions(scene: ChartScene): LatLon[] {
-  const { boat, circle, offeredCircle, creep, dropPosition, outermostPosition } = scene;
-  const positions = [outermostPosition, creep?.from, creep?.to].filter((position) => position !== undefined);
-  if (offeredCircle) positions.push(...listExtremes(offeredCircle));
-
-  if (circle) {
-    const radiusM = Math.max(circle.radiusM, scene.alarmRadiusM ?? 0);
-    positions.push(...listExtremes({ centre: circle.centre, radiusM }));
-    if (boat && computeDistanceM(circle.centre, boat.position) > radiusM) {
-      positions.push(...listExtremes({ centre: boat.position, radiusM: boat.lengthM }));
-    }
-    return positions;
-  }
-
-  if (dropPosition) {
-    return [...listExtremes({ centre: dropPosition, radiusM: DROP_RADIUS_M }), boat?.position ?? dropPosition];
-  }
-
-  const focus = boat?.position ?? scene.startPosition;
-  if (focus) return [...positions, ...listExtremes({ centre: focus, radiusM: SURROUNDINGS_RADIUS_M })];
-
-  const anchorages = (scene.anchorages ?? []).map((anchorage) => anchorage.position);
-  if (anchorages[0]) positions.push(...listExtremes({ centre: anchorages[0], radiusM: SURROUNDINGS_RADIUS_M }));
-  return [...positions, ...anchorages];
-}
-
-function computeBounds(offsets: readonly PixelOffset[]): Bounds {
-  const xs = offsets.map((offset) => offset.x);
-  const ys = offsets.map((offset) => offset.y);
-  return { left: Math.min(...xs), right: Math.max(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
-}
-
-/** The inset never takes more than half of the height, so a chart that the keyboard squeezes still shows its subject. */
+/** The area keeps a minimum height, so a chart that the keyboard squeezes still shows its subject. */
 function getFreeArea({ width, height, topInset }: Viewport): Bounds {
-  return {
-    left: -width / 2,
-    right: width / 2,
-    top: Math.min(-BOTTOM_INSET_PX - 1, topInset - height / 2),
-    bottom: height / 2 - BOTTOM_INSET_PX,
-  };
+  const bottom = height / 2 - BOTTOM_INSET_PX;
+  return { left: -width / 2, right: width / 2, top: Math.min(topInset - height / 2, bottom - MIN_FREE_HEIGHT_PX), bottom };
 }
 
-export function fitCamera(positions: readonly LatLon[], viewport: Viewport): Camera {
-  if (!positions[0]) return WORLD_CAMERA;
+function isUnderCorner({ x, y }: PixelOffset, { width, height, cornerInset }: Viewport): boolean {
+  return cornerInset !== undefined && x > width / 2 - cornerInset.width && y < cornerInset.height - height / 2;
+}
 
-  const reference: Camera = { centre: positions[0], zoom: 0 };
-  const { left, right, top, bottom } = computeBounds(positions.map((position) => projectToOffset(reference, position)));
-  const area = getFreeArea(viewport);
+/** Returns the middle of the shortest range of longitudes that contains `positions`: opposite their widest gap. */
+function findMiddleLongitude(positions: readonly LatLon[]): number {
+  const longitudes = sort(positions.map(({ lon }) => lon));
+  const [west, east] = greatest(pairs([...longitudes, longitudes[0]! + 360]), ([from, to]) => to - from)!;
+  return (west + east) / 2 - 180;
+}
+
+function fitIntoArea(positions: readonly LatLon[], area: Bounds): Camera {
+  const reference: Camera = { centre: { lat: 0, lon: findMiddleLongitude(positions) }, zoom: 0 };
+  const offsets = positions.map((position) => projectToOffset(reference, position));
+  const [left = 0, right = 0] = extent(offsets, ({ x }) => x);
+  const [top = 0, bottom = 0] = extent(offsets, ({ y }) => y);
+
+  const width = area.right - area.left;
   const height = area.bottom - area.top;
-  const padding = Math.min(MAX_PADDING_PX, PADDING_RATIO * Math.min(viewport.width, height));
-  const scale = Math.min((viewport.width - 2 * padding) / (right - left), (height - 2 * padding) / (bottom - top));
+  const padding = Math.min(MAX_PADDING_PX, PADDING_RATIO * Math.min(width, height));
+  const scale = Math.min((width - 2 * padding) / (right - left), (height - 2 * padding) / (bottom - top));
   const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
 
   const middle = unprojectOffset(reference, { x: (left + right) / 2, y: (top + bottom) / 2 });
-  return { centre: unprojectOffset({ centre: middle, zoom }, { x: 0, y: -(area.top + area.bottom) / 2 }), zoom };
+  const centreOffset = { x: -(area.left + area.right) / 2, y: -(area.top + area.bottom) / 2 };
+  return { centre: unprojectOffset({ centre: middle, zoom }, centreOffset), zoom };
+}
+
+/** Uses the full width unless that puts a position under the buttons. */
+export function fitCamera(positions: readonly LatLon[], viewport: Viewport): Camera {
+  if (positions.length === 0) return WORLD_CAMERA;
+  const area = getFreeArea(viewport);
+  const camera = fitIntoArea(positions, area);
+  if (!positions.some((position) => isUnderCorner(projectToOffset(camera, position), viewport))) return camera;
+  return fitIntoArea(positions, { ...area, right: area.right - (viewport.cornerInset?.width ?? 0) });
 }
 
 export function areAllVisible(positions: readonly LatLon[], camera: Camera, viewport: Viewport): boolean {
   const area = getFreeArea(viewport);
   return positions.every((position) => {
     const { x, y } = projectToOffset(camera, position);
-    return x >= area.left && x <= area.right && y >= area.top && y <= area.bottom;
+    return x >= area.left && x <= area.right && y >= area.top && y <= area.bottom && !isUnderCorner({ x, y }, viewport);
   });
 }

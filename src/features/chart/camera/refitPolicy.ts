@@ -1,11 +1,14 @@
 import type { ChartScene } from '../chartScene';
-import { areAllVisible, fitCamera, listFitPositions, type Viewport } from './fitCamera';
+import { areAllVisible, fitCamera, type Viewport } from './fitCamera';
+import { listFitPositions } from './fitPositions';
 import { projectToOffset, type Camera } from './mercator';
 
 /** Smaller differences from the ideal camera are ignored, because every fix changes the accuracy and the position. */
-const MAX_ZOOM_DEFICIT = 1;
+const MAX_ZOOM_DEFICIT = 0.25;
 const MAX_CENTRE_ERROR_PX = 48;
-const MAX_RADIUS_RATIO = 1.2;
+
+/** The parts of a scene whose appearance or removal makes it a new subject for the camera. */
+const SUBJECT_FIELDS = ['circle', 'dropPosition', 'offeredCircle', 'creep', 'isAlarming', 'away'] as const;
 
 export interface FitInput {
   readonly scene: ChartScene;
@@ -17,22 +20,17 @@ export interface FitInput {
 export interface CameraFit {
   readonly camera: Camera;
   readonly subjectKey: string;
-  readonly viewportKey: string;
-  readonly radiusM: number | null;
+  readonly viewport: Viewport;
   /** True after a pan or zoom. Only a new subject or a fit request then moves the camera. */
   readonly isOverridden: boolean;
 }
 
 function getSubjectKey({ scene, fitRequestCount }: FitInput): string {
-  const subjects = [
-    scene.circle ?? scene.boat,
-    scene.circle,
-    scene.dropPosition,
-    scene.offeredCircle,
-    scene.creep,
-    scene.isAlarming,
-  ];
-  return [fitRequestCount, ...subjects.map(Boolean)].join();
+  return JSON.stringify({
+    fitRequestCount,
+    hasPosition: scene.circle !== undefined || scene.boat !== undefined,
+    presentFields: SUBJECT_FIELDS.filter((field) => scene[field]),
+  });
 }
 
 /** Returns `current` itself unless the camera has to move. */
@@ -42,24 +40,16 @@ export function updateCameraFit(current: CameraFit | null, input: FitInput): Cam
   if (current?.isOverridden && current.subjectKey === subjectKey) return current;
 
   const positions = listFitPositions(scene);
-  const next: CameraFit = {
-    camera: fitCamera(positions, viewport),
-    subjectKey,
-    viewportKey: [viewport.width, viewport.height, viewport.topInset].join(),
-    radiusM: scene.circle?.radiusM ?? null,
-    isOverridden: false,
-  };
-  if (current?.subjectKey !== subjectKey || current.viewportKey !== next.viewportKey) return next;
+  const next: CameraFit = { camera: fitCamera(positions, viewport), subjectKey, viewport, isOverridden: false };
+  if (current?.subjectKey !== subjectKey || current.viewport !== viewport) return next;
 
   const centreError = projectToOffset(current.camera, next.camera.centre);
-  const radiusRatio = (next.radiusM ?? 1) / (current.radiusM ?? 1);
   // Some positions do not fit even at the minimum zoom, and refitting to them again would never end.
   const isClipped =
     !areAllVisible(positions, current.camera, viewport) && areAllVisible(positions, next.camera, viewport);
   const isOutdated =
     isClipped ||
     next.camera.zoom - current.camera.zoom > MAX_ZOOM_DEFICIT ||
-    Math.hypot(centreError.x, centreError.y) > MAX_CENTRE_ERROR_PX ||
-    Math.max(radiusRatio, 1 / radiusRatio) > MAX_RADIUS_RATIO;
+    Math.hypot(centreError.x, centreError.y) > MAX_CENTRE_ERROR_PX;
   return isOutdated ? next : current;
 }

@@ -9,6 +9,9 @@ interface ChartCamera {
   /** Where the view is, as it last reported. */
   readonly camera: Camera;
   readonly onCameraChange: (camera: Camera, isGesture: boolean) => void;
+  /** True after a pan or zoom, until the next refit. */
+  readonly isOverridden: boolean;
+  readonly refit: () => void;
 }
 
 export function useChartCamera({ scene, viewport, fitRequestCount }: FitInput, isFrozen: boolean): ChartCamera {
@@ -26,5 +29,7 @@ export function useChartCamera({ scene, viewport, fitRequestCount }: FitInput, i
     if (isGesture) setFit((current) => (current.isOverridden ? current : { ...current, isOverridden: true }));
   }, []);
 
-  return { targetCamera: nextFit.camera, camera, onCameraChange };
+  const refit = (): void => setFit(updateCameraFit(null, { scene, viewport, fitRequestCount }));
+
+  return { targetCamera: nextFit.camera, camera, onCameraChange, isOverridden: nextFit.isOverridden, refit };
 }

@@ -3,36 +3,18 @@ import type { Feature, FeatureCollection, LineString, Point, Polygon, Position }
 import { computeDestination, type LatLon } from '../../../lib/geo/geodesy';
 import { unwrapLongitude } from '../../../lib/track/longitude';
 import type { Circle } from '../../../lib/watch/types';
+import type { Footprint } from './placeMarkers';
 
 /** At the maximum zoom, the edges of a 50 m circle deviate from it by less than a pixel. */
 const CIRCLE_VERTEX_COUNT = 180;
 
-/** Split by how often they change: with the log, every few minutes, and with each fix. */
-export const SOURCE_IDS = ['anchorages', 'olderTrack', 'scene'] as const;
+/** Split by how often they change: with the log, with an edit, every few minutes, and with each fix. */
+export const SOURCE_IDS = ['anchorages', 'zones', 'olderTrack', 'scene'] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
 /** How far a map may simplify a shape. The default of 0.375 gives a circle visible corners. */
 export const SOURCE_TOLERANCE_PX = 0.02;
 
-export type FeatureRole =
-  | 'accuracy'
-  | 'alarmPosition'
-  | 'alarmRing'
-  | 'anchor'
-  | 'anchorage'
-  | 'armedCircle'
-  | 'boatDot'
-  | 'centreDot'
-  | 'circle'
-  | 'creep'
-  | 'halo'
-  | 'hull'
-  | 'dropTrack'
-  | 'offerConnector'
-  | 'offeredCircle'
-  | 'olderTrack'
-  | 'recentTrack'
-  | 'rode'
-  | 'start';
+export type FeatureRole ='accuracy' | 'add' | 'alarmPosition' | 'alarmRing' | 'anchor' | 'anchorage' | 'armedCircle' | 'boatDot' | 'centre' | 'centreDot' | 'centrePoint' | 'circle' | 'corner' | 'creep' | 'draggedAnchor' | 'drift' | 'dropTrack' | 'earlierCircle' | 'failedAnchor' | 'halo' | 'heldAnchor' | 'hull' | 'leader' | 'leaderEnd' | 'move' | 'offerConnector' | 'offeredCircle' | 'olderTrack' | 'recentTrack' | 'returnLine' | 'rode' | 'selected' | 'selectedZone' | 'start' | 'walker' | 'zone';
 
 export interface FeatureProperties {
   readonly role: FeatureRole;
@@ -42,6 +24,12 @@ export interface FeatureProperties {
 export type ChartFeature = Feature<Point | LineString | Polygon, FeatureProperties>;
 export type ChartCollection = FeatureCollection<ChartFeature['geometry'], FeatureProperties>;
 export type ChartSources = Readonly<Record<SourceId, ChartCollection>>;
+
+/** Features, and the discs that their symbols cover on the screen. */
+export interface Drawing {
+  readonly features: ChartFeature[];
+  readonly footprints: readonly Footprint[];
+}
 
 /** Longitudes continue past ±180°, or a map would draw a line that crosses the antimeridian round the world. */
 function toCoordinates(positions: readonly LatLon[]): Position[] {

@@ -1,8 +1,25 @@
-import type { MarkerIconName } from './icons';
+import type { HatchImageName, MarkerIconName } from './icons';
 
 /** Asset identifiers of the icons as signed distance fields, which a map tints with `icon-color`. */
-export const ICON_IMAGES: Readonly<Record<MarkerIconName, number>> = {
+const ICON_IMAGES: Readonly<Record<MarkerIconName, number>> = {
   anchor: require('../../../../assets/chart/anchor.png'),
   flag: require('../../../../assets/chart/flag.png'),
   exclamation: require('../../../../assets/chart/exclamation.png'),
+  cross: require('../../../../assets/chart/cross.png'),
+  plus: require('../../../../assets/chart/plus.png'),
+  move: require('../../../../assets/chart/move.png'),
+  walker: require('../../../../assets/chart/walker.png'),
 };
+
+const HATCH_IMAGES: Readonly<Record<HatchImageName, number>> = {
+  'hatch-light': require('../../../../assets/chart/hatch-light.png'),
+  'hatch-dark': require('../../../../assets/chart/hatch-dark.png'),
+  'hatch-night': require('../../../../assets/chart/hatch-night.png'),
+  'hatch-contrast': require('../../../../assets/chart/hatch-contrast.png'),
+};
+
+/** Every image that a layer names. */
+export const MAP_IMAGES = [
+  ...Object.entries(ICON_IMAGES).map(([name, assetId]) => ({ name, assetId, isSdf: true })),
+  ...Object.entries(HATCH_IMAGES).map(([name, assetId]) => ({ name, assetId, isSdf: false })),
+];

@@ -1,5 +1,5 @@
 import type { FeatureRole, SourceId } from './features';
-import type { MarkerIconName } from './icons';
+import type { HatchImageName, MarkerIconName } from './icons';
 
 // The subset of the Mapbox style specification that all three views can draw.
 
@@ -11,7 +11,7 @@ export interface LayerBase {
 
 export interface FillLayer extends LayerBase {
   readonly type: 'fill';
-  readonly paint: { 'fill-color': string; 'fill-opacity': number };
+  readonly paint: ({ 'fill-color': string } | { 'fill-pattern': HatchImageName }) & { 'fill-opacity': number };
 }
 
 export interface LineLayer extends LayerBase {

@@ -1,125 +1,139 @@
-import { PALETTES, type ThemeName } from '../../../theme/palettes';
-import type { FeatureRole, SourceId } from './features';
-import { ICON_SIZE_PX, type MarkerIconName } from './icons';
-import type { ChartLayer, CircleLayer, LayerBase, LineLayer } from './layerTypes';
-
-const SOURCE_BY_ROLE: Partial<Record<FeatureRole, SourceId>> = { anchorage: 'anchorages', olderTrack: 'olderTrack' };
+import { PALETTES, type Palette, type ThemeName } from '../../../theme/palettes';
+import { BOAT_DOT_OUTLINE_PX, BOAT_DOT_RADIUS_PX } from './boatFeatures';
+import {
+  createCasing,
+  createDisc,
+  createFill,
+  createHatch,
+  createMarker,
+  createOutline,
+  createStroke,
+} from './layerFactories';
+import type { ChartLayer, LineLayer } from './layerTypes';
+import { MARKER_RADII_PX } from './markerFeatures';
 
 const STALE_GREY = '#868b90';
+const HALO_RADIUS_PX = 24;
+const OPACITY_BY_AGE: Partial<LineLayer['paint']> = { 'line-opacity': ['get', 'opacity'] };
 
 export interface LayerState {
   readonly isAlarming: boolean;
-  readonly isStale: boolean;
+  readonly isBoatStale: boolean;
+  readonly isWalkerStale: boolean;
+  readonly isAway: boolean;
   readonly hasOffer: boolean;
+  readonly isOverImagery: boolean;
 }
 
-interface Marker {
-  readonly icon: MarkerIconName;
-  readonly radius: number;
-  readonly color: string;
-  readonly iconColor: string;
-  readonly outlineColor: string;
+interface OverlayColors extends Palette {
+  readonly circle: string;
+  readonly anchor: string;
+  readonly boat: string;
+  readonly walker: string;
 }
 
-function createBase(role: FeatureRole, suffix: string): LayerBase {
-  return { id: `${role}-${suffix}`, source: SOURCE_BY_ROLE[role] ?? 'scene', filter: ['==', ['get', 'role'], role] };
-}
-
-function createFill(role: FeatureRole, color: string, opacity: number): ChartLayer {
-  return { ...createBase(role, 'fill'), type: 'fill', paint: { 'fill-color': color, 'fill-opacity': opacity } };
-}
-
-function createStroke(role: FeatureRole, color: string, width: number, paint?: Partial<LineLayer['paint']>): LineLayer {
+function selectColors(themeName: ThemeName, state: LayerState): OverlayColors {
+  const palette = PALETTES[themeName];
+  const stale = themeName === 'night' ? palette.outline : STALE_GREY;
+  const restingCircle = state.isAway ? palette.secondaryText : palette.primary;
+  const circle = state.isAlarming ? palette.danger : restingCircle;
   return {
-    ...createBase(role, 'line'),
-    type: 'line',
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': width, ...paint },
+    ...palette,
+    circle,
+    anchor: state.hasOffer ? palette.success : circle,
+    boat: state.isBoatStale || state.isAway ? stale : palette.text,
+    walker: state.isWalkerStale ? stale : palette.primary,
   };
 }
 
-function createDisc(
-  role: FeatureRole,
-  color: string,
-  radius: number,
-  paint?: Partial<CircleLayer['paint']>,
-): ChartLayer {
-  return {
-    ...createBase(role, 'disc'),
-    type: 'circle',
-    paint: { 'circle-color': color, 'circle-radius': radius, ...paint },
-  };
-}
-
-function createMarker(role: FeatureRole, { icon, radius, color, iconColor, outlineColor }: Marker): ChartLayer[] {
+function buildAreaLayers(themeName: ThemeName, colors: OverlayColors, isOverImagery: boolean): ChartLayer[] {
   return [
-    createDisc(role, color, radius, { 'circle-stroke-color': outlineColor, 'circle-stroke-width': 1.25 }),
-    {
-      ...createBase(role, 'icon'),
-      type: 'symbol',
-      layout: {
-        'icon-image': icon,
-        'icon-size': (1.4 * radius) / ICON_SIZE_PX,
-        'icon-allow-overlap': true,
-        'icon-ignore-placement': true,
-      },
-      paint: { 'icon-color': iconColor },
-    },
+    createFill('circle', colors.circle, isOverImagery ? 0.04 : 0.09),
+    createFill('offeredCircle', colors.success, 0.1),
+    createFill('zone', colors.water, isOverImagery ? 0.35 : 0),
+    createFill('selectedZone', colors.danger, 0.1),
+    createHatch('zone', `hatch-${themeName}`, isOverImagery ? 0.8 : 0.5),
+    createFill('accuracy', colors.boat, 0.08),
   ];
 }
 
-/** Returns the same layers in the same order for every argument; only their colours differ. */
-export function buildChartLayers(themeName: ThemeName, { isAlarming, isStale, hasOffer }: LayerState): ChartLayer[] {
-  const palette = PALETTES[themeName];
-  const { primary, onPrimary, danger, success, warning, surface, secondaryText, text, track, water } = palette;
-  const circleColor = isAlarming ? danger : primary;
-  const anchorColor = hasOffer ? success : circleColor;
-  const staleColor = themeName === 'night' ? palette.outline : STALE_GREY;
-  const boatColor = isStale ? staleColor : text;
-  const byAge: Partial<LineLayer['paint']> = { 'line-opacity': ['get', 'opacity'] };
-
+function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): ChartLayer[] {
+  const { water, secondaryText, track, danger, success, warning } = colors;
+  const casingOpacity = isOverImagery ? 0.7 : 0;
   return [
-    createFill('circle', circleColor, 0.09),
-    createFill('offeredCircle', success, 0.1),
-    createFill('accuracy', boatColor, 0.1),
-    createStroke('accuracy', boatColor, 1, { 'line-opacity': 0.18 }),
+    createCasing('olderTrack', water, 3, casingOpacity / 2),
+    createCasing('recentTrack', water, 4.25, casingOpacity),
+    createCasing('circle', water, 5, casingOpacity),
+    createCasing('alarmRing', water, 4.5, casingOpacity),
+    createCasing('offeredCircle', water, 5, casingOpacity),
+    createCasing('zone', water, 5, casingOpacity),
+    createCasing('returnLine', water, 5, casingOpacity),
+    createStroke('accuracy', colors.boat, 1, { 'line-opacity': 0.16 }),
+    createStroke('earlierCircle', secondaryText, 1.5, { 'line-dasharray': [0.1, 4], 'line-opacity': 0.7 }),
     createStroke('armedCircle', secondaryText, 1.5, { 'line-opacity': 0.55 }),
-    createStroke('olderTrack', track, 1, byAge),
+    createStroke('olderTrack', track, 1, OPACITY_BY_AGE),
     createStroke('dropTrack', warning, 1.75, { 'line-dasharray': [1.5, 2] }),
-    createStroke('recentTrack', track, 1.75, byAge),
-    createStroke('circle', circleColor, 2),
-    createStroke('alarmRing', danger, 1.6, { 'line-dasharray': [2.2, 3.3] }),
+    createStroke('recentTrack', track, 1.75, OPACITY_BY_AGE),
+    createStroke('circle', colors.circle, 2),
+    createStroke('alarmRing', danger, 1.6, { 'line-dasharray': [2.6, 3.2] }),
+    createStroke('zone', danger, 1.75),
+    createStroke('selectedZone', danger, 2.75),
     createStroke('offeredCircle', success, 2.25, { 'line-dasharray': [0.1, 2] }),
     createStroke('rode', secondaryText, 1.75, { 'line-dasharray': [0.1, 2.5] }),
+    createStroke('returnLine', colors.walker, 2, { 'line-dasharray': [1.2, 2.6] }),
     createStroke('offerConnector', success, 2),
-    ...createMarker('anchorage', {
-      icon: 'anchor',
-      radius: 11,
-      color: surface,
-      iconColor: primary,
-      outlineColor: primary,
-    }),
-    ...createMarker('start', { icon: 'flag', radius: 9, color: surface, iconColor: text, outlineColor: secondaryText }),
-    ...createMarker('alarmPosition', {
-      icon: 'exclamation',
-      radius: 8,
-      color: danger,
-      iconColor: onPrimary,
-      outlineColor: water,
-    }),
-    createDisc('halo', anchorColor, 26, { 'circle-opacity': 0.2 }),
-    createDisc('centreDot', circleColor, 5.5),
-    ...createMarker('anchor', {
-      icon: 'anchor',
-      radius: 14,
-      color: anchorColor,
-      iconColor: onPrimary,
-      outlineColor: anchorColor,
-    }),
-    createDisc('boatDot', boatColor, 6.5, { 'circle-stroke-color': surface, 'circle-stroke-width': 2.5 }),
-    createFill('hull', boatColor, 1),
+    createStroke('leader', secondaryText, 1.25),
+  ];
+}
+
+function buildMarkerLayers(colors: OverlayColors): ChartLayer[] {
+  const { primary, onPrimary, danger, success, surface, secondaryText, text, water, anchor, circle } = colors;
+  return [
+    createDisc('halo', anchor, HALO_RADIUS_PX, { 'circle-opacity': 0.2 }),
+    createDisc('leaderEnd', secondaryText, 2),
+    ...createMarker('anchorage', 'anchor', { disc: surface, icon: primary, outline: primary }),
+    ...createMarker('heldAnchor', 'anchor', { disc: surface, icon: success, outline: success }),
+    ...createMarker('draggedAnchor', 'cross', { disc: surface, icon: danger, outline: danger }),
+    ...createMarker('failedAnchor', 'cross', { disc: surface, icon: danger, outline: danger }),
+    ...createMarker('start', 'flag', { disc: surface, icon: text, outline: secondaryText }),
+    ...createMarker('alarmPosition', 'exclamation', { disc: danger, icon: onPrimary, outline: water }),
+    createDisc('centre', surface, MARKER_RADII_PX.centre - 1, { 'circle-opacity': 0.4, ...createOutline(circle, 2) }),
+    createDisc('centrePoint', circle, 2.5),
+    createDisc('centreDot', circle, 5.5),
+    ...createMarker('anchor', 'anchor', { disc: anchor, icon: onPrimary, outline: water }),
+    ...createMarker('walker', 'walker', { disc: colors.walker, icon: onPrimary, outline: water }),
+  ];
+}
+
+function buildBoatLayers({ boat, surface, water, warning, danger }: OverlayColors): ChartLayer[] {
+  return [
+    createDisc('boatDot', boat, BOAT_DOT_RADIUS_PX, createOutline(surface, BOAT_DOT_OUTLINE_PX)),
+    createFill('hull', boat, 1),
     createStroke('hull', surface, 1.5),
-    { ...createStroke('creep', water, 6.5), id: 'creep-casing' },
+    createCasing('creep', water, 6.5, 1),
     createStroke('creep', warning, 3),
+    createCasing('drift', water, 6, 1),
+    createStroke('drift', danger, 2.75),
+  ];
+}
+
+function buildHandleLayers({ surface, danger, onPrimary }: OverlayColors): ChartLayer[] {
+  return [
+    ...createMarker('add', 'plus', { disc: surface, icon: danger, outline: danger }),
+    ...createMarker('move', 'move', { disc: danger, icon: onPrimary, outline: surface }),
+    createDisc('corner', surface, MARKER_RADII_PX.corner, createOutline(danger, 2.75)),
+    createDisc('selected', danger, MARKER_RADII_PX.selected, createOutline(surface, 3.5)),
+  ];
+}
+
+/** Returns the same layers in the same order for every argument; only their paint values differ. */
+export function buildChartLayers(themeName: ThemeName, state: LayerState): ChartLayer[] {
+  const colors = selectColors(themeName, state);
+  return [
+    ...buildAreaLayers(themeName, colors, state.isOverImagery),
+    ...buildLineLayers(colors, state.isOverImagery),
+    ...buildMarkerLayers(colors),
+    ...buildBoatLayers(colors),
+    ...buildHandleLayers(colors),
   ];
 }

@@ -1,24 +1,48 @@
 import { useMemo } from 'react';
 
-import { useThemeName } from '../../../theme/ThemeContext';
+import type { ThemeName } from '../../../theme/palettes';
+import type { ChartHandle } from '../chartProps';
 import type { ChartAnchorage, ChartScene } from '../chartScene';
 import { selectDrawnAnchorages } from './anchorages';
 import { createCollection, createPoint, type ChartSources } from './features';
 import { buildChartLayers } from './layers';
 import type { ChartLayer } from './layerTypes';
-import { buildSceneFeatures } from './sceneFeatures';
+import type { Footprint } from './placeMarkers';
+import { buildScene, buildZoneFeatures } from './sceneFeatures';
 import { buildOlderTrackFeatures } from './trackFeatures';
 
 /** Shapes with a size in pixels are rebuilt at these steps of a zoom, not on each frame. */
-const ZOOM_STEP = 0.25;
+const ZOOM_STEP = 0.125;
+
+interface OverlayInput {
+  readonly scene: ChartScene;
+  readonly handles: readonly ChartHandle[];
+  readonly zoom: number;
+  readonly themeName: ThemeName;
+  readonly isOverImagery: boolean;
+}
 
 interface ChartOverlay {
   readonly sources: ChartSources;
   readonly layers: readonly ChartLayer[];
   readonly drawnAnchorages: readonly ChartAnchorage[];
+  readonly footprints: readonly Footprint[];
 }
 
-export function useChartOverlay(scene: ChartScene, zoom: number, isAnchorMovable: boolean): ChartOverlay {
+function useChartLayers({ scene, themeName, isOverImagery }: OverlayInput): ChartLayer[] {
+  const isAlarming = scene.isAlarming ?? false;
+  const isBoatStale = scene.boat?.isStale ?? false;
+  const isWalkerStale = scene.away?.isStale ?? false;
+  const isAway = scene.away !== undefined;
+  const hasOffer = scene.offeredCircle !== undefined;
+  return useMemo(
+    () => buildChartLayers(themeName, { isAlarming, isBoatStale, isWalkerStale, isAway, hasOffer, isOverImagery }),
+    [themeName, isAlarming, isBoatStale, isWalkerStale, isAway, hasOffer, isOverImagery],
+  );
+}
+
+export function useChartOverlay(input: OverlayInput): ChartOverlay {
+  const { scene, handles, zoom } = input;
   const wholeZoom = Math.floor(zoom);
   const drawnAnchorages = useMemo(
     () => selectDrawnAnchorages(scene.anchorages ?? [], wholeZoom),
@@ -28,28 +52,21 @@ export function useChartOverlay(scene: ChartScene, zoom: number, isAnchorMovable
     () => createCollection(drawnAnchorages.map(({ position }) => createPoint('anchorage', position))),
     [drawnAnchorages],
   );
+  const zones = useMemo(
+    () => createCollection(buildZoneFeatures(scene.zones, scene.selectedZoneId)),
+    [scene.zones, scene.selectedZoneId],
+  );
 
   const older = scene.track?.older;
   const olderTrack = useMemo(() => createCollection(buildOlderTrackFeatures(older ?? [])), [older]);
 
-  const steppedZoom = Math.round(zoom / ZOOM_STEP) * ZOOM_STEP;
-  const sceneCollection = useMemo(
-    () => createCollection(buildSceneFeatures(scene, steppedZoom, isAnchorMovable)),
-    [scene, steppedZoom, isAnchorMovable],
-  );
+  const steppedZoom = Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
+  const drawing = useMemo(() => buildScene(scene, handles, steppedZoom), [scene, handles, steppedZoom]);
+  const sceneCollection = useMemo(() => createCollection(drawing.features), [drawing]);
   const sources = useMemo(
-    () => ({ anchorages, olderTrack, scene: sceneCollection }),
-    [anchorages, olderTrack, sceneCollection],
+    () => ({ anchorages, zones, olderTrack, scene: sceneCollection }),
+    [anchorages, zones, olderTrack, sceneCollection],
   );
 
-  const themeName = useThemeName();
-  const isAlarming = scene.isAlarming ?? false;
-  const isStale = scene.boat?.isStale ?? false;
-  const hasOffer = scene.offeredCircle !== undefined;
-  const layers = useMemo(
-    () => buildChartLayers(themeName, { isAlarming, isStale, hasOffer }),
-    [themeName, isAlarming, isStale, hasOffer],
-  );
-
-  return { sources, layers, drawnAnchorages };
+  return { sources, layers: useChartLayers(input), drawnAnchorages, footprints: drawing.footprints };
 }

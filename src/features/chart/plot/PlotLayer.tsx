@@ -27,9 +27,8 @@ function renderFeature(layer: ChartLayer, feature: ChartFeature, offsets: PixelO
   switch (layer.type) {
     case 'fill': {
       const { paint } = layer;
-      return (
-        <Path key={key} d={formatPolyline(offsets)} fill={paint['fill-color']} fillOpacity={paint['fill-opacity']} />
-      );
+      const fill = 'fill-color' in paint ? paint['fill-color'] : `url(#${paint['fill-pattern']})`;
+      return <Path key={key} d={formatPolyline(offsets)} fill={fill} opacity={paint['fill-opacity']} />;
     }
     case 'line': {
       const { 'line-width': width, 'line-opacity': opacity, 'line-dasharray': dashes } = layer.paint;
@@ -78,7 +77,8 @@ function renderFeature(layer: ChartLayer, feature: ChartFeature, offsets: PixelO
 
 export const PlotLayer = memo(function PlotLayer({ layer, collection, camera, extentPx }: Props): ReactElement | null {
   const features = collection.features.filter((feature) => feature.properties.role === getLayerRole(layer));
-  if (features.length === 0) return null;
+  const isTransparent = layer.type === 'line' && layer.paint['line-opacity'] === 0;
+  if (features.length === 0 || isTransparent) return null;
   return (
     <G testID={`chart-${layer.id}`} fill="none" strokeLinecap="round" strokeLinejoin="round">
       {features.map((feature, index) => {

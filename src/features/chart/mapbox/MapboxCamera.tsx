@@ -1,8 +1,8 @@
 import { Camera as NativeCamera, type CameraStop } from '@rnmapbox/maps';
 import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../../features/chart/camera/mercator';
-import { useTransitionDuration } from '../../../features/chart/camera/useTransitionDuration';
+import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../camera/mercator';
+import { useTransitionDuration } from '../camera/useTransitionDuration';
 
 export function MapboxCamera({ targetCamera }: { readonly targetCamera: Camera }): ReactElement {
   const cameraRef = useRef<ComponentRef<typeof NativeCamera>>(null);

@@ -1,7 +1,7 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import type { ComponentType } from 'react';
 
-import type { ChartViewProps } from '../../../features/chart/ChartViewContext';
+import type { ChartViewProps } from '../ChartViewContext';
 import { MapboxChartView } from './MapboxChartView';
 
 /**

@@ -3,12 +3,12 @@ import type { Feature, Point } from 'geojson';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_ZOOM } from '../../../features/chart/camera/mercator';
-import { FOOTER_HEIGHT } from '../../../features/chart/ChartFooter';
-import type { ChartViewProps } from '../../../features/chart/ChartViewContext';
-import { SOURCE_IDS, SOURCE_TOLERANCE_PX, toLatLon } from '../../../features/chart/overlay/features';
-import { ICON_IMAGES } from '../../../features/chart/overlay/iconImages';
-import { ICON_IMAGE_SCALE } from '../../../features/chart/overlay/icons';
+import { MAX_ZOOM } from '../camera/mercator';
+import { FOOTER_HEIGHT } from '../ChartFooter';
+import type { ChartViewProps } from '../ChartViewContext';
+import { SOURCE_IDS, SOURCE_TOLERANCE_PX, toLatLon } from '../overlay/features';
+import { MAP_IMAGES } from '../overlay/iconImages';
+import { ICON_IMAGE_SCALE } from '../overlay/icons';
 import { useThemeName } from '../../../theme/ThemeContext';
 import { SPACING } from '../../../theme/tokens';
 import { buildBaseLayers, ROOT_STYLE, SEAMARK_SOURCE, STREETS_SOURCE } from './baseStyle';
@@ -17,7 +17,7 @@ import { useTileAvailability } from './useTileAvailability';
 
 const STYLE_JSON = JSON.stringify(ROOT_STYLE);
 const IMAGES = Object.fromEntries(
-  Object.entries(ICON_IMAGES).map(([name, image]) => [name, { image, sdf: true, scale: ICON_IMAGE_SCALE }]),
+  MAP_IMAGES.map(({ name, assetId, isSdf }) => [name, { image: assetId, sdf: isSdf, scale: ICON_IMAGE_SCALE }]),
 );
 const LOGO_POSITION = { left: SPACING.md, bottom: FOOTER_HEIGHT };
 const ATTRIBUTION_POSITION = { right: SPACING.sm, bottom: FOOTER_HEIGHT };

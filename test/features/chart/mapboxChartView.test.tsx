@@ -12,9 +12,9 @@ import { act, screen } from '@testing-library/react-native';
 import { lazy } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { loadMapboxChartView } from '../../src/services/adapters/mapbox/loadMapboxChartView';
-import { PALETTES } from '../../src/theme/palettes';
-import { renderChart } from '../features/chart/fixtures';
+import { loadMapboxChartView } from '../../../src/features/chart/mapbox/loadMapboxChartView';
+import { PALETTES } from '../../../src/theme/palettes';
+import { renderChart } from './fixtures';
 
 jest.mock('@rnmapbox/maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');

@@ -1,15 +1,15 @@
 /** @jest-environment node */
 import { validate } from '@mapbox/mapbox-gl-style-spec';
 
-import { createCollection, SOURCE_IDS } from '../../src/features/chart/overlay/features';
-import { buildChartLayers } from '../../src/features/chart/overlay/layers';
+import { createCollection, SOURCE_IDS } from '../../../src/features/chart/overlay/features';
+import { buildChartLayers } from '../../../src/features/chart/overlay/layers';
 import {
   buildBaseLayers,
   ROOT_STYLE,
   SEAMARK_SOURCE,
   STREETS_SOURCE,
-} from '../../src/services/adapters/mapbox/baseStyle';
-import { THEME_NAMES } from '../../src/theme/palettes';
+} from '../../../src/features/chart/mapbox/baseStyle';
+import { THEME_NAMES } from '../../../src/theme/palettes';
 
 const SOURCES = {
   [STREETS_SOURCE.id]: { type: 'vector', url: STREETS_SOURCE.url },
