@@ -11,9 +11,7 @@ const services = createServices(createPhoneDevices());
 // Mapbox loads with the first chart, so that neither its start-up time nor its failure can reach the location task.
 const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 const chartView = mapboxToken
-  ? lazy(async () =>
-      (await import('./src/features/chart/mapbox/loadMapboxChartView')).loadMapboxChartView(mapboxToken),
-    )
+  ? lazy(async () => (await import('./src/features/chart/mapbox/loadMapboxChartView')).loadMapboxChartView(mapboxToken))
   : null;
 
 registerRootComponent(() => createElement(App, { services, chartView }));

@@ -5,7 +5,15 @@ import { join } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { HATCH_PATH, HATCH_SIZE_PX, HATCH_STROKE_WIDTH_PX, ICON_IMAGE_SCALE, ICON_PATHS, ICON_SIZE_PX, ICON_STROKE_WIDTH_PX } from '../src/features/chart/overlay/icons';
+import {
+  HATCH_PATH,
+  HATCH_SIZE_PX,
+  HATCH_STROKE_WIDTH_PX,
+  ICON_IMAGE_SCALE,
+  ICON_PATHS,
+  ICON_SIZE_PX,
+  ICON_STROKE_WIDTH_PX,
+} from '../src/features/chart/overlay/icons';
 import { PALETTES, THEME_NAMES } from '../src/theme/palettes';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../assets/chart');

@@ -38,8 +38,8 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
     Promise.all([loadMapImages(), newMap.once('style.load')]).then(([images]) => {
       if (isRemoved) return;
       for (const { name, image, isSdf } of images) {
- newMap.addImage(name, image, { sdf: isSdf, pixelRatio: ICON_IMAGE_SCALE });
-}
+        newMap.addImage(name, image, { sdf: isSdf, pixelRatio: ICON_IMAGE_SCALE });
+      }
       setMap(newMap);
     }, console.error);
     return () => {

@@ -3,6 +3,7 @@ import { createElement, Suspense, useContext, useEffect, useMemo, useState, type
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { LatLon } from '../../lib/geo/geodesy';
 import { ThemeContext, useThemeName } from '../../theme/ThemeContext';
+import { useTapGuard } from '../../ui/useTapGuard';
 import { BaseMapContext } from './BaseMapContext';
 import type { Viewport } from './camera/fitCamera';
 import { computeMetresPerPixel } from './camera/mercator';
@@ -53,7 +54,9 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
   useEffect(() => onCameraChange?.(camera, viewport), [onCameraChange, camera, viewport]);
   const overlay = useChartOverlay({ scene, handles, zoom: camera.zoom, themeName: overlayThemeName, isOverImagery });
 
+  const { acceptTap } = useTapGuard();
   function handlePress(position: LatLon): void {
+    if (!acceptTap()) return;
     const anchorage = findPressedAnchorage(overlay.drawnAnchorages, position, camera.zoom);
     if (anchorage && onPressAnchorage) return onPressAnchorage(anchorage.id);
     props.onMoveCentre?.(position);

@@ -54,13 +54,15 @@ export interface ChartScene {
   readonly zones?: readonly Zone[];
   /** The zone that is being edited or that raised the alarm. It gets a heavier outline. */
   readonly selectedZoneId?: string;
+  /** The zones that are still armed while `zones` previews an edit. */
+  readonly armedZones?: readonly Zone[];
   /** An anchor marker without a circle: where the anchor was dropped. */
   readonly dropPosition?: LatLon;
   readonly startPosition?: LatLon;
   readonly track?: DisplayTrack;
   /** Not drawn. The camera keeps it in view, so that a track that left the circle shows whole. */
   readonly outermostPosition?: LatLon;
-  /** Not drawn. The camera keeps them in view, such as the corners of the zones in an editor. */
+  /** Not drawn. The camera keeps them in view, and then moves only when one would leave it. For editors. */
   readonly fitPositions?: readonly LatLon[];
   /** The track from the drop position to the start of the watch. */
   readonly dropTrack?: readonly LatLon[];

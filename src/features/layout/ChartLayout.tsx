@@ -1,17 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslator } from '../../i18n/TranslatorContext';
 import { usePalette } from '../../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
-import { IconButton } from '../../ui/IconButton';
+import { useIsCovered } from '../../ui/ModalLayer';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import type { ChartProps } from '../chart/chartProps';
 import { NightModeButton } from '../settings/NightModeButton';
 import { NoticeBanners } from './NoticeBanners';
 
-export type ChartFrameProps = Pick<ChartProps, 'fitRequestCount' | 'topInset'>;
+export type ChartFrameProps = Pick<ChartProps, 'topInset' | 'cornerInset'>;
 
 interface Props {
   readonly renderChart: (frameProps: ChartFrameProps) => ReactNode;
@@ -30,18 +29,25 @@ interface Props {
 }
 
 /** The chart above and the instrument dock below. */
-export function ChartLayout({ renderChart, header, menuButton, toolButton, dock, actions, children }: Props): ReactElement {
+export function ChartLayout({
+  renderChart,
+  header,
+  menuButton,
+  toolButton,
+  dock,
+  actions,
+  children,
+}: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { t } = useTranslator();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [fitRequestCount, setFitRequestCount] = useState(0);
+  const isCovered = useIsCovered();
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.water }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" aria-hidden={isCovered} style={styles.fill}>
         <View style={[styles.chart, isKeyboardVisible && { minHeight: insets.top }]}>
-          {renderChart({ fitRequestCount, topInset: insets.top + MIN_TARGET_SIZE })}
+          {renderChart({ topInset: insets.top + MIN_TARGET_SIZE })}
           <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
             <View style={[styles.column, styles.fill]}>
               {header}
@@ -49,11 +55,6 @@ export function ChartLayout({ renderChart, header, menuButton, toolButton, dock,
             </View>
             <View style={styles.column}>
               {menuButton}
-              <IconButton
-                icon="crosshairs-gps"
-                label={t('chart.locate')}
-                onPress={() => setFitRequestCount(fitRequestCount + 1)}
-              />
               {toolButton ?? <NightModeButton />}
             </View>
           </View>

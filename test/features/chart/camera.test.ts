@@ -1,9 +1,5 @@
-import {
-  areAllVisible,
-  BOTTOM_INSET_PX,
-  fitCamera,
-  listFitPositions,
-} from '../../../src/features/chart/camera/fitCamera';
+import { areAllVisible, BOTTOM_INSET_PX, fitCamera } from '../../../src/features/chart/camera/fitCamera';
+import { listFitPositions } from '../../../src/features/chart/camera/fitPositions';
 import {
   computeMetresPerPixel,
   projectToOffset,

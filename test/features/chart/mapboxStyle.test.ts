@@ -19,7 +19,14 @@ const SOURCES = {
 
 const buildLayers = (themeName, isSet) => [
   ...buildBaseLayers(themeName, !isSet),
-  ...buildChartLayers(themeName, { isAlarming: isSet, isStale: isSet, hasOffer: isSet }),
+  ...buildChartLayers(themeName, {
+    isAlarming: isSet,
+    isBoatStale: isSet,
+    isWalkerStale: isSet,
+    isAway: isSet,
+    isOverImagery: isSet,
+    hasOffer: isSet,
+  }),
 ];
 
 test.each(THEME_NAMES)('conforms to the style specification in the %s theme', (themeName) => {

@@ -1,7 +1,7 @@
 import { selectDrawnAnchorages } from '../../../src/features/chart/overlay/anchorages';
 import { toLatLon } from '../../../src/features/chart/overlay/features';
 import { buildChartLayers } from '../../../src/features/chart/overlay/layers';
-import { buildSceneFeatures } from '../../../src/features/chart/overlay/sceneFeatures';
+import { buildScene } from '../../../src/features/chart/overlay/sceneFeatures';
 import { buildOlderTrackFeatures, buildRecentTrackFeatures } from '../../../src/features/chart/overlay/trackFeatures';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { createDisplayTrack } from '../../../src/lib/track/displayTrack';
@@ -9,7 +9,7 @@ import { THEME_NAMES } from '../../../src/theme/palettes';
 import { createBoat, getPosition, WATCH_SCENE } from './fixtures';
 
 const findGeometry = (scene, role, zoom = 20) =>
-  buildSceneFeatures(scene, zoom, false).find((feature) => feature.properties.role === role)?.geometry;
+  buildScene(scene, [], zoom).features.find((feature) => feature.properties.role === role)?.geometry;
 const createTrack = (timesS) =>
   createDisplayTrack(timesS.map((timeS) => ({ ...getPosition(timeS % 40, 0), timeMs: timeS * 1000 })));
 
@@ -21,7 +21,7 @@ describe('the boat', () => {
   });
 
   test('is larger than scale when zoomed out', () => {
-    expect(computeDistanceM(getBow(16), WATCH_SCENE.boat.position)).toBeGreaterThan(10);
+    expect(computeDistanceM(getBow(16.5), WATCH_SCENE.boat.position)).toBeGreaterThan(10);
   });
 
   test('is a dot without an anchor', () => {
@@ -33,7 +33,8 @@ describe('the boat', () => {
   });
 
   test.each(THEME_NAMES)('changes colour when stale in the %s theme', (themeName) => {
-    const getPaint = (isStale) => buildChartLayers(themeName, { isStale }).find(({ id }) => id === 'hull-fill').paint;
+    const getPaint = (isStale) =>
+      buildChartLayers(themeName, { isBoatStale: isStale }).find(({ id }) => id === 'hull-fill').paint;
     expect(getPaint(true)).not.toEqual(getPaint(false));
   });
 });

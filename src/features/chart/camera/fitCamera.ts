@@ -30,7 +30,12 @@ interface Bounds {
 /** The area keeps a minimum height, so a chart that the keyboard squeezes still shows its subject. */
 function getFreeArea({ width, height, topInset }: Viewport): Bounds {
   const bottom = height / 2 - BOTTOM_INSET_PX;
-  return { left: -width / 2, right: width / 2, top: Math.min(topInset - height / 2, bottom - MIN_FREE_HEIGHT_PX), bottom };
+  return {
+    left: -width / 2,
+    right: width / 2,
+    top: Math.min(topInset - height / 2, bottom - MIN_FREE_HEIGHT_PX),
+    bottom,
+  };
 }
 
 function isUnderCorner({ x, y }: PixelOffset, { width, height, cornerInset }: Viewport): boolean {

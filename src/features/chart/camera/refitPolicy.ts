@@ -47,6 +47,8 @@ export function updateCameraFit(current: CameraFit | null, input: FitInput): Cam
   // Some positions do not fit even at the minimum zoom, and refitting to them again would never end.
   const isClipped =
     !areAllVisible(positions, current.camera, viewport) && areAllVisible(positions, next.camera, viewport);
+  // Fit positions follow the user's edits, and the chart must not move between two of them without need.
+  if (scene.fitPositions) return isClipped ? next : current;
   const isOutdated =
     isClipped ||
     next.camera.zoom - current.camera.zoom > MAX_ZOOM_DEFICIT ||

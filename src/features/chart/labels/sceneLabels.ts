@@ -50,7 +50,7 @@ function listRingLabels(scene: ChartScene, camera: Camera, { t, formatLength }: 
   };
   const northLabel: ChartLabel = {
     id: 'north',
-    text: t('compass.N'),
+    text: t('compass.n'),
     color: 'secondaryText',
     candidates: [0, LABEL_HEIGHT_PX].map((distancePx) => projectRingPoint(camera, outerRing, 0, distancePx)),
   };

@@ -14,7 +14,44 @@ export type SourceId = (typeof SOURCE_IDS)[number];
 /** How far a map may simplify a shape. The default of 0.375 gives a circle visible corners. */
 export const SOURCE_TOLERANCE_PX = 0.02;
 
-export type FeatureRole ='accuracy' | 'add' | 'alarmPosition' | 'alarmRing' | 'anchor' | 'anchorage' | 'armedCircle' | 'boatDot' | 'centre' | 'centreDot' | 'centrePoint' | 'circle' | 'corner' | 'creep' | 'draggedAnchor' | 'drift' | 'dropTrack' | 'earlierCircle' | 'failedAnchor' | 'halo' | 'heldAnchor' | 'hull' | 'leader' | 'leaderEnd' | 'move' | 'offerConnector' | 'offeredCircle' | 'olderTrack' | 'recentTrack' | 'returnLine' | 'rode' | 'selected' | 'selectedZone' | 'start' | 'walker' | 'zone';
+export type FeatureRole =
+  | 'accuracy'
+  | 'add'
+  | 'alarmPosition'
+  | 'alarmRing'
+  | 'anchor'
+  | 'anchorage'
+  | 'armedCircle'
+  | 'armedZone'
+  | 'boatDot'
+  | 'centre'
+  | 'centreDot'
+  | 'centrePoint'
+  | 'circle'
+  | 'corner'
+  | 'creep'
+  | 'draggedAnchor'
+  | 'drift'
+  | 'dropTrack'
+  | 'earlierCircle'
+  | 'failedAnchor'
+  | 'halo'
+  | 'heldAnchor'
+  | 'hull'
+  | 'leader'
+  | 'leaderEnd'
+  | 'move'
+  | 'offerConnector'
+  | 'offeredCircle'
+  | 'olderTrack'
+  | 'recentTrack'
+  | 'returnLine'
+  | 'rode'
+  | 'selected'
+  | 'selectedZone'
+  | 'start'
+  | 'walker'
+  | 'zone';
 
 export interface FeatureProperties {
   readonly role: FeatureRole;

@@ -6,6 +6,7 @@ import { MARKER_RADII_PX, type MarkerRole } from './markerFeatures';
 const SOURCE_BY_ROLE: Partial<Record<FeatureRole, SourceId>> = {
   anchorage: 'anchorages',
   zone: 'zones',
+  armedZone: 'zones',
   selectedZone: 'zones',
   olderTrack: 'olderTrack',
 };

@@ -71,6 +71,7 @@ function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): ChartLa
     createStroke('accuracy', colors.boat, 1, { 'line-opacity': 0.16 }),
     createStroke('earlierCircle', secondaryText, 1.5, { 'line-dasharray': [0.1, 4], 'line-opacity': 0.7 }),
     createStroke('armedCircle', secondaryText, 1.5, { 'line-opacity': 0.55 }),
+    createStroke('armedZone', secondaryText, 1.5, { 'line-opacity': 0.55 }),
     createStroke('olderTrack', track, 1, OPACITY_BY_AGE),
     createStroke('dropTrack', warning, 1.75, { 'line-dasharray': [1.5, 2] }),
     createStroke('recentTrack', track, 1.75, OPACITY_BY_AGE),

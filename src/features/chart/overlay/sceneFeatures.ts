@@ -22,11 +22,13 @@ function buildRingFeatures(scene: ChartScene): ChartFeature[] {
   return features;
 }
 
-export function buildZoneFeatures(zones: ChartScene['zones'] = [], selectedZoneId?: string): ChartFeature[] {
-  return zones.flatMap(({ id, corners }) => [
-    createPolygon('zone', corners),
-    ...(id === selectedZoneId ? [createPolygon('selectedZone', corners)] : []),
-  ]);
+export function buildZoneFeatures(scene: Pick<ChartScene, 'zones' | 'armedZones' | 'selectedZoneId'>): ChartFeature[] {
+  const { zones = [], armedZones = [], selectedZoneId } = scene;
+  return [
+    ...armedZones.map(({ corners }) => createPolygon('armedZone', corners)),
+    ...zones.map(({ corners }) => createPolygon('zone', corners)),
+    ...zones.filter(({ id }) => id === selectedZoneId).map(({ corners }) => createPolygon('selectedZone', corners)),
+  ];
 }
 
 /** Builds everything but the anchorages, the zones and the older track. `zoom` sizes the shapes that are in pixels. */

@@ -52,9 +52,10 @@ export function useChartOverlay(input: OverlayInput): ChartOverlay {
     () => createCollection(drawnAnchorages.map(({ position }) => createPoint('anchorage', position))),
     [drawnAnchorages],
   );
-  const zones = useMemo(
-    () => createCollection(buildZoneFeatures(scene.zones, scene.selectedZoneId)),
-    [scene.zones, scene.selectedZoneId],
+  const { zones, armedZones, selectedZoneId } = scene;
+  const zoneCollection = useMemo(
+    () => createCollection(buildZoneFeatures({ zones, armedZones, selectedZoneId })),
+    [zones, armedZones, selectedZoneId],
   );
 
   const older = scene.track?.older;
@@ -64,8 +65,8 @@ export function useChartOverlay(input: OverlayInput): ChartOverlay {
   const drawing = useMemo(() => buildScene(scene, handles, steppedZoom), [scene, handles, steppedZoom]);
   const sceneCollection = useMemo(() => createCollection(drawing.features), [drawing]);
   const sources = useMemo(
-    () => ({ anchorages, zones, olderTrack, scene: sceneCollection }),
-    [anchorages, zones, olderTrack, sceneCollection],
+    () => ({ anchorages, zones: zoneCollection, olderTrack, scene: sceneCollection }),
+    [anchorages, zoneCollection, olderTrack, sceneCollection],
   );
 
   return { sources, layers: useChartLayers(input), drawnAnchorages, footprints: drawing.footprints };

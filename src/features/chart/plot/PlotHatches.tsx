@@ -9,7 +9,13 @@ export const PlotHatches = memo(function PlotHatches(): ReactElement {
   return (
     <Defs>
       {THEME_NAMES.map((name) => (
-        <Pattern key={name} id={`hatch-${name}`} patternUnits="userSpaceOnUse" width={HATCH_SIZE_PX} height={HATCH_SIZE_PX}>
+        <Pattern
+          key={name}
+          id={`hatch-${name}`}
+          patternUnits="userSpaceOnUse"
+          width={HATCH_SIZE_PX}
+          height={HATCH_SIZE_PX}
+        >
           <Path d={HATCH_PATH} stroke={PALETTES[name].danger} strokeWidth={HATCH_STROKE_WIDTH_PX} />
         </Pattern>
       ))}
