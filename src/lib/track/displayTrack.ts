@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 import { selectTrackIndices } from './simplifyTrack';
+import { countSpikePoints } from './spikes';
 
 const MAX_OLDER_COUNT = 2_760;
 /** The recent part is cut back to these limits when it reaches twice either of them. */
 const RECENT_COUNT = 120;
 const RECENT_DURATION_MS = 5 * MINUTE_MS;
+/** A builder simplifies its vertices when it holds this many. */
+const MAX_BUFFER_COUNT = 20_000;
 export const MAX_JOINED_INTERVAL_MS = 2 * MINUTE_MS;
 
 export interface TrackVertex extends TimedPosition {
@@ -13,7 +16,7 @@ export interface TrackVertex extends TimedPosition {
   readonly segmentIndex: number;
 }
 
-/** A track of any duration, reduced to at most 3,000 vertices in order of time. */
+/** A track of any duration, without its spikes, reduced to at most 3,000 vertices in order of time. */
 export interface DisplayTrack {
   /** Simplified. Its identity changes only when the recent part is cut back. */
   readonly older: readonly TrackVertex[];
@@ -21,12 +24,20 @@ export interface DisplayTrack {
   readonly recent: readonly TrackVertex[];
 }
 
-function isGap(previous: TimedPosition | undefined, point: TimedPosition): boolean {
-  return previous !== undefined && point.timeMs - previous.timeMs > MAX_JOINED_INTERVAL_MS;
+/** Reduces a track that is read in batches, in constant memory. */
+export interface DisplayTrackBuilder {
+  /** `points` must be in order of time, and later than those of earlier calls. */
+  addPoints(points: readonly TimedPosition[]): void;
+  getTrack(): DisplayTrack;
 }
 
-function createVertex({ timeMs, lat, lon }: TimedPosition, segmentIndex: number): TrackVertex {
-  return { timeMs, lat, lon, segmentIndex };
+/** Appends `point` to `vertices` in place, after removing a spike from which it returns. */
+function pushVertex(vertices: TrackVertex[], point: TimedPosition): void {
+  const { timeMs, lat, lon } = point;
+  const previous = vertices.at(-1);
+  const isGap = previous !== undefined && timeMs - previous.timeMs > MAX_JOINED_INTERVAL_MS;
+  vertices.length -= countSpikePoints(vertices, point);
+  vertices.push({ timeMs, lat, lon, segmentIndex: (previous?.segmentIndex ?? 0) + (isGap ? 1 : 0) });
 }
 
 function findRecentStartIndex(points: readonly TimedPosition[]): number {
@@ -36,36 +47,36 @@ function findRecentStartIndex(points: readonly TimedPosition[]): number {
   return index;
 }
 
-function splitTrack(points: readonly TimedPosition[], getVertex: (index: number) => TrackVertex): DisplayTrack {
-  const startIndex = findRecentStartIndex(points);
-  const olderIndices = selectTrackIndices(
-    points.slice(0, startIndex),
-    MAX_OLDER_COUNT,
-    (index) => points[index]!.timeMs,
-  );
-  return {
-    older: olderIndices.map(getVertex),
-    recent: points.slice(startIndex).map((_, offset) => getVertex(startIndex + offset)),
-  };
+function splitVertices(vertices: readonly TrackVertex[]): DisplayTrack {
+  const startIndex = findRecentStartIndex(vertices);
+  const older = vertices.slice(0, startIndex);
+  const olderIndices = selectTrackIndices(older, MAX_OLDER_COUNT, (index) => older[index]!.timeMs);
+  return { older: olderIndices.map((index) => older[index]!), recent: vertices.slice(startIndex) };
 }
 
-function splitVertices(vertices: readonly TrackVertex[]): DisplayTrack {
-  return splitTrack(vertices, (index) => vertices[index]!);
+export function createDisplayTrackBuilder(): DisplayTrackBuilder {
+  let vertices: TrackVertex[] = [];
+  return {
+    addPoints(points) {
+      for (const point of points) {
+        pushVertex(vertices, point);
+        if (vertices.length >= MAX_BUFFER_COUNT) vertices = listTrackPoints(splitVertices(vertices));
+      }
+    },
+    getTrack: () => splitVertices(vertices),
+  };
 }
 
 /** `points` must be in order of time. */
 export function createDisplayTrack(points: readonly TimedPosition[]): DisplayTrack {
-  let segmentIndex = 0;
-  const segmentIndices = points.map((point, index) =>
-    isGap(points[index - 1], point) ? ++segmentIndex : segmentIndex,
-  );
-  return splitTrack(points, (index) => createVertex(points[index]!, segmentIndices[index]!));
+  const builder = createDisplayTrackBuilder();
+  builder.addPoints(points);
+  return builder.getTrack();
 }
 
 export function appendToDisplayTrack(track: DisplayTrack, point: TimedPosition): DisplayTrack {
-  const previous = track.recent.at(-1);
-  const segmentIndex = (previous?.segmentIndex ?? 0) + (isGap(previous, point) ? 1 : 0);
-  const recent = [...track.recent, createVertex(point, segmentIndex)];
+  const recent = [...track.recent];
+  pushVertex(recent, point);
   const isFull = recent.length > 2 * RECENT_COUNT || point.timeMs - recent[0]!.timeMs > 2 * RECENT_DURATION_MS;
   return isFull ? splitVertices([...track.older, ...recent]) : { older: track.older, recent };
 }

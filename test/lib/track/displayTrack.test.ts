@@ -16,13 +16,14 @@ function createSwing(count, anchor = CENTRE) {
   }));
 }
 
-function addExcursion(points, index, bearingDeg, anchor = CENTRE) {
-  return points.with(index, { ...points[index], ...computeDestination(anchor, 38, bearingDeg) });
+/** Moves one point radially, to `distanceM` from the anchor. */
+function addExcursion(points, index, anchor = CENTRE, distanceM = 38) {
+  return points.with(index, { ...points[index], ...computeDestination(anchor, distanceM, index / 20) });
 }
 
 const findMaxDistanceM = (points, anchor = CENTRE) =>
   Math.max(...points.map((point) => computeDistanceM(anchor, point)));
-const week = addExcursion(createSwing(120_000), 12_345, 45);
+const week = addExcursion(createSwing(120_000), 8_105);
 
 describe('a seven-day track', () => {
   const builders = {
@@ -45,7 +46,8 @@ describe('a seven-day track', () => {
     });
 
     test('keeps its first and last positions', () => {
-      expect([points[0].timeMs, points.at(-1).timeMs]).toEqual([0, week.at(-1).timeMs]);
+      expect(points[0].timeMs).toBe(0);
+      expect(points.at(-1).timeMs).toBe(week.at(-1).timeMs);
     });
 
     test('keeps as much of the first day as of the others', () => {
@@ -55,6 +57,38 @@ describe('a seven-day track', () => {
     test('does not treat simplification as a gap', () => {
       expect(points.at(-1).segmentIndex).toBe(0);
     });
+  });
+});
+
+describe.each([
+  ['created', createDisplayTrack],
+  ['appended', (points) => points.reduce(appendToDisplayTrack, createDisplayTrack([]))],
+])('spikes in a track that is %s', (_name, buildTrack) => {
+  const addSpike = (pointCount, anchor = CENTRE) =>
+    Array.from({ length: pointCount }, (_, offset) => 50 + offset).reduce(
+      (points, index) => addExcursion(points, index, anchor, 70),
+      createSwing(100, anchor),
+    );
+
+  test.each([1, 4])('omits a spike of %i points', (pointCount) => {
+    expect(findMaxDistanceM(listTrackPoints(buildTrack(addSpike(pointCount))))).toBeLessThan(34);
+  });
+
+  test('omits a spike across the antimeridian at 80° north', () => {
+    const anchor = { lat: 80, lon: 180 };
+    expect(findMaxDistanceM(listTrackPoints(buildTrack(addSpike(1, anchor))), anchor)).toBeLessThan(34);
+  });
+
+  test('keeps a displacement that lasts half a minute', () => {
+    expect(listTrackPoints(buildTrack(addSpike(6)))).toHaveLength(100);
+  });
+
+  test('keeps every point of a boat under way', () => {
+    const points = Array.from({ length: 50 }, (_, index) => ({
+      ...computeDestination(CENTRE, 12 * index, 90),
+      timeMs: index * 5_000,
+    }));
+    expect(listTrackPoints(buildTrack(points))).toHaveLength(50);
   });
 });
 
@@ -91,7 +125,8 @@ describe('sliceDisplayTrack', () => {
 
   test('makes the five minutes up to the end time the recent part', () => {
     const { recent } = sliceDisplayTrack(track, 3_600_000);
-    expect([recent[0].timeMs, recent.at(-1).timeMs]).toEqual([3_300_000, 3_600_000]);
+    expect(recent[0].timeMs).toBe(3_300_000);
+    expect(recent.at(-1).timeMs).toBe(3_600_000);
   });
 
   test('is empty before the first point', () => {
@@ -106,7 +141,7 @@ describe('simplifyTrack', () => {
 
   test('keeps the outermost position across the antimeridian at 80° north', () => {
     const anchor = { lat: 80, lon: 180 };
-    const points = addExcursion(createSwing(8_000, anchor), 777, 225, anchor);
+    const points = addExcursion(createSwing(8_000, anchor), 4_500, anchor);
     expect(findMaxDistanceM(simplifyTrack(points, 100), anchor)).toBeCloseTo(38, 3);
   });
 });
