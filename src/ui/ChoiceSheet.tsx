@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '../i18n/TranslatorContext';
@@ -15,6 +15,8 @@ interface Props<Value> {
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   readonly onClose: () => void;
+  /** Shown below the choices. */
+  readonly children?: ReactNode;
 }
 
 /** A choice applies at once, and the sheet stays open to show its effect. */
@@ -22,6 +24,7 @@ export function ChoiceSheet<Value extends string>({
   choices,
   value,
   onChange,
+  children,
   ...sheetProps
 }: Props<Value>): ReactElement {
   const { t } = useTranslator();
@@ -39,6 +42,7 @@ export function ChoiceSheet<Value extends string>({
           ))}
         </DividedList>
       </View>
+      {children}
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
-import { use, type ComponentType, type ReactElement } from 'react';
+import { use, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { App } from '../../../App';
-import type { ChartViewProps } from '../../../src/features/chart/ChartViewContext';
 import type { Simulation } from '../simulation';
 import { PANEL_COLORS } from './Chip';
 import { DevPanel } from './DevPanel';
@@ -11,12 +10,11 @@ import { DevPanel } from './DevPanel';
 /** From this window width on, the app keeps a phone's size and the panel stands beside it. */
 const MIN_WIDE_WIDTH = 860;
 
-interface Props {
+interface Props extends Omit<ComponentProps<typeof App>, 'services'> {
   readonly simulationPromise: Promise<Simulation>;
-  readonly chartView: ComponentType<ChartViewProps> | null;
 }
 
-export function Preview({ simulationPromise, chartView }: Props): ReactElement {
+export function Preview({ simulationPromise, ...appProps }: Props): ReactElement {
   const simulation = use(simulationPromise);
   const services = useStore(simulation.store, (model) => model.services);
   const launchCount = useStore(simulation.store, (model) => model.launchCount);
@@ -25,7 +23,7 @@ export function Preview({ simulationPromise, chartView }: Props): ReactElement {
   return (
     <View style={[styles.window, isWide && styles.wideWindow]}>
       <View testID="app" style={isWide ? styles.phone : styles.fullSize}>
-        <App key={launchCount} services={services} chartView={chartView} />
+        <App key={launchCount} services={services} {...appProps} />
       </View>
       <DevPanel simulation={simulation} isCompact={!isWide} />
     </View>
