@@ -1,4 +1,5 @@
-export type Units = 'metres' | 'feet';
+export const UNITS = ['metres', 'feet'] as const;
+export type Units = (typeof UNITS)[number];
 
 const METRES_PER_UNIT: Readonly<Record<Units, number>> = { metres: 1, feet: 0.3048 };
 

@@ -7,7 +7,7 @@ import { BackHeader } from '../features/layout/BackHeader';
 import { ChartLayout } from '../features/layout/ChartLayout';
 import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
-import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
+import { BoatSheet } from '../features/settings/BoatSheet';
 import { ClassicFields } from '../features/setup/ClassicFields';
 import { HeadingSheet } from '../features/setup/HeadingSheet';
 import { RadiusControl } from '../features/setup/RadiusControl';
@@ -88,7 +88,9 @@ export function SetWatchScreen(): ReactElement {
         />
       }
     >
-      {openSheet === 'boat' && <BoatLengthSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'boat' && (
+        <BoatSheet fieldNames={['boatLengthM', 'bowOffsetM']} onClose={() => setOpenSheet(null)} />
+      )}
       {openSheet === 'heading' && <HeadingSheet form={form} onClose={() => setOpenSheet(null)} />}
       <StartSheets flow={startFlow} circle={circle} fix={fix} />
     </ChartLayout>

@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ReadinessSheet } from '../features/readiness/ReadinessSheet';
 import { useReadinessSummary } from '../features/readiness/useReadiness';
 import { AlarmRulesSection } from '../features/settings/AlarmRulesSection';
-import { BoatLengthSheet } from '../features/settings/BoatLengthSheet';
+import type { BoatFieldName } from '../features/settings/boatFields';
+import { BoatSection } from '../features/settings/BoatSection';
+import { BoatSheet } from '../features/settings/BoatSheet';
 import { getThemeChoice, LanguageSheet, SoundSheet, ThemeSheet } from '../features/settings/choiceSheets';
-import { UnitsControl } from '../features/settings/UnitsControl';
 import { useUpdateSettings } from '../features/settings/useUpdateSettings';
 import { LANGUAGES } from '../i18n/languages';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { useSettings } from '../store/hooks';
-import { SPACING } from '../theme/tokens';
 import { Section } from '../ui/Card';
 import { NavigationRow, SwitchRow } from '../ui/ListRow';
 import { Screen, ScreenContent } from '../ui/Screen';
 
 const SHEETS = {
-  boat: BoatLengthSheet,
   readiness: ReadinessSheet,
   sound: SoundSheet,
   theme: ThemeSheet,
@@ -26,34 +24,31 @@ const SHEETS = {
 };
 
 export function SettingsScreen(): ReactElement {
-  const { t, formatExactLength, language } = useTranslator();
+  const { t, language } = useTranslator();
   const navigation = useNavigation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const readinessSummary = useReadinessSummary();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
+  const [boatFieldName, setBoatFieldName] = useState<BoatFieldName | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];
 
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <ScreenContent>
-        <Section title={t('settings.boatSection')}>
-          <NavigationRow
-            icon="sail-boat"
-            title={t('settings.boatLength')}
-            value={formatExactLength(settings.boatLengthM)}
-            onPress={() => setSheetName('boat')}
-          />
-          <View style={styles.controlRow}>
-            <UnitsControl />
-          </View>
-        </Section>
+        <BoatSection onEditField={setBoatFieldName} />
         <Section title={t('settings.alarmSection')}>
           <NavigationRow
             icon="shield-check-outline"
             title={t('readiness.title')}
             detail={readinessSummary?.text}
             onPress={() => setSheetName('readiness')}
+          />
+          <NavigationRow
+            icon="clipboard-check-outline"
+            title={t('nightCheck.title')}
+            detail={t('nightCheck.rowHint')}
+            onPress={() => navigation.navigate('NightCheck')}
           />
           <NavigationRow
             icon="bell-ring-outline"
@@ -70,6 +65,20 @@ export function SettingsScreen(): ReactElement {
           />
         </Section>
         <AlarmRulesSection />
+        <Section title={t('settings.dataSection')}>
+          <NavigationRow
+            icon="map-check-outline"
+            title={t('settings.savedCharts')}
+            detail={t('settings.savedChartsHint')}
+            onPress={() => navigation.navigate('SavedCharts')}
+          />
+          <NavigationRow
+            icon="archive-arrow-up-outline"
+            title={t('settings.backup')}
+            detail={t('settings.backupHint')}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </Section>
         <Section title={t('settings.appSection')}>
           <NavigationRow
             icon="theme-light-dark"
@@ -91,10 +100,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
       </ScreenContent>
       {OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
+      {boatFieldName && <BoatSheet fieldNames={[boatFieldName]} onClose={() => setBoatFieldName(null)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controlRow: { paddingVertical: SPACING.md },
-});

@@ -28,7 +28,7 @@ describe('position', () => {
 
 describe('location access', () => {
   test.each([
-    ['Swingroom needs your location', 'Allow location', { foreground: 'askable' }],
+    ['Swingroom needs your location', 'Continue', { foreground: 'askable' }],
     ['Swingroom needs your location', 'Open settings', { foreground: 'blocked' }],
     ['Turn on precise location', 'Open settings', { isPrecise: false }],
     ['Location is switched off', 'Open settings', { isServiceEnabled: false }],
@@ -61,9 +61,9 @@ describe('Anchor down', () => {
     expect(screen.getByText('No watch running yet')).toBeOnTheScreen();
   });
 
-  test('shows the distance fallen back', async () => {
+  test('shows the distance from the mark', async () => {
     await openAppWithDrop();
-    expect(screen.getByLabelText('Fallen back 28 m')).toBeOnTheScreen();
+    expect(screen.getByLabelText('From the mark 28 m')).toBeOnTheScreen();
   });
 
   test('centres the watch on the mark, with a radius from the distance run', async () => {

@@ -186,7 +186,7 @@ describe('Start', () => {
   test('works once background location is granted at the prompt', async () => {
     const phone = await openSetWatch({ phoneState: { access: { ...FULL_ACCESS, background: 'askable' } } });
     await pressControl('Start');
-    await pressControl('Allow location');
+    await pressControl('Continue');
     await pressControl('Start');
     expect(listWatches(phone)).toHaveLength(1);
   });

@@ -129,6 +129,43 @@ test('saving an untouched length in feet leaves the stored metres unchanged', as
   expect(getStoredSettings(phone).boatLengthM).toBe(10);
 });
 
+describe('boat values', () => {
+  async function saveValue(label, text) {
+    await pressControl(new RegExp(`^${label}`));
+    await typeText(label, text);
+    await pressControl('Save');
+  }
+
+  test.each([
+    ['Phone to bow', 'bowOffsetM'],
+    ['Bow height', 'bowHeightM'],
+    ['Draught', 'draughtM'],
+    ['Chain on board', 'chainOnBoardM'],
+  ])('stores "%s" in %s', async (label, column) => {
+    const phone = await openSettings();
+    await saveValue(label, '2,5');
+    expect(getStoredSettings(phone)[column]).toBe(2.5);
+  });
+
+  test('removes an optional value when its field is emptied', async () => {
+    await openSettings({ settings: { draughtM: 2 } });
+    await saveValue('Draught', '');
+    expect(screen.getByRole('button', { name: 'Draught, Not set' })).toBeOnTheScreen();
+  });
+
+  test('refuses a phone position beyond the stern', async () => {
+    await openSettings();
+    await saveValue('Phone to bow', '12');
+    expect(screen.getByRole('alert')).toHaveTextContent('Phone to bow must be from 0 to 10 m.');
+  });
+
+  test('converts a length that names the other unit', async () => {
+    const phone = await openSettings();
+    await saveValue('Boat length', '36 ft');
+    expect(getStoredSettings(phone).boatLengthM).toBeCloseTo(10.97);
+  });
+});
+
 test('the approach threshold stops at its upper limit', async () => {
   await openSettings({ settings: { approachPct: 90 } });
   await pressControl('Increase Early warning');

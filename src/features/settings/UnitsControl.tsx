@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { Units } from '../../lib/units';
+import { UNITS } from '../../lib/units';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useUpdateSettings } from './useUpdateSettings';
-
-const UNITS: readonly Units[] = ['metres', 'feet'];
 
 export function UnitsControl(): ReactElement {
   const { t, units } = useTranslator();

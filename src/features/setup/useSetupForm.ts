@@ -42,9 +42,24 @@ export function useSetupForm(fix: Fix | null): SetupForm {
   const [movedCentre, moveCentre] = useState<LatLon | null>(null);
   const [bearingReference, setBearingReference] = useState<BearingReference>('true');
   const lastBearingDeg = lastSetup.bearingDeg === null ? null : normaliseBearing(Math.round(lastSetup.bearingDeg));
-  const bearing = useNumberInput(t('setup.bearing'), 'angle', LIMITS.bearingDeg, lastBearingDeg);
-  const chain = useNumberInput(t('setup.chain'), 'length', LIMITS.chainM, lastSetup.chainM);
-  const depth = useNumberInput(t('setup.depth'), 'length', LIMITS.depthM, lastSetup.depthM);
+  const bearing = useNumberInput({
+    label: t('setup.bearing'),
+    quantity: 'angle',
+    range: LIMITS.bearingDeg,
+    initialValue: lastBearingDeg,
+  });
+  const chain = useNumberInput({
+    label: t('setup.chain'),
+    quantity: 'length',
+    range: LIMITS.chainM,
+    initialValue: lastSetup.chainM,
+  });
+  const depth = useNumberInput({
+    label: t('setup.depth'),
+    quantity: 'length',
+    range: LIMITS.depthM,
+    initialValue: lastSetup.depthM,
+  });
 
   function buildSimpleSetup(): WatchSetup | null {
     const centre = movedCentre ?? drop?.dropFix ?? fix;

@@ -1,0 +1,15 @@
+import { clampToRange, LIMITS } from '../limits';
+import { computeScopeM } from '../watch/geometry';
+
+export interface Rode {
+  readonly chainM: number;
+  /** The current depth. */
+  readonly depthM: number;
+  /** The current depth minus the depth at low water. */
+  readonly tideFallM: number;
+}
+
+/** The stern's greatest distance from the anchor, which it reaches at low water with a straight chain. */
+export function computeSwingRadiusM({ chainM, depthM, tideFallM }: Rode, boatLengthM: number): number {
+  return clampToRange(computeScopeM(chainM, Math.max(depthM - tideFallM, 0)) + boatLengthM, LIMITS.radiusM);
+}
