@@ -23,8 +23,11 @@ export interface BoatPositions {
   readonly anchor: PlanePoint;
 }
 
-/** Advances the boat by one second, in which the anchor moves `anchorStepM` downwind. */
-export type Boat = (wind: Wind, anchorStepM: number) => BoatPositions;
+/**
+ * Advances the boat by one second, in which the anchor moves `anchorStepM` downwind.
+ * `yawFraction` scales the yaw: 1 by default, 0 for a boat that lies across the wind.
+ */
+export type Boat = (wind: Wind, anchorStepM: number, yawFraction?: number) => BoatPositions;
 
 const INITIAL_LOAD_N = 600;
 const FULL_YAW_SPEED_KN = 12;
@@ -61,11 +64,12 @@ export function createBoat(random: Random, parameters: BoatParameters, initialDi
   let sternDirectionRad = initialDirectionRad;
   let yawPhaseRad = 0;
 
-  return ({ speedKn, directionRad }, anchorStepM) => {
+  return ({ speedKn, directionRad }, anchorStepM, yawFraction = 1) => {
     const loadN = (boatLengthM * speedKn) ** 2 / 50;
     const { activeM, spanM } = solveCatenary(loadN, chainM, depthM);
     yawPhaseRad += ((2 * Math.PI) / yawPeriodS) * (1 + 0.3 * sampleYawRate());
-    const yawRad = yawAmplitudeRad * (1 + 0.3 * sampleYawGain()) * Math.min(1, speedKn / FULL_YAW_SPEED_KN);
+    const loadFraction = Math.min(1, speedKn / FULL_YAW_SPEED_KN);
+    const yawRad = yawAmplitudeRad * (1 + 0.3 * sampleYawGain()) * loadFraction * yawFraction;
 
     if (anchorStepM > 0) {
       chain.translate(directionRad, anchorStepM);
@@ -81,7 +85,7 @@ export function createBoat(random: Random, parameters: BoatParameters, initialDi
     );
     bow = offsetPoint(bow, computeDirectionRad(bow, target), stepM);
     if (computePlaneDistanceM(pivot, bow) > TAUT_FRACTION * spanM) {
-      chain.straighten(pivotIndex, computeDirectionRad(pivot, bow));
+      chain.alignLinks(pivotIndex, computeDirectionRad(pivot, bow));
     }
 
     const targetSternDirectionRad = directionRad - 1.3 * yawRad * Math.cos(yawPhaseRad);

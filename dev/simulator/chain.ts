@@ -25,8 +25,8 @@ export function solveCatenary(loadN: number, chainM: number, depthM: number): Ca
 /** The chain on the seabed, as one point per metre. Index 0 is the anchor, which starts at the origin. */
 export interface Chain {
   getLink(index: number): PlanePoint;
-  /** Lays the links after `pivotIndex` in a straight line. */
-  straighten(pivotIndex: number, directionRad: number): void;
+  /** Places the links after `pivotIndex` on the ray from that link towards `directionRad`. */
+  alignLinks(pivotIndex: number, directionRad: number): void;
   translate(directionRad: number, distanceM: number): void;
 }
 
@@ -39,7 +39,7 @@ export function createChain(chainM: number, initialDirectionRad: number): Chain 
     return link;
   }
 
-  function straighten(pivotIndex: number, directionRad: number): void {
+  function alignLinks(pivotIndex: number, directionRad: number): void {
     const pivot = getLink(pivotIndex);
     const step = offsetPoint({ x: 0, y: 0 }, directionRad, 1);
     for (let count = 1; pivotIndex + count < links.length; count += 1) {
@@ -52,6 +52,6 @@ export function createChain(chainM: number, initialDirectionRad: number): Chain 
     links = links.map(({ x, y }) => ({ x: x + step.x, y: y + step.y }));
   }
 
-  straighten(0, initialDirectionRad);
-  return { getLink, straighten, translate };
+  alignLinks(0, initialDirectionRad);
+  return { getLink, alignLinks, translate };
 }
