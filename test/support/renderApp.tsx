@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '../../App';
 import { writeSettings } from '../../src/lib/db/settingsRepository';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
+import { listRadiusStepsM } from '../../src/lib/setup/radiusSteps';
 import { TAP_GUARD_DURATION_MS } from '../../src/theme/tokens';
 import { createTestPhone } from './testPhone';
 
@@ -69,8 +70,10 @@ export async function pressTwice(name) {
   await flushUpdates();
 }
 
+/** For the radius slider, `value` is in metres. */
 export async function setSliderValue(name, value) {
-  fireEvent(screen.getByLabelText(name), 'valueChange', value);
+  const nativeValue = name === 'Room to swing' ? listRadiusStepsM('metres').indexOf(value) : value;
+  fireEvent(screen.getByLabelText(name), 'valueChange', nativeValue);
   await flushUpdates();
 }
 

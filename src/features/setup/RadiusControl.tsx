@@ -1,32 +1,29 @@
+import { bisectCenter } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { clampToRange, LIMITS } from '../../lib/limits';
-import { convertFromMetres, convertToMetres } from '../../lib/units';
+import { listRadiusStepsM } from '../../lib/setup/radiusSteps';
 import { SPACING } from '../../theme/tokens';
 import { Slider } from '../../ui/Slider';
 import { Figure } from '../../ui/StatTile';
 import { Stepper } from '../../ui/Stepper';
-
-const STEPS = { metres: 1, feet: 5 } as const;
 
 interface Props {
   readonly radiusM: number;
   readonly onChange: (radiusM: number) => void;
 }
 
-/** Steps through whole numbers of the user's units. */
+/** The slider and the stepper select an index into the radius steps. */
 export function RadiusControl({ radiusM, onChange }: Props): ReactElement {
   const { t, formatLength, formatLengthValue, lengthUnit, units } = useTranslator();
-  const step = STEPS[units];
-  const snapToStep = (lengthM: number): number => Math.round(convertFromMetres(lengthM, units) / step) * step;
+  const stepsM = listRadiusStepsM(units);
   const control = {
     label: t('setup.radius'),
-    value: snapToStep(radiusM),
-    range: { min: snapToStep(LIMITS.radiusM.min), max: snapToStep(LIMITS.radiusM.max) },
-    step,
-    onChange: (value: number) => onChange(clampToRange(convertToMetres(value, units), LIMITS.radiusM)),
+    value: bisectCenter(stepsM, radiusM),
+    range: { min: 0, max: stepsM.length - 1 },
+    step: 1,
+    onChange: (index: number) => onChange(stepsM[Math.round(index)] ?? radiusM),
   };
   return (
     <View style={styles.control}>
