@@ -9,8 +9,8 @@ import { CENTRE, INSIDE_M, OUTSIDE_M } from '../test/support/watchConstants';
 const SWING_FIX_COUNT = 420;
 
 async function recordEndedStay(phone: TestPhone): Promise<void> {
-  const { watch, log } = phone.getServices();
-  await watch.markDrop(phone.createFix(0));
+  const { watch, drop, log } = phone.getServices();
+  await drop.markDrop(phone.createFix(0));
   await phone.feedFixes(3, INSIDE_M);
   phone.advanceTime(1_000);
   await phone.startWatch();
@@ -20,7 +20,11 @@ async function recordEndedStay(phone: TestPhone): Promise<void> {
   for (let index = 1; index <= SWING_FIX_COUNT; index += 1) {
     await phone.feedFixes(1, 0, computeDestination(anchor, 18, 75 + (120 * index) / SWING_FIX_COUNT));
   }
-  await watch.sendCommand({ type: 'answerOffer', estimateId: phone.getWatch()?.offer?.id ?? '', isAccepted: true });
+  await watch.sendCommand({
+    type: 'answerOffer',
+    estimateId: phone.getWatch()?.swing.offer?.id ?? '',
+    isAccepted: true,
+  });
   await watch.sendCommand({ type: 'pause', reason: 'pause' });
   await phone.feedFixes(2, INSIDE_M);
   await watch.sendCommand({ type: 'resume' });

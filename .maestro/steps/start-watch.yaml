@@ -1,4 +1,4 @@
-# Not yet run on a device. From a fresh install to a running 50 m watch.
+# Not yet run on a device. From a fresh install to a running watch.
 appId: app.swingroom
 ---
 - launchApp:
@@ -11,6 +11,9 @@ appId: app.swingroom
 - tapOn: I understand
 - tapOn: Continue
 - tapOn: Continue
+- tapOn:
+    text: Allow
+    optional: true
 - tapOn: Go to the chart
 - tapOn: Set anchor watch
 - extendedWaitUntil:

@@ -1,10 +1,11 @@
 import type { Database } from '../../src/lib/db/database';
 import { insertRow } from '../../src/lib/db/insertRow';
-import { updateWatch } from '../../src/lib/db/watchRepository';
+import { writeWatchState } from '../../src/lib/db/watchRepository';
+import { writeRecord } from '../../src/lib/db/writeRecord';
 import { formatPosition } from '../../src/lib/geo/formatPosition';
 import { DEFAULT_SETTINGS, selectWatchSettings } from '../../src/lib/settings';
 import type { Fix } from '../../src/lib/watch/fix';
-import { startWatch } from '../../src/lib/watch/startWatch';
+import { createWatch } from '../../src/lib/watch/createWatch';
 import type { Circle, WatchRecord, WatchSetup } from '../../src/lib/watch/types';
 
 export interface EndedWatch {
@@ -25,8 +26,8 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
   const [fix] = fixes;
   const endedAtMs = (fixes.at(-1) ?? fix).timeMs;
   const settings = selectWatchSettings(DEFAULT_SETTINGS);
-  const { state } = startWatch({ id, logEntryId: id, setup, settings, fix, nowMs: fix.timeMs });
-  const { circle, ...setupColumns } = setup;
+  const { state } = createWatch({ id, logEntryId: id, setup, settings, fix, nowMs: fix.timeMs });
+  const { circle, zones: _zones, centreSource: _centreSource, ...setupColumns } = setup;
 
   return database.runTransaction(async (sql) => {
     await insertRow(sql, 'LogEntry', {
@@ -48,7 +49,8 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
       startedAt: fix.timeMs,
       endedAt: endedAtMs,
     });
-    await updateWatch(sql, null, { ...state, circle: finalCircle, endedAtMs }, records);
+    for (const record of records) await writeRecord(sql, id, record);
+    await writeWatchState(sql, null, { ...state, circle: finalCircle, endedAtMs });
     await sql.run(
       `INSERT INTO TrackPoint (watchId, t, lat, lon, accuracyM, speedMs)
        SELECT ?, value ->> 'timeMs', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM', value ->> 'speedMps'

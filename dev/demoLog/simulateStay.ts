@@ -8,7 +8,8 @@ import {
 } from '../../src/lib/geo/geodesy';
 import { MINUTE_MS } from '../../src/lib/time';
 import type { Fix } from '../../src/lib/watch/fix';
-import { computeAlarmMarginM, computeScopeM } from '../../src/lib/watch/geometry';
+import { computeAlarmMarginM } from '../../src/lib/watch/boundary';
+import { computeScopeM } from '../../src/lib/watch/circle';
 import type { AlarmKind, Circle, WatchChangeKind, WatchRecord, WatchSetup } from '../../src/lib/watch/types';
 import { DEMO_ANCHOR } from '../chart/demoBay';
 import { simulateNight } from '../simulator/simulateNight';
@@ -74,6 +75,7 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
     radiusM,
   };
   const [startFix, ...laterFixes] = simulateFixes(stay, anchor, startedAtMs) as [Fix, ...Fix[]];
+  const centreSource = stay.isClassic ? 'classic' : 'hand';
   let circle: Circle = firstCircle;
   const records: WatchRecord[] = [];
   const getFixAt = (minute: number): Fix =>
@@ -81,7 +83,16 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
 
   function addChange(kind: WatchChangeKind, timeMs: number, nextCircle = circle): void {
     circle = nextCircle;
-    records.push({ type: 'change', kind, timeMs, circle });
+    records.push({
+      type: 'change',
+      kind,
+      timeMs,
+      circle,
+      centreSource,
+      chainM: null,
+      boatLengthM: BOAT_LENGTH_M,
+      zones: null,
+    });
   }
 
   function addAlarm(kind: AlarmKind, { lat, lon, timeMs }: Fix): void {
@@ -93,7 +104,7 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
   }
 
   const dropTrack = stay.hasDrop ? simulateDropTrack(firstCircle.centre, startFix) : [];
-  if (dropTrack[0]) addChange('anchorDropped', dropTrack[0].timeMs, { ...firstCircle, radiusM: 0 });
+  if (dropTrack[0]) records.push({ type: 'anchorDrop', timeMs: dropTrack[0].timeMs, position: firstCircle.centre });
   addChange('started', startedAtMs, firstCircle);
   if (stay.isClassic) for (const minute of [171, 238, 305, 462, 590]) addAlarm('approach', getFixAt(minute));
 
@@ -129,10 +140,12 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
     ? {
         mode: 'classic',
         circle: firstCircle,
+        centreSource,
+        zones: [],
         bearingDeg: computeBearingDeg(startFix, firstCircle.centre),
         chainM,
         depthM: stay.depthM,
       }
-    : { mode: 'simple', circle: firstCircle, bearingDeg: null, chainM: null, depthM: null };
+    : { mode: 'simple', circle: firstCircle, centreSource, zones: [], bearingDeg: null, chainM: null, depthM: null };
   return { setup, finalCircle: circle, fixes: [startFix, ...laterFixes], dropTrack, records };
 }

@@ -68,7 +68,7 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
   /** True while an offer or a repeating alarm is pending. */
   function isWaitingForUser(): boolean {
     const { watch } = store.getState().services.stores.watch.getState();
-    return watch !== null && (watch.offer !== null || getDisplayedAlarm(watch)?.sound === 'repeating');
+    return watch !== null && (watch.swing.offer !== null || getDisplayedAlarm(watch)?.sound === 'repeating');
   }
 
   async function runFrame(): Promise<void> {

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { latLonSchema } from '../../src/lib/geo/geodesy';
+import { computeDefaultRadiusM } from '../../src/lib/watch/circle';
+import { MAX_CORNER_COUNT, MAX_ZONE_COUNT, MIN_CORNER_COUNT } from '../../src/lib/watch/zone';
+
 export const MAX_REPLAY_DURATION_S = 60 * 86_400;
 
 // The engine validates the values of a fix, as it does on the phone; the schema checks only their types.
@@ -12,14 +16,21 @@ const fixSchema = z.object({
 });
 
 const replayInputSchema = z.object({
-  setup: z.object({
-    mode: z.enum(['simple', 'classic']),
-    centre: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
-    radiusM: z.number().positive(),
-    boatLengthM: z.number().positive(),
-    chainM: z.number().positive().nullish(),
-    depthM: z.number().positive().nullish(),
-  }),
+  setup: z
+    .object({
+      mode: z.enum(['simple', 'classic']),
+      centre: latLonSchema,
+      radiusM: z.number().positive().nullish(),
+      boatLengthM: z.number().positive(),
+      chainM: z.number().positive().nullish(),
+      depthM: z.number().positive().nullish(),
+      zones: z.array(z.array(latLonSchema).min(MIN_CORNER_COUNT).max(MAX_CORNER_COUNT)).max(MAX_ZONE_COUNT).nullish(),
+    })
+    .refine(({ mode, radiusM }) => mode === 'simple' || radiusM, {
+      path: ['radiusM'],
+      message: 'required in Classic mode',
+    })
+    .transform((setup) => ({ ...setup, radiusM: setup.radiusM ?? computeDefaultRadiusM(setup.boatLengthM) })),
   fixes: z.array(fixSchema),
   steps: z.array(z.object({ timeS: z.number(), count: z.number().nonnegative() })).nullish(),
   endTimeS: z.number().nonnegative().max(MAX_REPLAY_DURATION_S).nullish(),

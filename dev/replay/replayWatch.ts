@@ -2,10 +2,10 @@ import { DEFAULT_SETTINGS, selectWatchSettings } from '../../src/lib/settings';
 import { toDeviceTimeMs } from '../../src/lib/watch/clock';
 import { FIX_INTERVAL_MS, isWellFormedFix, toUsableFix, type Fix } from '../../src/lib/watch/fix';
 import { reduceWatch, type WatchEvent } from '../../src/lib/watch/reduceWatch';
-import { STEP_WINDOW_MS } from '../../src/lib/watch/rules/carried';
-import { listPendingAlarms } from '../../src/lib/watch/selectors';
-import { startWatch } from '../../src/lib/watch/startWatch';
-import type { AlarmKind, WatchState } from '../../src/lib/watch/types';
+import { STEP_WINDOW_MS } from '../../src/lib/watch/rules/suspension';
+import { listDisplayedAlarms } from '../../src/lib/watch/selectors';
+import { createWatch } from '../../src/lib/watch/createWatch';
+import type { Alarm, WatchState } from '../../src/lib/watch/types';
 import { listDeliveries, type Delivery } from './listDeliveries';
 import type { ReplayInput } from './replayInput';
 
@@ -13,7 +13,7 @@ import type { ReplayInput } from './replayInput';
 const MAX_STEP_REPORT_COUNT = 40;
 
 export type ReplayEvent =
-  | { readonly timeS: number; readonly kind: AlarmKind }
+  | ({ readonly timeS: number } & Pick<Alarm, 'kind' | 'sound' | 'cause'>)
   | { readonly timeS: number; readonly kind: 'offer'; readonly lat: number; readonly lon: number };
 
 /** Runs one watch with default settings, acknowledges each alarm at once and declines each offer. */
@@ -27,15 +27,18 @@ export function replayWatch(input: ReplayInput): ReplayEvent[] {
     const transition = reduceWatch(state, event, deviceTimeMs);
     state = transition.state;
     for (const record of transition.records) {
-      if (record.type === 'alarmRaised') {
-        events.push({ timeS: toDeviceTimeMs(state, record.alarm.raisedAtMs) / 1000, kind: record.alarm.kind });
+      if (record.type === 'alarmRaised' || record.type === 'alarmEscalated') {
+        const { kind, sound, cause, raisedAtMs } = record.alarm;
+        const timeMs = record.type === 'alarmEscalated' ? record.timeMs : raisedAtMs;
+        events.push({ timeS: toDeviceTimeMs(state, timeMs) / 1000, kind, sound, cause });
       } else if (record.type === 'estimate' && record.isOffered) {
         events.push({ timeS: deviceTimeMs / 1000, kind: 'offer', ...record.estimate.position });
       }
     }
-    if (listPendingAlarms(state).length > 0) dispatchEvent({ type: 'acknowledge' }, deviceTimeMs);
-    if (state.offer)
-      dispatchEvent({ type: 'answerOffer', estimateId: state.offer.id, isAccepted: false }, deviceTimeMs);
+    const kinds = listDisplayedAlarms(state).map(({ kind }) => kind);
+    if (kinds.length > 0) dispatchEvent({ type: 'acknowledge', kinds }, deviceTimeMs);
+    if (state.swing.offer)
+      dispatchEvent({ type: 'answerOffer', estimateId: state.swing.offer.id, isAccepted: false }, deviceTimeMs);
   }
 
   function advanceTo(deviceTimeMs: number): void {
@@ -59,13 +62,16 @@ export function replayWatch(input: ReplayInput): ReplayEvent[] {
 }
 
 function createInitialState({ setup }: ReplayInput, deliveries: readonly Delivery[]): WatchState {
-  const { mode, centre, radiusM, boatLengthM, chainM = null, depthM = null } = setup;
+  const { mode, centre, boatLengthM, chainM = null, depthM = null } = setup;
+  const circle = { centre, radiusM: setup.radiusM };
+  const centreSource = mode === 'classic' ? 'classic' : 'boat';
+  const zones = (setup.zones ?? []).map((corners, index) => ({ id: String(index), name: '', corners }));
   const centreFix: Fix = { ...centre, timeMs: 0, accuracyM: 5, speedMps: null };
   const firstUsable = deliveries.find(({ fix }) => isWellFormedFix(fix) && toUsableFix(fix));
-  return startWatch({
+  return createWatch({
     id: 'replay',
     logEntryId: 'replay',
-    setup: { mode, circle: { centre, radiusM }, bearingDeg: null, chainM, depthM },
+    setup: { mode, circle, centreSource, zones, bearingDeg: null, chainM, depthM },
     settings: { ...selectWatchSettings(DEFAULT_SETTINGS), boatLengthM },
     fix: (firstUsable && toUsableFix(firstUsable.fix)) ?? centreFix,
     nowMs: 0,

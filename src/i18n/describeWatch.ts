@@ -1,6 +1,7 @@
 // The words for an alarm and for the watch's state, shared by the screens and the notifications.
 import { computeBearingDeg, computeDistanceM } from '../lib/geo/geodesy';
-import { getAlarmMarginM, getCentreDistanceM, isBoatOutside } from '../lib/watch/geometry';
+import { getAlarmMarginM, getCentreDistanceM, isBoatOutside } from '../lib/watch/boundary';
+import { isSuspensionBreached } from '../lib/watch/rules/suspension';
 import { getWatchStatus } from '../lib/watch/selectors';
 import type { AlarmKind, WatchState } from '../lib/watch/types';
 import type { MessageKey, Translator } from './translator';
@@ -31,8 +32,8 @@ export function describeAlarm(kind: AlarmKind, watch: WatchState, translator: Tr
           }
         : { title: t('alarm.dragTitle'), figure: null, body: t('alarm.backInside') };
     case 'creep': {
-      if (!watch.creep) return { title: t('alarm.creepTitle'), figure: null, body: fromAnchor };
-      const { from, to, durationMs } = watch.creep;
+      if (!watch.swing.creep) return { title: t('alarm.creepTitle'), figure: null, body: fromAnchor };
+      const { from, to, durationMs } = watch.swing.creep;
       const distanceM = computeDistanceM(from, to);
       const direction = translator.formatDirection(computeBearingDeg(from, to));
       const duration = translator.formatDuration(durationMs);
@@ -48,16 +49,20 @@ export function describeAlarm(kind: AlarmKind, watch: WatchState, translator: Tr
         figure: createFigure(Math.max(0, marginM), t('alarm.roomLeft')),
         body: fromAnchor,
       };
+    case 'zone':
+    case 'overdue':
+    case 'rearmed':
+      return { title: t(`alarm.${kind}Title`), figure: null, body: fromAnchor };
     case 'blind':
-      return { title: t('alarm.blindTitle'), figure: null, body: t(`alarm.${watch.blindCause}`) };
+      return { title: t('alarm.blindTitle'), figure: null, body: t(`alarm.${watch.blind.cause}`) };
     case 'battery':
       return {
         title: t('alarm.batteryTitle'),
-        figure: { value: translator.formatPercent(watch.batteryLevelPct ?? 0), suffix: '' },
+        figure: { value: translator.formatPercent(watch.battery.levelPct ?? 0), suffix: '' },
         body: t('alarm.batteryBody'),
       };
     case 'suspended':
-      return watch.suspension?.isRecentreRequested
+      return isSuspensionBreached(watch)
         ? { title: t('alarm.recentreTitle'), figure: null, body: t('alarm.recentreBody') }
         : { title: t('alarm.suspendedTitle'), figure: null, body: t('alarm.suspendedBody') };
   }

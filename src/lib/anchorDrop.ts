@@ -1,9 +1,11 @@
 // An anchor drop is the mark that "Anchor down" sets, with the fall-back that follows it. No alarm rule applies yet.
+import { z } from 'zod';
+
 import { computeDistanceM, type LatLon } from './geo/geodesy';
 import { clampToRange, LIMITS } from './limits';
 import { computeMedian } from './swing/statistics';
 import { DAY_MS, MINUTE_MS } from './time';
-import { FIX_INTERVAL_MS, type Fix } from './watch/fix';
+import { FIX_INTERVAL_MS, fixSchema, type Fix } from './watch/fix';
 import type { WatchRecord } from './watch/types';
 
 export const DROP_REMINDER_DELAY_MS = 10 * MINUTE_MS;
@@ -11,11 +13,9 @@ export const DROP_REMINDER_DELAY_MS = 10 * MINUTE_MS;
 const MAX_DROP_RECORDING_MS = 30 * MINUTE_MS;
 const MAX_DROP_AGE_MS = DAY_MS;
 
-export interface AnchorDrop {
-  readonly dropFix: Fix;
-  /** Starts with `dropFix`. */
-  readonly fixes: readonly Fix[];
-}
+/** `fixes` starts with `dropFix`. */
+export const anchorDropSchema = z.object({ dropFix: fixSchema, fixes: z.array(fixSchema).readonly() });
+export type AnchorDrop = Readonly<z.infer<typeof anchorDropSchema>>;
 
 export function isDropRecording({ dropFix }: AnchorDrop, nowMs: number): boolean {
   return nowMs - dropFix.timeMs < MAX_DROP_RECORDING_MS;
@@ -48,9 +48,9 @@ export function suggestRadiusM(drop: AnchorDrop, currentFix: Fix, boatLengthM: n
 
 /** The log rows of the manoeuvre, all before `startedAtMs`. */
 export function listDropRecords({ dropFix, fixes }: AnchorDrop, startedAtMs: number): WatchRecord[] {
-  const circle = { centre: { lat: dropFix.lat, lon: dropFix.lon }, radiusM: 0 };
+  const position = { lat: dropFix.lat, lon: dropFix.lon };
   return [
-    { type: 'change', kind: 'anchorDropped', timeMs: Math.min(dropFix.timeMs, startedAtMs), circle },
+    { type: 'anchorDrop', timeMs: Math.min(dropFix.timeMs, startedAtMs), position },
     ...fixes.filter((fix) => fix.timeMs < startedAtMs).map((fix) => ({ type: 'trackPoint' as const, fix })),
   ];
 }

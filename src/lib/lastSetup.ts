@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { WatchMode, WatchSetup } from './watch/types';
 
 /** The values that Set Watch opens with. Each mode keeps its own. */
@@ -8,6 +10,14 @@ export interface LastSetup {
   readonly chainM: number | null;
   readonly depthM: number | null;
 }
+
+export const lastSetupSchema = z.object({
+  mode: z.enum(['simple', 'classic']),
+  radiusM: z.number(),
+  bearingDeg: z.number().nullable(),
+  chainM: z.number().nullable(),
+  depthM: z.number().nullable(),
+});
 
 export const DEFAULT_SETUP: LastSetup = { mode: 'simple', radiusM: 50, bearingDeg: null, chainM: null, depthM: null };
 

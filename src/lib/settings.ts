@@ -1,50 +1,45 @@
-import { DEFAULT_ALARM_SOUND_ID, type AlarmSoundId } from './sounds';
-import type { Units } from './units';
+import { z } from 'zod';
+
+import { LIMITS, type Range } from './limits';
+import { ALARM_SOUND_IDS, DEFAULT_ALARM_SOUND_ID } from './sounds';
 import type { WatchSettings } from './watch/types';
 
-export type ThemePreference = 'system' | 'light' | 'dark' | 'contrast';
+const createIntegerSchema = ({ min, max }: Range): z.ZodInt => z.int().min(min).max(max);
+/** Null until the user gives it. */
+const boatMeasureSchema = z.number().nonnegative().nullable().catch(null);
 
-export type ChartLayer = 'chart' | 'satellite';
-
-export interface Settings extends WatchSettings {
-  /** Height of the bow roller above the water. This and the next three are null until the user gives them. */
-  readonly bowHeightM: number | null;
-  readonly draughtM: number | null;
-  readonly chainOnBoardM: number | null;
+/** Each field falls back to its default. */
+export const settingsSchema = z.object({
+  boatLengthM: z.number().positive().catch(10),
+  /** Height of the bow roller above the water. */
+  bowHeightM: boatMeasureSchema,
+  draughtM: boatMeasureSchema,
+  chainOnBoardM: boatMeasureSchema,
   /** The phone's usual distance from the bow. */
-  readonly bowOffsetM: number | null;
-  readonly chartLayer: ChartLayer;
-  readonly areSeamarksShown: boolean;
-  /** Shows the red night theme between sunset and sunrise. */
-  readonly isNightModeFromSunset: boolean;
-  readonly units: Units;
-  readonly soundId: AlarmSoundId;
-  readonly isVolumeOverridden: boolean;
-  readonly theme: ThemePreference;
-  /** Shows the red night theme in place of `theme`. */
-  readonly isNightMode: boolean;
-  readonly isOnboarded: boolean;
-}
+  bowOffsetM: boatMeasureSchema,
+  units: z.enum(['metres', 'feet']).catch('metres'),
 
-export const DEFAULT_SETTINGS: Settings = {
-  boatLengthM: 10,
-  bowHeightM: null,
-  draughtM: null,
-  chainOnBoardM: null,
-  bowOffsetM: null,
-  chartLayer: 'chart',
-  areSeamarksShown: true,
-  isNightModeFromSunset: false,
-  approachPct: 80,
-  consecutiveFixes: 5,
-  isApproachRepeated: false,
-  units: 'metres',
-  soundId: DEFAULT_ALARM_SOUND_ID,
-  isVolumeOverridden: true,
-  theme: 'system',
-  isNightMode: false,
-  isOnboarded: false,
-};
+  approachPct: createIntegerSchema(LIMITS.approachPct).catch(80),
+  consecutiveFixes: createIntegerSchema(LIMITS.consecutiveFixes).catch(5),
+  isApproachRepeated: z.boolean().catch(false),
+  soundId: z.enum(ALARM_SOUND_IDS).catch(DEFAULT_ALARM_SOUND_ID),
+  isVolumeOverridden: z.boolean().catch(true),
+
+  theme: z.enum(['system', 'light', 'dark', 'contrast']).catch('system'),
+  /** Shows the red night theme in place of `theme`. */
+  isNightMode: z.boolean().catch(false),
+  /** Shows the red night theme between sunset and sunrise. */
+  isNightModeFromSunset: z.boolean().catch(false),
+  chartLayer: z.enum(['chart', 'satellite']).catch('chart'),
+  areSeamarksShown: z.boolean().catch(true),
+  isOnboarded: z.boolean().catch(false),
+});
+
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+export type ThemePreference = Settings['theme'];
+export type ChartLayer = Settings['chartLayer'];
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export function selectWatchSettings(settings: Settings): WatchSettings {
   const { boatLengthM, approachPct, consecutiveFixes, isApproachRepeated } = settings;

@@ -47,7 +47,7 @@ export function RootNavigator(): ReactElement {
     return {
       isWatchRunning: watch !== null,
       hasAlarm: alarm !== null && (alarm.sound === 'repeating' || !areModalsDeferred),
-      hasOffer: watch !== null && watch.offer !== null && !areModalsDeferred,
+      hasOffer: watch !== null && watch.swing.offer !== null && !areModalsDeferred,
     };
   });
   const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle' && routeName !== 'EditZones';

@@ -13,8 +13,7 @@ import { useMissingAccess } from '../features/readiness/useReadiness';
 import { StopSheet } from '../features/watch/StopSheet';
 import { WatchChart } from '../features/watch/WatchChart';
 import { useTranslator } from '../i18n/TranslatorContext';
-import { isSilencedTemporarily } from '../lib/watch/rules/acknowledgement';
-import { getDisplayedAlarm } from '../lib/watch/selectors';
+import { getAcknowledgementEffect, getDisplayedAlarm } from '../lib/watch/selectors';
 import { useWatch } from '../store/hooks';
 import { RADII } from '../theme/tokens';
 import { Button, ButtonRow } from '../ui/Button';
@@ -25,7 +24,7 @@ const ignoreBack = (): void => undefined;
 export function AlarmScreen(): ReactElement | null {
   const { t } = useTranslator();
   const alarm = useWatch(getDisplayedAlarm);
-  const isSilenceTemporary = useWatch((watch) => alarm !== null && isSilencedTemporarily(watch, alarm.kind));
+  const isSilenceTemporary = alarm !== null && getAcknowledgementEffect(alarm) === 'silence';
   const colors = useAlarmColors(alarm?.kind);
   const missingAccess = useMissingAccess();
   const [openSheet, setOpenSheet] = useState<'reset' | 'stop' | null>(null);
@@ -41,6 +40,7 @@ export function AlarmScreen(): ReactElement | null {
         footer={
           <>
             <AcknowledgeButton
+              kinds={[alarm.kind]}
               hint={t(isSilenceTemporary ? 'alarm.silenceHint' : 'alarm.dismissHint')}
               colors={colors}
             />

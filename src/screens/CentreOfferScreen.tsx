@@ -13,7 +13,7 @@ export function CentreOfferScreen(): ReactElement | null {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sendCommand = useSendCommand();
-  const offer = useWatch((watch) => watch.offer);
+  const offer = useWatch((watch) => watch.swing.offer);
   const circle = useWatch((watch) => watch.circle);
 
   function answerOffer(isAccepted: boolean): void {

@@ -8,7 +8,7 @@ import { useCircleChange } from '../features/watch/useCircleChange';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { WatchChart } from '../features/watch/WatchChart';
 import { useTranslator } from '../i18n/TranslatorContext';
-import { computeAlarmRadiusM } from '../lib/watch/geometry';
+import { computeAlarmRadiusM } from '../lib/watch/boundary';
 import type { Circle } from '../lib/watch/types';
 import { useWatch } from '../store/hooks';
 import { Button, ButtonRow } from '../ui/Button';

@@ -16,7 +16,7 @@ import { StartSheets } from '../features/setup/StartSheets';
 import { useSetupForm } from '../features/setup/useSetupForm';
 import { useStartFlow } from '../features/setup/useStartFlow';
 import { useTranslator } from '../i18n/TranslatorContext';
-import { computeAlarmRadiusM } from '../lib/watch/geometry';
+import { computeAlarmRadiusM } from '../lib/watch/boundary';
 import { useSettings, useWatchModel } from '../store/hooks';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -25,7 +25,7 @@ export function WatchActiveScreen(): ReactElement {
   const sendCommand = useSendCommand();
   const { requestChange, confirmationSheet } = useCircleChange();
   const isWeighing = useWatch((watch) => watch.pause?.reason === 'weighAnchor');
-  const previousCircle = useWatch((watch) => watch.previousCircle);
+  const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
   const [openSheet, setOpenSheet] = useState<'menu' | 'readiness' | 'stop' | 'finish' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 

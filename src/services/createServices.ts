@@ -2,18 +2,30 @@ import { resolveLocale } from '../i18n/resolveLocale';
 import { createTranslator } from '../i18n/translator';
 import { createDatabase } from '../lib/db/database';
 import { DEFAULT_SETTINGS } from '../lib/settings';
+import { ALARM_KINDS } from '../lib/watch/alarmPolicy';
 import { createStores } from '../store/stores';
 import type { Devices } from './devices';
+import { createDropService, type DropService } from './dropService';
 import { createFaultService } from './faultService';
 import { createForegroundService, type ForegroundService } from './foregroundService';
+import { combineIdleTasks } from './idleTasks';
 import { createLogService, type LogService } from './log/logService';
+import { createWatchOutputs } from './outputs/watchOutputs';
 import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
+import { createPositionService, type PositionService } from './positionService';
 import type { ServiceDependencies } from './serviceDependencies';
 import { createSettingsService } from './settingsService';
+import { createTestAlarmService, type TestAlarmService } from './testAlarmService';
+import { createStartService, type StartService } from './watch/startService';
 import { createWatchService, type WatchService } from './watch/watchService';
+import { createWatchSession } from './watch/watchSession';
 
 export interface Services extends ServiceDependencies {
   readonly watch: WatchService;
+  readonly start: StartService;
+  readonly drop: DropService;
+  readonly position: PositionService;
+  readonly testAlarm: TestAlarmService;
   readonly phoneStatus: PhoneStatusService;
   readonly log: LogService;
   readonly foreground: ForegroundService;
@@ -31,14 +43,21 @@ export function createServices(devices: Devices): Services {
   const settings = createSettingsService({ devices, stores, faults, database }, translator);
   const dependencies = { devices, stores, faults, database, settings };
 
-  const watch = createWatchService(dependencies, settings);
+  const outputs = createWatchOutputs(dependencies);
+  const session = createWatchSession(dependencies, outputs);
+  const position = createPositionService(dependencies);
+  const drop = createDropService(dependencies, session);
+  const testAlarm = createTestAlarmService(session, outputs);
+  const idleTasks = combineIdleTasks([drop.idleTask], session, outputs);
+  const start = createStartService(dependencies, { session, outputs, idleTasks, position, drop });
+  const watch = createWatchService(dependencies, { session, outputs, idleTasks });
   const phoneStatus = createPhoneStatusService(dependencies);
   const log = createLogService(dependencies);
-  const foreground = createForegroundService(dependencies, settings, watch, phoneStatus, log);
+  const foreground = createForegroundService(dependencies, { watch, start, drop, position, phoneStatus, log });
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
   async function runTask(work: () => Promise<void>): Promise<void> {
-    await faults.runAndReportFault('storage', work);
+    await faults.runAndReportFault('internal', work);
   }
   devices.fixSource.setBackgroundListener({
     onFixes: (fixes) => runTask(() => watch.handleBackgroundFixes(fixes)),
@@ -46,10 +65,10 @@ export function createServices(devices: Devices): Services {
   });
   devices.notifier.setAcknowledgeListener(() =>
     runTask(async () => {
-      await watch.sendCommand({ type: 'acknowledge' });
-      await watch.setTestAlarm(false);
+      await watch.sendCommand({ type: 'acknowledge', kinds: ALARM_KINDS });
+      await testAlarm.setTestAlarm(false);
     }),
   );
 
-  return { ...dependencies, watch, phoneStatus, log, foreground };
+  return { ...dependencies, watch, start, drop, position, testAlarm, phoneStatus, log, foreground };
 }

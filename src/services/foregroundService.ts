@@ -1,11 +1,13 @@
 // What runs only while the app has a user interface.
 import type { AlarmSoundId } from '../lib/sounds';
-import { clampFixTime, isWellFormedFix, toUsableFix, type RawFix } from '../lib/watch/fix';
+import type { RawFix } from '../lib/watch/fix';
 import type { Unsubscribe } from './devices';
+import type { DropService } from './dropService';
 import type { LogService } from './log/logService';
 import type { PhoneStatusService } from './phoneStatusService';
+import type { PositionService } from './positionService';
 import type { ServiceDependencies } from './serviceDependencies';
-import type { SettingsService } from './settingsService';
+import type { StartService } from './watch/startService';
 import type { WatchService } from './watch/watchService';
 
 export interface ForegroundService {
@@ -21,15 +23,21 @@ export interface ForegroundService {
   subscribeToPosition(): Unsubscribe;
 }
 
+interface ForegroundParts {
+  readonly watch: WatchService;
+  readonly start: StartService;
+  readonly drop: DropService;
+  readonly position: PositionService;
+  readonly phoneStatus: PhoneStatusService;
+  readonly log: LogService;
+}
+
 export function createForegroundService(
-  { devices, stores, faults: { reportFault, runAndReportFault } }: ServiceDependencies,
-  settings: SettingsService,
-  watch: WatchService,
-  phoneStatus: PhoneStatusService,
-  log: LogService,
+  { devices, stores, settings, faults: { reportFault, runAndReportFault } }: ServiceDependencies,
+  { watch, start, drop, position, phoneStatus, log }: ForegroundParts,
 ): ForegroundService {
   function configureNotifications(): Promise<boolean> {
-    const { t } = stores.settings.getState().translator;
+    const { t } = settings.getTranslator();
     const getChannelName = (soundId: AlarmSoundId): string =>
       t('notification.alarmChannel', { sound: t(`sounds.${soundId}`) });
     return runAndReportFault('notification', () =>
@@ -55,10 +63,8 @@ export function createForegroundService(
   }
 
   function handleFix(rawFix: RawFix): void {
-    if (!isWellFormedFix(rawFix)) return;
-    const fix = toUsableFix(clampFixTime(rawFix, devices.clock.getTimeMs()));
-    stores.device.setState(fix ? { fix, isSignalWeak: false } : { isSignalWeak: true });
-    void runAndReportFault('storage', () => watch.handleForegroundFix(rawFix));
+    const fix = position.handleFix(rawFix);
+    if (fix) void runAndReportFault('internal', () => drop.recordForegroundFix(fix));
   }
 
   return {
@@ -66,10 +72,11 @@ export function createForegroundService(
     async openApp() {
       settings.refreshLocale();
       await watch.resumeWatch();
+      await start.loadLastSetup();
       await configureNotifications();
       // None of these delays the first screen.
       void phoneStatus.refreshStatus();
-      void runAndReportFault('storage', () => watch.loadTrack());
+      void runAndReportFault('internal', () => watch.loadTrack());
       void log.runMaintenance();
     },
     handleTick() {
@@ -85,9 +92,9 @@ export function createForegroundService(
         if (model.translator.language !== previousModel.translator.language) {
           void configureNotifications();
           // This also restarts the location task, which alone changes the text of Android's foreground service.
-          void runAndReportFault('storage', watch.resumeWatch);
+          void runAndReportFault('internal', watch.resumeWatch);
         } else if (model.settings !== previousModel.settings) {
-          void runAndReportFault('storage', watch.applySettings);
+          void runAndReportFault('internal', watch.applySettings);
         }
         // Each sound has its own notification channel, which the user may have silenced.
         if (model.settings.soundId !== previousModel.settings.soundId) void phoneStatus.refreshStatus();

@@ -36,22 +36,22 @@ function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElemen
   const { t } = translator;
   const sendCommand = useSendCommand();
   const isWatchRunning = useWatchModel((model) => model.watch !== null);
-  const alarmTitle = useWatch((watch) => {
-    const alarm = getDisplayedAlarm(watch);
-    return alarm && describeAlarm(alarm.kind, watch, translator).title;
+  const alarm = useWatch((watch) => {
+    const kind = getDisplayedAlarm(watch)?.kind;
+    return kind ? { kind, title: describeAlarm(kind, watch, translator).title } : null;
   });
 
   return (
     <Page
       footer={
         <>
-          {alarmTitle !== null && (
+          {alarm && (
             <>
-              <Banner tone="danger" icon="alert" text={alarmTitle} />
+              <Banner tone="danger" icon="alert" text={alarm.title} />
               <Button
                 label={t('alarm.acknowledge')}
                 variant="destructive"
-                onPress={() => sendCommand({ type: 'acknowledge' })}
+                onPress={() => sendCommand({ type: 'acknowledge', kinds: [alarm.kind] })}
               />
             </>
           )}

@@ -20,6 +20,8 @@ export interface SettingsModel {
 export interface WatchModel {
   /** The running watch. */
   readonly watch: WatchState | null;
+  /** A watch was running and could not be restored. Its watchdog sounds until the user stops it. */
+  readonly isWatchLost: boolean;
   /** Null until the app opens; the background task never loads it. */
   readonly track: DisplayTrack | null;
   readonly drop: AnchorDrop | null;
@@ -29,14 +31,15 @@ export interface WatchModel {
 
 export interface DeviceModel {
   readonly nowMs: number;
-  /** The latest usable fix while no watch runs. A running watch holds its own. */
+  /** The latest usable fix while no watch runs, dated by its delivery. A running watch holds its own. */
   readonly fix: Fix | null;
   readonly isSignalWeak: boolean;
   readonly isOnline: boolean;
   readonly status: PhoneStatus | null;
 }
 
-export type FaultKind = 'storage' | 'sound' | 'notification' | 'location' | 'sensor';
+export type FaultKind =
+  'storage' | 'storageFull' | 'internal' | 'watchRebuilt' | 'sound' | 'notification' | 'location' | 'sensor';
 
 export interface FaultModel {
   /** Failures that the user has not yet dismissed. */
@@ -59,6 +62,7 @@ export function createStores(nowMs: number, translator: Translator): Stores {
     })),
     watch: createStore<WatchModel>(() => ({
       watch: null,
+      isWatchLost: false,
       track: null,
       drop: null,
       lastSetup: DEFAULT_SETUP,

@@ -18,6 +18,8 @@ import { CENTRE, START_TIME_MS } from './watchConstants';
 export const SETUP: WatchSetup = {
   mode: 'simple',
   circle: { centre: CENTRE, radiusM: 40 },
+  centreSource: 'boat',
+  zones: [],
   bearingDeg: null,
   chainM: null,
   depthM: null,
@@ -105,10 +107,10 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
     },
     pressAcknowledge: () => runInProcess(() => devices.notifier.pressAcknowledge()),
     async startWatch(setup = SETUP) {
-      const { foreground, stores, watch } = phone.getServices();
+      const { foreground, position, start } = phone.getServices();
       await foreground.openApp();
-      stores.device.setState({ fix: phone.createFix(0, setup.circle.centre) });
-      const result = await watch.startWatch(setup);
+      position.handleFix(phone.createFix(0, setup.circle.centre));
+      const result = await start.startWatch(setup);
       if (result !== 'started') throw new Error(`startWatch was refused: ${result}`);
     },
   };

@@ -1,12 +1,13 @@
 // The watch engine alone, with a clock and the list of its records.
 import { computeDestination } from '../../src/lib/geo/geodesy';
 import { DEFAULT_SETTINGS, selectWatchSettings } from '../../src/lib/settings';
+import { ALARM_KINDS } from '../../src/lib/watch/alarmPolicy';
 import { reduceWatch } from '../../src/lib/watch/reduceWatch';
 import { getWatchStatus, listPendingAlarms } from '../../src/lib/watch/selectors';
-import { startWatch } from '../../src/lib/watch/startWatch';
+import { createWatch } from '../../src/lib/watch/createWatch';
 import { CENTRE, OUTSIDE_M, START_TIME_MS } from './watchConstants';
 
-export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM = 0, settings = {} } = {}) {
+export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM = 0, settings = {}, setup = {} } = {}) {
   let deviceTimeMs = START_TIME_MS;
   const createFix = (distanceM, overrides = {}) => ({
     ...computeDestination(centre, distanceM, 90),
@@ -15,10 +16,19 @@ export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM 
     speedMps: 0.1,
     ...overrides,
   });
-  const start = startWatch({
+  const start = createWatch({
     id: 'watch',
     logEntryId: 'entry',
-    setup: { mode: 'simple', circle: { centre, radiusM }, bearingDeg: null, chainM: null, depthM: null },
+    setup: {
+      mode: 'simple',
+      circle: { centre, radiusM },
+      centreSource: 'boat',
+      zones: [],
+      bearingDeg: null,
+      chainM: null,
+      depthM: null,
+      ...setup,
+    },
     settings: { ...selectWatchSettings(DEFAULT_SETTINGS), ...settings },
     fix: createFix(startDistanceM),
     nowMs: deviceTimeMs,
@@ -39,6 +49,8 @@ export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM 
       watch.state = state;
       watch.records.push(...records);
     },
+    /** Acknowledges every pending alarm. */
+    acknowledge: () => watch.sendEvent('acknowledge', { kinds: ALARM_KINDS }),
     deliverFixes: (fixes) => watch.sendEvent('fixes', { fixes }),
     /** Delivers `count` fixes, each after 5 s. */
     feedFixes(count, distanceM, overrides = {}) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import type { AlarmKind } from '../../lib/watch/types';
 import { useIsCompact } from '../../theme/CompactContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
@@ -10,12 +11,13 @@ import { useSendCommand } from '../watch/useSendCommand';
 import type { AlarmColors } from './useAlarmColors';
 
 interface Props {
+  readonly kinds: readonly AlarmKind[];
   readonly hint: string;
   readonly colors: AlarmColors;
 }
 
 /** The largest target in the app, in the inverse of the Alarm screen's colours. */
-export function AcknowledgeButton({ hint, colors }: Props): ReactElement {
+export function AcknowledgeButton({ kinds, hint, colors }: Props): ReactElement {
   const { t } = useTranslator();
   const isCompact = useIsCompact();
   const sendCommand = useSendCommand();
@@ -23,7 +25,7 @@ export function AcknowledgeButton({ hint, colors }: Props): ReactElement {
     <Touchable
       aria-label={t('alarm.acknowledge')}
       accessibilityHint={hint}
-      onPress={() => sendCommand({ type: 'acknowledge' })}
+      onPress={() => sendCommand({ type: 'acknowledge', kinds })}
       style={[styles.button, { backgroundColor: colors.foreground, minHeight: isCompact ? 80 : 100 }]}
     >
       <Text variant="headline" color={colors.background} isCentred>

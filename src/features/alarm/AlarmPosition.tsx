@@ -12,7 +12,7 @@ export function AlarmPosition({ color }: { readonly color: string }): ReactEleme
     position: watch.fix,
     label: hasCurrentFix(watch)
       ? undefined
-      : t('gps.stale', { age: formatDuration(watch.nowMs - watch.fixReceivedAtMs) }),
+      : t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) }),
   }));
   return props && <PositionButton {...props} color={color} />;
 }

@@ -1,4 +1,4 @@
-import type { AlarmKind } from '../../lib/watch/types';
+import { ALARM_POLICIES, type AlarmKind } from '../../lib/watch/alarmPolicy';
 import { isDarkTheme } from '../../theme/palettes';
 import { usePalette, useThemeName } from '../../theme/ThemeContext';
 
@@ -12,7 +12,7 @@ export interface AlarmColors {
 export function useAlarmColors(kind: AlarmKind | undefined): AlarmColors {
   const palette = usePalette();
   const isDark = isDarkTheme(useThemeName());
-  return kind === 'drag' || kind === 'creep'
+  return kind && ALARM_POLICIES[kind].isMovement
     ? { background: palette.alarmRed, foreground: palette.onAlarmRed, statusBarStyle: 'light' }
     : { background: palette.alarmAmber, foreground: palette.onAlarmAmber, statusBarStyle: isDark ? 'light' : 'dark' };
 }

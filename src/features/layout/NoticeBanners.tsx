@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { getFaultKey } from '../../i18n/describeFault';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../store/ServicesContext';
-import { useDeviceModel, useFaults } from '../../store/hooks';
+import { useDeviceModel, useFaults, useWatchModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
+import { LostWatchBanner } from './LostWatchBanner';
 
 /** The faults that the user has not dismissed, and the offline notice. */
 export function NoticeBanners(): ReactElement {
@@ -13,10 +15,12 @@ export function NoticeBanners(): ReactElement {
   const palette = usePalette();
   const { faults } = useServices();
   const isOnline = useDeviceModel((model) => model.isOnline);
+  const isWatchRunning = useWatchModel((model) => model.watch !== null);
   return (
     <>
+      <LostWatchBanner />
       {useFaults().map((kind) => (
-        <Banner key={kind} tone="danger" icon="alert" text={t(`fault.${kind}`)}>
+        <Banner key={kind} tone="danger" icon="alert" text={t(getFaultKey(kind, isWatchRunning))}>
           <IconButton
             icon="close"
             label={t('common.close')}

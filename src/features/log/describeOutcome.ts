@@ -8,6 +8,8 @@ const TONES: Readonly<Record<Outcome['kind'], Tone>> = {
   noAlarmsOvernight: 'success',
   noAlarms: 'success',
   drag: 'danger',
+  zone: 'danger',
+  overdue: 'warning',
   creep: 'danger',
   blind: 'warning',
   battery: 'warning',

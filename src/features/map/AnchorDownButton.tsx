@@ -8,13 +8,13 @@ import { useLivePosition } from '../position/useLivePosition';
 
 export function AnchorDownButton(): ReactElement {
   const { t } = useTranslator();
-  const { watch, devices } = useServices();
+  const { drop, devices } = useServices();
   const { freshFix } = useLivePosition();
   const runAction = useRunAction();
 
   function markDrop(): void {
     // The skipper is looking at the bow, so the phone confirms by touch.
-    if (freshFix) runAction(Promise.all([watch.markDrop(freshFix), devices.haptics.vibrateConfirmation()]));
+    if (freshFix) runAction(Promise.all([drop.markDrop(freshFix), devices.haptics.vibrateConfirmation()]));
   }
 
   return <Button label={t('map.anchorDown')} icon="arrow-collapse-down" isDisabled={!freshFix} onPress={markDrop} />;

@@ -7,7 +7,7 @@ import { useRunAction } from '../../ui/useRunAction';
 
 export function ClearDropSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslator();
-  const { watch } = useServices();
+  const { drop } = useServices();
   const runAction = useRunAction();
   return (
     <ConfirmSheet
@@ -15,7 +15,7 @@ export function ClearDropSheet({ onClose }: { readonly onClose: () => void }): R
       body={t('drop.clearBody')}
       confirmLabel={t('drop.clear')}
       isDestructive
-      onConfirm={() => runAction(watch.clearDrop())}
+      onConfirm={() => runAction(drop.clearDrop())}
       onClose={onClose}
     />
   );

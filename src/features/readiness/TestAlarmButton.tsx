@@ -9,18 +9,21 @@ import { useRunAction } from '../../ui/useRunAction';
 /** Sounds the alarm through the real alarm path until it is pressed again or leaves the screen. */
 export function TestAlarmButton(): ReactElement {
   const { t } = useTranslator();
-  const { watch, faults } = useServices();
+  const { testAlarm, faults } = useServices();
   const runAction = useRunAction();
   const isSounding = useWatchModel((model) => model.isTestAlarmSounding);
 
-  useEffect(() => () => void faults.runAndReportFault('sound', () => watch.setTestAlarm(false)), [faults, watch]);
+  useEffect(
+    () => () => void faults.runAndReportFault('sound', () => testAlarm.setTestAlarm(false)),
+    [faults, testAlarm],
+  );
 
   return (
     <Button
       label={t(isSounding ? 'readiness.stopTest' : 'readiness.test')}
       icon={isSounding ? 'stop' : 'volume-high'}
       variant={isSounding ? 'destructive' : 'secondary'}
-      onPress={() => runAction(watch.setTestAlarm(!isSounding))}
+      onPress={() => runAction(testAlarm.setTestAlarm(!isSounding))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeScopeM } from '../../lib/watch/geometry';
+import { computeScopeM } from '../../lib/watch/circle';
 import type { WatchSetup } from '../../lib/watch/types';
 import { useSettings } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';

@@ -6,7 +6,7 @@ import { computeVariationDeg } from '../../lib/geo/compass';
 import { normaliseBearing, type LatLon } from '../../lib/geo/geodesy';
 import { LIMITS } from '../../lib/limits';
 import type { Fix } from '../../lib/watch/fix';
-import { computeClassicCircle } from '../../lib/watch/geometry';
+import { computeClassicCircle } from '../../lib/watch/circle';
 import type { WatchMode, WatchSetup } from '../../lib/watch/types';
 import { useSettings, useWatchModel } from '../../store/hooks';
 import { useNumberInput, type NumberInput } from '../../ui/useNumberInput';
@@ -65,7 +65,15 @@ export function useSetupForm(fix: Fix | null): SetupForm {
     const centre = movedCentre ?? drop?.dropFix ?? fix;
     if (!centre) return null;
     const circle = { centre: { lat: centre.lat, lon: centre.lon }, radiusM };
-    return { mode: 'simple', circle, bearingDeg: null, chainM: null, depthM: null };
+    return {
+      mode: 'simple',
+      circle,
+      centreSource: movedCentre ? 'hand' : 'boat',
+      zones: [],
+      bearingDeg: null,
+      chainM: null,
+      depthM: null,
+    };
   }
 
   function buildClassicSetup(): WatchSetup | null {
@@ -76,7 +84,13 @@ export function useSetupForm(fix: Fix | null): SetupForm {
       chainM: chain.value,
       depthM: depth.value,
     };
-    return { mode: 'classic', circle: computeClassicCircle(fix, input, boatLengthM), ...input };
+    return {
+      mode: 'classic',
+      circle: computeClassicCircle(fix, input, boatLengthM),
+      centreSource: 'classic',
+      zones: [],
+      ...input,
+    };
   }
 
   return {

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countProblems, findMissingAccess, getReadinessChecks } from '../../lib/readiness';
 import type { Fix } from '../../lib/watch/fix';
-import { isOutsideCircle } from '../../lib/watch/geometry';
+import { isOutsideCircle } from '../../lib/watch/boundary';
 import type { WatchSetup } from '../../lib/watch/types';
 import { useServices } from '../../store/ServicesContext';
-import { useSettings } from '../../store/hooks';
+import { useSettings, useWatchModel } from '../../store/hooks';
+import { updateLastSetup } from '../../lib/lastSetup';
 import { useToast } from '../../ui/Toast';
 import { useRunAction } from '../../ui/useRunAction';
 
@@ -24,8 +25,9 @@ export interface StartFlow {
 
 export function useStartFlow(setup: WatchSetup | null, fix: Fix | null): StartFlow {
   const { t } = useTranslator();
-  const { watch, phoneStatus } = useServices();
+  const { start, phoneStatus } = useServices();
   const { isVolumeOverridden } = useSettings();
+  const lastSetup = useWatchModel((model) => model.lastSetup);
   const showToast = useToast();
   const runAction = useRunAction();
   const [blocker, setBlocker] = useState<StartBlocker | null>(null);
@@ -44,7 +46,7 @@ export function useStartFlow(setup: WatchSetup | null, fix: Fix | null): StartFl
     const nextBlocker = await findBlocker(confirmed);
     setBlocker(nextBlocker);
     if (nextBlocker) return;
-    const result = setup ? await watch.startWatch(setup) : 'noFix';
+    const result = setup ? await start.startWatch(setup, updateLastSetup(lastSetup, setup)) : 'noFix';
     if (result === 'noAccess') setBlocker('access');
     if (result === 'noFix') showToast(t('setup.noFix'));
   }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getAlarmRadiusM, getCentreDistanceM } from '../../lib/watch/geometry';
+import { getAlarmRadiusM, getCentreDistanceM } from '../../lib/watch/boundary';
 import { getApproachDistanceM } from '../../lib/watch/rules/approach';
 import { useWatch } from '../../store/hooks';
 import { getToneColors } from '../../theme/palettes';

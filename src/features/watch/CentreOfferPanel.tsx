@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeBearingDeg, computeDistanceM, type LatLon } from '../../lib/geo/geodesy';
-import { isOutsideCircle } from '../../lib/watch/geometry';
+import { isOutsideCircle } from '../../lib/watch/boundary';
 import type { Circle } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';

@@ -20,7 +20,10 @@ export function EstimateLine(): ReactElement | null {
   );
 }
 
-function formatEstimate({ estimate, circle }: WatchState, { t, formatDirection, formatLength }: Translator): string {
+function formatEstimate(
+  { swing: { estimate }, circle }: WatchState,
+  { t, formatDirection, formatLength }: Translator,
+): string {
   if (!estimate) return t('watch.noEstimate');
   const offsetM = computeDistanceM(circle.centre, estimate.position);
   if (offsetM <= MIN_OFFER_OFFSET_M) return t('watch.estimateAgrees');

@@ -10,7 +10,7 @@ const VISIBLE_DURATION_MS = 12_000;
 /** Appears for a moment after each change of the circle. The menu offers the same undo for as long as it is possible. */
 export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactElement | null {
   const { t } = useTranslator();
-  const previousCircle = useWatch((watch) => watch.previousCircle);
+  const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
   const [expiredCircle, setExpiredCircle] = useState(previousCircle);
 
   useEffect(() => {

@@ -22,7 +22,7 @@ export function WatchInstruments(): ReactElement | null {
 function AccuracyTile({ color }: { readonly color: string | undefined }): ReactElement | null {
   const { t, formatDuration, formatLengthValue, lengthUnit } = useTranslator();
   const tile = useWatch((watch) => ({
-    label: t('watch.gps', { age: formatDuration(watch.nowMs - watch.fixReceivedAtMs) }),
+    label: t('watch.gps', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) }),
     value: `±${formatLengthValue(watch.fix.accuracyM)}`,
   }));
   return tile && <StatTile {...tile} unit={lengthUnit} color={color} />;

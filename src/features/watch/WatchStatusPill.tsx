@@ -16,7 +16,7 @@ export function WatchStatusPill(): ReactElement | null {
 
 function formatStatus(watch: WatchState, { t, formatDuration }: Translator): string {
   const tone = getStatusTone(watch);
-  if (tone === 'neutral') return t('gps.stale', { age: formatDuration(watch.nowMs - watch.fixReceivedAtMs) });
+  if (tone === 'neutral') return t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) });
   const status = t(getStatusKey(watch));
   return tone === 'success' ? `${status} · ${formatDuration(watch.nowMs - watch.startedAtMs)}` : status;
 }

@@ -1,4 +1,4 @@
-import { getCentreDistanceM, isBoatOutside } from '../../lib/watch/geometry';
+import { getCentreDistanceM, isBoatOutside } from '../../lib/watch/boundary';
 import { getApproachDistanceM } from '../../lib/watch/rules/approach';
 import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';

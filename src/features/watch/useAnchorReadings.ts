@@ -1,6 +1,6 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeBearingDeg } from '../../lib/geo/geodesy';
-import { getCentreDistanceM } from '../../lib/watch/geometry';
+import { getCentreDistanceM } from '../../lib/watch/boundary';
 import { hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeDistanceM } from '../../lib/geo/geodesy';
-import { isOutsideCircle } from '../../lib/watch/geometry';
+import { isOutsideCircle } from '../../lib/watch/boundary';
 import type { Circle } from '../../lib/watch/types';
 import { useServices } from '../../store/ServicesContext';
 import { BoatOutsideSheet } from '../setup/BoatOutsideSheet';

@@ -1,5 +1,5 @@
 import { useServices } from '../../store/ServicesContext';
-import type { WatchCommand } from '../../services/watch/watchService';
+import type { WatchCommand } from '../../lib/watch/reduceWatch';
 import { useRunAction } from '../../ui/useRunAction';
 
 export function useSendCommand(): (command: WatchCommand) => void {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { computeAlarmRadiusM } from '../../lib/watch/geometry';
+import { computeAlarmRadiusM } from '../../lib/watch/boundary';
 import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch, useWatchModel } from '../../store/hooks';
 import type { ChartScene } from '../chart/chartScene';
@@ -13,7 +13,7 @@ export function useWatchScene(): ChartScene {
     circle: watch.circle,
     startPosition: watch.startPosition,
     boatLengthM: watch.settings.boatLengthM,
-    creep: watch.creep,
+    creep: watch.swing.creep,
     isStale: !hasCurrentFix(watch),
     isAlarming: getWatchStatus(watch) === 'alarm',
   }));

@@ -1,17 +1,21 @@
+import type { z } from 'zod';
+
 import type { SqlExecutor } from './connection';
+import { parseStoredJson } from './parseStoredJson';
 
 /** One typed JSON value in the `AppValue` table. */
 export interface AppValue<Value> {
+  /** Resolves to null if the value is missing or invalid. */
   read(sql: SqlExecutor): Promise<Value | null>;
   write(sql: SqlExecutor, value: Value): Promise<void>;
   remove(sql: SqlExecutor): Promise<void>;
 }
 
-export function defineAppValue<Value>(key: string): AppValue<Value> {
+export function defineAppValue<Value>(key: string, schema: z.ZodType<Value>): AppValue<Value> {
   return {
     async read(sql) {
       const [row] = await sql.query<{ json: string }>('SELECT json FROM AppValue WHERE key = ?', [key]);
-      return row ? (JSON.parse(row.json) as Value) : null;
+      return row ? parseStoredJson(key, schema, row.json) : null;
     },
     write: (sql, value) => sql.run('REPLACE INTO AppValue (key, json) VALUES (?, ?)', [key, JSON.stringify(value)]),
     remove: (sql) => sql.run('DELETE FROM AppValue WHERE key = ?', [key]),

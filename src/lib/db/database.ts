@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SqlConnection, SqlExecutor, SqlValue } from './connection';
 import { MIGRATIONS } from './migrations';
+import { openWithStorageErrors } from './storageError';
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
@@ -26,7 +27,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   function runQueued<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
     return queue.runExclusive(async () => {
-      connection ??= await prepareConnection(await openConnection());
+      connection ??= await prepareConnection(await openWithStorageErrors(openConnection));
       return work(connection);
     });
   }

@@ -61,6 +61,7 @@ export async function readEntryRecord(sql: SqlExecutor, logEntryId: string): Pro
     setup: { mode, boatLengthM, bearingDeg, chainM, depthM },
     alarms: await readAlarms(sql, watchId),
     changes: await readChanges(sql, watchId),
+    drops: await sql.query('SELECT t AS timeMs, lat, lon FROM AnchorDrop WHERE watchId = ? ORDER BY t', [watchId]),
     photos: await readPhotos(sql, logEntryId),
   };
 }

@@ -1,38 +1,26 @@
-import { DEFAULT_SETTINGS, type Settings } from '../settings';
-import type { SqlExecutor } from './connection';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../settings';
+import type { SqlExecutor, SqlValue } from './connection';
 import type { Database } from './database';
 import { insertRow } from './insertRow';
 
-type SettingsRow = { [Key in keyof Settings]: Settings[Key] extends boolean ? number : Settings[Key] } & { id: 1 };
-
+/** An invalid column falls back to its default. */
 export async function readSettings(sql: SqlExecutor): Promise<Settings> {
-  const [row] = await sql.query<SettingsRow>('SELECT * FROM Settings');
-  if (!row) return DEFAULT_SETTINGS;
-  const { id: _id, ...values } = row;
-  return {
-    ...values,
-    isApproachRepeated: Boolean(row.isApproachRepeated),
-    isVolumeOverridden: Boolean(row.isVolumeOverridden),
-    isNightMode: Boolean(row.isNightMode),
-    isOnboarded: Boolean(row.isOnboarded),
-    areSeamarksShown: Boolean(row.areSeamarksShown),
-    isNightModeFromSunset: Boolean(row.isNightModeFromSunset),
-  };
+  const [row = {}] = await sql.query<Record<string, SqlValue>>('SELECT * FROM Settings');
+  // SQLite stores a boolean as 0 or 1.
+  const values = Object.entries(DEFAULT_SETTINGS).map(([name, defaultValue]) => [
+    name,
+    typeof defaultValue === 'boolean' && typeof row[name] === 'number' ? row[name] !== 0 : row[name],
+  ]);
+  return settingsSchema.parse(Object.fromEntries(values));
 }
 
 export function writeSettings(database: Database, settings: Settings): Promise<void> {
-  const row: SettingsRow = {
-    ...settings,
-    id: 1,
-    isApproachRepeated: Number(settings.isApproachRepeated),
-    isVolumeOverridden: Number(settings.isVolumeOverridden),
-    isNightMode: Number(settings.isNightMode),
-    isOnboarded: Number(settings.isOnboarded),
-    areSeamarksShown: Number(settings.areSeamarksShown),
-    isNightModeFromSunset: Number(settings.isNightModeFromSunset),
-  };
+  const values = Object.entries(settings).map(([name, value]) => [
+    name,
+    typeof value === 'boolean' ? Number(value) : value,
+  ]);
   return database.runTransaction(async (sql) => {
     await sql.run('DELETE FROM Settings');
-    await insertRow(sql, 'Settings', row);
+    await insertRow(sql, 'Settings', { ...Object.fromEntries(values), id: 1 });
   });
 }

@@ -6,9 +6,7 @@ import type { EntryRecord, LogEntry, LoggedAlarm } from './types';
 
 /** The circle that was armed at `timeMs`. Before the start, it is the first one. */
 export function getCircleAt({ changes, circle }: EntryRecord, timeMs: number): Circle {
-  // The drop is stored as a circle without a radius.
-  const armedChanges = changes.filter((change) => change.kind !== 'anchorDropped');
-  return (armedChanges.filter((change) => change.timeMs <= timeMs).at(-1) ?? armedChanges[0])?.circle ?? circle;
+  return (changes.filter((change) => change.timeMs <= timeMs).at(-1) ?? changes[0])?.circle ?? circle;
 }
 
 /** The end of the watch or, while it runs, its latest record. */

@@ -6,7 +6,7 @@ export type TimelineEvent = { readonly timeMs: number } & (
   | { readonly type: 'drop'; readonly distanceM: number; readonly durationMs: number }
   | {
       readonly type: 'change';
-      readonly kind: Exclude<WatchChangeKind, 'anchorDropped'>;
+      readonly kind: WatchChangeKind;
       readonly previousCircle: Circle;
       readonly circle: Circle;
     }
@@ -14,18 +14,21 @@ export type TimelineEvent = { readonly timeMs: number } & (
   | { readonly type: 'approaches'; readonly count: number; readonly lastTimeMs: number }
 );
 
-type TimelineSource = Pick<LogEntry, 'changes' | 'alarms' | 'startPosition' | 'startedAtMs'>;
+type TimelineSource = Pick<LogEntry, 'changes' | 'drops' | 'alarms' | 'startPosition' | 'startedAtMs'>;
 
-function listChangeEvents({ changes, startPosition, startedAtMs }: TimelineSource): TimelineEvent[] {
+function listChangeEvents({ changes }: TimelineSource): TimelineEvent[] {
   return changes.map(({ kind, timeMs, circle }, index) => {
-    if (kind !== 'anchorDropped') {
-      // The drop that can precede the start is no armed circle.
-      const previousChange = kind === 'started' ? undefined : changes[index - 1];
-      return { type: 'change', kind, timeMs, circle, previousCircle: previousChange?.circle ?? circle };
-    }
-    const distanceM = computeDistanceM(circle.centre, startPosition);
-    return { type: 'drop', timeMs, distanceM, durationMs: startedAtMs - timeMs };
+    return { type: 'change', kind, timeMs, circle, previousCircle: changes[index - 1]?.circle ?? circle };
   });
+}
+
+function listDropEvents({ drops, startPosition, startedAtMs }: TimelineSource): TimelineEvent[] {
+  return drops
+    .filter(({ timeMs }) => timeMs <= startedAtMs)
+    .map((drop) => {
+      const distanceM = computeDistanceM(drop, startPosition);
+      return { type: 'drop', timeMs: drop.timeMs, distanceM, durationMs: startedAtMs - drop.timeMs };
+    });
 }
 
 /** All approach warnings become one event, at the time of the first. */
@@ -42,7 +45,10 @@ export function buildTimeline(entry: TimelineSource): TimelineEvent[] {
   const alarmEvents = entry.alarms
     .filter(({ kind }) => kind !== 'approach' && kind !== 'suspended')
     .map((alarm): TimelineEvent => ({ type: 'alarm', timeMs: alarm.timeMs, alarm }));
-  return [...listApproachEvents(entry.alarms), ...alarmEvents, ...listChangeEvents(entry)].sort(
-    (a, b) => a.timeMs - b.timeMs,
-  );
+  return [
+    ...listDropEvents(entry),
+    ...listApproachEvents(entry.alarms),
+    ...alarmEvents,
+    ...listChangeEvents(entry),
+  ].sort((a, b) => a.timeMs - b.timeMs);
 }

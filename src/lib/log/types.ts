@@ -45,7 +45,7 @@ export interface Photo {
   readonly path: string;
 }
 
-export interface EntrySetup extends Omit<WatchSetup, 'circle'> {
+export interface EntrySetup extends Omit<WatchSetup, 'circle' | 'centreSource' | 'zones'> {
   readonly boatLengthM: number;
 }
 
@@ -54,6 +54,7 @@ export interface EntryRecord extends EntrySummary, EntryText {
   readonly setup: EntrySetup;
   readonly alarms: readonly LoggedAlarm[];
   readonly changes: readonly LoggedChange[];
+  readonly drops: readonly TimedPosition[];
   readonly photos: readonly Photo[];
 }
 

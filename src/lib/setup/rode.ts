@@ -1,5 +1,5 @@
 import { clampToRange, LIMITS } from '../limits';
-import { computeScopeM } from '../watch/geometry';
+import { computeScopeM } from '../watch/circle';
 
 export interface Rode {
   readonly chainM: number;

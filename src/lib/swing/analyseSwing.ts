@@ -1,4 +1,6 @@
 // Locates the anchor and detects creep from the boat's track. docs/swing-and-creep.md explains the method.
+import { z } from 'zod';
+
 import { MINUTE_MS } from '../time';
 import { createTimedFit, detectCentreShift, type TimedFit } from './detectCentreShift';
 import { detectRodeTrend } from './detectRodeTrend';
@@ -23,6 +25,13 @@ export interface SwingHistory {
   /** The valid 60-minute fits. */
   readonly fits: readonly TimedFit[];
 }
+
+export const swingHistorySchema: z.ZodType<SwingHistory> = z.object({
+  startTimeMs: z.number(),
+  points: z.array(z.any()),
+  blocks: z.array(z.any()),
+  fits: z.array(z.any()),
+});
 
 export interface SwingAnalysis {
   readonly history: SwingHistory;

@@ -1,4 +1,6 @@
-import type { LatLon } from '../geo/geodesy';
+import { z } from 'zod';
+
+import { latLonSchema, type LatLon } from '../geo/geodesy';
 
 export const FIX_INTERVAL_MS = 5_000;
 const MAX_ACCURACY_M = 50;
@@ -12,9 +14,12 @@ export interface RawFix extends LatLon {
 }
 
 /** A fix that is accurate enough to be counted, drawn and recorded. */
-export interface Fix extends RawFix {
-  readonly accuracyM: number;
-}
+export const fixSchema = latLonSchema.extend({
+  timeMs: z.number(),
+  accuracyM: z.number().positive(),
+  speedMps: z.number().nullable(),
+});
+export type Fix = Readonly<z.infer<typeof fixSchema>>;
 
 export interface TimedPosition extends LatLon {
   readonly timeMs: number;
@@ -27,12 +32,13 @@ export function isWellFormedFix({ lat, lon, timeMs }: RawFix): boolean {
 /** Returns null if the accuracy is missing, not positive or above `MAX_ACCURACY_M`. A negative speed is unknown. */
 export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMps }: RawFix): Fix | null {
   if (accuracyM === null || !(accuracyM > 0 && accuracyM <= MAX_ACCURACY_M)) return null;
-  return { timeMs, lat, lon, accuracyM, speedMps: speedMps !== null && speedMps >= 0 ? speedMps : null };
-}
-
-/** A future-dated fix counts as current; its own timestamp would make all later fixes look too early. */
-export function clampFixTime(fix: RawFix, nowMs: number): RawFix {
-  return { ...fix, timeMs: Math.min(fix.timeMs, nowMs) };
+  return {
+    timeMs,
+    lat,
+    lon,
+    accuracyM,
+    speedMps: speedMps !== null && speedMps >= 0 && speedMps < Infinity ? speedMps : null,
+  };
 }
 
 export function isFixCurrent(fixTimeMs: number, nowMs: number): boolean {

@@ -13,6 +13,18 @@ export const zoneSchema = z.object({
   name: z.string(),
   /** The ring is open: the first corner is not repeated. */
   corners: z.array(latLonSchema).min(MIN_CORNER_COUNT).readonly(),
+  /** Present if the corners outline a sector of a ring, so that the editor can reshape it. The rules read only `corners`. */
+  sector: z
+    .object({
+      centre: latLonSchema,
+      innerRadiusM: z.number(),
+      outerRadiusM: z.number(),
+      startDeg: z.number(),
+      sweepDeg: z.number(),
+    })
+    .optional(),
 });
+
+export const zonesSchema = z.array(zoneSchema).readonly();
 
 export type Zone = Readonly<z.infer<typeof zoneSchema>>;

@@ -2,10 +2,11 @@
 // leave an orphaned file, but never a row without one.
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
+import { z } from 'zod';
 
 import { defineAppValue } from '../../lib/db/appValues';
 import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';
-import type { LatLon } from '../../lib/geo/geodesy';
+import { latLonSchema, type LatLon } from '../../lib/geo/geodesy';
 import { isFixCurrent } from '../../lib/watch/fix';
 import { hasCurrentFix } from '../../lib/watch/selectors';
 import type { PhotoSource } from '../fileDevices';
@@ -18,7 +19,10 @@ export interface PhotoTarget {
 }
 
 /** The target of the latest pick, because Android can destroy the app while the camera is open. */
-const PICK_TARGET = defineAppValue<PhotoTarget>('photoPickTarget');
+const PICK_TARGET = defineAppValue(
+  'photoPickTarget',
+  z.object({ logEntryId: z.string(), position: latLonSchema.nullable() }),
+);
 
 export interface PhotoLibrary {
   /** Opens the camera or the gallery. Rejects at the first photo that cannot be stored; earlier ones stay. */

@@ -1,36 +1,85 @@
-import { updateWatch } from '../../lib/db/watchRepository';
+import { StorageError } from '../../lib/db/storageError';
+import type { SqlExecutor } from '../../lib/db/connection';
+import { writeWatchState } from '../../lib/db/watchRepository';
+import { writeRecord } from '../../lib/db/writeRecord';
 import type { WatchRecord, WatchState, WatchTransition } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
 
-/** A day of fixes. Beyond it, unsaved track points are thinned to bound memory; other records are all kept. */
-const MAX_UNSAVED_RECORD_COUNT = 17_280;
+/** More than a day of a watch. Beyond it, every second unsaved track point and estimate is dropped. */
+export const MAX_BACKLOG_RECORD_COUNT = 20_000;
+/** On a full disk only COMMIT fails, so each attempt costs all of its statements. */
+const FIRST_BATCH_RECORD_COUNT = 10;
+const BATCH_RECORD_COUNT = 200;
 
-/** Saves the transitions of one watch. Records that fail to save are kept and written with the next transition. */
+/** Saves the transitions of one watch. Records that fail to save wait in a backlog for the next attempt. */
 export interface WatchRecorder {
-  /** Resolves to whether the state is now in the database. Never rejects. */
-  saveTransition(transition: WatchTransition): Promise<boolean>;
+  addTransition(transition: WatchTransition): void;
+  /** Writes the latest state and a bounded part of the backlog. Never rejects. */
+  save(): Promise<void>;
+  /** True if the latest attempt to write the state succeeded. */
+  isStateSaved(): boolean;
+  hasBacklog(): boolean;
+}
+
+function thinBacklog(records: readonly WatchRecord[]): WatchRecord[] {
+  let expendableCount = 0;
+  const keptRecords = records.filter((record) => {
+    const isExpendable = record.type === 'trackPoint' || (record.type === 'estimate' && !record.isOffered);
+    if (isExpendable) expendableCount += 1;
+    return !isExpendable || expendableCount % 2 === 1;
+  });
+  return keptRecords.slice(0, MAX_BACKLOG_RECORD_COUNT);
 }
 
 export function createWatchRecorder(
   { database, faults }: ServiceDependencies,
   initialState: WatchState,
+  isStored: boolean,
 ): WatchRecorder {
-  let savedState = initialState;
-  let unsavedRecords: WatchRecord[] = [];
+  let state = initialState;
+  let savedState = isStored ? initialState : null;
+  let isStateSaved = isStored;
+  let backlog: WatchRecord[] = [];
+
+  /** A record that can never be written is dropped, or it would block every later one. */
+  async function writeOrDropRecord(sql: SqlExecutor, record: WatchRecord): Promise<void> {
+    try {
+      await writeRecord(sql, state.id, record);
+    } catch (error) {
+      if (error instanceof StorageError && !error.isConstraintViolation) throw error;
+      faults.reportFault('internal', new Error(`dropped a ${record.type} record`, { cause: error }));
+    }
+  }
+
+  function writeBatch(recordCount: number): Promise<boolean> {
+    return faults.runAndReportFault('internal', async () => {
+      await database.runTransaction(async (sql) => {
+        for (const record of backlog.slice(0, recordCount)) await writeOrDropRecord(sql, record);
+        if (state !== savedState) await writeWatchState(sql, savedState, state);
+      });
+      savedState = state;
+      backlog = backlog.slice(recordCount);
+    });
+  }
 
   return {
-    async saveTransition({ state, records }) {
-      unsavedRecords.push(...records);
-      const isSaved = await faults.runAndReportFault('storage', () =>
-        database.runTransaction((sql) => updateWatch(sql, savedState, state, unsavedRecords)),
-      );
-      if (isSaved) {
-        savedState = state;
-        unsavedRecords = [];
-      } else if (unsavedRecords.length > MAX_UNSAVED_RECORD_COUNT) {
-        unsavedRecords = unsavedRecords.filter((record, index) => record.type !== 'trackPoint' || index % 2 === 0);
+    isStateSaved: () => isStateSaved,
+    hasBacklog: () => backlog.length > 0 || !isStateSaved,
+    addTransition(transition) {
+      state = transition.state;
+      backlog.push(...transition.records);
+      if (backlog.length > MAX_BACKLOG_RECORD_COUNT) backlog = thinBacklog(backlog);
+    },
+    async save() {
+      const hadFailed = !isStateSaved;
+      isStateSaved = await writeBatch(FIRST_BATCH_RECORD_COUNT);
+      if (!isStateSaved) return;
+      if (hadFailed) faults.dismissFault('storageFull');
+      while (backlog.length > 0) {
+        const isWritten = await writeBatch(BATCH_RECORD_COUNT);
+        // A running watch writes the rest with its next events, so that no alarm waits for it.
+        if (!isWritten || state.endedAtMs === null) return;
       }
-      return isSaved;
     },
   };
 }

@@ -1,76 +1,73 @@
-import { appendToDisplayTrack } from '../../lib/track/displayTrack';
 import { FIX_INTERVAL_MS } from '../../lib/watch/fix';
+import { hasEvaluatedFix } from '../../lib/watch/intake';
 import { reduceWatch, type WatchEvent } from '../../lib/watch/reduceWatch';
-import type { WatchState, WatchTransition } from '../../lib/watch/types';
+import type { WatchState } from '../../lib/watch/types';
+import type { WatchOutputs } from '../outputs/watchOutputs';
 import type { ServiceDependencies } from '../serviceDependencies';
-import type { WatchOutputs } from './watchOutputs';
-import { createWatchRecorder } from './watchRecorder';
+import type { LiveTrack } from './liveTrack';
+import type { WatchStorage } from './watchStorage';
 
 /** Runs one watch in this runtime. The caller serialises the calls. */
 export interface WatchRunner {
   getState(): WatchState;
-  /** Resolves to whether the event held a fix that the engine evaluated. */
+  /** Resolves to whether the event held a fix that the engine evaluated. Rejects only if the engine throws. */
   processEvent(event: WatchEvent): Promise<boolean>;
-  /** True once the end of the watch is in the database. */
-  isFinished(): boolean;
+}
+
+export interface RunnerParts {
+  readonly outputs: WatchOutputs;
+  readonly storage: WatchStorage;
+  readonly liveTrack: LiveTrack;
 }
 
 export function createWatchRunner(
-  dependencies: ServiceDependencies,
-  outputs: WatchOutputs,
-  savedState: WatchState,
+  { devices, stores }: ServiceDependencies,
+  { outputs, storage, liveTrack }: RunnerParts,
+  initialState: WatchState,
 ): WatchRunner {
-  const recorder = createWatchRecorder(dependencies, savedState);
-  let state = savedState;
-  let isSaved = true;
-  let savedAtMs = savedState.nowMs;
+  let state = initialState;
+  let isSaved = !storage.hasBacklog();
+  let saveAttemptTimeMs = initialState.nowMs;
   let evaluatedFixCount = 0;
-
-  function publishTransition({ records }: WatchTransition): void {
-    if (state.endedAtMs !== null) return dependencies.stores.watch.setState({ watch: null, track: null });
-    let { track } = dependencies.stores.watch.getState();
-    for (const record of records) {
-      if (track && record.type === 'trackPoint') track = appendToDisplayTrack(track, record.fix);
-    }
-    dependencies.stores.watch.setState({ watch: state, track });
-  }
 
   return {
     getState: () => state,
-    isFinished: () => state.endedAtMs !== null && isSaved,
     async processEvent(event) {
       const previousState = state;
-      const transition = reduceWatch(previousState, event, dependencies.devices.clock.getTimeMs());
+      const transition = reduceWatch(previousState, event, devices.clock.getTimeMs());
       state = transition.state;
-      const hasEvaluatedFix = state.lastFixTimeMs !== previousState.lastFixTimeMs;
-      if (hasEvaluatedFix) evaluatedFixCount += 1;
+      const isFixEvaluated = hasEvaluatedFix(previousState, state);
+      if (isFixEvaluated) evaluatedFixCount += 1;
+      const isRunning = state.endedAtMs === null;
 
       // Sound comes first, so that a storage failure never suppresses an alarm.
       await outputs.applySound(state);
       await outputs.applyWarnings(previousState, state);
 
-      // The watchdog is brought forward first, so that a kill never leaves a resumed watch with that of its pause.
-      if (previousState.pause && !state.pause && state.endedAtMs === null)
-        await outputs.applyNotifications(state, false);
+      // The watchdog is brought forward first, so that a kill never leaves a re-armed watch with a distant watchdog.
+      if (isRunning && isDisarmed(previousState) && !isDisarmed(state)) await outputs.applyNotifications(state, false);
 
+      storage.addTransition(transition);
       // A new runtime measures a backward clock step from the stored time, so that time must not fall far behind.
-      if (!isSaved || hasStoredChange(previousState, state) || state.nowMs - savedAtMs >= FIX_INTERVAL_MS) {
-        isSaved = await recorder.saveTransition(transition);
-        savedAtMs = state.nowMs;
+      const isTimeStale = state.nowMs - saveAttemptTimeMs >= FIX_INTERVAL_MS;
+      if (hasStoredChange(previousState, state) || isTimeStale || storage.hasBacklog()) {
+        isSaved = await storage.save();
+        saveAttemptTimeMs = state.nowMs;
       }
 
-      if (state.endedAtMs === null) {
-        // With failing writes, runtimes that die before a full outside count would reset `outsideCount` indefinitely.
-        const canDetectDrag = isSaved || evaluatedFixCount >= state.settings.consecutiveFixes;
-        await outputs.applyNotifications(state, hasEvaluatedFix && canDetectDrag);
-      } else if (previousState.endedAtMs === null) {
-        await outputs.releaseOutputs();
-      }
+      // With failing writes, runtimes that die before a full outside count would restart that count indefinitely.
+      const canDetectDrag = isSaved || evaluatedFixCount >= state.settings.consecutiveFixes;
+      if (isRunning) await outputs.applyNotifications(state, isFixEvaluated && canDetectDrag);
 
-      publishTransition(transition);
-      return hasEvaluatedFix;
+      stores.watch.setState({ watch: isRunning ? state : null });
+      liveTrack.applyTransition(transition);
+      return isFixEvaluated;
     },
   };
+}
+
+function isDisarmed({ pause, away }: WatchState): boolean {
+  return pause !== null || away !== null;
 }
 
 /** Every record comes with a change of state. A change of the time alone does not count. */

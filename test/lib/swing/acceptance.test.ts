@@ -22,7 +22,7 @@ describe.each([
   test.each(cases)('acceptance check 5: offers a point 12 m away (radius %d m, noise %d m)', (radiusM, noiseM) => {
     const track = createTrack({ getAngleDeg, getRadiusM: () => radiusM, getAnchor: getOffsetAnchor });
     const { state } = createWatchAfterTrack(addNoise(track, noiseM), 35);
-    expect(Math.round(computeDistanceM(CENTRE, state.offer.position))).toBe(12);
+    expect(Math.round(computeDistanceM(CENTRE, state.swing.offer.position))).toBe(12);
   });
 });
 
@@ -31,7 +31,7 @@ test('acceptance check 5: Keep current leaves the centre unchanged', () => {
     createTrack({ getAngleDeg: createSweep(120, 35), getAnchor: getOffsetAnchor }),
     35,
   );
-  watch.sendEvent('answerOffer', { estimateId: watch.state.offer.id, isAccepted: false });
+  watch.sendEvent('answerOffer', { estimateId: watch.state.swing.offer.id, isAccepted: false });
   expect(watch.state).toMatchObject({ offer: null, circle: { centre: CENTRE } });
 });
 

@@ -4,7 +4,7 @@ import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 function createSilencedWatch() {
   const watch = createDraggingWatch();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   return watch;
 }
 
@@ -32,14 +32,14 @@ test('returns to active when acknowledged and then back inside', () => {
 test('returns to active when back inside and then acknowledged', () => {
   const watch = createDraggingWatch();
   watch.feedFixes(1, INSIDE_M);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   expect(watch.getStatus()).toBe('active');
 });
 
 test('logs one alarm for an episode that sounds several times', () => {
   const watch = createSilencedWatch();
   watch.feedFixesFor(3 * MINUTE_MS, OUTSIDE_M);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(3 * MINUTE_MS, OUTSIDE_M);
   expect(watch.listAlarms('drag')).toHaveLength(1);
 });
@@ -60,14 +60,14 @@ test('sounds a new kind at once during a silence', () => {
 test('silences every kind that was sounding', () => {
   const watch = createDraggingWatch();
   watch.tickAfter(MINUTE_MS);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   expect(watch.listSoundingKinds()).toEqual([]);
 });
 
 test('does not extend a silence at a second acknowledgement', () => {
   const watch = createSilencedWatch();
   watch.feedFixesFor(MINUTE_MS, OUTSIDE_M);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(MINUTE_MS, OUTSIDE_M);
   expect(watch.listSoundingKinds()).toEqual(['drag']);
 });
@@ -75,7 +75,7 @@ test('does not extend a silence at a second acknowledgement', () => {
 test('does not silence a drag by acknowledging the approach warning before it', () => {
   const watch = createTestWatch();
   watch.feedFixes(4, OUTSIDE_M);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixes(1, OUTSIDE_M);
   expect(watch.listSoundingKinds()).toEqual(['drag']);
 });
@@ -83,7 +83,7 @@ test('does not silence a drag by acknowledging the approach warning before it', 
 test('sounds a blind alarm again after 2 minutes without a fix', () => {
   const watch = createTestWatch();
   watch.tickAfter(MINUTE_MS);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.tickAfter(2 * MINUTE_MS);
   expect(watch.listSoundingKinds()).toEqual(['blind']);
 });

@@ -40,7 +40,7 @@ test('leaves the watch active', () => {
 test('does not re-arm above 70% of the radius', () => {
   const watch = createTestWatch();
   watch.feedFixes(3, 33);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixes(3, 28.5);
   watch.feedFixes(40, 39);
   expect(listSounds(watch)).toEqual(['chime']);
@@ -80,7 +80,7 @@ test('repeats like an alarm at every approach when the setting is on', () => {
 test('does not bring an acknowledged repeating warning back after 2 minutes', () => {
   const watch = createTestWatch({ settings: { isApproachRepeated: true } });
   watch.feedFixes(3, 33);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixes(40, 33);
   expect(watch.listSoundingKinds()).toEqual([]);
 });

@@ -41,7 +41,7 @@ test.each([
 ])('acknowledged at 10 percent, %i percent sounds %p', (levelPct, expectedKinds) => {
   const watch = createTestWatch();
   reportLevels(watch, [10]);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(5 * MINUTE_MS, INSIDE_M);
   reportLevels(watch, [levelPct]);
   expect(watch.listSoundingKinds()).toEqual(expectedKinds);
@@ -50,7 +50,7 @@ test.each([
 test('sounds at 10 percent after the chime was acknowledged at 11', () => {
   const watch = createTestWatch();
   reportLevels(watch, [11]);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   reportLevels(watch, [10]);
   expect(watch.listSoundingKinds()).toEqual(['battery']);
 });

@@ -55,13 +55,13 @@ test('logs an unobserved gap with the time of its deadline', () => {
 test('names poor accuracy as the cause', () => {
   const watch = createTestWatch();
   watch.feedFixes(25, INSIDE_M, POOR_ACCURACY);
-  expect(watch.state.blindCause).toBe('poorAccuracy');
+  expect(watch.state.blind.cause).toBe('poorAccuracy');
 });
 
 test.each(['permissionRevoked', 'locationOff'])('is raised at once with the cause %s', (problem) => {
   const watch = createTestWatch();
   watch.sendEvent('locationAccess', { problem });
-  expect([watch.getStatus(), watch.state.blindCause]).toEqual(['blind', problem]);
+  expect([watch.getStatus(), watch.state.blind.cause]).toEqual(['blind', problem]);
 });
 
 test('keeps sounding after access returns, until a fix arrives', () => {

@@ -39,7 +39,7 @@ test('ends a drag alarm at a reset', () => {
 
 test('sounds a drag out of the new circle at once, even within an earlier silence', () => {
   const watch = createDraggingWatch();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.sendEvent('resetCentre');
   watch.feedFixes(5, 2 * OUTSIDE_M);
   expect(watch.listSoundingKinds()).toEqual(['drag']);

@@ -45,7 +45,7 @@ describe.each([HOUR_MS, -HOUR_MS, 20_000, -20_000])('after a clock step of %i ms
 
   test('ends a silence within 2 minutes', () => {
     const watch = createDraggingWatch();
-    watch.sendEvent('acknowledge');
+    watch.acknowledge();
     watch.moveClock(stepMs);
     watch.feedFixesFor(2 * MINUTE_MS, OUTSIDE_M);
     expect(watch.listSoundingKinds()).toEqual(['drag']);

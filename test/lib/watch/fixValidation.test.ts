@@ -62,7 +62,7 @@ test.each(UNUSABLE_ACCURACIES_M)('keeps the outside count across an inside fix w
 test('keeps an unusable fix out of the track and the swing samples', () => {
   const watch = createTestWatch();
   watch.feedFixes(3, INSIDE_M, { accuracyM: 51 });
-  expect([...watch.records, ...watch.state.swingSamples]).toEqual([]);
+  expect([...watch.records, ...watch.state.swing.samples]).toEqual([]);
 });
 
 test('counts a fix with an accuracy of exactly 50 m', () => {

@@ -1,5 +1,6 @@
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
-import { computeClassicCircle, getAlarmMarginM } from '../../../src/lib/watch/geometry';
+import { getAlarmMarginM } from '../../../src/lib/watch/boundary';
+import { computeClassicCircle } from '../../../src/lib/watch/circle';
 import { createTestWatch } from '../../support/testWatch';
 import { CENTRE } from '../../support/watchConstants';
 

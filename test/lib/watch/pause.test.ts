@@ -84,7 +84,7 @@ test('restarts the outside count after a pause', () => {
 
 test('does not carry a silence across a pause', () => {
   const watch = createDraggingWatch();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.sendEvent('pause', { reason: 'pause' });
   watch.sendEvent('resume');
   watch.feedFixes(5, OUTSIDE_M);

@@ -60,7 +60,7 @@ test('leaves the previous state unchanged', () => {
   const watch = createDraggingWatch();
   const previousState = watch.state;
   const previousJson = JSON.stringify(previousState);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(6 * MINUTE_MS, OUTSIDE_M);
   expect(JSON.stringify(previousState)).toBe(previousJson);
 });

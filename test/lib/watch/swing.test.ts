@@ -31,7 +31,7 @@ function createWatchWithOffer() {
   return watch;
 }
 
-const answerOffer = (watch, isAccepted, estimateId = watch.state.offer.id) =>
+const answerOffer = (watch, isAccepted, estimateId = watch.state.swing.offer.id) =>
   watch.sendEvent('answerOffer', { estimateId, isAccepted });
 const getCentreShiftM = (watch) => computeDistanceM(CENTRE, watch.state.circle.centre);
 
@@ -80,7 +80,7 @@ describe('an offer', () => {
   test('is not made for an estimate that is not offerable', () => {
     const watch = createTestWatch();
     estimateAnchor(watch, 12, false);
-    expect(watch.state.offer).toBeNull();
+    expect(watch.state.swing.offer).toBeNull();
   });
 
   test('raises no alarm', () => {
@@ -90,7 +90,7 @@ describe('an offer', () => {
   test('leaves the centre unchanged while it is unanswered', () => {
     const watch = createWatchWithOffer();
     watch.feedFixesFor(20 * MINUTE_MS, INSIDE_M);
-    expect([watch.state.offer === null, getCentreShiftM(watch)]).toEqual([false, 0]);
+    expect([watch.state.swing.offer === null, getCentreShiftM(watch)]).toEqual([false, 0]);
   });
 
   test.each([
@@ -111,7 +111,7 @@ describe('an offer', () => {
 
   test('ignores an answer to an offer that has been replaced', () => {
     const watch = createWatchWithOffer();
-    const replacedId = watch.state.offer.id;
+    const replacedId = watch.state.swing.offer.id;
     estimateAnchor(watch, 25);
     answerOffer(watch, true, replacedId);
     expect(getCentreShiftM(watch)).toBe(0);
@@ -127,7 +127,7 @@ describe('an offer', () => {
   test('is withdrawn when the anchor creeps', () => {
     const watch = createWatchWithOffer();
     runAnalysis(watch, { creep: CREEP });
-    expect(watch.state.offer).toBeNull();
+    expect(watch.state.swing.offer).toBeNull();
   });
 });
 
@@ -142,7 +142,7 @@ describe('a creep alarm', () => {
   test('stays silent after an acknowledgement', () => {
     const watch = createTestWatch();
     runAnalysis(watch, { creep: CREEP });
-    watch.sendEvent('acknowledge');
+    watch.acknowledge();
     watch.feedFixesFor(20 * MINUTE_MS, INSIDE_M);
     expect([watch.getStatus(), watch.listSoundingKinds()]).toEqual(['active', []]);
   });
@@ -150,7 +150,7 @@ describe('a creep alarm', () => {
   test('returns at the next detection', () => {
     const watch = createTestWatch();
     runAnalysis(watch, { creep: CREEP });
-    watch.sendEvent('acknowledge');
+    watch.acknowledge();
     runAnalysis(watch, { creep: CREEP });
     expect(watch.listSoundingKinds()).toEqual(['creep']);
   });

@@ -122,7 +122,7 @@ describe('when a device throws', () => {
   test('audio that failed to stop is stopped at the next fix', async () => {
     const phone = await createAlarmingPhone();
     jest.spyOn(phone.soundPlayer, 'stopLoop').mockRejectedValueOnce(new Error('stopLoop failed'));
-    await sendCommand(phone, 'acknowledge');
+    await phone.pressAcknowledge();
     await phone.feedFixes(1, OUTSIDE_M);
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
@@ -164,22 +164,22 @@ describe('the volume override', () => {
 describe('the test alarm', () => {
   test('uses both paths', async () => {
     const phone = await createTestPhone();
-    await phone.getServices().watch.setTestAlarm(true);
+    await phone.getServices().testAlarm.setTestAlarm(true);
     expect(getOutputs(phone)).toMatchObject({ presentedKinds: ['test'], loopingSoundId: 'siren' });
   });
 
   test('stops at the notification action', async () => {
     const phone = await createTestPhone();
-    await phone.getServices().watch.setTestAlarm(true);
+    await phone.getServices().testAlarm.setTestAlarm(true);
     await phone.pressAcknowledge();
     expect(getOutputs(phone)).toMatchObject({ presentedKinds: [], loopingSoundId: null });
   });
 
   test('does not stop a real alarm when it is switched off', async () => {
     const phone = await createWatchingPhone();
-    await phone.getServices().watch.setTestAlarm(true);
+    await phone.getServices().testAlarm.setTestAlarm(true);
     await phone.feedFixes(5, OUTSIDE_M);
-    await phone.getServices().watch.setTestAlarm(false);
+    await phone.getServices().testAlarm.setTestAlarm(false);
     expect([listPresented(phone, 'drag').length, phone.soundPlayer.getLoopingSoundId()]).toEqual([1, 'siren']);
   });
 });

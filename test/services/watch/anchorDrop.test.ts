@@ -8,7 +8,7 @@ async function createPhoneWithDrop(phoneState = {}) {
   const phone = await createTestPhone();
   phone.state.setState(phoneState);
   await reopenApp(phone);
-  await phone.getServices().watch.markDrop(phone.createFix(0));
+  await phone.getServices().drop.markDrop(phone.createFix(0));
   return phone;
 }
 
@@ -40,7 +40,7 @@ test('keeps recording after a future-dated fix', async () => {
 test('records the fixes of the open app without background permission', async () => {
   const phone = await createPhoneWithDrop({ access: { ...FULL_ACCESS, background: 'askable' } });
   phone.advanceTime(5000);
-  await phone.getServices().watch.handleForegroundFix(phone.createFix(10));
+  await phone.getServices().drop.recordForegroundFix(phone.createFix(10));
   expect([await countDropFixes(phone), phone.fixSource.isUpdatingInBackground()]).toEqual([2, false]);
 });
 
@@ -81,7 +81,7 @@ test('reminds within 10 minutes after a backward clock step', async () => {
 
 test('leaves nothing running when the mark is cleared', async () => {
   const phone = await createPhoneWithDrop();
-  await phone.getServices().watch.clearDrop();
+  await phone.getServices().drop.clearDrop();
   await reopenApp(phone);
   expect([getOutputs(phone), phone.getServices().stores.watch.getState().drop]).toEqual([NO_OUTPUTS, null]);
 });

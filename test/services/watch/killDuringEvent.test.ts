@@ -56,8 +56,8 @@ test('a kill during a fix loses no other track point', async () => {
 
 test('a kill during Start never leaves a stored watch without a watchdog', async () => {
   const phones = await listPhonesKilledDuring(createTestPhone, (phone, { stores, watch }) => {
-    stores.device.setState({ fix: phone.createFix(0) });
-    return watch.startWatch(SETUP);
+    position.handleFix(phone.createFix(0));
+    return start.startWatch(SETUP);
   });
   const scheduledKinds = phones.filter(getStoredStatus).map((phone) => getOutputs(phone).scheduledKinds);
   expect(new Set(scheduledKinds.map(String))).toEqual(new Set(['watchdog']));

@@ -8,11 +8,11 @@ import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 async function createPhoneWithFix() {
   const phone = await createTestPhone();
   await reopenApp(phone);
-  phone.getServices().stores.device.setState({ fix: phone.createFix(0) });
+  phone.getServices().position.handleFix(phone.createFix(0));
   return phone;
 }
 
-const startWatch = (phone) => phone.getServices().watch.startWatch(SETUP);
+const startWatch = (phone) => phone.getServices().start.startWatch(SETUP);
 
 async function createPhoneWithOrphans() {
   const phone = await createWatchingPhone();

@@ -29,12 +29,22 @@ const CHANGES: Readonly<Record<ChangeEvent['kind'], Appearance & { readonly titl
   paused: { icon: 'pause', tone: 'warning', titleKey: 'timeline.paused' },
   weighingStarted: { icon: 'arrow-up', tone: 'neutral', titleKey: 'status.weighing' },
   suspended: { icon: 'walk', tone: 'warning', titleKey: 'alarm.suspendedTitle' },
+  chainAdded: { icon: 'link-variant', tone: 'primary' },
+  reanchored: { icon: 'anchor', tone: 'primary' },
+  zonesEdited: { icon: 'vector-polygon', tone: 'primary' },
+  boatLengthChanged: { icon: 'sail-boat', tone: 'primary' },
+  reanchoringStarted: { icon: 'arrow-up', tone: 'neutral' },
+  wentAshore: { icon: 'walk', tone: 'warning' },
+  stateRebuilt: { icon: 'restore', tone: 'warning', titleKey: 'fault.watchRebuiltTitle' },
   resumed: { icon: 'play', tone: 'success', titleKey: 'timeline.resumed' },
   ended: { icon: 'flag-checkered', tone: 'neutral', titleKey: 'timeline.ended' },
 };
 
 const ALARM_TONES: Readonly<Record<LoggedAlarm['kind'], Appearance['tone']>> = {
   drag: 'danger',
+  zone: 'danger',
+  overdue: 'warning',
+  rearmed: 'neutral',
   creep: 'danger',
   blind: 'warning',
   battery: 'warning',

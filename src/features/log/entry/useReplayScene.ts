@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { findOutermostPosition, getCircleAt, listMarkedAlarms } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
 import { sliceDisplayTrack } from '../../../lib/track/displayTrack';
-import { computeAlarmRadiusM } from '../../../lib/watch/geometry';
+import { computeAlarmRadiusM } from '../../../lib/watch/boundary';
 import type { ChartScene } from '../../chart/chartScene';
 
 /** The entry as it stood at `timeMs`. */

@@ -1,32 +1,44 @@
-import { clearAlarm, endSilence, setAcknowledged } from '../draft';
-import { listPendingAlarms } from '../selectors';
-import { ALARM_KINDS, type AlarmKind, type WatchDraft, type WatchState } from '../types';
+import { ALARM_KINDS, ALARM_POLICIES } from '../alarmPolicy';
+import { clearAlarm, endSilence, setAcknowledged } from '../alarms';
+import { getAcknowledgementEffect, listPendingAlarms } from '../selectors';
+import type { Alarm, AlarmKind, WatchDraft } from '../types';
 import { acknowledgeBattery } from './battery';
 import { clearResolvedDragAlarm } from './drag';
+import { blockSuspension } from './suspension';
+import { clearResolvedZoneAlarm } from './zone';
 
-const SILENCE_DURATION_MS = 120_000;
+export const SILENCE_DURATION_MS = 120_000;
 
-export function acknowledgeAlarms(draft: WatchDraft): void {
-  for (const { id, kind } of listPendingAlarms(draft)) {
-    draft.records.push({ type: 'alarmAcknowledged', alarmId: id, timeMs: draft.nowMs });
-    setAcknowledged(draft, kind, true);
-    applyAcknowledgement(draft, kind);
+/** What a kind's own rule does once its alarm is acknowledged. */
+const RULE_HANDLERS: Readonly<Record<AlarmKind, ((draft: WatchDraft) => void) | null>> = {
+  drag: clearResolvedDragAlarm,
+  zone: clearResolvedZoneAlarm,
+  creep: null,
+  blind: null,
+  battery: acknowledgeBattery,
+  suspended: null,
+  overdue: null,
+  approach: null,
+  rearmed: null,
+};
+
+export function acknowledgeAlarms(draft: WatchDraft, kinds: readonly AlarmKind[]): void {
+  for (const alarm of listPendingAlarms(draft)) {
+    if (kinds.includes(alarm.kind)) acknowledgeAlarm(draft, alarm);
   }
 }
 
-/** For the other kinds an acknowledgement holds: the condition alone does not bring the alarm back. */
-export function isSilencedTemporarily(state: WatchState, kind: AlarmKind): boolean {
-  if (kind === 'suspended') return state.suspension?.isRecentreRequested ?? false;
-  return kind === 'drag' || kind === 'creep' || kind === 'blind';
-}
-
-function applyAcknowledgement(draft: WatchDraft, kind: AlarmKind): void {
-  if (isSilencedTemporarily(draft, kind)) {
+function acknowledgeAlarm(draft: WatchDraft, alarm: Alarm): void {
+  const { id, kind, sound } = alarm;
+  const policy = ALARM_POLICIES[kind];
+  draft.records.push({ type: 'alarmAcknowledged', alarmId: id, timeMs: draft.nowMs });
+  setAcknowledged(draft, kind, true);
+  if (getAcknowledgementEffect(alarm) === 'silence') {
     draft.silencedUntilMs = { ...draft.silencedUntilMs, [kind]: draft.nowMs + SILENCE_DURATION_MS };
   }
-  if (kind === 'drag') clearResolvedDragAlarm(draft);
-  if (kind === 'battery') acknowledgeBattery(draft);
-  if (kind === 'creep' || kind === 'approach') clearAlarm(draft, kind);
+  if (policy.blocksSuspension && sound !== 'none') blockSuspension(draft);
+  RULE_HANDLERS[kind]?.(draft);
+  if (policy.acknowledgementEffect !== 'silence') clearAlarm(draft, kind);
 }
 
 export function expireSilences(draft: WatchDraft, timeMs: number): void {

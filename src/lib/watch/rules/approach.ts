@@ -1,5 +1,8 @@
-import { clearAlarm, raiseAlarm } from '../draft';
-import { getCentreDistanceM } from '../geometry';
+import { z } from 'zod';
+
+import { clearAlarm, raiseAlarm } from '../alarms';
+import { getCentreDistanceM } from '../boundary';
+import { updateGroup } from '../draft';
 import type { WatchDraft, WatchState } from '../types';
 
 const REQUIRED_FIX_COUNT = 3;
@@ -7,14 +10,27 @@ const REARM_HYSTERESIS_PCT = 10;
 /** A normal swing crosses the threshold many times a night, so only a new extreme chimes again. */
 const MIN_CHIME_INCREMENT_M = 3;
 
+export const approachSchema = z.object({
+  isArmed: z.boolean(),
+  fixCount: z.int(),
+  lastChimeDistanceM: z.number().nullable(),
+});
+
+export const INITIAL_APPROACH: WatchState['approach'] = { isArmed: false, fixCount: 0, lastChimeDistanceM: null };
+
 export function getApproachDistanceM({ circle, settings }: WatchState): number {
   return (circle.radiusM * settings.approachPct) / 100;
 }
 
 /** The warning starts disarmed if the boat already lies beyond the threshold. */
 export function restartApproach(draft: WatchDraft): void {
-  draft.isApproachArmed = getCentreDistanceM(draft) <= getApproachDistanceM(draft);
-  draft.approachCount = 0;
+  updateGroup(draft, 'approach', { isArmed: getCentreDistanceM(draft) <= getApproachDistanceM(draft), fixCount: 0 });
+  clearAlarm(draft, 'approach');
+}
+
+/** Earlier warnings belong to the earlier threshold. */
+export function handleApproachThresholdChange(draft: WatchDraft): void {
+  updateGroup(draft, 'approach', { isArmed: true, fixCount: 0, lastChimeDistanceM: null });
   clearAlarm(draft, 'approach');
 }
 
@@ -22,16 +38,17 @@ export function evaluateApproach(draft: WatchDraft): void {
   const distanceM = getCentreDistanceM(draft);
   const thresholdM = getApproachDistanceM(draft);
   if (distanceM < thresholdM - (draft.circle.radiusM * REARM_HYSTERESIS_PCT) / 100) restartApproach(draft);
-  if (!draft.isApproachArmed) return;
+  if (!draft.approach.isArmed) return;
 
-  draft.approachCount = distanceM > thresholdM ? draft.approachCount + 1 : 0;
-  if (draft.approachCount < REQUIRED_FIX_COUNT) return;
+  updateGroup(draft, 'approach', { fixCount: distanceM > thresholdM ? draft.approach.fixCount + 1 : 0 });
+  if (draft.approach.fixCount < REQUIRED_FIX_COUNT) return;
 
-  draft.isApproachArmed = false;
+  updateGroup(draft, 'approach', { isArmed: false });
+  const { lastChimeDistanceM } = draft.approach;
   if (draft.settings.isApproachRepeated) {
     raiseAlarm(draft, 'approach', draft.fix.timeMs);
-  } else if (draft.lastChimeDistanceM === null || distanceM >= draft.lastChimeDistanceM + MIN_CHIME_INCREMENT_M) {
-    draft.lastChimeDistanceM = distanceM;
+  } else if (lastChimeDistanceM === null || distanceM >= lastChimeDistanceM + MIN_CHIME_INCREMENT_M) {
+    updateGroup(draft, 'approach', { lastChimeDistanceM: distanceM });
     raiseAlarm(draft, 'approach', draft.fix.timeMs, 'chime');
   } else {
     raiseAlarm(draft, 'approach', draft.fix.timeMs, 'none');

@@ -1,33 +1,59 @@
-import { clearAlarm, raiseAlarm } from '../draft';
-import type { WatchDraft } from '../types';
+import { z } from 'zod';
 
-const BATTERY_CHIME_LEVEL_PCT = 20;
-export const BATTERY_ALARM_LEVEL_PCT = 10;
+import { chargeTrendSchema, updateChargeTrend, type BatteryReading } from '../../chargeTrend';
+import { MINUTE_MS } from '../../time';
+import { clearAlarm, raiseAlarm } from '../alarms';
+import { updateGroup } from '../draft';
+import { FIX_INTERVAL_MS } from '../fix';
+import type { WatchDraft, WatchState } from '../types';
+
+export const BATTERY_CHIME_LEVEL_PCT = 20;
+const BATTERY_ALARM_LEVEL_PCT = 10;
 const REPEAT_DROP_PCT = 3;
 
-export function evaluateBattery(draft: WatchDraft, levelPct: number, isCharging: boolean): void {
-  draft.batteryLevelPct = levelPct;
-  if (isCharging) {
-    draft.batteryAlarmLevelPct = BATTERY_ALARM_LEVEL_PCT;
-    // A loose cable must not chime at each contact, so the chime re-arms only above its level.
-    if (levelPct > BATTERY_CHIME_LEVEL_PCT) draft.hasBatteryChimed = false;
-    clearAlarm(draft, 'battery');
-    return;
+export const batterySchema = z.object({
+  levelPct: z.number().nullable(),
+  readAtMs: z.number().nullable(),
+  /** Null without a charger. */
+  trend: chargeTrendSchema.nullable(),
+  alarmLevelPct: z.number(),
+  hasChimed: z.boolean(),
+});
+
+export const INITIAL_BATTERY: WatchState['battery'] = {
+  levelPct: null,
+  readAtMs: null,
+  trend: null,
+  alarmLevelPct: BATTERY_ALARM_LEVEL_PCT,
+  hasChimed: false,
+};
+
+/** Once a minute, and more often during a battery alarm, so that connecting a charger ends it promptly. */
+export function isBatteryReadingDue({ battery, alarms, nowMs }: WatchState): boolean {
+  return battery.readAtMs === null || nowMs - battery.readAtMs >= (alarms.battery ? FIX_INTERVAL_MS : MINUTE_MS);
+}
+
+export function evaluateBattery(draft: WatchDraft, reading: BatteryReading): void {
+  const { levelPct } = reading;
+  const trend = updateChargeTrend(draft.battery.trend, reading, draft.nowMs);
+  updateGroup(draft, 'battery', { levelPct, trend, readAtMs: draft.nowMs });
+  // A loose cable must not chime at each contact, so the chime re-arms only above its level.
+  if (trend && levelPct > BATTERY_CHIME_LEVEL_PCT) updateGroup(draft, 'battery', { hasChimed: false });
+  if (trend && !trend.isLosingGround) {
+    updateGroup(draft, 'battery', { alarmLevelPct: BATTERY_ALARM_LEVEL_PCT });
+    return clearAlarm(draft, 'battery');
   }
   if (draft.pause) return;
 
-  if (levelPct <= draft.batteryAlarmLevelPct) {
-    draft.hasBatteryChimed = true;
-    raiseAlarm(draft, 'battery', draft.nowMs);
-  } else if (levelPct <= BATTERY_CHIME_LEVEL_PCT && !draft.hasBatteryChimed) {
-    draft.hasBatteryChimed = true;
-    raiseAlarm(draft, 'battery', draft.nowMs, 'chime');
-  }
+  const isAlarmDue = levelPct <= draft.battery.alarmLevelPct;
+  const isChimeDue = levelPct <= BATTERY_CHIME_LEVEL_PCT && !draft.battery.hasChimed;
+  if (!isAlarmDue && !isChimeDue) return;
+  updateGroup(draft, 'battery', { hasChimed: true });
+  raiseAlarm(draft, 'battery', draft.nowMs, isAlarmDue ? 'repeating' : 'chime');
 }
 
 export function acknowledgeBattery(draft: WatchDraft): void {
-  if (draft.alarms.battery?.sound === 'repeating' && draft.batteryLevelPct !== null) {
-    draft.batteryAlarmLevelPct = draft.batteryLevelPct - REPEAT_DROP_PCT;
-  }
-  clearAlarm(draft, 'battery');
+  const { levelPct } = draft.battery;
+  if (draft.alarms.battery?.sound !== 'repeating' || levelPct === null) return;
+  updateGroup(draft, 'battery', { alarmLevelPct: levelPct - REPEAT_DROP_PCT });
 }

@@ -1,14 +1,13 @@
-import { clearAlarm, raiseAlarm } from '../draft';
-import { isBoatOutside } from '../geometry';
+import { clearAlarm, raiseAlarm } from '../alarms';
 import type { WatchDraft } from '../types';
+import { isBackWithinLimit, isLimitBreached } from './breach';
 
 export function evaluateDrag(draft: WatchDraft): void {
-  draft.outsideCount = isBoatOutside(draft) ? draft.outsideCount + 1 : 0;
-  if (draft.outsideCount >= draft.settings.consecutiveFixes) raiseAlarm(draft, 'drag', draft.fix.timeMs);
+  if (isLimitBreached(draft, 'ring')) raiseAlarm(draft, 'drag', draft.fix.timeMs, 'repeating', { cause: 'outside' });
   clearResolvedDragAlarm(draft);
 }
 
 /** A drag alarm ends only when it is acknowledged and the boat is inside: swinging back proves nothing. */
 export function clearResolvedDragAlarm(draft: WatchDraft): void {
-  if (draft.alarms.drag?.isAcknowledged && draft.outsideCount === 0) clearAlarm(draft, 'drag');
+  if (draft.alarms.drag?.isAcknowledged && isBackWithinLimit(draft, 'ring')) clearAlarm(draft, 'drag');
 }

@@ -1,32 +1,47 @@
+import { z } from 'zod';
+
+import { latLonSchema, type LatLon } from '../../geo/geodesy';
 import { MINUTE_MS } from '../../time';
-import { recordChange } from '../draft';
-import type { PauseReason, WatchDraft } from '../types';
-import { restartApproach } from './approach';
-import { restartBlindDeadlines } from './blind';
+import type { InterruptionKind, PauseReason, WatchDraft } from '../types';
+import { disarmWatch, rearmWatch } from './arming';
+import { restartSwingIfMoved } from './swing';
 
-const MAX_PAUSE_MS = 30 * MINUTE_MS;
+export const MAX_PAUSE_MS = 30 * MINUTE_MS;
 
-export function clearAllAlarms(draft: WatchDraft): void {
-  draft.alarms = {};
-  draft.silencedUntilMs = {};
-  draft.suspension = null;
-  draft.outsideCount = 0;
-}
+export const pauseSchema = z.object({
+  reason: z.enum(['pause', 'weighAnchor', 'reanchor']),
+  untilMs: z.number(),
+  /** Where the boat lay when the pause began. */
+  boatPosition: latLonSchema,
+  /** The mark of "Anchor down" while re-anchoring. */
+  drop: z.object({ position: latLonSchema, timeMs: z.number() }).nullable(),
+});
+
+const CHANGE_KINDS: Readonly<Record<PauseReason, InterruptionKind>> = {
+  pause: 'paused',
+  weighAnchor: 'weighingStarted',
+  reanchor: 'reanchoringStarted',
+};
 
 export function startPause(draft: WatchDraft, reason: PauseReason): void {
   if (draft.pause?.reason === reason) return;
-  draft.pause = { reason, untilMs: draft.nowMs + MAX_PAUSE_MS };
-  clearAllAlarms(draft);
-  recordChange(draft, reason === 'pause' ? 'paused' : 'weighingStarted', draft.nowMs);
+  const boatPosition = draft.pause?.boatPosition ?? { lat: draft.fix.lat, lon: draft.fix.lon };
+  disarmWatch(draft, CHANGE_KINDS[reason]);
+  draft.pause = { reason, untilMs: draft.nowMs + MAX_PAUSE_MS, boatPosition, drop: null };
+}
+
+/** Does nothing unless the user is re-anchoring. A later mark replaces an earlier one. */
+export function markAnchorDrop(draft: WatchDraft, { lat, lon }: LatLon): void {
+  if (draft.pause?.reason !== 'reanchor') return;
+  draft.pause = { ...draft.pause, drop: { position: { lat, lon }, timeMs: draft.nowMs } };
 }
 
 export function endPause(draft: WatchDraft, timeMs: number): void {
-  if (!draft.pause) return;
+  const { pause } = draft;
+  if (!pause) return;
   draft.pause = null;
-  draft.countStartTimeMs = timeMs;
-  restartApproach(draft);
-  restartBlindDeadlines(draft, timeMs);
-  recordChange(draft, 'resumed', timeMs);
+  restartSwingIfMoved(draft, pause.boatPosition);
+  rearmWatch(draft, timeMs);
 }
 
 export function expirePause(draft: WatchDraft, timeMs: number): void {

@@ -12,14 +12,16 @@ import { createWatchdog } from './watchdog';
 export interface WatchOutputs {
   /** Sounds the alarm of `state`, or else the test alarm if it is on. `state` is null when no watch runs. */
   applySound(state: WatchState | null): Promise<void>;
+  /** Takes effect with the next `applySound`. */
+  setTestAlarm(isSounding: boolean): void;
   applyWarnings(previousState: WatchState, state: WatchState): Promise<void>;
   applyNotifications(state: WatchState, shouldPostponeWatchdog: boolean): Promise<void>;
   /** Schedules the watchdog if it may be missing, and otherwise leaves its deadline alone. */
   ensureWatchdog(state: WatchState): Promise<void>;
   /** Removes what would claim that a watch runs, and keeps the location task and the reminder of an anchor drop. */
-  releaseWatchOutputs(): Promise<void>;
+  stopWatchOutputs(): Promise<void>;
   /** Leaves no sound, notification, location task or sensor running. */
-  releaseOutputs(): Promise<void>;
+  stopAllOutputs(): Promise<void>;
 }
 
 export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutputs {
@@ -29,17 +31,25 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
   const status = createStatusNotification(dependencies);
   const watchdog = createWatchdog(dependencies);
 
+  let isTestAlarmSounding = false;
+
+  function setTestAlarm(isSounding: boolean): void {
+    isTestAlarmSounding = isSounding;
+    stores.watch.setState({ isTestAlarmSounding });
+  }
+
   function applySound(state: WatchState | null): Promise<void> {
     const translator = dependencies.settings.getTranslator();
     const alarm = state && selectSoundingAlarm(state, translator);
     // A real alarm ends the test, so that acknowledging it leaves the phone silent.
-    if (alarm && stores.watch.getState().isTestAlarmSounding) stores.watch.setState({ isTestAlarmSounding: false });
-    const testAlarm = stores.watch.getState().isTestAlarmSounding ? createTestAlarm(translator) : null;
+    if (alarm && isTestAlarmSounding) setTestAlarm(false);
+    const testAlarm = isTestAlarmSounding ? createTestAlarm(translator) : null;
     return alarmOutput.applyAlarmOutput(alarm ?? testAlarm, state?.nowMs ?? devices.clock.getTimeMs());
   }
 
   return {
     applySound,
+    setTestAlarm,
     applyWarnings: (previousState, state) => applyWarningOutput(dependencies, previousState, state),
     async applyNotifications(state, shouldPostponeWatchdog) {
       await runAndReportFault('notification', () => watchdog.updateWatchdog(state, shouldPostponeWatchdog));
@@ -48,13 +58,13 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
     async ensureWatchdog(state) {
       await runAndReportFault('notification', () => watchdog.ensureWatchdog(state));
     },
-    async releaseWatchOutputs() {
+    async stopWatchOutputs() {
       await applySound(null);
       await runAndReportFault('notification', () => watchdog.cancelWatchdog());
       await runAndReportFault('notification', () => devices.notifier.cancel(STATUS_NOTIFICATION_ID));
       status.resetStatus();
     },
-    async releaseOutputs() {
+    async stopAllOutputs() {
       await applySound(null);
       await runAndReportFault('location', () => devices.fixSource.stopBackgroundUpdates());
       await runAndReportFault('notification', () => devices.notifier.cancelAll());

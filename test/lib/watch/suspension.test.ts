@@ -19,7 +19,7 @@ function createSuspendedWatch() {
 
 function createWatchAskingToRecentre() {
   const watch = createSuspendedWatch();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(2 * MINUTE_MS, OUTSIDE_M);
   return watch;
 }
@@ -56,7 +56,7 @@ test('does not count a gap in the fixes as time at walking speed', () => {
 
 test.each([false, true])('does not suspend in the alarm state (acknowledged: %p)', (isAcknowledged) => {
   const watch = createDraggingWatch();
-  if (isAcknowledged) watch.sendEvent('acknowledge');
+  if (isAcknowledged) watch.acknowledge();
   feedSteps(watch, 10, 30, OUTSIDE_M, 1.2);
   expect(watch.state.suspension).toBeNull();
 });
@@ -75,7 +75,7 @@ test('sounds while the suspension is unacknowledged', () => {
 
 test('stays silent for the rest of an acknowledged suspension', () => {
   const watch = createSuspendedWatch();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   feedSteps(watch, 60, 20, OUTSIDE_M);
   expect(watch.listSoundingKinds()).toEqual([]);
 });
@@ -103,7 +103,7 @@ test('sounds the request to re-centre when the boat is outside after 2 minutes w
 
 test('sounds the request again 2 minutes after an acknowledgement outside', () => {
   const watch = createWatchAskingToRecentre();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixesFor(2 * MINUTE_MS, OUTSIDE_M);
   expect(watch.listSoundingKinds()).toEqual(['suspended']);
 });
@@ -116,7 +116,7 @@ test('resumes when the request is answered with a reset', () => {
 
 test('resumes when the request is acknowledged and the phone is back inside', () => {
   const watch = createWatchAskingToRecentre();
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   watch.feedFixes(1, INSIDE_M);
   expect(watch.getStatus()).toBe('active');
 });
@@ -124,7 +124,7 @@ test('resumes when the request is acknowledged and the phone is back inside', ()
 test.each([INSIDE_M, OUTSIDE_M])('sounds again after 30 minutes of steps %i m from the centre', (distanceM) => {
   const watch = createTestWatch();
   feedSteps(watch, 1, 20);
-  watch.sendEvent('acknowledge');
+  watch.acknowledge();
   feedSteps(watch, 360, 20, distanceM);
   expect(watch.listSoundingKinds()).toEqual(['suspended']);
 });

@@ -1,7 +1,8 @@
+import { getFaultKey } from '../../i18n/describeFault';
 import { getStatusKey } from '../../i18n/describeWatch';
 import type { Translator } from '../../i18n/translator';
 import { toDeviceTimeMs } from '../../lib/watch/clock';
-import { getAlarmMarginM } from '../../lib/watch/geometry';
+import { getAlarmMarginM } from '../../lib/watch/boundary';
 import { getWatchStatus } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
@@ -16,7 +17,7 @@ export interface StatusNotification {
 
 export function createStatusNotification({
   devices: { notifier },
-  stores,
+  faults,
   settings,
 }: ServiceDependencies): StatusNotification {
   let postedText: string | null = null;
@@ -26,7 +27,8 @@ export function createStatusNotification({
       const translator = settings.getTranslator();
       const title = formatTitle(state, translator);
       const details = [formatTimeLine(state, translator)];
-      if (stores.fault.getState().faults.includes('storage')) details.push(translator.t('fault.storage'));
+      const storageFault = faults.listFaults().find((kind) => kind === 'storage' || kind === 'storageFull');
+      if (storageFault) details.push(translator.t(getFaultKey(storageFault, true)));
       const body = details.join('\n');
 
       if (postedText === title + body) return;
@@ -53,5 +55,5 @@ function formatTimeLine(state: WatchState, { t, formatDate }: Translator): strin
   const formatTime = (watchTimeMs: number): string => formatDate(toDeviceTimeMs(state, watchTimeMs), 'time');
   return state.pause
     ? t('notification.pausedUntil', { time: formatTime(state.pause.untilMs) })
-    : t('notification.positionAt', { time: formatTime(state.fixReceivedAtMs) });
+    : t('notification.positionAt', { time: formatTime(state.intake.receivedAtMs) });
 }

@@ -1,9 +1,6 @@
-import { defineAppValue } from '../../lib/db/appValues';
+import { VOLUME_BEFORE_ALARM } from '../../lib/db/storedValues';
 import { FULL_VOLUME, type VolumeLevels } from '../../lib/readiness';
 import type { ServiceDependencies } from '../serviceDependencies';
-
-/** Stored, because the process that raised the volume may be dead by the time the alarm is acknowledged. */
-const VOLUME_BEFORE_ALARM = defineAppValue<VolumeLevels>('volumeBeforeAlarm');
 
 export interface VolumeOverride {
   raiseVolume(): Promise<void>;

@@ -24,7 +24,7 @@ export async function applyWarningOutput(
 }
 
 function listWarnings(state: WatchState): Alarm[] {
-  return listPendingAlarms(state).filter((alarm) => alarm.sound !== 'repeating');
+  return listPendingAlarms(state).filter((alarm) => alarm.sound === 'chime');
 }
 
 function subtractWarnings(warnings: readonly Alarm[], excluded: readonly Alarm[]): Alarm[] {

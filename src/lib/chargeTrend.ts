@@ -1,0 +1,46 @@
+// Tells a charger that loses ground from one that holds or raises the level.
+import { z } from 'zod';
+
+import { MINUTE_MS } from './time';
+
+/** A reported level flickers by one point. */
+const MIN_LEVEL_CHANGE_PCT = 2;
+const STEADY_DURATION_MS = 30 * MINUTE_MS;
+
+export const chargeTrendSchema = z.object({
+  isLosingGround: z.boolean(),
+  /** The lowest level while the charger loses ground, and otherwise the highest. */
+  extremeLevelPct: z.number(),
+  extremeAtMs: z.number(),
+});
+
+export type ChargeTrend = Readonly<z.infer<typeof chargeTrendSchema>>;
+
+export interface BatteryReading {
+  readonly levelPct: number;
+  readonly isCharging: boolean;
+}
+
+/** Returns null without a charger. */
+export function updateChargeTrend(
+  trend: ChargeTrend | null,
+  reading: BatteryReading,
+  nowMs: number,
+): ChargeTrend | null {
+  if (!reading.isCharging) return null;
+  const createTrend = (isLosingGround: boolean): ChargeTrend => ({
+    isLosingGround,
+    extremeLevelPct: reading.levelPct,
+    extremeAtMs: nowMs,
+  });
+  if (!trend) return createTrend(false);
+
+  const changePct = reading.levelPct - trend.extremeLevelPct;
+  if (!trend.isLosingGround) {
+    if (changePct <= -MIN_LEVEL_CHANGE_PCT) return createTrend(true);
+    return changePct > 0 ? createTrend(false) : trend;
+  }
+  if (changePct < 0) return createTrend(true);
+  const isSteady = nowMs - trend.extremeAtMs >= STEADY_DURATION_MS;
+  return changePct >= MIN_LEVEL_CHANGE_PCT || isSteady ? createTrend(false) : trend;
+}

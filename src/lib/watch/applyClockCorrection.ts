@@ -1,0 +1,58 @@
+import { correctTimeMs } from './clock';
+import { updateGroup } from './draft';
+import { createIntake } from './intake';
+import { INITIAL_CARRYING } from './rules/suspension';
+import { restartSwing } from './rules/swing';
+import type { ClockCorrection, WatchDraft } from './types';
+
+/** Moves every deadline back with the clock. Short-lived observations start again. */
+export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrection): void {
+  const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
+  const { alarms, silencedUntilMs, pause, suspension, away, blind, breaches } = draft;
+
+  draft.records.push({ type: 'clockCorrection', correction });
+  draft.nowMs = correct(draft.nowMs);
+  draft.fix = { ...draft.fix, timeMs: correct(draft.fix.timeMs) };
+  draft.intake = {
+    ...createIntake(correct(draft.intake.lastUsableTimeMs)),
+    receivedAtMs: correct(draft.intake.receivedAtMs),
+  };
+  draft.alarms = Object.fromEntries(
+    Object.values(alarms).map((alarm) => [alarm.kind, { ...alarm, raisedAtMs: correct(alarm.raisedAtMs) }]),
+  );
+  draft.silencedUntilMs = Object.fromEntries(
+    Object.entries(silencedUntilMs).map(([kind, untilMs]) => [kind, correct(untilMs)]),
+  );
+  draft.pause = pause && {
+    ...pause,
+    untilMs: correct(pause.untilMs),
+    drop: pause.drop && { ...pause.drop, timeMs: correct(pause.drop.timeMs) },
+  };
+  draft.suspension = suspension && {
+    ...suspension,
+    startedAtMs: correct(suspension.startedAtMs),
+    lastOutsideAtMs: correct(suspension.lastOutsideAtMs),
+  };
+  draft.away = away && {
+    ...away,
+    startedAtMs: correct(away.startedAtMs),
+    returnByMs: correct(away.returnByMs),
+    fix: { ...away.fix, timeMs: correct(away.fix.timeMs) },
+    fixReceivedAtMs: correct(away.fixReceivedAtMs),
+    insideSinceMs: null,
+  };
+  draft.carrying = INITIAL_CARRYING;
+  updateGroup(draft, 'clock', { gap: null });
+  updateGroup(draft, 'anchoring', { sinceMs: correct(draft.anchoring.sinceMs) });
+  updateGroup(draft, 'battery', { readAtMs: null, trend: null });
+  updateGroup(draft, 'blind', {
+    noFixDeadlineMs: correct(blind.noFixDeadlineMs),
+    unusableDeadlineMs: blind.unusableDeadlineMs && correct(blind.unusableDeadlineMs),
+  });
+  updateGroup(draft, 'breaches', {
+    ring: breaches.ring.map((sample) => ({ ...sample, timeMs: correct(sample.timeMs) })),
+    zone: breaches.zone.map((sample) => ({ ...sample, timeMs: correct(sample.timeMs) })),
+    countStartTimeMs: correct(breaches.countStartTimeMs),
+  });
+  restartSwing(draft);
+}
