@@ -1,7 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Loading } from '../ui/Loading';
+import { useSendCommand } from '../features/watch/useSendCommand';
+import { useWatchScene } from '../features/watch/useWatchScene';
+import { ZoneEditor } from '../features/zones/ZoneEditor';
+import type { Zone } from '../lib/watch/zone';
+import { useWatch } from '../store/hooks';
 
-export function EditZonesScreen(): ReactElement {
-  return <Loading />;
+/** The watch keeps its areas until Apply. The Alarm screen opens above this route, so the draft outlives an alarm. */
+export function EditZonesScreen(): ReactElement | null {
+  const navigation = useNavigation();
+  const sendCommand = useSendCommand();
+  const scene = useWatchScene();
+  const watch = useWatch(({ circle, zones, anchoring, settings }) => ({
+    circle,
+    initialZones: zones,
+    isCentreAnchor: anchoring.centreSource !== 'boat',
+    boatLengthM: settings.boatLengthM,
+  }));
+  if (!watch) return null;
+
+  function applyZones(zones: readonly Zone[]): void {
+    sendCommand({ type: 'editZones', zones });
+    navigation.goBack();
+  }
+
+  return (
+    <ZoneEditor
+      {...watch}
+      scene={scene}
+      boatPosition={scene.boat?.position ?? null}
+      isArmed
+      onApply={applyZones}
+      onCancel={navigation.goBack}
+    />
+  );
 }
