@@ -1,34 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { test, type Preview } from './support/preview';
+import { test } from './support/preview';
 
-/** Returns a function that counts the audio elements that are playing. */
-async function trackAudio({ page }: Preview) {
-  await page.evaluate(() => {
-    const elements = (window.audioElements = new Set());
-    const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function playAndTrack() {
-      elements.add(this);
-      return play.call(this);
-    };
-  });
-  return () =>
-    page.evaluate(() => [...window.audioElements].filter((audio) => !audio.paused && audio.currentTime > 0).length);
-}
-
-async function startWatch(preview: Preview) {
-  await preview.press('Set anchor watch');
-  await preview.press('Start');
-  await preview.waitForText(/^Watching/);
-}
-
-test('a 40 m watch sounds when the anchor drags, is silenced and is stopped', async ({ preview }) => {
-  const countPlayingAudio = await trackAudio(preview);
-  await preview.press('Set anchor watch');
-  for (let count = 0; count < 10; count += 1) await preview.press('Decrease Room to swing');
-  await expect(preview.app.getByLabel('Room to swing 40 m')).toBeVisible();
-  await preview.press('Start');
-  await preview.waitForText(/^Watching/);
+test('a default watch sounds when the anchor drags, is silenced and is stopped', async ({ preview }) => {
+  const countPlayingAudio = await preview.trackAudio();
+  await preview.startWatch();
 
   await preview.selectScenario('Drag');
   await preview.setSpeed(10);
@@ -47,24 +23,19 @@ test('a 40 m watch sounds when the anchor drags, is silenced and is stopped', as
 
 test('the slider sets the radius', async ({ preview }) => {
   await preview.press('Set anchor watch');
-  await preview.app.getByRole('slider', { name: 'Room to swing' }).click();
-  await expect(preview.app.getByLabel(/^Room to swing 15\d m$/)).toBeVisible();
+  await preview.tap(preview.app.getByRole('slider', { name: 'Room to swing' }));
+  await expect(preview.app.getByLabel(/^Room to swing 7\d m$/)).toBeVisible();
 });
 
 test('a reload returns to the running watch', async ({ preview }) => {
-  await startWatch(preview);
+  await preview.startWatch();
   await preview.open();
   await preview.waitForText(/^Watching/);
 });
 
 test('dragging the anchor moves the centre away from the boat', async ({ preview }) => {
   await preview.press('Set anchor watch');
-  const { x, y, width, height } = await preview.app.getByTestId('chart-anchor-handle').boundingBox();
-  const { mouse } = preview.page;
-  await mouse.move(x + width / 2, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width / 2 - 80, y + height / 2, { steps: 8 });
-  await mouse.up();
+  await preview.dragHandle('anchor', -50, 0);
   await preview.press('Start');
   await expect(preview.app.getByLabel(/^To anchor (2|3)\d m$/)).toBeVisible();
 });

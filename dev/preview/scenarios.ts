@@ -1,134 +1,128 @@
+// What the boat and the weather do.
+import { projectToLatLon, RADIANS_PER_DEGREE } from '../../src/lib/geo/geodesy';
+import { clampToRange } from '../../src/lib/limits';
+import { wrapAngle } from '../../src/lib/swing/plane';
 import type { Services } from '../../src/services/createServices';
-import type { WatchModel } from '../../src/store/stores';
+import { DEMO_ANCHOR } from '../chart/demoBay';
 import { addDemoLog } from '../demoLog/addDemoLog';
-import { FULL_ACCESS, type PhoneState } from '../fakes/phoneState';
-import { INITIAL_PLACEMENT, type BoatPlacement, type Motion } from './demoBoat';
-
-export interface Scenario {
-  readonly label: string;
-  readonly description: string;
-  /** Applied to a phone that is otherwise ready. */
-  readonly phone?: Partial<PhoneState>;
-  readonly placement?: BoatPlacement;
-  readonly signal?: 'lost' | 'weak';
-  /** Whether the app's process restarts when the scenario begins. */
-  readonly restartsApp?: boolean;
-  /** `elapsedS` counts from the selection of the scenario. */
-  readonly getMotion?: (elapsedS: number, model: WatchModel) => Motion;
-  readonly getStepCount?: (elapsedS: number) => number;
-  readonly prepareApp?: (services: Services) => Promise<void>;
-}
+import { INITIAL_PLACEMENT, WIND_SPEED_KN, type Motion } from './demoBoat';
+import type { Situation, SituationInput } from './situation';
 
 const WIND_SHIFT_DURATION_S = 40 * 60;
-const WALK_DURATION_S = 90;
+/** At 1 m/s, far enough to leave the default circle. */
+const DRAG_DURATION_S = 140;
+const CALM_TIME_S = 240;
+const HOLDING_DURATION_S = 40 * 60;
 /** Upwind of where the anchor will lie, because it ploughs some metres before it sets. */
 const DROP_RODE_FRACTION = -0.45;
+const SECOND_ANCHOR_POINT = { x: 45, y: -10 };
+const SHORE_DISTANCE_M = 170;
+const ROCKS_DIRECTION_RAD = 135 * RADIANS_PER_DEGREE;
+/** In metres east and north of the anchor. */
+const ROCKS_OUTLINE = [
+  { x: -9, y: 11 },
+  { x: -8, y: 44 },
+  { x: -42, y: 54 },
+  { x: -58, y: 22 },
+  { x: -36, y: 4 },
+];
+
+async function addRocks({ stores, watch }: Services): Promise<void> {
+  if (stores.watch.getState().watch?.zones.length !== 0) return;
+  const corners = ROCKS_OUTLINE.map((point) => projectToLatLon(DEMO_ANCHOR, point));
+  await watch.sendCommand({ type: 'editZones', zones: [{ id: 'demo-rocks', name: 'Rocks', corners }] });
+}
+
+const ANCHORING = {
+  placement: { ...INITIAL_PLACEMENT, rodeFraction: DROP_RODE_FRACTION },
+  getMotion: ({ drop, watch }: SituationInput): Motion => ({ rodeFraction: drop || watch ? 1 : DROP_RODE_FRACTION }),
+};
 
 export const SCENARIOS = {
   holding: { label: 'Holding', description: 'The boat yaws in a steady wind.' },
+  drag: {
+    label: 'Drag',
+    description: `The anchor drags ${DRAG_DURATION_S} m at 2 knots. At 1× the alarm takes about two minutes.`,
+    getMotion: ({ elapsedS }) => ({ anchorStepM: elapsedS < DRAG_DURATION_S ? 1 : 0 }),
+  },
   windShift: {
     label: 'Wind shift',
     description: 'The wind turns 160° in 40 minutes, and the swing reveals the anchor. Try 600×.',
-    getMotion: (elapsedS) => ({ windTurnDeg: elapsedS < WIND_SHIFT_DURATION_S ? 160 / WIND_SHIFT_DURATION_S : 0 }),
+    getMotion: ({ elapsedS }) => ({ windTurnDeg: elapsedS < WIND_SHIFT_DURATION_S ? 160 / WIND_SHIFT_DURATION_S : 0 }),
   },
-  drag: {
-    label: 'Drag',
-    description: 'The anchor drags 80 m at 2 knots. At 1× the alarm takes about a minute and a half.',
-    getMotion: (elapsedS) => ({ anchorStepM: elapsedS < 80 ? 1 : 0 }),
+  windReversal: {
+    label: 'Wind reversal',
+    description: 'The wind drops and returns from the opposite side. The boat passes over its anchor. Try 60×.',
+    getMotion: ({ elapsedS }) => ({
+      windSpeedKn: clampToRange(WIND_SPEED_KN * Math.abs(elapsedS / CALM_TIME_S - 1), { min: 2, max: WIND_SPEED_KN }),
+      windTurnDeg: elapsedS >= CALM_TIME_S - 30 && elapsedS < CALM_TIME_S + 30 ? 3 : 0,
+    }),
+  },
+  wideCircleDrag: {
+    label: 'Drag in a wide circle',
+    description: 'The anchor holds for 40 minutes, then drags 50 m. The alarm sounds inside the circle. Try 600×.',
+    requiresWatch: true,
+    getMotion: ({ elapsedS }) =>
+      elapsedS >= HOLDING_DURATION_S && elapsedS < HOLDING_DURATION_S + 125 ? { anchorStepM: 0.4, yawFraction: 0 } : {},
   },
   creep: {
     label: 'Creep',
     description: 'The anchor creeps 20 m an hour. Try 600×.',
     getMotion: () => ({ anchorStepM: 20 / 3600 }),
   },
-  anchoring: {
-    label: 'Anchoring',
-    description: 'The boat waits for "Anchor down", then falls back.',
-    placement: { ...INITIAL_PLACEMENT, rodeFraction: DROP_RODE_FRACTION },
-    getMotion: (_elapsedS, { drop, watch }) => ({ rodeFraction: drop || watch ? 1 : DROP_RODE_FRACTION }),
+  rocks: {
+    label: 'Rocks',
+    description: 'The wind swings the boat onto rocks to the north-west. A watch without areas gets one. Try 60×.',
+    requiresWatch: true,
+    prepareApp: addRocks,
+    getMotion({ placement }) {
+      const remainingDeg = wrapAngle(ROCKS_DIRECTION_RAD - placement.windDirectionRad) / RADIANS_PER_DEGREE;
+      return { windTurnDeg: clampToRange(remainingDeg, { min: -0.4, max: 0.4 }) };
+    },
+  },
+  anchoring: { ...ANCHORING, label: 'Anchoring', description: 'The boat waits for "Anchor down", then falls back.' },
+  chainHelper: {
+    ...ANCHORING,
+    label: 'Chain helper',
+    description: 'As Anchoring, on a boat with 1.8 m draught and 60 m of chain. Open "How much chain?" and enter 6 m.',
+    prepareApp: ({ settings }) => settings.updateSettings({ bowHeightM: 1, draughtM: 1.8, chainOnBoardM: 60 }),
+  },
+  knownBay: {
+    ...ANCHORING,
+    label: 'Known bay',
+    description: 'As Anchoring, in a bay that the log knows from three earlier stays.',
+    prepareApp: addDemoLog,
   },
   moreChain: {
     label: 'More chain',
-    description: 'The boat falls back by half its scope. Enlarge the radius with it.',
+    description: 'The boat falls back by half its scope. Add 10 m of chain on the Radius screen.',
     getMotion: () => ({ rodeFraction: 1.5 }),
+  },
+  reanchoring: {
+    label: 'Re-anchoring',
+    description: 'After "Re-anchor" the boat motors to a new spot, waits for "Anchor down", then falls back.',
+    getMotion: ({ watch }) =>
+      watch?.pause?.reason === 'reanchor' && !watch.pause.drop
+        ? { anchorTarget: SECOND_ANCHOR_POINT, rodeFraction: DROP_RODE_FRACTION }
+        : {},
+  },
+  ashore: {
+    label: 'Ashore',
+    description: 'After "Going ashore" the phone travels to the beach and stays there.',
+    getMotion: ({ watch }) => ({ carriedDistanceM: watch?.away ? SHORE_DISTANCE_M : 0 }),
+  },
+  comingBack: {
+    label: 'Coming back',
+    description: 'The phone returns to the boat, and the watch starts again two minutes later. Try 10×.',
   },
   weighing: {
     label: 'Weighing',
     description: 'The boat motors up to the anchor once you choose Stop, then "Weigh anchor".',
-    getMotion: (_elapsedS, { watch }) => ({ rodeFraction: watch?.pause?.reason === 'weighAnchor' ? 0 : 1 }),
+    getMotion: ({ watch }) => ({ rodeFraction: watch?.pause?.reason === 'weighAnchor' ? 0 : 1 }),
   },
   demoLog: {
     label: 'Demo log',
     description: 'Adds a season of invented stays to the log. Three of them lie in this bay.',
     prepareApp: addDemoLog,
   },
-  gpsLoss: { label: 'GPS loss', description: 'No fix arrives.', signal: 'lost' },
-  weakGps: { label: 'Weak GPS', description: 'Fixes are accurate to 80 m only.', signal: 'weak' },
-  carriedPhone: {
-    label: 'Carried phone',
-    description: 'Someone walks off with the phone for 90 s and leaves it there.',
-    getMotion: (elapsedS) => ({ carriedDistanceM: 1.2 * Math.min(elapsedS, WALK_DURATION_S) }),
-    getStepCount: (elapsedS) => (elapsedS < WALK_DURATION_S ? 2 : 0),
-  },
-  lowBattery: {
-    label: 'Low battery',
-    description: 'The phone is unplugged at 9%.',
-    phone: { battery: { levelPct: 9, isCharging: false } },
-  },
-  permissionRefused: {
-    label: 'Permission refused',
-    description: 'Location permission is refused.',
-    phone: { access: { ...FULL_ACCESS, foreground: 'blocked', background: 'blocked' } },
-  },
-  foregroundOnly: {
-    label: 'While-in-use only',
-    description: 'Location is allowed only while the app is open.',
-    phone: { access: { ...FULL_ACCESS, background: 'askable' } },
-  },
-  notReady: {
-    label: 'Not ready',
-    description: 'Notifications refused, battery saving on, unplugged and muted.',
-    phone: {
-      notificationPermission: 'blocked',
-      powerSaving: { isOptimised: true, isLowPowerMode: false },
-      battery: { levelPct: 54, isCharging: false },
-      isMuted: true,
-    },
-  },
-  offline: { label: 'Offline', description: 'The phone has no network.', phone: { isOnline: false } },
-  uncalibratedCompass: {
-    label: 'Uncalibrated compass',
-    description: 'For "Point the phone at the anchor" in Classic mode.',
-    phone: { heading: { trueDeg: 290, magneticDeg: 285, isCalibrated: false } },
-  },
-  noCompass: { label: 'No compass', description: 'The phone has no magnetometer.', phone: { heading: null } },
-  cameraRefused: {
-    label: 'Camera refused',
-    description: 'For "Add photo" in a log entry.',
-    phone: { promptAnswer: 'blocked' },
-  },
-  fullDisk: { label: 'Full disk', description: 'Every write fails.', phone: { storageFault: 'write' } },
-  databaseFailure: {
-    label: 'Database failure',
-    description: 'The database does not open.',
-    phone: { storageFault: 'open' },
-    restartsApp: true,
-  },
-  screenCrash: {
-    label: 'Screen crash',
-    description: 'The About screen throws when you open it.',
-    phone: { isAppVersionUnreadable: true },
-  },
-  firstRun: {
-    label: 'First run',
-    description: 'A new user, with no permission granted yet. Stop any watch first.',
-    phone: {
-      access: { ...FULL_ACCESS, foreground: 'askable', background: 'askable' },
-      notificationPermission: 'askable',
-      motionPermission: 'askable',
-    },
-    prepareApp: ({ settings }) => settings.updateSettings({ isOnboarded: false }),
-  },
-} as const satisfies Record<string, Scenario>;
-
-export type ScenarioId = keyof typeof SCENARIOS;
+} as const satisfies Record<string, Situation>;

@@ -13,7 +13,8 @@ export interface Snapshot {
 export async function loadSnapshot(): Promise<Snapshot & { readonly isFirstLaunch: boolean }> {
   const json = await AsyncStorage.getItem(SNAPSHOT_KEY);
   if (json === null) return { timeMs: Date.now(), placement: INITIAL_PLACEMENT, isFirstLaunch: true };
-  return { ...(JSON.parse(json) as Snapshot), isFirstLaunch: false };
+  const { timeMs, placement } = JSON.parse(json) as Snapshot;
+  return { timeMs, placement: { ...INITIAL_PLACEMENT, ...placement }, isFirstLaunch: false };
 }
 
 export function saveSnapshot(snapshot: Snapshot): Promise<void> {

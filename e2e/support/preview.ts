@@ -22,8 +22,23 @@ export class Preview {
     await expect(this.app.getByTestId('chart')).toBeVisible({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
   }
 
+  /** Selects a scenario with no condition, or one condition on a boat that holds. */
   async selectScenario(label: string) {
-    await this.panel.getByRole('radio', { name: label, exact: true }).click();
+    const activeConditions = this.panel.getByRole('checkbox', { checked: true });
+    while ((await activeConditions.count()) > 0) await this.pressPanelChip(activeConditions.first());
+    const scenario = this.panel.getByRole('radio', { name: label, exact: true });
+    if ((await scenario.count()) > 0) return this.pressPanelChip(scenario);
+    await this.selectScenario('Holding');
+    await this.toggleCondition(label);
+  }
+
+  /** Leaves the scenario and the other conditions as they are. */
+  async toggleCondition(label: string) {
+    await this.pressPanelChip(this.panel.getByRole('checkbox', { name: label, exact: true }));
+  }
+
+  private async pressPanelChip(chip: Locator) {
+    await chip.click();
     await expect(this.panel).toHaveAttribute('aria-busy', 'false', { timeout: 90_000 });
   }
 
@@ -68,6 +83,39 @@ export class Preview {
     // The first tap is not awaited: it resolves only after the app has reacted, which would lengthen the interval.
     await Promise.all([tapPoint(), setTimeout(DOUBLE_TAP_INTERVAL_MS).then(tapPoint)]);
     await this.page.waitForTimeout(TAP_GUARD_DURATION_MS);
+  }
+
+  /** Starts a watch with the defaults, from the Map. */
+  async startWatch() {
+    await this.press('Set anchor watch');
+    await this.press('Start');
+    await this.waitForText(/^Watching/);
+  }
+
+  /** Drags the chart handle `id` by an offset in pixels. */
+  async dragHandle(id: string, offsetX: number, offsetY: number) {
+    const handle = this.app.getByTestId(`chart-${id}-handle`);
+    await handle.hover();
+    const { x, y, width, height } = await handle.boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 8 });
+    await this.page.mouse.up();
+  }
+
+  /** Returns a function that counts the audio elements that are playing. */
+  async trackAudio() {
+    await this.page.evaluate(() => {
+      const elements = (window.audioElements = new Set());
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function playAndTrack() {
+        elements.add(this);
+        return play.call(this);
+      };
+    });
+    return () =>
+      this.page.evaluate(
+        () => [...window.audioElements].filter((audio) => !audio.paused && audio.currentTime > 0).length,
+      );
   }
 
   /** Taps the top of the backdrop. */

@@ -11,15 +11,15 @@ export const PANEL_COLORS = {
 
 interface Props {
   readonly label: string;
-  /** Undefined for a plain action. */
+  readonly role?: 'button' | 'radio' | 'checkbox' | 'switch';
   readonly isSelected?: boolean;
   readonly onPress: () => void;
 }
 
-export function Chip({ label, isSelected, onPress }: Props): ReactElement {
+export function Chip({ label, role = 'button', isSelected, onPress }: Props): ReactElement {
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={role}
       aria-checked={isSelected}
       onPress={onPress}
       style={({ pressed }) => [styles.chip, isSelected && styles.selected, pressed && styles.pressed]}
@@ -31,7 +31,7 @@ export function Chip({ label, isSelected, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: 36,
+    minHeight: 32,
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderRadius: 8,

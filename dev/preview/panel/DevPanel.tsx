@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SCENARIOS, type ScenarioId } from '../scenarios';
+import { CONDITIONS } from '../conditions';
+import { SCENARIOS } from '../scenarios';
 import { CLOCK_SPEEDS, type Simulation } from '../simulation';
 import { Chip, PANEL_COLORS } from './Chip';
 import { COMPACT_PANEL_HEIGHT } from './panelSize';
@@ -14,40 +15,66 @@ interface Props {
 }
 
 export function DevPanel({ simulation, isCompact }: Props): ReactElement {
-  const { scenarioId, speed } = useStore(simulation.store);
+  const { phone, store } = simulation;
+  const { scenario, conditions, speed } = useStore(store);
+  const isLocked = useStore(phone.state, (state) => state.isLocked);
   const [isPreparing, setPreparing] = useState(false);
 
-  function selectScenario(id: ScenarioId): void {
+  function trackPreparation(preparation: Promise<void>): void {
     setPreparing(true);
-    void simulation
-      .selectScenario(id)
-      .catch(console.error)
-      .finally(() => setPreparing(false));
+    void preparation.catch(console.error).finally(() => setPreparing(false));
   }
 
-  const scenarioChips = (Object.keys(SCENARIOS) as ScenarioId[]).map((id) => (
-    <Chip key={id} label={SCENARIOS[id].label} isSelected={id === scenarioId} onPress={() => selectScenario(id)} />
+  const scenarioChips = Object.values(SCENARIOS).map((option) => (
+    <Chip
+      key={option.label}
+      role="radio"
+      label={option.label}
+      isSelected={option === scenario}
+      onPress={() => trackPreparation(simulation.selectScenario(option))}
+    />
   ));
-  const clockChips = [
-    ...CLOCK_SPEEDS.map((value) => (
+  const conditionChips = Object.values(CONDITIONS).map((option) => (
+    <Chip
+      key={option.label}
+      role="checkbox"
+      label={option.label}
+      isSelected={conditions.includes(option)}
+      onPress={() => trackPreparation(simulation.toggleCondition(option))}
+    />
+  ));
+  const clockChips = CLOCK_SPEEDS.map((value) => (
+    <Chip
+      key={value}
+      role="radio"
+      label={`${value}×`}
+      isSelected={value === speed}
+      onPress={() => store.setState({ speed: value })}
+    />
+  ));
+  const phoneChips = (
+    <>
+      <Chip label="Restart app" onPress={simulation.restartApp} />
       <Chip
-        key={value}
-        label={`${value}×`}
-        isSelected={value === speed}
-        onPress={() => simulation.store.setState({ speed: value })}
+        role="switch"
+        label="Phone locked"
+        isSelected={isLocked}
+        onPress={() => phone.state.setState({ isLocked: !isLocked })}
       />
-    )),
-    <Chip key="restart" label="Restart app" onPress={simulation.restartApp} />,
-  ];
+      <Chip label="Notification action" onPress={() => trackPreparation(phone.notifier.pressAcknowledge())} />
+    </>
+  );
 
   if (isCompact) {
     return (
       <View testID="dev-panel" aria-busy={isPreparing} style={styles.compact}>
         <ScrollView horizontal contentContainerStyle={styles.row}>
           {scenarioChips}
+          {conditionChips}
         </ScrollView>
         <ScrollView horizontal contentContainerStyle={styles.row}>
           {clockChips}
+          {phoneChips}
         </ScrollView>
       </View>
     );
@@ -59,12 +86,21 @@ export function DevPanel({ simulation, isCompact }: Props): ReactElement {
       style={styles.column}
       contentContainerStyle={styles.columnContent}
     >
-      <Text style={styles.heading}>Scenario</Text>
-      <View style={[styles.row, styles.wrapped]}>{scenarioChips}</View>
-      <Text style={styles.note}>{SCENARIOS[scenarioId].description}</Text>
       <Text style={styles.heading}>Clock</Text>
       <View style={[styles.row, styles.wrapped]}>{clockChips}</View>
       <Text style={styles.note}>The clock drops to 1× when an alarm sounds or an offer appears.</Text>
+      <Text style={styles.heading}>Scenario</Text>
+      <View style={[styles.row, styles.wrapped]}>{scenarioChips}</View>
+      <Text style={styles.note}>{scenario.description}</Text>
+      <Text style={styles.heading}>Conditions, in any combination</Text>
+      <View style={[styles.row, styles.wrapped]}>{conditionChips}</View>
+      {conditions.map(({ label, description }) => (
+        <Text key={label} style={styles.note}>
+          {description}
+        </Text>
+      ))}
+      <Text style={styles.heading}>Phone</Text>
+      <View style={[styles.row, styles.wrapped]}>{phoneChips}</View>
       <Text style={styles.heading}>Notifications</Text>
       <NotificationTray simulation={simulation} />
     </ScrollView>
@@ -88,8 +124,8 @@ function NotificationTray({ simulation: { phone } }: Pick<Props, 'simulation'>):
 
 const styles = StyleSheet.create({
   compact: { height: COMPACT_PANEL_HEIGHT, gap: 8, padding: 8, backgroundColor: PANEL_COLORS.background },
-  column: { flexGrow: 0, width: 380, maxHeight: 844 },
-  columnContent: { gap: 12 },
+  column: { flexGrow: 0, width: 520, flexShrink: 1, maxHeight: 844 },
+  columnContent: { gap: 8 },
   row: { flexDirection: 'row', gap: 6 },
   wrapped: { flexWrap: 'wrap' },
   heading: { color: PANEL_COLORS.text, fontSize: 15, fontWeight: '700' },
