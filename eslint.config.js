@@ -8,6 +8,10 @@ const UI_AND_SERVICES = {
   message: 'src/lib is plain TypeScript: no React, Expo, service or UI import.',
 };
 
+const MAPBOX = {
+  group: ['**/mapbox/*', '@rnmapbox/*'],
+  message: 'Only an entry point imports features/chart/mapbox, and only that directory imports the Mapbox SDK.',
+};
 const FEATURES = {
   regex: '/(features|navigation|screens|shell|ui)/',
   message: 'A service imports no feature, screen or UI component.',
@@ -78,7 +82,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'], rules: HERMES_RULES },
-  restrictImports(['index.ts', 'src/services/adapters/**'], [DEV_CODE]),
-  { ...restrictImports(['App.tsx', 'src/**'], [DEV_CODE, ADAPTERS]), ignores: ['src/services/adapters/**'] },
-  restrictImports(['src/lib/**'], [DEV_CODE, ADAPTERS, UI_AND_SERVICES]),
+  // A later entry replaces the patterns of an earlier one.
+  restrictImports(['App.tsx', 'src/**'], [DEV_CODE, ADAPTERS, MAPBOX]),
+  restrictImports(['index.ts'], [DEV_CODE]),
+  restrictImports(['src/features/chart/mapbox/**'], [DEV_CODE, ADAPTERS]),
+  restrictImports(['src/services/**'], [DEV_CODE, ADAPTERS, MAPBOX, FEATURES]),
+  restrictImports(['src/services/adapters/**'], [DEV_CODE, MAPBOX, FEATURES]),
+  restrictImports(['src/lib/**'], [DEV_CODE, ADAPTERS, MAPBOX, UI_AND_SERVICES]),
 ]);
