@@ -1,4 +1,5 @@
 // Decides, from what the phone reports, whether an alarm would be raised and heard.
+import { BATTERY_CHIME_LEVEL_PCT } from './watch/rules/battery';
 
 /** `askable`: a request shows the system prompt. `blocked`: only the system settings can grant it. */
 export type PermissionState = 'granted' | 'askable' | 'blocked';
@@ -16,15 +17,9 @@ export interface BatteryStatus {
   readonly isCharging: boolean;
 }
 
-export interface BatteryTrend extends BatteryStatus {
-  /** The level when it last rose, or when the charger was connected. */
-  readonly peakLevelPct: number | null;
-}
-
-export function updateBatteryTrend(previous: BatteryTrend | null, battery: BatteryStatus): BatteryTrend {
-  const isSameCharge = previous?.isCharging && battery.isCharging;
-  const hasRisen = (battery.levelPct ?? 0) > (previous?.levelPct ?? 0);
-  return { ...battery, peakLevelPct: isSameCharge && !hasRisen ? previous.peakLevelPct : battery.levelPct };
+export interface BatteryState extends BatteryStatus {
+  /** The level falls although a charger is connected. */
+  readonly isDraining: boolean;
 }
 
 export interface PowerSaving {
@@ -51,7 +46,7 @@ export interface PhoneStatus {
   readonly isNotificationSoundEnabled: boolean | null;
   readonly motionPermission: PermissionState | 'unavailable' | null;
   readonly powerSaving: PowerSaving | null;
-  readonly battery: BatteryTrend | null;
+  readonly battery: BatteryState | null;
   /** The user's own levels, also while an alarm has raised the volume. */
   readonly volume: VolumeLevels | null;
   readonly isMuted: boolean | null;
@@ -106,9 +101,6 @@ export interface ReadinessCheck {
 }
 
 const MIN_VOLUME_LEVEL = 0.5;
-const LOW_BATTERY_LEVEL_PCT = 20;
-/** A drop of one point can be rounding. */
-const MIN_DRAIN_PCT = 2;
 /** Battery protection lets a connected phone discharge to about this level on purpose. */
 const MIN_PROTECTED_LEVEL_PCT = 75;
 
@@ -142,12 +134,11 @@ function findPowerSavingProblem({ isOptimised, isLowPowerMode }: PowerSaving): R
   return isLowPowerMode ? 'lowPower' : null;
 }
 
-function findChargerProblem({ isCharging, levelPct, peakLevelPct }: BatteryTrend): ReadinessProblem | null {
+function findChargerProblem({ isCharging, levelPct, isDraining }: BatteryState): ReadinessProblem | null {
   if (!isCharging) return 'notCharging';
   if (levelPct === null) return null;
-  const drainPct = (peakLevelPct ?? levelPct) - levelPct;
-  if (drainPct >= MIN_DRAIN_PCT && levelPct < MIN_PROTECTED_LEVEL_PCT) return 'batteryDraining';
-  return levelPct <= LOW_BATTERY_LEVEL_PCT ? 'batteryLow' : null;
+  if (isDraining && levelPct < MIN_PROTECTED_LEVEL_PCT) return 'batteryDraining';
+  return levelPct <= BATTERY_CHIME_LEVEL_PCT ? 'batteryLow' : null;
 }
 
 function findVolumeProblem({ media, alarm }: VolumeLevels, isVolumeOverridden: boolean): ReadinessProblem | null {

@@ -1,7 +1,44 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Loading } from '../ui/Loading';
+import { NightCheckActions } from '../features/nightCheck/NightCheckActions';
+import { NightCheckProgress } from '../features/nightCheck/NightCheckProgress';
+import { NightCheckSteps } from '../features/nightCheck/NightCheckSteps';
+import { NightCheckVerdict } from '../features/nightCheck/NightCheckVerdict';
+import { ReadinessSheet } from '../features/readiness/ReadinessSheet';
+import { ReadinessSummary } from '../features/readiness/ReadinessSummary';
+import { useTranslator } from '../i18n/TranslatorContext';
+import { useServices } from '../store/ServicesContext';
+import { SPACING } from '../theme/tokens';
+import { Screen, ScreenContent, useContentStyle } from '../ui/Screen';
+import { Text } from '../ui/Text';
 
 export function NightCheckScreen(): ReactElement {
-  return <Loading />;
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle();
+  const check = useStore(useServices().stores.nightCheck, (model) => model.check);
+  const [isReadinessOpen, setReadinessOpen] = useState(false);
+
+  return (
+    <Screen title={t('nightCheck.title')} onBack={navigation.goBack}>
+      <ScreenContent>
+        {!check && <Text isSecondary>{t('nightCheck.intro')}</Text>}
+        {check &&
+          (check.phase === 'finished' ? <NightCheckVerdict check={check} /> : <NightCheckProgress check={check} />)}
+        <ReadinessSummary isWatching={false} onPress={() => setReadinessOpen(true)} />
+        <NightCheckSteps check={check} />
+      </ScreenContent>
+      <View style={[contentStyle, styles.footer]}>
+        <NightCheckActions check={check} />
+      </View>
+      {isReadinessOpen && <ReadinessSheet onClose={() => setReadinessOpen(false)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexGrow: 0, gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -10,6 +10,7 @@ import { createFaultService } from './faultService';
 import { createForegroundService, type ForegroundService } from './foregroundService';
 import { combineIdleTasks } from './idleTasks';
 import { createLogService, type LogService } from './log/logService';
+import { createNightCheckService, type NightCheckService } from './nightCheckService';
 import { createWatchOutputs } from './outputs/watchOutputs';
 import { createPhoneStatusService, type PhoneStatusService } from './phoneStatusService';
 import { createPositionService, type PositionService } from './positionService';
@@ -26,6 +27,7 @@ export interface Services extends ServiceDependencies {
   readonly drop: DropService;
   readonly position: PositionService;
   readonly testAlarm: TestAlarmService;
+  readonly nightCheck: NightCheckService;
   readonly phoneStatus: PhoneStatusService;
   readonly log: LogService;
   readonly foreground: ForegroundService;
@@ -48,10 +50,11 @@ export function createServices(devices: Devices): Services {
   const position = createPositionService(dependencies);
   const drop = createDropService(dependencies, session);
   const testAlarm = createTestAlarmService(session, outputs);
-  const idleTasks = combineIdleTasks([drop.idleTask], session, outputs);
+  const nightCheck = createNightCheckService(dependencies, session, drop);
+  const idleTasks = combineIdleTasks([drop.idleTask, nightCheck.idleTask], session, outputs);
   const start = createStartService(dependencies, { session, outputs, idleTasks, position, drop });
   const watch = createWatchService(dependencies, { session, outputs, idleTasks });
-  const phoneStatus = createPhoneStatusService(dependencies);
+  const phoneStatus = createPhoneStatusService(dependencies, watch);
   const log = createLogService(dependencies);
   const foreground = createForegroundService(dependencies, { watch, start, drop, position, phoneStatus, log });
 
@@ -70,5 +73,5 @@ export function createServices(devices: Devices): Services {
     }),
   );
 
-  return { ...dependencies, watch, start, drop, position, testAlarm, phoneStatus, log, foreground };
+  return { ...dependencies, watch, start, drop, position, testAlarm, nightCheck, phoneStatus, log, foreground };
 }

@@ -1,13 +1,20 @@
+import { updateChargeTrend, type ChargeTrend } from '../lib/chargeTrend';
+import { VOLUME_BEFORE_ALARM } from '../lib/db/storedValues';
 import {
   FULL_VOLUME,
-  updateBatteryTrend,
-  type BatteryTrend,
+  type BatteryState,
   type PhoneStatus,
   type ReadinessProblem,
   type RemediableProblem,
+  type VolumeLevels,
 } from '../lib/readiness';
+import { MINUTE_MS } from '../lib/time';
 import type { PermissionState } from './devices';
 import type { ServiceDependencies } from './serviceDependencies';
+import type { WatchService } from './watch/watchService';
+
+/** During a longer gap between readings, the phone may have been unplugged and plugged in again. */
+const MAX_READING_GAP_MS = 5 * MINUTE_MS;
 
 const PROBLEMS_WITHOUT_REMEDY: readonly ReadinessProblem[] = [
   'notCharging',
@@ -25,15 +32,33 @@ export interface PhoneStatusService {
   hasRemedy(problem: ReadinessProblem): problem is ReadinessProblem & RemediableProblem;
 }
 
-export function createPhoneStatusService({ devices, stores, settings }: ServiceDependencies): PhoneStatusService {
-  const { fixSource, notifier, power, stepSource, system, volume } = devices;
-  let batteryTrend: BatteryTrend | null = null;
+export function createPhoneStatusService(
+  { devices, database, stores, settings }: ServiceDependencies,
+  watch: WatchService,
+): PhoneStatusService {
+  const { clock, fixSource, notifier, power, stepSource, system, volume } = devices;
+  let lastCharge: { readonly trend: ChargeTrend | null; readonly readAtMs: number } | null = null;
   let publishedJson: string | null = null;
 
-  async function readBatteryTrend(): Promise<BatteryTrend> {
-    const battery = await power.getBatteryStatus();
-    batteryTrend = updateBatteryTrend(batteryTrend, battery);
-    return batteryTrend;
+  async function readBatteryState(): Promise<BatteryState> {
+    const { levelPct, isCharging } = await power.getBatteryStatus();
+    const nowMs = clock.getTimeMs();
+    const recentTrend = lastCharge && nowMs - lastCharge.readAtMs <= MAX_READING_GAP_MS ? lastCharge.trend : null;
+    // A running watch has also read the battery while the phone was locked.
+    const previousTrend = watch.getState()?.battery.trend ?? recentTrend;
+    const trend = levelPct === null ? null : updateChargeTrend(previousTrend, { levelPct, isCharging }, nowMs);
+    lastCharge = { trend, readAtMs: nowMs };
+    return { levelPct, isCharging, isDraining: trend?.isLosingGround ?? false };
+  }
+
+  async function readUserVolume(): Promise<VolumeLevels> {
+    return (await VOLUME_BEFORE_ALARM.read(database)) ?? volume.getLevels();
+  }
+
+  async function raiseUserVolume(): Promise<void> {
+    await volume.setLevels(FULL_VOLUME);
+    // Otherwise the end of a sounding alarm would restore the low levels.
+    if (await VOLUME_BEFORE_ALARM.read(database)) await VOLUME_BEFORE_ALARM.write(database, FULL_VOLUME);
   }
 
   async function refreshStatus(): Promise<PhoneStatus> {
@@ -44,8 +69,8 @@ export function createPhoneStatusService({ devices, stores, settings }: ServiceD
       isNotificationSoundEnabled: notifier.isSoundEnabled(soundId),
       motionPermission: stepSource.getPermission(),
       powerSaving: power.getPowerSaving(),
-      battery: readBatteryTrend(),
-      volume: volume.getLevels(),
+      battery: readBatteryState(),
+      volume: readUserVolume(),
       isMuted: volume.isMuted(),
     });
     // The status is polled, and an equal one must not render the screens again.
@@ -80,7 +105,7 @@ export function createPhoneStatusService({ devices, stores, settings }: ServiceD
       case 'muted':
         return system.openSettings('sound');
       case 'volumeLow':
-        return volume.setLevels(FULL_VOLUME);
+        return raiseUserVolume();
     }
   }
 

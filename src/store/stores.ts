@@ -5,6 +5,7 @@ import type { LanguagePreference } from '../i18n/languages';
 import type { Translator } from '../i18n/translator';
 import type { AnchorDrop } from '../lib/anchorDrop';
 import { DEFAULT_SETUP, type LastSetup } from '../lib/lastSetup';
+import type { NightCheck } from '../lib/nightCheck/nightCheck';
 import type { PhoneStatus } from '../lib/readiness';
 import { DEFAULT_SETTINGS, type Settings } from '../lib/settings';
 import type { DisplayTrack } from '../lib/track/displayTrack';
@@ -46,11 +47,17 @@ export interface FaultModel {
   readonly faults: readonly FaultKind[];
 }
 
+export interface NightCheckModel {
+  /** The running or the last first-night check. */
+  readonly check: NightCheck | null;
+}
+
 export interface Stores {
   readonly settings: StoreApi<SettingsModel>;
   readonly watch: StoreApi<WatchModel>;
   readonly device: StoreApi<DeviceModel>;
   readonly fault: StoreApi<FaultModel>;
+  readonly nightCheck: StoreApi<NightCheckModel>;
 }
 
 export function createStores(nowMs: number, translator: Translator): Stores {
@@ -70,5 +77,6 @@ export function createStores(nowMs: number, translator: Translator): Stores {
     })),
     device: createStore<DeviceModel>(() => ({ nowMs, fix: null, isSignalWeak: false, isOnline: true, status: null })),
     fault: createStore<FaultModel>(() => ({ faults: [] })),
+    nightCheck: createStore<NightCheckModel>(() => ({ check: null })),
   };
 }

@@ -57,6 +57,34 @@ describe('the readiness sheet', () => {
     expect(screen.getAllByText(ROW_TITLE)[0]).toHaveTextContent('Silent mode');
   });
 
+  test.each([
+    ['Alarm notifications', { isNotificationSoundEnabled: false }],
+    ['Battery saving', { powerSaving: { isOptimised: false, isLowPowerMode: true } }],
+    ['Alarm volume', { volume: { media: 1, alarm: 0.1 } }],
+    ['Alarm volume', { volume: { media: 0.1, alarm: null } }],
+    ['Silent mode', { isMuted: true }],
+  ])('offers a remedy for "%s" with %j', async (title, phoneState) => {
+    await openReadinessSheet(phoneState);
+    await pressControl(`Fix: ${title}`);
+    await pressControl('Done');
+    expect(screen.getByText('Ready for the night')).toBeOnTheScreen();
+  });
+
+  test('ignores the volume that the test alarm has raised', async () => {
+    const phone = await openReadinessSheet({ volume: ZERO_VOLUME });
+    await pressControl('Test alarm');
+    await waitSeconds(phone, 2);
+    expect(screen.getByText('Too low to wake you')).toBeOnTheScreen();
+  });
+
+  test('keeps a volume that was remedied during the test alarm', async () => {
+    const phone = await openReadinessSheet({ volume: ZERO_VOLUME });
+    await pressControl('Test alarm');
+    await pressControl('Fix: Alarm volume');
+    await pressControl('Stop test');
+    expect(phone.state.getState().volume).toMatchObject({ media: 1, alarm: 1 });
+  });
+
   test('labels the way to a system prompt "Continue"', async () => {
     const phone = await openReadinessSheet({ notificationPermission: 'askable' });
     await pressControl('Continue: Alarm notifications');

@@ -105,9 +105,7 @@ export function isWatchdogDue(check: NightCheck, nowMs: number): boolean {
 }
 
 /** Call it only while `isWatchdogDue`. */
-export function recordWatchdogPresence(check: NightCheck, isPresented: boolean, nowMs: number): NightCheck {
-  if (check.hasWatchdogFired) return check;
-  if (isPresented) return { ...check, hasWatchdogFired: true };
+export function recordWatchdogAbsence(check: NightCheck, nowMs: number): NightCheck {
   return { ...check, watchdogDelayMs: nowMs - getWatchdogDueTimeMs(check) };
 }
 
