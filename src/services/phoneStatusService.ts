@@ -44,11 +44,11 @@ export function createPhoneStatusService(
     const { levelPct, isCharging } = await power.getBatteryStatus();
     const nowMs = clock.getTimeMs();
     const recentTrend = lastCharge && nowMs - lastCharge.readAtMs <= MAX_READING_GAP_MS ? lastCharge.trend : null;
-    // A running watch has also read the battery while the phone was locked.
-    const previousTrend = watch.getState()?.battery.trend ?? recentTrend;
-    const trend = levelPct === null ? null : updateChargeTrend(previousTrend, { levelPct, isCharging }, nowMs);
+    const trend = levelPct === null ? null : updateChargeTrend(recentTrend, { levelPct, isCharging }, nowMs);
     lastCharge = { trend, readAtMs: nowMs };
-    return { levelPct, isCharging, isDraining: trend?.isLosingGround ?? false };
+    // A running watch has also read the battery while the phone was locked.
+    const trends = [trend, watch.getState()?.battery.trend];
+    return { levelPct, isCharging, isDraining: trends.some((candidate) => candidate?.isLosingGround) };
   }
 
   async function readUserVolume(): Promise<VolumeLevels> {
