@@ -1,6 +1,8 @@
+import type { SetupPreset } from '../lib/setup/preset';
+
 export type RootStackParamList = {
   Home: undefined;
-  SetWatch: undefined;
+  SetWatch: { preset: SetupPreset | null } | undefined;
   EditCircle: undefined;
   LogList: undefined;
   LogEntry: { logEntryId: string; isEditing?: boolean };

@@ -5,19 +5,26 @@ import { ChartLayout } from '../features/layout/ChartLayout';
 import { ClearDropSheet } from '../features/map/ClearDropSheet';
 import { MapActions } from '../features/map/MapActions';
 import { MapChart } from '../features/map/MapChart';
-import { MapDock } from '../features/map/MapDock';
+import { MapDock, type MapSheetName } from '../features/map/MapDock';
+import { usePreset } from '../features/map/usePreset';
 import { GpsPill } from '../features/position/GpsPill';
-import { useMissingAccess } from '../features/readiness/useReadiness';
+import { BoatSheet } from '../features/settings/BoatSheet';
+import { ChainSheet } from '../features/setup/chain/ChainSheet';
 import { useTranslator } from '../i18n/TranslatorContext';
+import type { SetupPreset } from '../lib/setup/preset';
 import { IconButton } from '../ui/IconButton';
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const [isClearSheetOpen, setClearSheetOpen] = useState(false);
-  // The Map works without background permission; Start asks for it.
-  const missingWatchAccess = useMissingAccess();
-  const missingAccess = missingWatchAccess === 'background' ? null : missingWatchAccess;
+  const [preset, setPreset] = usePreset();
+  const [sheetName, setSheetName] = useState<MapSheetName | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+
+  function applyPreset(newPreset: SetupPreset): void {
+    setPreset(newPreset);
+    navigation.navigate('SetWatch', { preset: newPreset });
+  }
 
   return (
     <ChartLayout
@@ -28,10 +35,19 @@ export function MapScreen(): ReactElement {
       menuButton={
         <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
       }
-      dock={<MapDock missingAccess={missingAccess} />}
-      actions={<MapActions missingAccess={missingAccess} onClearDrop={() => setClearSheetOpen(true)} />}
+      dock={<MapDock preset={preset} onOpenSheet={setSheetName} />}
+      actions={
+        <MapActions
+          onSetWatch={() => navigation.navigate('SetWatch', { preset })}
+          onClearDrop={() => setSheetName('clearDrop')}
+        />
+      }
     >
-      {isClearSheetOpen && <ClearDropSheet onClose={() => setClearSheetOpen(false)} />}
+      {sheetName === 'clearDrop' && <ClearDropSheet onClose={closeSheet} />}
+      {sheetName === 'bowOffset' && <BoatSheet fieldNames={['bowOffsetM']} onClose={closeSheet} />}
+      {sheetName === 'chain' && (
+        <ChainSheet initialInput={preset?.planInput ?? {}} onUse={applyPreset} onClose={closeSheet} />
+      )}
     </ChartLayout>
   );
 }

@@ -1,98 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Chart } from '../features/chart/Chart';
-import { BackHeader } from '../features/layout/BackHeader';
 import { ChartLayout } from '../features/layout/ChartLayout';
 import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
+import { usePhoneStatusPolling } from '../features/readiness/usePhoneStatusPolling';
 import { BoatSheet } from '../features/settings/BoatSheet';
-import { ClassicFields } from '../features/setup/ClassicFields';
+import { ChainSheet } from '../features/setup/chain/ChainSheet';
 import { HeadingSheet } from '../features/setup/HeadingSheet';
-import { RadiusControl } from '../features/setup/RadiusControl';
-import { SetupSummary } from '../features/setup/SetupSummary';
+import { SetupDock, type SetupSheetName } from '../features/setup/SetupDock';
+import { SetupHeader } from '../features/setup/SetupHeader';
+import { StartButton } from '../features/setup/StartButton';
 import { StartSheets } from '../features/setup/StartSheets';
 import { useSetupForm } from '../features/setup/useSetupForm';
+import { useSetupScene } from '../features/setup/useSetupScene';
 import { useStartFlow } from '../features/setup/useStartFlow';
-import { useTranslator } from '../i18n/TranslatorContext';
-import { computeAlarmRadiusM } from '../lib/watch/boundary';
-import { useSettings, useWatchModel } from '../store/hooks';
-import { Button } from '../ui/Button';
-import { SegmentedControl } from '../ui/SegmentedControl';
-
-const MODES = ['simple', 'classic'] as const;
+import { ZonesButton } from '../features/setup/ZonesButton';
+import { ZoneEditor } from '../features/zones/ZoneEditor';
+import type { Circle } from '../lib/watch/types';
+import type { Zone } from '../lib/watch/zone';
+import type { RootStackParamList } from '../navigation/routes';
+import { useSettings } from '../store/hooks';
+import { validateInputs } from '../ui/useNumberInput';
 
 export function SetWatchScreen(): ReactElement {
-  const { t } = useTranslator();
-  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<RootStackParamList, 'SetWatch'>>();
   const { boatLengthM } = useSettings();
-  const dropTrack = useWatchModel((model) => model.drop?.fixes);
-  const { fix, freshFix, boat } = useLivePosition();
-  const form = useSetupForm(fix);
-  const startFlow = useStartFlow(form.setup, fix);
-  const [openSheet, setOpenSheet] = useState<'boat' | 'heading' | null>(null);
+  const { fix } = useLivePosition();
+  const form = useSetupForm(fix, params?.preset ?? null);
+  const scene = useSetupScene(form);
+  const startFlow = useStartFlow(form, fix);
+  const [sheetName, setSheetName] = useState<SetupSheetName | null>(null);
+  const [zoneEditorCircle, setZoneEditorCircle] = useState<Circle | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+  usePhoneStatusPolling();
 
-  const isSimple = form.mode === 'simple';
-  const circle = form.setup?.circle;
-  const alarmRadiusM = circle && fix ? computeAlarmRadiusM(circle.radiusM, boatLengthM, fix.accuracyM) : undefined;
-  const hint = isSimple && circle ? t(form.isCentredOnDrop ? 'setup.dropHint' : 'setup.dragHint') : undefined;
+  const { classic } = form;
+  const { circle } = scene;
+
+  function applyZones(zones: readonly Zone[]): void {
+    form.setZones(zones);
+    setZoneEditorCircle(null);
+  }
 
   function submitForm(): void {
     Keyboard.dismiss();
-    if (form.setup) return startFlow.requestStart();
-    for (const input of [form.bearing, form.chain, form.depth]) input.revealError();
+    if (form.mode === 'simple' || validateInputs([classic.bearing, classic.chain, classic.depth]))
+      startFlow.requestStart();
   }
 
+  if (zoneEditorCircle) {
+    return (
+      <ZoneEditor
+        scene={{ ...scene, circle: zoneEditorCircle }}
+        circle={zoneEditorCircle}
+        isCentreAnchor={Boolean(scene.isCentreAnchor)}
+        boatPosition={fix}
+        boatLengthM={boatLengthM}
+        initialZones={form.zones}
+        onApply={applyZones}
+        onCancel={() => setZoneEditorCircle(null)}
+      />
+    );
+  }
   return (
     <ChartLayout
       renderChart={(frame) => (
         <>
-          <Chart
-            {...frame}
-            scene={{ boat, circle, alarmRadiusM, dropTrack }}
-            onMoveCentre={isSimple ? form.moveCentre : undefined}
-          />
-          {!boat && !circle && <NoPositionBadge />}
+          <Chart {...frame} scene={scene} onMoveCentre={form.mode === 'simple' ? form.simple.moveCentre : undefined} />
+          {!fix && !circle && !form.drop && <NoPositionBadge />}
         </>
       )}
-      header={<BackHeader hint={hint} onBack={navigation.goBack} />}
-      dock={
-        <>
-          <SegmentedControl
-            label={t('setup.mode')}
-            choices={MODES.map((value) => ({ value, label: t(`setup.${value}`) }))}
-            value={form.mode}
-            onChange={form.setMode}
-          />
-          {isSimple ? (
-            <RadiusControl radiusM={form.radiusM} onChange={form.setRadiusM} />
-          ) : (
-            <ClassicFields form={form} onPointPhone={() => setOpenSheet('heading')} />
-          )}
-          <SetupSummary
-            setup={form.setup}
-            alarmRadiusM={alarmRadiusM}
-            hasCurrentFix={freshFix !== null}
-            onEditBoat={() => setOpenSheet('boat')}
-          />
-        </>
-      }
-      actions={
-        <Button
-          label={t(freshFix ? 'setup.start' : 'gps.waiting')}
-          variant="primary"
-          isDisabled={!freshFix}
-          isBusy={startFlow.isBusy}
-          onPress={submitForm}
-        />
-      }
+      header={<SetupHeader form={form} earlierZones={[]} onEditBoat={() => setSheetName('boat')} />}
+      toolButton={<ZonesButton isDisabled={!circle} onPress={() => setZoneEditorCircle(circle ?? null)} />}
+      dock={<SetupDock form={form} alarmRadiusM={scene.alarmRadiusM} onOpenSheet={setSheetName} />}
+      actions={<StartButton isBusy={startFlow.isBusy} onPress={submitForm} />}
     >
-      {openSheet === 'boat' && (
-        <BoatSheet fieldNames={['boatLengthM', 'bowOffsetM']} onClose={() => setOpenSheet(null)} />
+      {sheetName === 'boat' && <BoatSheet fieldNames={['boatLengthM', 'bowOffsetM']} onClose={closeSheet} />}
+      {sheetName === 'heading' && <HeadingSheet form={classic} onClose={closeSheet} />}
+      {sheetName === 'chain' && (
+        <ChainSheet initialInput={form.planInput} onUse={form.applyPreset} onClose={closeSheet} />
       )}
-      {openSheet === 'heading' && <HeadingSheet form={form} onClose={() => setOpenSheet(null)} />}
-      <StartSheets flow={startFlow} circle={circle} fix={fix} />
+      <StartSheets flow={startFlow} />
     </ChartLayout>
   );
 }

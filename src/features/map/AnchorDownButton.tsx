@@ -9,13 +9,13 @@ import { useLivePosition } from '../position/useLivePosition';
 export function AnchorDownButton(): ReactElement {
   const { t } = useTranslator();
   const { drop, devices } = useServices();
-  const { freshFix } = useLivePosition();
+  const { currentFix } = useLivePosition();
   const runAction = useRunAction();
 
   function markDrop(): void {
-    // The skipper is looking at the bow, so the phone confirms by touch.
-    if (freshFix) runAction(Promise.all([drop.markDrop(freshFix), devices.haptics.vibrateConfirmation()]));
+    // The user is not looking at the screen, so the confirmation is haptic.
+    if (currentFix) runAction(Promise.all([drop.markDrop(currentFix), devices.haptics.vibrateConfirmation()]));
   }
 
-  return <Button label={t('map.anchorDown')} icon="arrow-collapse-down" isDisabled={!freshFix} onPress={markDrop} />;
+  return <Button label={t('map.anchorDown')} icon="arrow-collapse-down" isDisabled={!currentFix} onPress={markDrop} />;
 }

@@ -4,22 +4,32 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { AnchorDrop } from '../../lib/anchorDrop';
 import { computeDistanceM } from '../../lib/geo/geodesy';
-import type { Fix } from '../../lib/watch/fix';
+import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Figure } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
 import { PositionButton } from '../position/PositionButton';
+import { useLivePosition } from '../position/useLivePosition';
 
-/** The fall-back from the anchor mark. It states that no alarm is set, because the chart looks much like a watch. */
-export function DropDock({ drop, fix }: { readonly drop: AnchorDrop; readonly fix: Fix | null }): ReactElement {
+/** States that no alarm is set, because the mark and the drop track resemble a running watch. */
+export function DropDock({ drop }: { readonly drop: AnchorDrop }): ReactElement {
   const { t, formatDate, formatLengthValue, lengthUnit } = useTranslator();
+  const palette = usePalette();
+  const { fix, currentFix } = useLivePosition();
+  const color = currentFix ? undefined : palette.secondaryText;
   const distanceM = computeDistanceM(drop.dropFix, fix ?? drop.fixes.at(-1) ?? drop.dropFix);
   return (
     <>
       <Banner tone="warning" icon="bell-off-outline" text={t('drop.notWatching')} />
       <View style={styles.row}>
-        <Figure variant="display" label={t('drop.distance')} value={formatLengthValue(distanceM)} unit={lengthUnit} />
+        <Figure
+          variant="display"
+          label={t('drop.distance')}
+          value={formatLengthValue(distanceM)}
+          unit={lengthUnit}
+          color={color}
+        />
         <View style={styles.details}>
           <Text variant="strong">{t('drop.markedAt', { time: formatDate(drop.dropFix.timeMs, 'time') })}</Text>
           <Text variant="caption" isSecondary>
@@ -27,7 +37,7 @@ export function DropDock({ drop, fix }: { readonly drop: AnchorDrop; readonly fi
           </Text>
         </View>
       </View>
-      {fix && <PositionButton position={fix} />}
+      {fix && <PositionButton position={fix} color={color} />}
     </>
   );
 }

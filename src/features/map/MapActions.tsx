@@ -2,21 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { MissingAccess } from '../../lib/readiness';
-import { useWatchModel } from '../../store/hooks';
 import { Button, ButtonRow } from '../../ui/Button';
+import { useMissingPositionAccess } from '../position/useMissingPositionAccess';
+import { useNearbyDrop } from '../position/useNearbyDrop';
 import { AccessButton } from '../readiness/AccessButton';
 import { AnchorDownButton } from './AnchorDownButton';
 
 interface Props {
-  readonly missingAccess: MissingAccess | null;
+  readonly onSetWatch: () => void;
   readonly onClearDrop: () => void;
 }
 
-export function MapActions({ missingAccess, onClearDrop }: Props): ReactElement {
+export function MapActions({ onSetWatch, onClearDrop }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const hasDrop = useWatchModel((model) => model.drop !== null);
+  const missingAccess = useMissingPositionAccess();
+  const hasDrop = useNearbyDrop() !== null;
   const logButton = (
     <Button label={t('map.log')} icon="book-open-variant" onPress={() => navigation.navigate('LogList')} />
   );
@@ -35,12 +36,7 @@ export function MapActions({ missingAccess, onClearDrop }: Props): ReactElement 
         {hasDrop ? <Button label={t('drop.clear')} icon="close" onPress={onClearDrop} /> : <AnchorDownButton />}
         {logButton}
       </ButtonRow>
-      <Button
-        label={t('map.setWatch')}
-        icon="anchor"
-        variant="primary"
-        onPress={() => navigation.navigate('SetWatch')}
-      />
+      <Button label={t('map.setWatch')} icon="anchor" variant="primary" onPress={onSetWatch} />
     </>
   );
 }

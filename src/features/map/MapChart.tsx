@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { useWatchModel } from '../../store/hooks';
 import { Chart } from '../chart/Chart';
 import type { ChartFrameProps } from '../layout/ChartLayout';
 import { useAnchorages } from '../log/useAnchorages';
 import { NoPositionBadge } from '../position/NoPositionBadge';
 import { useLivePosition } from '../position/useLivePosition';
+import { useNearbyDrop } from '../position/useNearbyDrop';
 
 export function MapChart(
   props: ChartFrameProps & { readonly onPressAnchorage: (logEntryId: string) => void },
 ): ReactElement {
   const { boat } = useLivePosition();
-  const drop = useWatchModel((model) => model.drop);
+  const drop = useNearbyDrop();
   const anchorages = useAnchorages();
   return (
     <>

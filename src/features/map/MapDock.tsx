@@ -1,25 +1,65 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { MissingAccess } from '../../lib/readiness';
-import { useWatchModel } from '../../store/hooks';
+import type { SetupPreset } from '../../lib/setup/preset';
+import { useSettings, useWatchModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
+import { Banner } from '../../ui/Banner';
+import { LinkButton } from '../../ui/LinkButton';
 import { Text } from '../../ui/Text';
 import { PositionButton } from '../position/PositionButton';
 import { useLivePosition } from '../position/useLivePosition';
+import { useMissingPositionAccess } from '../position/useMissingPositionAccess';
+import { useNearbyDrop } from '../position/useNearbyDrop';
+import { LinkRow } from '../setup/LinkRow';
 import { DropDock } from './DropDock';
 
-export function MapDock({ missingAccess }: { readonly missingAccess: MissingAccess | null }): ReactElement {
-  const { t } = useTranslator();
-  const palette = usePalette();
-  const drop = useWatchModel((model) => model.drop);
-  const { fix, freshFix } = useLivePosition();
+export type MapSheetName = 'clearDrop' | 'chain' | 'bowOffset';
+
+interface Props {
+  readonly preset: SetupPreset | null;
+  readonly onOpenSheet: (name: MapSheetName) => void;
+}
+
+export function MapDock({ preset, onOpenSheet }: Props): ReactElement {
+  const { t, formatDate, formatLength } = useTranslator();
+  const { bowOffsetM } = useSettings();
+  const missingAccess = useMissingPositionAccess();
+  const nearbyDrop = useNearbyDrop();
+  const unusedDrop = useWatchModel(({ drop }) => (nearbyDrop ? null : drop));
 
   if (missingAccess)
     return <Explanation title={t(`access.${missingAccess}Title`)} body={t(`access.${missingAccess}Body`)} />;
-  if (drop) return <DropDock drop={drop} fix={fix} />;
+  const chainLabel = preset?.chainM ? t('chain.planned', { length: formatLength(preset.chainM) }) : t('chain.title');
+  return (
+    <>
+      {unusedDrop && (
+        <Banner tone="neutral" text={t('drop.unused', { time: formatDate(unusedDrop.dropFix.timeMs, 'time') })}>
+          <LinkButton label={t('drop.clear')} isCompact onPress={() => onOpenSheet('clearDrop')} />
+        </Banner>
+      )}
+      {nearbyDrop ? <DropDock drop={nearbyDrop} /> : <CurrentPosition />}
+      <LinkRow>
+        <LinkButton label={chainLabel} icon="link-variant" isCompact onPress={() => onOpenSheet('chain')} />
+        {nearbyDrop && bowOffsetM === null && (
+          <LinkButton
+            label={t('setup.askBowOffset')}
+            icon="cellphone-marker"
+            isCompact
+            onPress={() => onOpenSheet('bowOffset')}
+          />
+        )}
+      </LinkRow>
+    </>
+  );
+}
+
+function CurrentPosition(): ReactElement {
+  const { t } = useTranslator();
+  const palette = usePalette();
+  const { fix, currentFix } = useLivePosition();
   if (!fix) return <Explanation title={t('gps.waiting')} body={t('gps.waitingHint')} />;
-  return <PositionButton position={fix} color={freshFix ? undefined : palette.secondaryText} />;
+  return <PositionButton position={fix} color={currentFix ? undefined : palette.secondaryText} />;
 }
 
 function Explanation({ title, body }: { readonly title: string; readonly body: string }): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '../../ui/IconBadge';
 
-/** Stands in the middle of a chart that has no boat to show yet. */
+/** The placeholder of a chart without a position. */
 export function NoPositionBadge(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.centred]}>

@@ -5,8 +5,8 @@ import type { ChartBoat } from '../chart/chartScene';
 export interface LivePosition {
   /** The latest usable fix, of any age. */
   readonly fix: Fix | null;
-  /** `fix` if it is recent enough to start from. */
-  readonly freshFix: Fix | null;
+  /** `fix` if it was delivered recently enough for Start. */
+  readonly currentFix: Fix | null;
   readonly boat: ChartBoat | undefined;
 }
 
@@ -19,7 +19,7 @@ export function useLivePosition(): LivePosition {
   }));
   return {
     fix,
-    freshFix: isStale ? null : fix,
+    currentFix: isStale ? null : fix,
     boat: fix ? { position: fix, accuracyM: fix.accuracyM, lengthM: boatLengthM, isStale } : undefined,
   };
 }

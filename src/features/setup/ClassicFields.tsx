@@ -1,29 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { SPACING } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { LinkButton } from '../../ui/LinkButton';
 import { FieldError, NumberField } from '../../ui/NumberField';
 import { StatRow } from '../../ui/StatTile';
-import type { SetupForm } from './useSetupForm';
+import { LinkRow } from './LinkRow';
+import type { ClassicForm } from './useClassicForm';
 
 interface Props {
-  readonly form: SetupForm;
+  readonly form: ClassicForm;
   readonly onPointPhone: () => void;
 }
 
 export function ClassicFields({ form, onPointPhone }: Props): ReactElement {
   const { t } = useTranslator();
-  const { bearing, bearingReference, chain, depth } = form;
+  const { bearing, bearingReference, markBearingDeg, chain, depth } = form;
   const isMagnetic = bearingReference === 'magnetic';
   const referenceLabel = t(isMagnetic ? 'setup.bearingMagnetic' : 'setup.bearingTrue');
 
   return (
     <>
       <StatRow>
-        <NumberField input={bearing} unitLabel={`°${t(`units.${bearingReference}`)}`} />
+        <NumberField
+          input={bearing}
+          placeholder={markBearingDeg?.toString()}
+          unitLabel={`°${t(`units.${bearingReference}`)}`}
+        />
         <NumberField input={chain} />
         <NumberField input={depth} />
       </StatRow>
@@ -33,10 +36,8 @@ export function ClassicFields({ form, onPointPhone }: Props): ReactElement {
       {chain.value !== null && depth.value !== null && chain.value <= depth.value && (
         <Banner tone="warning" icon="alert" text={t('setup.shortChain')} />
       )}
-      <View style={styles.links}>
-        <View style={styles.shrink}>
-          <LinkButton label={t('setup.pointPhone')} icon="compass-outline" isCompact onPress={onPointPhone} />
-        </View>
+      <LinkRow>
+        <LinkButton label={t('setup.pointPhone')} icon="compass-outline" isCompact onPress={onPointPhone} />
         <LinkButton
           label={referenceLabel}
           accessibilityLabel={`${t('setup.bearingReference')}: ${referenceLabel}`}
@@ -44,12 +45,7 @@ export function ClassicFields({ form, onPointPhone }: Props): ReactElement {
           isCompact
           onPress={() => form.setBearingReference(isMagnetic ? 'true' : 'magnetic')}
         />
-      </View>
+      </LinkRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md, marginVertical: -SPACING.sm },
-  shrink: { flexShrink: 1 },
-});

@@ -8,7 +8,7 @@ import { FONT_FAMILIES } from '../../theme/tokens';
 const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
 const CARDINAL_ANGLES_DEG = [0, 90, 180, 270];
 
-/** A compass card that turns under a fixed pointer, which stands for the phone's top edge. */
+/** A compass card that turns under a fixed pointer, which represents the phone's top edge. */
 export function CompassDial({ headingDeg }: { readonly headingDeg: number }): ReactElement {
   const palette = usePalette();
   const { formatDirection } = useTranslator();

@@ -9,21 +9,22 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Figure } from '../../ui/StatTile';
 import { CompassDial } from './CompassDial';
+import type { ClassicForm } from './useClassicForm';
 import { useHeading } from './useHeading';
-import type { SetupForm } from './useSetupForm';
 
 export function HeadingSheet({
   form,
   onClose,
 }: {
-  readonly form: SetupForm;
+  readonly form: ClassicForm;
   readonly onClose: () => void;
 }): ReactElement {
   const { t, formatBearing } = useTranslator();
   const heading = useHeading();
   const reading = typeof heading === 'string' ? null : heading;
-  const bearingDeg = reading && (reading.trueDeg ?? reading.magneticDeg);
-  const reference = reading?.trueDeg === null ? 'magnetic' : 'true';
+  // The form's reference is remembered for the next watch, so it changes only if there is no true heading.
+  const reference = reading?.trueDeg === null ? 'magnetic' : form.bearingReference;
+  const bearingDeg = reading && (reference === 'true' ? reading.trueDeg : reading.magneticDeg);
 
   function applyBearing(): void {
     if (bearingDeg === null) return;

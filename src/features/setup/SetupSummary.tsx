@@ -1,70 +1,47 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeScopeM } from '../../lib/watch/circle';
-import type { WatchSetup } from '../../lib/watch/types';
-import { useSettings } from '../../store/hooks';
-import { SPACING } from '../../theme/tokens';
-import { LinkButton } from '../../ui/LinkButton';
+import { computeDistanceM } from '../../lib/geo/geodesy';
+import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
+import { useLivePosition } from '../position/useLivePosition';
+import { useMissingPositionAccess } from '../position/useMissingPositionAccess';
+import { RadiusSummary } from './RadiusSummary';
+import type { SetupForm } from './useSetupForm';
 
 interface Props {
-  readonly setup: WatchSetup | null;
-  /** Undefined without a position. */
+  readonly form: SetupForm;
   readonly alarmRadiusM: number | undefined;
-  readonly hasCurrentFix: boolean;
-  readonly onEditBoat: () => void;
 }
 
-/** States the distance at which the alarm really sounds, beside the boat length that is part of it. */
-export function SetupSummary({ setup, alarmRadiusM, hasCurrentFix, onEditBoat }: Props): ReactElement {
-  const translator = useTranslator();
-  const { t, formatExactLength } = translator;
-  const { boatLengthM } = useSettings();
+/** The circle that the form describes, or the reason why there is none. */
+export function SetupSummary({ form, alarmRadiusM }: Props): ReactElement {
+  const { t, formatDirection, formatLength, formatNumber } = useTranslator();
+  const { currentFix } = useLivePosition();
+  const missingAccess = useMissingPositionAccess();
 
-  function getSummary(): string {
-    if (!hasCurrentFix) return t('gps.waitingHint');
-    return setup && alarmRadiusM !== undefined
-      ? describeSetup(setup, alarmRadiusM, translator)
-      : t('setup.classicHint');
-  }
+  if (missingAccess) return <Banner tone="danger" icon="crosshairs-off" text={t(`access.${missingAccess}Title`)} />;
+  if (!currentFix) return <Caption text={t('gps.waitingHint')} />;
+  if (!form.setup || alarmRadiusM === undefined)
+    return <Caption text={t(form.drop ? 'setup.classicDropHint' : 'setup.classicHint')} />;
 
-  return (
-    <View style={styles.row}>
-      <Text variant="caption" isSecondary style={styles.summary}>
-        {getSummary()}
-      </Text>
-      <LinkButton label={t('setup.boat', { length: formatExactLength(boatLengthM) })} isCompact onPress={onEditBoat} />
-    </View>
-  );
-}
-
-function describeSetup(
-  { circle, bearingDeg, chainM, depthM }: WatchSetup,
-  alarmRadiusM: number,
-  translator: Translator,
-): string {
-  const { t, formatDirection, formatLength, formatNumber } = translator;
+  const { circle, bearingDeg, chainM, depthM } = form.setup;
   if (bearingDeg === null || chainM === null || depthM === null)
-    return t('setup.alarmAt', { distance: formatLength(alarmRadiusM) });
-  const geometry = t('setup.classicSummary', {
-    distance: formatLength(computeScopeM(chainM, depthM)),
+    return <RadiusSummary advice={form.simple.advice} alarmRadiusM={alarmRadiusM} />;
+
+  const geometry = t(form.classic.tideFallM > 0 ? 'setup.classicTideSummary' : 'setup.classicSummary', {
+    distance: formatLength(computeDistanceM(circle.centre, currentFix)),
     direction: formatDirection(bearingDeg),
     radius: formatLength(circle.radiusM),
     alarmDistance: formatLength(alarmRadiusM),
   });
-  return `${geometry} · ${t('setup.scope', { ratio: formatNumber(chainM / depthM) })}`;
+  return <Caption text={`${geometry} · ${t('setup.scope', { ratio: formatNumber(chainM / depthM) })}`} />;
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.xs,
-  },
-  summary: { flex: 1, minWidth: '50%' },
-});
+function Caption({ text }: { readonly text: string }): ReactElement {
+  return (
+    <Text variant="caption" isSecondary>
+      {text}
+    </Text>
+  );
+}

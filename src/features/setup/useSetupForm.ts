@@ -1,110 +1,68 @@
 import { useState } from 'react';
 
-import { useTranslator } from '../../i18n/TranslatorContext';
-import { selectNearbyDrop, suggestRadiusM } from '../../lib/anchorDrop';
-import { computeVariationDeg } from '../../lib/geo/compass';
-import { normaliseBearing, type LatLon } from '../../lib/geo/geodesy';
-import { LIMITS } from '../../lib/limits';
+import type { AnchorDrop } from '../../lib/anchorDrop';
+import { updateLastSetup, type LastSetup } from '../../lib/lastSetup';
+import type { ChainPlanInput } from '../../lib/setup/chainPlan';
+import type { SetupPreset } from '../../lib/setup/preset';
 import type { Fix } from '../../lib/watch/fix';
-import { computeClassicCircle } from '../../lib/watch/circle';
 import type { WatchMode, WatchSetup } from '../../lib/watch/types';
-import { useSettings, useWatchModel } from '../../store/hooks';
-import { useNumberInput, type NumberInput } from '../../ui/useNumberInput';
-
-export type BearingReference = 'true' | 'magnetic';
+import type { Zone } from '../../lib/watch/zone';
+import { useWatchModel } from '../../store/hooks';
+import { useNearbyDrop } from '../position/useNearbyDrop';
+import { useClassicForm, type ClassicForm } from './useClassicForm';
+import { useSimpleForm, type SimpleForm } from './useSimpleForm';
 
 export interface SetupForm {
   readonly mode: WatchMode;
   readonly setMode: (mode: WatchMode) => void;
-  readonly radiusM: number;
-  readonly setRadiusM: (radiusM: number) => void;
-  readonly moveCentre: (centre: LatLon) => void;
-  readonly isCentredOnDrop: boolean;
-  readonly bearing: NumberInput;
-  readonly bearingReference: BearingReference;
-  readonly setBearingReference: (reference: BearingReference) => void;
-  readonly chain: NumberInput;
-  readonly depth: NumberInput;
-  /** Null without a position, or while a Classic field is invalid. */
+  readonly simple: SimpleForm;
+  readonly classic: ClassicForm;
+  /** The mark of this anchoring. */
+  readonly drop: AnchorDrop | null;
+  readonly zones: readonly Zone[];
+  readonly setZones: (zones: readonly Zone[]) => void;
+  /** The values that the chain helper opens with. */
+  readonly planInput: Partial<ChainPlanInput>;
+  readonly applyPreset: (preset: SetupPreset) => void;
+  /** Null while the form of the current mode is incomplete. */
   readonly setup: WatchSetup | null;
+  /** The values to remember if `setup` is started. */
+  readonly nextLastSetup: LastSetup;
 }
 
-export function useSetupForm(fix: Fix | null): SetupForm {
-  const { t } = useTranslator();
-  const { boatLengthM } = useSettings();
+export function useSetupForm(fix: Fix | null, initialPreset: SetupPreset | null): SetupForm {
   const lastSetup = useWatchModel((model) => model.lastSetup);
-  const drop = useWatchModel((model) => selectNearbyDrop(model.drop, fix));
+  const drop = useNearbyDrop();
+  // A mark gives a measured radius, which is more reliable than the remembered chain length.
+  const [mode, setMode] = useState(drop && !initialPreset ? 'simple' : lastSetup.mode);
+  const [preset, setPreset] = useState(initialPreset);
+  const [zones, setZones] = useState<readonly Zone[]>([]);
+  const simple = useSimpleForm(fix, drop, preset);
+  const classic = useClassicForm(fix, drop, preset);
 
-  const [mode, setMode] = useState(drop ? 'simple' : lastSetup.mode);
-  const [radiusM, setRadiusM] = useState(() =>
-    drop ? suggestRadiusM(drop, fix ?? drop.dropFix, boatLengthM) : lastSetup.radiusM,
-  );
-  const [movedCentre, moveCentre] = useState<LatLon | null>(null);
-  const [bearingReference, setBearingReference] = useState<BearingReference>('true');
-  const lastBearingDeg = lastSetup.bearingDeg === null ? null : normaliseBearing(Math.round(lastSetup.bearingDeg));
-  const bearing = useNumberInput({
-    label: t('setup.bearing'),
-    quantity: 'angle',
-    range: LIMITS.bearingDeg,
-    initialValue: lastBearingDeg,
-  });
-  const chain = useNumberInput({
-    label: t('setup.chain'),
-    quantity: 'length',
-    range: LIMITS.chainM,
-    initialValue: lastSetup.chainM,
-  });
-  const depth = useNumberInput({
-    label: t('setup.depth'),
-    quantity: 'length',
-    range: LIMITS.depthM,
-    initialValue: lastSetup.depthM,
-  });
-
-  function buildSimpleSetup(): WatchSetup | null {
-    const centre = movedCentre ?? drop?.dropFix ?? fix;
-    if (!centre) return null;
-    const circle = { centre: { lat: centre.lat, lon: centre.lon }, radiusM };
-    return {
-      mode: 'simple',
-      circle,
-      centreSource: movedCentre ? 'hand' : 'boat',
-      zones: [],
-      bearingDeg: null,
-      chainM: null,
-      depthM: null,
-    };
+  function applyPreset(newPreset: SetupPreset): void {
+    setPreset(newPreset);
+    simple.chooseRadius(null);
+    if (newPreset.chainM !== null) classic.chain.setValue(newPreset.chainM);
+    if (newPreset.depthM !== null) classic.depth.setValue(newPreset.depthM);
   }
 
-  function buildClassicSetup(): WatchSetup | null {
-    if (!fix || bearing.value === null || chain.value === null || depth.value === null) return null;
-    const variationDeg = bearingReference === 'magnetic' ? computeVariationDeg(fix) : 0;
-    const input = {
-      bearingDeg: normaliseBearing(bearing.value + variationDeg),
-      chainM: chain.value,
-      depthM: depth.value,
-    };
-    return {
-      mode: 'classic',
-      circle: computeClassicCircle(fix, input, boatLengthM),
-      centreSource: 'classic',
-      zones: [],
-      ...input,
-    };
-  }
+  const modeSetup = (mode === 'simple' ? simple : classic).setup;
+  const setup = modeSetup && { ...modeSetup, zones };
+  const choices = { chosenRadiusM: simple.chosenRadiusM, bearingReference: classic.bearingReference };
+  const depthM = mode === 'classic' ? classic.depth.value : preset?.depthM;
 
   return {
     mode,
     setMode,
-    radiusM,
-    setRadiusM,
-    moveCentre,
-    isCentredOnDrop: drop !== null && movedCentre === null,
-    bearing,
-    bearingReference,
-    setBearingReference,
-    chain,
-    depth,
-    setup: mode === 'simple' ? buildSimpleSetup() : buildClassicSetup(),
+    simple,
+    classic,
+    drop,
+    zones,
+    setZones,
+    planInput: { ...preset?.planInput, depthM: depthM ?? undefined },
+    applyPreset,
+    setup,
+    nextLastSetup: setup ? updateLastSetup(lastSetup, setup, choices) : lastSetup,
   };
 }

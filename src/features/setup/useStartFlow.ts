@@ -1,71 +1,85 @@
 import { useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { computeDistanceM } from '../../lib/geo/geodesy';
 import { countProblems, findMissingAccess, getReadinessChecks } from '../../lib/readiness';
-import type { Fix } from '../../lib/watch/fix';
 import { isOutsideCircle } from '../../lib/watch/boundary';
-import type { WatchSetup } from '../../lib/watch/types';
+import type { Fix } from '../../lib/watch/fix';
+import type { Zone } from '../../lib/watch/zone';
+import { findTouchedZone } from '../../lib/zones/zoneValidation';
 import { useServices } from '../../store/ServicesContext';
-import { useSettings, useWatchModel } from '../../store/hooks';
-import { updateLastSetup } from '../../lib/lastSetup';
+import { useSettings } from '../../store/hooks';
 import { useToast } from '../../ui/Toast';
 import { useRunAction } from '../../ui/useRunAction';
+import type { SetupForm } from './useSetupForm';
 
-/** A condition that blocks Start. Each has its own sheet. */
-export type StartBlocker = 'access' | 'boatOutside' | 'readiness';
+/** A condition that blocks Start. Each has its own sheet, and the user can override all but `access`. */
+type StartBlocker =
+  | { readonly kind: 'access' | 'readiness' }
+  | { readonly kind: 'boatOutside'; readonly distanceM: number }
+  | { readonly kind: 'boatInZone'; readonly zone: Zone; readonly zones: readonly Zone[] };
+
+type BlockerKinds = readonly StartBlocker['kind'][];
+
+interface BlockedStart {
+  readonly blocker: StartBlocker;
+  /** The blockers that the user has confirmed since pressing Start. */
+  readonly confirmedKinds: BlockerKinds;
+}
 
 export interface StartFlow {
   readonly blocker: StartBlocker | null;
   readonly isBusy: boolean;
   readonly requestStart: () => void;
-  readonly confirmBoatOutside: () => void;
-  readonly confirmReadiness: () => void;
+  /** Confirms `blocker`, and evaluates the other conditions again. */
+  readonly continueStart: () => void;
   readonly cancelStart: () => void;
 }
 
-export function useStartFlow(setup: WatchSetup | null, fix: Fix | null): StartFlow {
+export function useStartFlow({ setup, zones, nextLastSetup }: SetupForm, fix: Fix | null): StartFlow {
   const { t } = useTranslator();
   const { start, phoneStatus } = useServices();
-  const { isVolumeOverridden } = useSettings();
-  const lastSetup = useWatchModel((model) => model.lastSetup);
+  const { boatLengthM, isVolumeOverridden } = useSettings();
   const showToast = useToast();
   const runAction = useRunAction();
-  const [blocker, setBlocker] = useState<StartBlocker | null>(null);
+  const [blockedStart, setBlockedStart] = useState<BlockedStart | null>(null);
   const [isBusy, setBusy] = useState(false);
 
-  async function findBlocker(confirmed: readonly StartBlocker[]): Promise<StartBlocker | null> {
+  async function findBlocker(confirmedKinds: BlockerKinds): Promise<StartBlocker | null> {
     const status = await phoneStatus.refreshStatus();
-    if (status.access && findMissingAccess(status.access)) return 'access';
-    const isOutside = setup && fix && isOutsideCircle(setup.circle, fix);
-    if (isOutside && !confirmed.includes('boatOutside')) return 'boatOutside';
-    const hasProblem = countProblems(getReadinessChecks(status, isVolumeOverridden)) > 0;
-    return hasProblem && !confirmed.includes('readiness') ? 'readiness' : null;
+    if (status.access && findMissingAccess(status.access)) return { kind: 'access' };
+    const blockers: StartBlocker[] = [];
+    if (setup && fix && isOutsideCircle(setup.circle, fix))
+      blockers.push({ kind: 'boatOutside', distanceM: computeDistanceM(setup.circle.centre, fix) });
+    const zone = fix && findTouchedZone(zones, fix, boatLengthM);
+    if (zone) blockers.push({ kind: 'boatInZone', zone, zones });
+    if (countProblems(getReadinessChecks(status, isVolumeOverridden)) > 0) blockers.push({ kind: 'readiness' });
+    return blockers.find((blocker) => !confirmedKinds.includes(blocker.kind)) ?? null;
   }
 
-  async function attemptStart(confirmed: readonly StartBlocker[]): Promise<void> {
-    const nextBlocker = await findBlocker(confirmed);
-    setBlocker(nextBlocker);
-    if (nextBlocker) return;
-    const result = setup ? await start.startWatch(setup, updateLastSetup(lastSetup, setup)) : 'noFix';
-    if (result === 'noAccess') setBlocker('access');
+  async function attemptStart(confirmedKinds: BlockerKinds): Promise<void> {
+    const blocker = await findBlocker(confirmedKinds);
+    if (blocker) return setBlockedStart({ blocker, confirmedKinds });
+    const result = setup ? await start.startWatch(setup, nextLastSetup) : 'noFix';
+    if (result === 'noAccess') showToast(t('setup.startFailed'));
     if (result === 'noFix') showToast(t('setup.noFix'));
   }
 
-  function startWithConfirmations(confirmed: readonly StartBlocker[]): void {
-    setBlocker(null);
+  function startWithConfirmations(confirmedKinds: BlockerKinds): void {
+    setBlockedStart(null);
     setBusy(true);
     runAction(
-      attemptStart(confirmed).finally(() => setBusy(false)),
+      attemptStart(confirmedKinds).finally(() => setBusy(false)),
       'setup.startFailed',
     );
   }
 
   return {
-    blocker,
+    blocker: blockedStart?.blocker ?? null,
     isBusy,
     requestStart: () => startWithConfirmations([]),
-    confirmBoatOutside: () => startWithConfirmations(['boatOutside']),
-    confirmReadiness: () => startWithConfirmations(['boatOutside', 'readiness']),
-    cancelStart: () => setBlocker(null),
+    continueStart: () =>
+      startWithConfirmations(blockedStart ? [...blockedStart.confirmedKinds, blockedStart.blocker.kind] : []),
+    cancelStart: () => setBlockedStart(null),
   };
 }

@@ -1,6 +1,6 @@
 import { clampToRange, LIMITS } from '../limits';
 import type { ChainPlanInput } from './chainPlan';
-import type { Rode } from './rode';
+import { createRode, type Rode } from './rode';
 
 /** The values that "Use" fills in, from the chain helper or from an earlier stay. */
 export interface SetupPreset {
@@ -31,8 +31,6 @@ export function createStayPreset({ chainM, depthM, radiusM, isAnchorCentred }: E
   return { ...rodeValues, boatRadiusM, anchorRadiusM: radiusM };
 }
 
-/** Null without a chain length. An unknown depth counts as zero, which gives the widest swing. */
 export function getPresetRode(preset: SetupPreset | null): Rode | null {
-  if (!preset || preset.chainM === null) return null;
-  return { chainM: preset.chainM, depthM: preset.depthM ?? 0, tideFallM: preset.planInput?.tideFallM ?? 0 };
+  return preset && createRode(preset.chainM, preset.depthM, preset.planInput?.tideFallM);
 }

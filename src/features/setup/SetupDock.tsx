@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { useSettings } from '../../store/hooks';
+import { LinkButton } from '../../ui/LinkButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ClassicFields } from './ClassicFields';
+import { LinkRow } from './LinkRow';
+import { RadiusControl } from './RadiusControl';
+import { SetupSummary } from './SetupSummary';
+import type { SetupForm } from './useSetupForm';
+
+const MODES = ['simple', 'classic'] as const;
+
+export type SetupSheetName = 'boat' | 'heading' | 'chain';
+
+interface Props {
+  readonly form: SetupForm;
+  /** Undefined without a circle or a position. */
+  readonly alarmRadiusM: number | undefined;
+  readonly onOpenSheet: (name: SetupSheetName) => void;
+}
+
+export function SetupDock({ form, alarmRadiusM, onOpenSheet }: Props): ReactElement {
+  const { t, formatExactLength } = useTranslator();
+  const { boatLengthM } = useSettings();
+  return (
+    <>
+      <SegmentedControl
+        label={t('setup.mode')}
+        choices={MODES.map((value) => ({ value, label: t(`setup.${value}`) }))}
+        value={form.mode}
+        onChange={form.setMode}
+      />
+      {form.mode === 'simple' ? (
+        <RadiusControl radiusM={form.simple.radiusM} onChange={form.simple.chooseRadius} />
+      ) : (
+        <ClassicFields form={form.classic} onPointPhone={() => onOpenSheet('heading')} />
+      )}
+      <SetupSummary form={form} alarmRadiusM={alarmRadiusM} />
+      <LinkRow>
+        <LinkButton label={t('chain.title')} icon="link-variant" isCompact onPress={() => onOpenSheet('chain')} />
+        <LinkButton
+          label={t('setup.boat', { length: formatExactLength(boatLengthM) })}
+          icon="sail-boat"
+          isCompact
+          onPress={() => onOpenSheet('boat')}
+        />
+      </LinkRow>
+    </>
+  );
+}
