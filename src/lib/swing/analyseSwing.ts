@@ -2,12 +2,12 @@
 import { z } from 'zod';
 
 import { MINUTE_MS } from '../time';
-import { createTimedFit, detectCentreShift, type TimedFit } from './detectCentreShift';
+import { createTimedFit, detectCentreShift, timedFitSchema } from './detectCentreShift';
 import { detectRodeTrend } from './detectRodeTrend';
 import type { CircleFit } from './fitCircle';
 import { FIT_WINDOW_MS, fitRecentSwing, fitSlowSwing, isChainSlack, isOfferableFit } from './locateAnchor';
-import { reduceToBlocks, reduceToPoints, selectAfter, type TrackBlock, type MeanPoint } from './track';
-import type { CreepDetection, SwingContext, SwingEstimate, SwingSample } from './types';
+import { meanPointSchema, reduceToBlocks, reduceToPoints, selectAfter, trackBlockSchema } from './track';
+import type { CreepDetection, SwingContext, SwingEstimate, TimedPoint } from './types';
 
 export const MIN_ELAPSED_MS = 30 * MINUTE_MS;
 /** One tidal cycle. */
@@ -16,22 +16,16 @@ const FIT_RETENTION_MS = 120 * MINUTE_MS;
 /** Time to let out chain and fall back on it. */
 const SETTLING_DURATION_MS = 15 * MINUTE_MS;
 
-/** Plain JSON. Each series has a retention time, so the size is bounded. */
-export interface SwingHistory {
+/** Each series has a retention time, so the size is bounded. */
+export const swingHistorySchema = z.object({
   /** Earlier samples are ignored. */
-  readonly startTimeMs: number;
-  readonly points: readonly MeanPoint[];
-  readonly blocks: readonly TrackBlock[];
-  /** The valid 60-minute fits. */
-  readonly fits: readonly TimedFit[];
-}
-
-export const swingHistorySchema: z.ZodType<SwingHistory> = z.object({
   startTimeMs: z.number(),
-  points: z.array(z.any()),
-  blocks: z.array(z.any()),
-  fits: z.array(z.any()),
+  points: z.array(meanPointSchema),
+  blocks: z.array(trackBlockSchema),
+  /** The valid 60-minute fits. */
+  fits: z.array(timedFitSchema),
 });
+export type SwingHistory = Readonly<z.infer<typeof swingHistorySchema>>;
 
 export interface SwingAnalysis {
   readonly history: SwingHistory;
@@ -48,7 +42,7 @@ export function createSettlingSwingHistory(timeMs: number): SwingHistory {
   return createSwingHistory(timeMs + SETTLING_DURATION_MS);
 }
 
-function appendSamples(history: SwingHistory, samples: readonly SwingSample[], timeMs: number): SwingHistory {
+export function appendSamples(history: SwingHistory, samples: readonly TimedPoint[], timeMs: number): SwingHistory {
   const points = reduceToPoints(samples.filter((sample) => sample.timeMs >= history.startTimeMs));
   return {
     startTimeMs: history.startTimeMs,
@@ -81,9 +75,10 @@ function selectEstimate(
 /** Call it every 5 minutes with the chronological samples since the last call. */
 export function analyseSwing(
   previousHistory: SwingHistory,
-  newSamples: readonly SwingSample[],
-  context: SwingContext,
+  newSamples: readonly TimedPoint[],
+  { anchor = null, ...otherFields }: Omit<SwingContext, 'anchor'> & Partial<SwingContext>,
 ): SwingAnalysis {
+  const context = { ...otherFields, anchor };
   const { timeMs } = context;
   const history = appendSamples(previousHistory, newSamples, timeMs);
   if (newSamples.length === 0 || timeMs - history.startTimeMs < MIN_ELAPSED_MS) {
@@ -94,7 +89,8 @@ export function analyseSwing(
   const recentFit = canLocateAnchor ? fitRecentSwing(history.points, context) : null;
   const estimate = canLocateAnchor ? selectEstimate(history, recentFit, context) : null;
   const timedFit = recentFit && createTimedFit(recentFit, history.points, timeMs);
-  const creep = (timedFit && detectCentreShift(history.fits, timedFit, context)) ?? detectRodeTrend(history.blocks);
+  const creep =
+    (timedFit && detectCentreShift(history.fits, timedFit, context)) ?? detectRodeTrend(history.blocks, context.anchor);
 
   if (creep) {
     // The history describes an anchor that has since moved. Clearing it makes the next detection need new movement.

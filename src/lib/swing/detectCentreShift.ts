@@ -1,23 +1,26 @@
 // Creep of a swinging boat: the centre of the fitted circle moves.
+import { z } from 'zod';
+
 import { MINUTE_MS } from '../time';
-import { listVisitedSectors, type CircleFit } from './fitCircle';
+import { circleFitSchema, listVisitedSectors, type CircleFit } from './fitCircle';
 import { MIN_SECTOR_COUNT } from './locateAnchor';
 import { computePlaneDistanceM } from './plane';
 import { selectAfter } from './track';
-import type { CreepDetection, SwingContext, SwingSample } from './types';
+import type { CreepDetection, SwingContext, TimedPoint } from './types';
 
 export const MIN_INTERVAL_MS = 30 * MINUTE_MS;
 const MIN_DISPLACEMENT_M = 5;
 const MIN_DISPLACEMENT_RESIDUALS = 2;
 const MIN_RADIUS_BOAT_LENGTHS = 2;
 
-export interface TimedFit extends CircleFit {
-  readonly timeMs: number;
+export const timedFitSchema = circleFitSchema.extend({
+  timeMs: z.number(),
   /** The sectors visited in the last `MIN_INTERVAL_MS`. Compared fits do not overlap in this interval. */
-  readonly sectors: readonly number[];
-}
+  sectors: z.array(z.number()),
+});
+type TimedFit = Readonly<z.infer<typeof timedFitSchema>>;
 
-export function createTimedFit(fit: CircleFit, points: readonly SwingSample[], timeMs: number): TimedFit {
+export function createTimedFit(fit: CircleFit, points: readonly TimedPoint[], timeMs: number): TimedFit {
   return { ...fit, timeMs, sectors: listVisitedSectors(selectAfter(points, timeMs - MIN_INTERVAL_MS), fit.centre) };
 }
 

@@ -1,32 +1,36 @@
-// Creep in steady wind, where there is no arc to fit: the boat moves along its rode, at right angles to its yaw.
+// Creep in steady wind, where there is no arc to fit: the boat moves outwards along its rode.
 import { RADIANS_PER_DEGREE } from '../geo/geodesy';
 import { computePlaneDistanceM, offsetPoint, projectOntoDirection, subtractPoints } from './plane';
+import { estimateRode, measureRode } from './rode';
 import { computeStandardDeviation } from './statistics';
-import { BLOCK_DURATION_MS, computeMeanSample, type TrackBlock } from './track';
-import type { CreepDetection, SwingSample } from './types';
-import { measureYaw, type Yaw } from './yaw';
+import { BLOCK_DURATION_MS, computeMeanPoint, type TrackBlock } from './track';
+import type { CreepDetection, KnownAnchor, TimedPoint } from './types';
+import { MIN_LOADED_YAW_M, measureYaw } from './yaw';
 
-/** Windows of 1 to 3 hours: a fast creep shows in a short one, a slow creep in a long one. Multiples of 3. */
-const WINDOW_BLOCK_COUNTS = [12, 15, 18, 24, 30, 36];
+/** Windows of 30 minutes to 3 hours: a fast creep shows in a short one, a slow creep in a long one. Multiples of 3. */
+const WINDOW_BLOCK_COUNTS = [6, 12, 18, 24, 36];
+const HOUR_BLOCK_COUNT = 12;
 const MAX_MISSING_BLOCK_COUNT = 2;
 
 const MIN_DISPLACEMENT_M = 8;
 const MIN_DISPLACEMENT_SCATTERS = 2.5;
 const MAX_SCATTER_M = 3;
-const MIN_ALONG_ACROSS_RATIO = 2;
-const MIN_YAW_ANISOTROPY = 0.3;
-const MAX_AXIS_TURN_RAD = 15 * RADIANS_PER_DEGREE;
-const MAX_YAW_GROWTH_RATIO = 1.4;
-const MIN_EARLIER_TRACK_DISTANCE_M = 8;
+const MIN_ALONG_ACROSS_RATIO = 1.5;
+const MAX_AXIS_TURN_RAD = 30 * RADIANS_PER_DEGREE;
+const MIN_SIGNIFICANCE = 2;
+/** Two hours. */
+const EARLIER_LOAD_BLOCK_COUNT = 24;
+const MIN_EARLIER_YAW_RATIO = 0.6;
+const MIN_EARLIER_ADVANCE_M = 10;
 
 /** The movement between the first and the last third of a window. */
 interface Trend {
-  readonly start: SwingSample;
-  readonly end: SwingSample;
-  readonly yawAxisRad: number;
-  readonly yawByThird: readonly [Yaw, Yaw, Yaw];
-  readonly rodeDirectionRad: number;
-  /** Signed displacements along and across the rode. */
+  readonly window: readonly TrackBlock[];
+  readonly thirds: readonly [TrackBlock[], TrackBlock[], TrackBlock[]];
+  readonly start: TimedPoint;
+  readonly end: TimedPoint;
+  /** At right angles to the yaw, on the side to which the boat has moved. */
+  readonly directionRad: number;
   readonly alongM: number;
   readonly acrossM: number;
   /** Standard deviation of the blocks, along the rode, about a movement at constant speed. */
@@ -34,89 +38,109 @@ interface Trend {
 }
 
 function measureTrend(window: readonly TrackBlock[]): Trend {
-  const thirdCount = window.length / 3;
-  const first = window.slice(0, thirdCount);
-  const last = window.slice(-thirdCount);
-  const start = computeMeanSample(first);
-  const end = computeMeanSample(last);
-  const yawAxisRad = measureYaw(window).axisRad;
-  const rodeDirectionRad = yawAxisRad + Math.PI / 2;
-  const alongM = projectOntoDirection(subtractPoints(end, start), rodeDirectionRad);
+  const count = window.length / 3;
+  const thirds = [window.slice(0, count), window.slice(count, -count), window.slice(-count)] as const;
+  const start = computeMeanPoint(thirds[0]);
+  const end = computeMeanPoint(thirds[2]);
+  const displacement = subtractPoints(end, start);
+  const { axisRad } = measureYaw(window);
+  const signedAlongM = projectOntoDirection(displacement, axisRad + Math.PI / 2);
+  const directionRad = axisRad + (signedAlongM < 0 ? -Math.PI / 2 : Math.PI / 2);
+  const alongM = Math.abs(signedAlongM);
   const deviationsM = window.map((block) => {
     const expectedM = (alongM * (block.timeMs - start.timeMs)) / (end.timeMs - start.timeMs);
-    return projectOntoDirection(block, rodeDirectionRad) - expectedM;
+    return projectOntoDirection(block, directionRad) - expectedM;
   });
-  return {
-    start,
-    end,
-    yawAxisRad,
-    yawByThird: [measureYaw(first), measureYaw(window.slice(thirdCount, -thirdCount)), measureYaw(last)],
-    rodeDirectionRad,
-    alongM,
-    acrossM: projectOntoDirection(subtractPoints(end, start), yawAxisRad),
-    scatterM: computeStandardDeviation(deviationsM),
-  };
+  const acrossM = Math.abs(projectOntoDirection(displacement, axisRad));
+  return { window, thirds, start, end, directionRad, alongM, acrossM, scatterM: computeStandardDeviation(deviationsM) };
 }
 
-/** GPS wander moves the mean position by a few metres, and by more on a receiver with more scatter. */
-function exceedsNoise({ alongM, scatterM }: Trend): boolean {
-  return Math.abs(alongM) >= MIN_DISPLACEMENT_M + MIN_DISPLACEMENT_SCATTERS * scatterM;
+/** GPS wander moves the mean position by a few metres: more in a short window, and on a receiver with more scatter. */
+function exceedsNoise({ window, alongM, scatterM }: Trend): boolean {
+  const shortWindowFactor = Math.max(1, HOUR_BLOCK_COUNT / window.length);
+  return alongM >= shortWindowFactor * MIN_DISPLACEMENT_M + MIN_DISPLACEMENT_SCATTERS * scatterM;
 }
 
-/** Creep is gradual. A squall, a swing to the opposite side or more chain moves the boat in one step. */
+/** Creep is gradual. A squall or a swing to the opposite side moves the boat in one step. */
 function isGradual({ scatterM }: Trend): boolean {
   return scatterM <= MAX_SCATTER_M;
 }
 
-/** The direction of the rode is known only while the boat yaws about one axis, and a swing goes across it. */
-function followsRode({ alongM, acrossM, yawAxisRad, yawByThird }: Trend): boolean {
-  const isAxisStable = yawByThird.every(
-    ({ anisotropy, axisRad }) =>
-      anisotropy >= MIN_YAW_ANISOTROPY && Math.abs(Math.sin(axisRad - yawAxisRad)) <= Math.sin(MAX_AXIS_TURN_RAD),
-  );
-  return isAxisStable && Math.abs(alongM) >= MIN_ALONG_ACROSS_RATIO * Math.abs(acrossM);
-}
-
-/** A rising wind or stream straightens the chain and also moves the boat along the rode, but it increases the yaw. */
-function isLoadRising({ yawByThird: [first, , last] }: Trend): boolean {
-  return last.strengthM > MAX_YAW_GROWTH_RATIO * first.strengthM;
-}
-
-/** The boat can return to any position that it has already reached with the anchor holding. */
-function endsOnEarlierTrack({ start, end }: Trend, blocks: readonly TrackBlock[]): boolean {
-  return blocks.some(
-    (block) => block.timeMs <= start.timeMs && computePlaneDistanceM(block, end) < MIN_EARLIER_TRACK_DISTANCE_M,
+/** The boat yaws under load about one axis. A swing turns that axis and moves the boat along it. */
+function followsRode({ window, thirds, directionRad, alongM, acrossM }: Trend): boolean {
+  return (
+    alongM >= MIN_ALONG_ACROSS_RATIO * acrossM &&
+    measureYaw(window).strengthM >= MIN_LOADED_YAW_M &&
+    thirds.every((third) => Math.abs(Math.cos(measureYaw(third).axisRad - directionRad)) <= Math.sin(MAX_AXIS_TURN_RAD))
   );
 }
 
-/** What the boat did during a gap is unknown. */
+/** If the window is too short to show the side on which the anchor lies, the earlier blocks decide. */
+function isOutward({ window, directionRad }: Trend, blocks: readonly TrackBlock[]): boolean {
+  const windowRode = measureRode(window);
+  const rode = windowRode.significance >= MIN_SIGNIFICANCE ? windowRode : estimateRode(blocks);
+  return rode !== null && Math.cos(rode.directionRad - directionRad) >= Math.cos(MAX_AXIS_TURN_RAD);
+}
+
+/** Returns how far `point` lies ahead of each block up to the start of the trend. */
+function listLeadsM(point: TimedPoint, { start, directionRad }: Trend, blocks: readonly TrackBlock[]): number[] {
+  return blocks
+    .filter((block) => block.timeMs <= start.timeMs)
+    .map((block) => projectOntoDirection(subtractPoints(point, block), directionRad));
+}
+
+/** The boat can return to any position that it has reached with the anchor holding. */
+function endsBeyondEarlierTrack(trend: Trend, blocks: readonly TrackBlock[]): boolean {
+  return Math.min(...listLeadsM(trend.end, trend, blocks)) >= MIN_DISPLACEMENT_M;
+}
+
+/** A boat that came from behind in a light wind has a bend in its chain, and a rising load pulls that straight. */
+function isChainStraightening(trend: Trend, blocks: readonly TrackBlock[]): boolean {
+  const { window, thirds, start } = trend;
+  if (Math.max(...listLeadsM(start, trend, blocks)) < MIN_EARLIER_ADVANCE_M) return false;
+  const minStrengthM = MIN_EARLIER_YAW_RATIO * Math.max(measureYaw(window).strengthM, measureYaw(thirds[2]).strengthM);
+  const recentBlocks = blocks.slice(-window.length - EARLIER_LOAD_BLOCK_COUNT);
+  return recentBlocks
+    .slice(HOUR_BLOCK_COUNT - 1)
+    .some((_, index) => measureYaw(recentBlocks.slice(index, index + HOUR_BLOCK_COUNT)).strengthM < minStrengthM);
+}
+
+/** Movement towards a known anchor, or within the circle that located it, needs no movement of the anchor. */
+function isExplainedByAnchor({ start, end }: Trend, { position, reachM, isLocated }: KnownAnchor): boolean {
+  const distanceM = computePlaneDistanceM(position, end);
+  return distanceM < computePlaneDistanceM(position, start) || (isLocated && distanceM <= (reachM ?? 0));
+}
+
+/** The movement during a gap is unknown. */
 function isContinuous(window: readonly TrackBlock[]): boolean {
   const timesMs = window.map(({ timeMs }) => timeMs);
   return Math.max(...timesMs) - Math.min(...timesMs) < (window.length + MAX_MISSING_BLOCK_COUNT) * BLOCK_DURATION_MS;
 }
 
-function isCreep(trend: Trend, blocks: readonly TrackBlock[]): boolean {
+function isCreep(trend: Trend, blocks: readonly TrackBlock[], anchor: KnownAnchor | null): boolean {
   return (
     exceedsNoise(trend) &&
     isGradual(trend) &&
     followsRode(trend) &&
-    !isLoadRising(trend) &&
-    !endsOnEarlierTrack(trend, blocks)
+    isOutward(trend, blocks) &&
+    endsBeyondEarlierTrack(trend, blocks) &&
+    !isChainStraightening(trend, blocks) &&
+    !(anchor && isExplainedByAnchor(trend, anchor))
   );
 }
 
-export function detectRodeTrend(blocks: readonly TrackBlock[]): CreepDetection | null {
+export function detectRodeTrend(blocks: readonly TrackBlock[], anchor: KnownAnchor | null): CreepDetection | null {
   const trend = WINDOW_BLOCK_COUNTS.filter((count) => count <= blocks.length)
     .map((count) => blocks.slice(-count))
     .filter(isContinuous)
     .map(measureTrend)
-    .find((candidate) => isCreep(candidate, blocks));
+    .find((candidate) => isCreep(candidate, blocks, anchor));
   if (!trend) return null;
 
-  const { start, end, rodeDirectionRad, alongM } = trend;
+  const { start, end, directionRad, alongM } = trend;
   return {
     from: { x: start.x, y: start.y },
-    to: offsetPoint(start, rodeDirectionRad, alongM),
+    to: offsetPoint(start, directionRad, alongM),
     durationMs: end.timeMs - start.timeMs,
   };
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { RADIANS_PER_DEGREE, type PlanePoint } from '../geo/geodesy';
 import { computeDirectionRad } from './plane';
 import {
@@ -7,21 +9,23 @@ import {
   computeStandardDeviation,
   fitGradient,
 } from './statistics';
+import { planePointSchema } from './types';
 
 export interface FitPoint extends PlanePoint {
   /** For a mean of several samples, their root mean square distance from it. The mean of an arc lies inside the arc. */
   readonly spreadM?: number;
 }
 
-export interface CircleFit {
-  readonly centre: PlanePoint;
-  readonly fitRadiusM: number;
-  readonly sweepDeg: number;
+export const circleFitSchema = z.object({
+  centre: planePointSchema,
+  fitRadiusM: z.number(),
+  sweepDeg: z.number(),
   /** Root mean square of the radial errors. */
-  readonly residualM: number;
+  residualM: z.number(),
   /** Standard error of the centre in its worst direction. It is large for a short or noisy arc. */
-  readonly uncertaintyM: number;
-}
+  uncertaintyM: z.number(),
+});
+export type CircleFit = Readonly<z.infer<typeof circleFitSchema>>;
 
 const MAX_ITERATION_COUNT = 8;
 const CONVERGED_STEP_M = 0.02;
@@ -54,7 +58,7 @@ function refineCentre(points: readonly FitPoint[], initialCentre: PlanePoint): P
 }
 
 /** Returns 360° minus the largest angular gap between the points. */
-function computeSweepDeg(points: readonly PlanePoint[], centre: PlanePoint): number {
+export function computeSweepDeg(points: readonly PlanePoint[], centre: PlanePoint): number {
   const anglesRad = points.map((point) => computeDirectionRad(centre, point)).sort((a, b) => a - b);
   const wrappedFirstRad = Math.min(...anglesRad) + 2 * Math.PI;
   const gapsRad = anglesRad.map((angleRad, index) => (anglesRad[index + 1] ?? wrappedFirstRad) - angleRad);

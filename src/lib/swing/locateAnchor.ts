@@ -5,7 +5,7 @@ import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit } from 
 import { computePlaneDistanceM } from './plane';
 import { computeCentroid, computeMean, computeMedian } from './statistics';
 import { selectAfter, type TrackBlock, type MeanPoint } from './track';
-import type { SwingContext } from './types';
+import type { SwingCircle, SwingContext } from './types';
 import { measureYaw } from './yaw';
 
 export const FIT_WINDOW_MS = 60 * MINUTE_MS;
@@ -28,14 +28,14 @@ const MIN_OFFER_RADIUS_RESIDUALS = 10;
 const MAX_OFFER_UNCERTAINTY_M = 4;
 /** Half an hour, which averages out the GPS wander. */
 const OVERSHOOT_BLOCK_COUNT = 6;
-const MAX_OVERSHOOT_M = 5;
+export const MAX_OVERSHOOT_M = 5;
 
 export function meetsSweepAndResidualLimits({ sweepDeg, residualM }: CircleFit): boolean {
   return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
 }
 
 /** A cluster of fixes fits a small circle, and so does a boat that turns about its bow with the phone aft. */
-function isWiderThanBoatAndNoise(fit: CircleFit, { boatLengthM }: SwingContext, residualCount: number): boolean {
+export function isWiderThanBoatAndNoise(fit: CircleFit, { boatLengthM }: SwingContext, residualCount: number): boolean {
   return fit.fitRadiusM >= PHONE_OFFSET_BOAT_LENGTHS * boatLengthM + residualCount * fit.residualM;
 }
 
@@ -69,7 +69,7 @@ export function fitRecentSwing(points: readonly MeanPoint[], context: SwingConte
 }
 
 /** Returns one centroid per grid cell, so that hours at one position weigh no more than minutes. */
-function mergeByCell(points: readonly PlanePoint[]): PlanePoint[] {
+export function mergeByCell(points: readonly PlanePoint[]): PlanePoint[] {
   const cells = new Map<string, PlanePoint[]>();
   for (const point of points) {
     const key = `${Math.round(point.x / CELL_SIZE_M)},${Math.round(point.y / CELL_SIZE_M)}`;
@@ -88,7 +88,7 @@ export function fitSlowSwing(blocks: readonly TrackBlock[], context: SwingContex
 }
 
 /** The boat cannot have stayed outside the circle of an anchor that holds. */
-function containsTrack({ centre, fitRadiusM }: CircleFit, blocks: readonly TrackBlock[]): boolean {
+export function containsTrack({ centre, fitRadiusM }: SwingCircle, blocks: readonly TrackBlock[]): boolean {
   const overshootsM = blocks.map((block) => computePlaneDistanceM(centre, block) - fitRadiusM);
   for (let end = OVERSHOOT_BLOCK_COUNT; end <= overshootsM.length; end += 1) {
     const meanOvershootM = computeMean(overshootsM.slice(end - OVERSHOOT_BLOCK_COUNT, end), (value) => value);

@@ -1,4 +1,4 @@
-import type { PlanePoint } from '../geo/geodesy';
+import { RADIANS_PER_DEGREE, normaliseBearing, type PlanePoint } from '../geo/geodesy';
 
 export function computePlaneDistanceM(from: PlanePoint, to: PlanePoint): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
@@ -25,4 +25,9 @@ export function projectOntoDirection(vector: PlanePoint, directionRad: number): 
 
 export function subtractPoints(to: PlanePoint, from: PlanePoint): PlanePoint {
   return { x: to.x - from.x, y: to.y - from.y };
+}
+
+/** Returns the true bearing of `vector` in [0, 360). */
+export function computeVectorBearingDeg({ x, y }: PlanePoint): number {
+  return normaliseBearing(Math.atan2(x, y) / RADIANS_PER_DEGREE);
 }

@@ -1,3 +1,5 @@
+import { median } from 'd3-array';
+
 import type { PlanePoint } from '../geo/geodesy';
 
 /** Second central moments, in square metres. */
@@ -13,9 +15,14 @@ export function computeMean<Item>(items: readonly Item[], getValue: (item: Item)
   return sum / items.length;
 }
 
+/** Returns NaN for no values, as `computeMean` does. */
 export function computeMedian(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  return computeMean(sorted.slice((sorted.length - 1) >> 1, (sorted.length >> 1) + 1), (value) => value);
+  return median(values) ?? NaN;
+}
+
+/** Returns the median of each coordinate. */
+export function computeMedianPoint(points: readonly PlanePoint[]): PlanePoint {
+  return { x: computeMedian(points.map(({ x }) => x)), y: computeMedian(points.map(({ y }) => y)) };
 }
 
 export function computeStandardDeviation(values: readonly number[]): number {

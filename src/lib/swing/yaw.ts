@@ -5,11 +5,12 @@ import type { TrackBlock } from './track';
 export interface Yaw {
   /** Direction of the side-to-side movement, in [-π/2, π/2]. */
   readonly axisRad: number;
-  /** Root mean square of the steps along the axis, less the noise. It grows with the load on the chain. */
+  /** Root mean square of the 20-second steps along the axis, less the noise. It grows with the load on the chain. */
   readonly strengthM: number;
-  /** 1 if all movement is along the axis, 0 if it has no preferred direction. */
-  readonly anisotropy: number;
 }
+
+/** Swell and GPS noise alone reach this strength, so a weaker yaw does not show a load. */
+export const MIN_LOADED_YAW_M = 1.1;
 
 export function measureYaw(blocks: readonly TrackBlock[]): Yaw {
   const { major, minor, axisRad } = computePrincipalAxes({
@@ -17,9 +18,5 @@ export function measureYaw(blocks: readonly TrackBlock[]): Yaw {
     xy: computeMean(blocks, ({ steps }) => steps.xy),
     yy: computeMean(blocks, ({ steps }) => steps.yy),
   });
-  return {
-    axisRad,
-    strengthM: Math.sqrt(major - minor),
-    anisotropy: major === 0 ? 0 : (major - minor) / (major + minor),
-  };
+  return { axisRad, strengthM: Math.sqrt(major - minor) };
 }

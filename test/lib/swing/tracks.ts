@@ -36,7 +36,7 @@ export function sampleTrack(track, startMinute, endMinute, intervalS = 5) {
   const samples = [];
   for (let timeS = startMinute * 60 + intervalS; timeS <= endMinute * 60; timeS += intervalS) {
     const point = track(timeS / 60);
-    if (point) samples.push({ timeMs: timeS * 1000, x: point.x, y: point.y });
+    if (point) samples.push({ timeMs: timeS * 1000, x: point.x, y: point.y, accuracyM: 5 });
   }
   return samples;
 }
@@ -45,13 +45,13 @@ export const convertNightToTrack = (night) => (minute) => night.fixes[Math.round
 
 /** Analyses every 5 minutes, as the engine does, and passes the history through JSON, as storage does. */
 export function analyseTrack(track, endMinute, options = {}) {
-  const { intervalS = 5, scopeM = null, boatLengthM = 10, startMinute = 0 } = options;
+  const { intervalS = 5, scopeM = null, boatLengthM = 10, startMinute = 0, anchor = null } = options;
   let { history = createSwingHistory(0) } = options;
   const estimates = [];
   const creeps = [];
   for (let minute = startMinute + 5; minute <= endMinute; minute += 5) {
     const samples = sampleTrack(track, minute - 5, minute, intervalS);
-    const context = { timeMs: minute * 60_000, boatLengthM, scopeM };
+    const context = { timeMs: minute * 60_000, boatLengthM, scopeM, anchor };
     const analysis = analyseSwing(JSON.parse(JSON.stringify(history)), samples, context);
     history = analysis.history;
     if (analysis.estimate) estimates.push({ minute, ...analysis.estimate });

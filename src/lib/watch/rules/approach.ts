@@ -1,22 +1,38 @@
+// The early warning. It is a silent banner while a swing explains the boat's position, and one chime otherwise.
 import { z } from 'zod';
 
+import { projectToPlane } from '../../geo/geodesy';
+import { computeOvershootM } from '../../swing/outwardRun';
+import { computePlaneDistanceM } from '../../swing/plane';
+import { computeFilteredPosition, computeSustainedValue } from '../../swing/recentTrack';
+import type { KnownAnchor } from '../../swing/types';
 import { clearAlarm, raiseAlarm } from '../alarms';
 import { getCentreDistanceM } from '../boundary';
 import { updateGroup } from '../draft';
 import type { WatchDraft, WatchState } from '../types';
+import { getSwingContext, listRecentSamples } from './swingState';
 
 const REQUIRED_FIX_COUNT = 3;
 const REARM_HYSTERESIS_PCT = 10;
 /** A normal swing crosses the threshold many times a night, so only a new extreme chimes again. */
 const MIN_CHIME_INCREMENT_M = 3;
+/** Beyond the outward limit by this much, the boat may be starting to drag. */
+const MAX_SWING_OVERSHOOT_M = 4;
 
 export const approachSchema = z.object({
+  /** Stays true during a silent banner, which can still become a chime. */
   isArmed: z.boolean(),
+  hasShownBanner: z.boolean(),
   fixCount: z.int(),
   lastChimeDistanceM: z.number().nullable(),
 });
 
-export const INITIAL_APPROACH: WatchState['approach'] = { isArmed: false, fixCount: 0, lastChimeDistanceM: null };
+export const INITIAL_APPROACH: WatchState['approach'] = {
+  isArmed: false,
+  hasShownBanner: false,
+  fixCount: 0,
+  lastChimeDistanceM: null,
+};
 
 export function getApproachDistanceM({ circle, settings }: WatchState): number {
   return (circle.radiusM * settings.approachPct) / 100;
@@ -24,13 +40,14 @@ export function getApproachDistanceM({ circle, settings }: WatchState): number {
 
 /** The warning starts disarmed if the boat already lies beyond the threshold. */
 export function restartApproach(draft: WatchDraft): void {
-  updateGroup(draft, 'approach', { isArmed: getCentreDistanceM(draft) <= getApproachDistanceM(draft), fixCount: 0 });
+  const isArmed = getCentreDistanceM(draft) <= getApproachDistanceM(draft);
+  updateGroup(draft, 'approach', { isArmed, hasShownBanner: false, fixCount: 0 });
   clearAlarm(draft, 'approach');
 }
 
 /** Earlier warnings belong to the earlier threshold. */
 export function handleApproachThresholdChange(draft: WatchDraft): void {
-  updateGroup(draft, 'approach', { isArmed: true, fixCount: 0, lastChimeDistanceM: null });
+  draft.approach = { ...INITIAL_APPROACH, isArmed: true };
   clearAlarm(draft, 'approach');
 }
 
@@ -40,17 +57,58 @@ export function evaluateApproach(draft: WatchDraft): void {
   if (distanceM < thresholdM - (draft.circle.radiusM * REARM_HYSTERESIS_PCT) / 100) restartApproach(draft);
   if (!draft.approach.isArmed) return;
 
-  updateGroup(draft, 'approach', { fixCount: distanceM > thresholdM ? draft.approach.fixCount + 1 : 0 });
-  if (draft.approach.fixCount < REQUIRED_FIX_COUNT) return;
+  const fixCount = distanceM > thresholdM ? Math.min(draft.approach.fixCount + 1, REQUIRED_FIX_COUNT) : 0;
+  updateGroup(draft, 'approach', { fixCount });
+  if (fixCount < REQUIRED_FIX_COUNT) return;
 
-  updateGroup(draft, 'approach', { isArmed: false });
-  const { lastChimeDistanceM } = draft.approach;
-  if (draft.settings.isApproachRepeated) {
-    raiseAlarm(draft, 'approach', draft.fix.timeMs);
-  } else if (lastChimeDistanceM === null || distanceM >= lastChimeDistanceM + MIN_CHIME_INCREMENT_M) {
-    updateGroup(draft, 'approach', { lastChimeDistanceM: distanceM });
-    raiseAlarm(draft, 'approach', draft.fix.timeMs, 'chime');
-  } else {
-    raiseAlarm(draft, 'approach', draft.fix.timeMs, 'none');
-  }
+  if (draft.settings.isApproachRepeated) return soundWarning(draft, 'repeating');
+  if (isNewExtreme(draft) && !isOnlySwinging(draft)) return soundWarning(draft, 'chime');
+  if (draft.approach.hasShownBanner) return;
+  updateGroup(draft, 'approach', { hasShownBanner: true });
+  raiseAlarm(draft, 'approach', draft.fix.timeMs, 'none');
+}
+
+function soundWarning(draft: WatchDraft, sound: 'chime' | 'repeating'): void {
+  const centre = projectToPlane(draft.startPosition, draft.circle.centre);
+  // The filtered position keeps a spike from raising the distance that the next chime must exceed.
+  const filteredDistanceM = computePlaneDistanceM(centre, computeFilteredPosition(listRecentSamples(draft)));
+  const { lastChimeDistanceM: earlierDistanceM } = draft.approach;
+  const leastDistanceM = earlierDistanceM === null ? 0 : earlierDistanceM + MIN_CHIME_INCREMENT_M;
+  const lastChimeDistanceM = Math.max(getApproachDistanceM(draft), leastDistanceM, filteredDistanceM);
+  updateGroup(draft, 'approach', { isArmed: false, lastChimeDistanceM });
+  raiseAlarm(draft, 'approach', draft.fix.timeMs, sound);
+}
+
+function isNewExtreme(state: WatchState): boolean {
+  const { lastChimeDistanceM } = state.approach;
+  if (lastChimeDistanceM === null) return true;
+  const centre = projectToPlane(state.startPosition, state.circle.centre);
+  const distanceM = computeSustainedValue(state.swing.samples, (sample) => computePlaneDistanceM(centre, sample));
+  return distanceM >= lastChimeDistanceM + MIN_CHIME_INCREMENT_M;
+}
+
+/** A drop mark gives the reach without a chain length: the boat has fallen back to it. */
+function getReachM(
+  { anchoring, circle, swing, swingHistory, settings }: WatchState,
+  anchor: KnownAnchor,
+): number | null {
+  if (anchor.reachM !== null || anchoring.centreSource !== 'drop') return anchor.reachM;
+  const firstPoint = swingHistory.blocks[0] ?? swing.samples[0];
+  const distanceM = firstPoint ? computePlaneDistanceM(anchor.position, firstPoint) : Infinity;
+  return Math.min(circle.radiusM, distanceM + settings.boatLengthM);
+}
+
+function isOnlySwinging(state: WatchState): boolean {
+  const { anchor, boatLengthM } = getSwingContext(state);
+  const reachM = anchor && getReachM(state, anchor);
+  if (!anchor || reachM === null) return false;
+
+  const { samples, outwardLimit } = state.swing;
+  const excessM = computeSustainedValue(
+    samples,
+    (sample) => computePlaneDistanceM(anchor.position, sample) - sample.accuracyM - reachM,
+  );
+  if (!outwardLimit) return excessM <= 0;
+  // A centre that was measured from the phone's position, and not the bow's, is off by up to a boat length.
+  return excessM <= boatLengthM && computeOvershootM(outwardLimit, samples) <= MAX_SWING_OVERSHOOT_M;
 }

@@ -1,13 +1,49 @@
-import { clearAlarm, raiseAlarm } from '../alarms';
-import type { WatchDraft } from '../types';
+// The drag alarm and its cause: the boat has left the circle (`outside`, or `swing` on a clean arc), or it runs away
+// from its anchor (`outward`).
+import { appendSamples } from '../../swing/analyseSwing';
+import type { CircleFit } from '../../swing/fitCircle';
+import { fitSwingExit } from '../../swing/swingExit';
+import { clearAlarm, raiseAlarm, resetAlarm } from '../alarms';
+import type { Alarm, WatchDraft, WatchState } from '../types';
 import { isBackWithinLimit, isLimitBreached } from './breach';
+import { applyEstimate, discardEstimate, isBoatBeyondEstimate } from './offer';
+import { isOutwardRunActive, trackOutwardRun } from './outwardRun';
+import { getSwingContext, listRecentSamples, listUnanalysedSamples } from './swingState';
 
 export function evaluateDrag(draft: WatchDraft): void {
-  if (isLimitBreached(draft, 'ring')) raiseAlarm(draft, 'drag', draft.fix.timeMs, 'repeating', { cause: 'outside' });
-  clearResolvedDragAlarm(draft);
+  trackOutwardRun(draft);
+  // The user was told that the anchor holds, so the correction sounds at once.
+  if (draft.alarms.drag?.cause === 'swing' && isSwingRefuted(draft)) resetAlarm(draft, 'drag');
+
+  if (draft.alarms.drag) clearResolvedDragAlarm(draft);
+  else if (isLimitBreached(draft, 'ring')) raiseExitAlarm(draft);
+  else if (isOutwardRunActive(draft)) raiseDragAlarm(draft, 'outward');
 }
 
-/** A drag alarm ends only when it is acknowledged and the boat is inside: swinging back proves nothing. */
+function isSwingRefuted(state: WatchState): boolean {
+  const { estimate } = state.swing;
+  return !estimate || isBoatBeyondEstimate(state, estimate);
+}
+
+function fitExitArc(state: WatchState): CircleFit | null {
+  if (state.swing.movement) return null;
+  const track = appendSamples(state.swingHistory, listUnanalysedSamples(state), state.nowMs);
+  return fitSwingExit(track, listRecentSamples(state), getSwingContext(state));
+}
+
+function raiseDragAlarm(draft: WatchDraft, cause: Alarm['cause']): void {
+  raiseAlarm(draft, 'drag', draft.fix.timeMs, 'repeating', { cause });
+}
+
+function raiseExitAlarm(draft: WatchDraft): void {
+  const fit = fitExitArc(draft);
+  raiseDragAlarm(draft, fit ? 'swing' : 'outside');
+  if (fit) applyEstimate(draft, { ...fit, isOfferable: true }, true);
+  else discardEstimate(draft);
+}
+
+/** A drag alarm ends only when it is acknowledged and the boat lies still inside: swinging back proves nothing. */
 export function clearResolvedDragAlarm(draft: WatchDraft): void {
-  if (draft.alarms.drag?.isAcknowledged && isBackWithinLimit(draft, 'ring')) clearAlarm(draft, 'drag');
+  const isResolved = isBackWithinLimit(draft, 'ring') && !isOutwardRunActive(draft);
+  if (draft.alarms.drag?.isAcknowledged && isResolved) clearAlarm(draft, 'drag');
 }

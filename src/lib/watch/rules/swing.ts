@@ -1,48 +1,42 @@
-import { z } from 'zod';
-
-import { computeDistanceM, latLonSchema, projectToLatLon, projectToPlane, type LatLon } from '../../geo/geodesy';
+// Feeds the swing analysis and applies its results.
+import { projectToLatLon, projectToPlane, type LatLon } from '../../geo/geodesy';
 import { analyseSwing, createSettlingSwingHistory } from '../../swing/analyseSwing';
-import { roundToHundredths } from '../../swing/track';
-import type { CreepDetection, SwingEstimate } from '../../swing/types';
+import { computeSweepDeg } from '../../swing/fitCircle';
+import { findHoldingStartMs } from '../../swing/holding';
+import { findOutwardLimit } from '../../swing/outwardRun';
+import { computePlaneDistanceM, subtractPoints } from '../../swing/plane';
+import { RECENT_TRACK_DURATION_MS } from '../../swing/recentTrack';
+import { roundToHundredths, selectAfter } from '../../swing/track';
+import type { CreepDetection } from '../../swing/types';
 import { MINUTE_MS } from '../../time';
 import { raiseAlarm, resetAlarm } from '../alarms';
-import { computeScopeM } from '../circle';
-import { createRecordId, updateGroup } from '../draft';
-import { getMovementAlarm } from '../selectors';
+import { updateGroup } from '../draft';
 import type { WatchDraft, WatchState } from '../types';
+import { applyEstimate, discardRefutedEstimate } from './offer';
+import { addAnchorMovement, getSwingContext, listUnanalysedSamples } from './swingState';
+
+export { MIN_OFFER_OFFSET_M, reopenOffer } from './offer';
+export { swingSchema } from './swingState';
 
 export const ANALYSIS_INTERVAL_MS = 5 * MINUTE_MS;
-export const MIN_OFFER_OFFSET_M = 5;
-export const MIN_REPEAT_OFFER_SHIFT_M = 10;
-const MIN_RESTART_DISPLACEMENT_M = 10;
-
-const estimateSchema = z.object({
-  id: z.string(),
-  timeMs: z.number(),
-  position: latLonSchema,
-  fitRadiusM: z.number(),
-  sweepDeg: z.number(),
-  residualM: z.number(),
-});
-
-export const swingSchema = z.object({
-  nextAnalysisTimeMs: z.number(),
-  /** Samples since the last analysis. */
-  samples: z.array(z.object({ timeMs: z.number(), x: z.number(), y: z.number() })),
-  estimate: estimateSchema.nullable(),
-  offer: estimateSchema.nullable(),
-  lastOfferPosition: latLonSchema.nullable(),
-  creep: z.object({ from: latLonSchema, to: latLonSchema, durationMs: z.number() }).nullable(),
-});
+/** After a pause, a boat this far from its recent track may lie to another anchor or on more chain. */
+const MIN_RESTART_DISTANCE_M = 6;
+/** A movement of the anchor clears the history. The earlier limit applies while the new history is this short. */
+const LIMIT_RETENTION_MS = 30 * MINUTE_MS;
 
 export function createSwing(nowMs: number): WatchState['swing'] {
   return {
     nextAnalysisTimeMs: nowMs + ANALYSIS_INTERVAL_MS,
     samples: [],
+    analysedUntilMs: nowMs,
     estimate: null,
     offer: null,
     lastOfferPosition: null,
+    outwardLimit: null,
+    runAdvancedAtMs: null,
     creep: null,
+    movement: null,
+    holding: null,
   };
 }
 
@@ -54,57 +48,58 @@ export function restartSwing(draft: WatchDraft): void {
 }
 
 export function restartSwingIfMoved(draft: WatchDraft, earlierPosition: LatLon): void {
-  if (computeDistanceM(earlierPosition, draft.fix) > MIN_RESTART_DISPLACEMENT_M) restartSwing(draft);
+  const { startPosition, fix, swing, swingHistory } = draft;
+  const boat = projectToPlane(startPosition, fix);
+  const track = [projectToPlane(startPosition, earlierPosition), ...swing.samples, ...swingHistory.points];
+  if (track.every((point) => computePlaneDistanceM(point, boat) > MIN_RESTART_DISTANCE_M)) restartSwing(draft);
 }
 
 export function addSwingSample(draft: WatchDraft): void {
+  const { timeMs, accuracyM } = draft.fix;
   const { x, y } = projectToPlane(draft.startPosition, draft.fix);
-  const sample = { timeMs: draft.fix.timeMs, x: roundToHundredths(x), y: roundToHundredths(y) };
-  updateGroup(draft, 'swing', { samples: [...draft.swing.samples, sample] });
+  const sample = { timeMs, x: roundToHundredths(x), y: roundToHundredths(y), accuracyM: roundToHundredths(accuracyM) };
+  const startMs = Math.min(draft.swing.analysedUntilMs, timeMs - RECENT_TRACK_DURATION_MS);
+  updateGroup(draft, 'swing', { samples: [...selectAfter(draft.swing.samples, startMs), sample] });
 }
 
 export function evaluateSwing(draft: WatchDraft): void {
   if (draft.nowMs < draft.swing.nextAnalysisTimeMs || draft.pause || draft.suspension || draft.away) return;
   const nextAnalysisTimeMs =
     draft.nowMs - ((draft.nowMs - draft.startedAtMs) % ANALYSIS_INTERVAL_MS) + ANALYSIS_INTERVAL_MS;
-
-  const { chainM, depthM } = draft.anchoring;
-  const { history, estimate, creep } = analyseSwing(draft.swingHistory, draft.swing.samples, {
-    timeMs: draft.nowMs,
-    boatLengthM: draft.settings.boatLengthM,
-    scopeM: chainM === null || depthM === null ? null : computeScopeM(chainM, depthM),
-  });
+  const samples = listUnanalysedSamples(draft);
+  const { history, estimate, creep } = analyseSwing(draft.swingHistory, samples, getSwingContext(draft));
+  const analysedUntilMs = samples.at(-1)?.timeMs ?? draft.swing.analysedUntilMs;
   draft.swingHistory = history;
-  updateGroup(draft, 'swing', { samples: [], nextAnalysisTimeMs });
+  updateGroup(draft, 'swing', { nextAnalysisTimeMs, analysedUntilMs });
 
+  discardRefutedEstimate(draft);
   if (estimate) applyEstimate(draft, estimate);
-  // A running drag alarm already reports that the anchor is moving.
-  if (creep && !draft.alarms.drag) applyCreep(draft, creep);
-}
-
-/** Offers the current estimate again after the user declined it. */
-export function reopenOffer(draft: WatchDraft): void {
-  if (!getMovementAlarm(draft)) updateGroup(draft, 'swing', { offer: draft.swing.estimate });
-}
-
-function applyEstimate(draft: WatchDraft, { centre, isOfferable, ...fitQuality }: SwingEstimate): void {
-  const position = projectToLatLon(draft.startPosition, centre);
-  const estimate = { id: createRecordId(draft), timeMs: draft.nowMs, position, ...fitQuality };
-  const isOffered = isOfferable && isNewCentre(draft, position);
-  draft.records.push({ type: 'estimate', estimate, isOffered });
-  if (isOfferable) updateGroup(draft, 'swing', { estimate });
-  if (isOffered) updateGroup(draft, 'swing', { offer: estimate, lastOfferPosition: position });
-}
-
-function isNewCentre({ circle, swing: { lastOfferPosition } }: WatchState, position: LatLon): boolean {
-  if (computeDistanceM(circle.centre, position) <= MIN_OFFER_OFFSET_M) return false;
-  return lastOfferPosition === null || computeDistanceM(lastOfferPosition, position) > MIN_REPEAT_OFFER_SHIFT_M;
+  if (creep) applyCreep(draft, creep);
+  updateOutwardLimit(draft);
+  updateHolding(draft);
 }
 
 function applyCreep(draft: WatchDraft, { from, to, durationMs }: CreepDetection): void {
   const origin = draft.startPosition;
   const creep = { from: projectToLatLon(origin, from), to: projectToLatLon(origin, to), durationMs };
-  // The estimate shows where the anchor was before it moved.
-  updateGroup(draft, 'swing', { creep, estimate: null });
-  raiseAlarm(draft, 'creep', draft.nowMs);
+  updateGroup(draft, 'swing', { creep });
+  addAnchorMovement(draft, 'crept', draft.nowMs, subtractPoints(to, from));
+  // A running drag alarm already reports that the anchor is moving, unless it reports a swing.
+  if (!draft.alarms.drag || draft.alarms.drag.cause === 'swing') raiseAlarm(draft, 'creep', draft.nowMs);
+}
+
+function updateOutwardLimit(draft: WatchDraft): void {
+  const { swing, swingHistory, nowMs } = draft;
+  if (swing.runAdvancedAtMs !== null) return;
+  const earlierLimit = nowMs - swingHistory.startTimeMs < LIMIT_RETENTION_MS ? swing.outwardLimit : null;
+  const outwardLimit = findOutwardLimit(swingHistory.blocks, getSwingContext(draft)) ?? earlierLimit;
+  updateGroup(draft, 'swing', { outwardLimit });
+}
+
+function updateHolding(draft: WatchDraft): void {
+  const context = getSwingContext(draft);
+  const sinceMs = findHoldingStartMs(draft.swingHistory, draft.swing.holding?.sinceMs ?? null, context);
+  if (sinceMs === null) return updateGroup(draft, 'swing', { holding: null });
+  const sweepDeg = context.anchor && computeSweepDeg(draft.swingHistory.blocks, context.anchor.position);
+  updateGroup(draft, 'swing', { holding: { sinceMs, sweepDeg } });
 }
