@@ -36,6 +36,7 @@ export function createTestWatch({ centre = CENTRE, radiusM = 40, startDistanceM 
 
   const watch = {
     state: start.state,
+    startRecords: start.records,
     /** The records since the start. */
     records: [],
     createFix,

@@ -9,6 +9,7 @@ import type { ClockCorrection, WatchDraft } from './types';
 export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrection): void {
   const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
   const { alarms, silencedUntilMs, pause, suspension, away, blind, breaches } = draft;
+  const { sinceMs, pendingDrop } = draft.anchoring;
 
   draft.records.push({ type: 'clockCorrection', correction });
   draft.nowMs = correct(draft.nowMs);
@@ -23,11 +24,7 @@ export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrect
   draft.silencedUntilMs = Object.fromEntries(
     Object.entries(silencedUntilMs).map(([kind, untilMs]) => [kind, correct(untilMs)]),
   );
-  draft.pause = pause && {
-    ...pause,
-    untilMs: correct(pause.untilMs),
-    drop: pause.drop && { ...pause.drop, timeMs: correct(pause.drop.timeMs) },
-  };
+  draft.pause = pause && { ...pause, untilMs: correct(pause.untilMs) };
   draft.suspension = suspension && {
     ...suspension,
     startedAtMs: correct(suspension.startedAtMs),
@@ -43,7 +40,10 @@ export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrect
   };
   draft.carrying = INITIAL_CARRYING;
   updateGroup(draft, 'clock', { gap: null });
-  updateGroup(draft, 'anchoring', { sinceMs: correct(draft.anchoring.sinceMs) });
+  updateGroup(draft, 'anchoring', {
+    sinceMs: correct(sinceMs),
+    pendingDrop: pendingDrop && { ...pendingDrop, timeMs: correct(pendingDrop.timeMs) },
+  });
   updateGroup(draft, 'battery', { readAtMs: null, trend: null });
   updateGroup(draft, 'blind', {
     noFixDeadlineMs: correct(blind.noFixDeadlineMs),

@@ -1,17 +1,25 @@
 import type { LatLon } from '../geo/geodesy';
 import { applyClockCorrection } from './applyClockCorrection';
 import { advanceClock, findClockCorrection } from './clock';
-import { recordChange } from './draft';
+import { recordChange, updateGroup } from './draft';
 import { evaluateFixes } from './evaluateFixes';
 import type { RawFix } from './fix';
 import { acknowledgeAlarms, expireSilences } from './rules/acknowledgement';
-import { addChain, answerOffer, editCircle, reanchor, resetCentre, undoCircleChange } from './rules/anchoring';
+import {
+  addChain,
+  answerOffer,
+  editCircle,
+  markAnchorDrop,
+  reanchor,
+  resetCentre,
+  undoCircleChange,
+} from './rules/anchoring';
 import { handleApproachThresholdChange } from './rules/approach';
 import { disarmWatch } from './rules/arming';
 import { endAway, evaluateAway, extendAway, getAutomaticReturnMs, goAshore } from './rules/away';
 import { evaluateBattery } from './rules/battery';
 import { evaluateBlind, evaluateLocationAccess, getBlindDeadlineMs, NO_FIX_TIMEOUT_MS } from './rules/blind';
-import { endPause, expirePause, markAnchorDrop, startPause } from './rules/pause';
+import { endPause, expirePause, startPause } from './rules/pause';
 import { confirmDrag, evaluateSteps, evaluateSuspension } from './rules/suspension';
 import { evaluateSwing, reopenOffer } from './rules/swing';
 import { editZones } from './rules/zone';
@@ -120,7 +128,7 @@ function applyEvent(draft: WatchDraft, event: WatchEvent): void {
     case 'pause':
       return startPause(draft, event.reason);
     case 'resume':
-      return draft.away ? endAway(draft, draft.away, draft.nowMs) : endPause(draft, draft.nowMs);
+      return resumeWatch(draft);
     case 'goAshore':
       return goAshore(draft, event.durationMs);
     case 'extendAway':
@@ -150,6 +158,12 @@ function applyEvent(draft: WatchDraft, event: WatchEvent): void {
     default:
       throw new TypeError(`unknown watch event ${JSON.stringify(event satisfies never)}`);
   }
+}
+
+function resumeWatch(draft: WatchDraft): void {
+  updateGroup(draft, 'anchoring', { pendingDrop: null });
+  if (draft.away) endAway(draft, draft.away, draft.nowMs);
+  else endPause(draft, draft.nowMs);
 }
 
 function changeSettings(draft: WatchDraft, settings: WatchSettings): void {

@@ -6,7 +6,8 @@ function reportLevels(watch, levelsPct, isCharging = false) {
   for (const levelPct of levelsPct) watch.sendEvent('battery', { levelPct, isCharging });
 }
 
-const listSounds = (watch) => watch.listAlarms('battery').map(({ sound }) => sound);
+const listSounds = (watch) =>
+  watch.records.filter(({ alarm }) => alarm?.kind === 'battery').map(({ alarm }) => alarm.sound);
 
 test.each([
   [[21], []],
@@ -22,9 +23,9 @@ test.each([
   expect(listSounds(watch)).toEqual(expectedSounds);
 });
 
-test('raises nothing while charging', () => {
+test.each([[[5, 6, 7]], [[9, 9, 9]], [[9, 8, 9, 8]]])('raises nothing for the levels %p on a charger', (levelsPct) => {
   const watch = createTestWatch();
-  reportLevels(watch, [20, 5], true);
+  reportLevels(watch, levelsPct, true);
   expect(listSounds(watch)).toEqual([]);
 });
 
@@ -71,4 +72,24 @@ test('keeps detecting a drag during a battery alarm', () => {
   reportLevels(watch, [5]);
   watch.feedFixes(5, 60);
   expect(watch.listSoundingKinds()).toEqual(['drag', 'battery']);
+});
+
+test('chimes and then sounds on a charger that loses ground', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [30, 25, 20, 15, 10], true);
+  expect(listSounds(watch)).toEqual(['chime', 'repeating']);
+});
+
+test('stops when a charger that lost ground raises the level', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [12, 9, 10, 11], true);
+  expect(watch.listSoundingKinds()).toEqual([]);
+});
+
+test('holds an acknowledgement on a charger that loses ground', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [14, 10], true);
+  watch.acknowledge();
+  reportLevels(watch, [9, 8], true);
+  expect(watch.listSoundingKinds()).toEqual([]);
 });

@@ -94,3 +94,54 @@ test('counts every fix of a future-dated batch', () => {
   watch.deliverFixes(fixes.map((fix) => ({ ...fix, timeMs: fix.timeMs + HOUR_MS })));
   expect(watch.listSoundingKinds()).toEqual(['drag']);
 });
+
+test('keeps fixes that lag by 10 s after a network fix dated now', () => {
+  const watch = createTestWatch();
+  watch.feedFixes(3, INSIDE_M, { accuracyM: 110 });
+  for (let index = 0; index < 5; index += 1) {
+    feedFixesWithOffset(watch, 1, OUTSIDE_M, -10_000);
+    watch.deliverFixes([watch.createFix(INSIDE_M, { accuracyM: 110 })]);
+  }
+  expect(watch.listSoundingKinds()).toEqual(['drag']);
+});
+
+test.each([16_000, HOUR_MS])('loses one fix to a receiver that lags by %i ms from the start', (lagMs) => {
+  const watch = createTestWatch();
+  feedFixesWithOffset(watch, 6, OUTSIDE_M, -lagMs);
+  expect(watch.listSoundingKinds()).toEqual(['drag']);
+});
+
+test('dates the fixes of a lagging receiver by the device clock', () => {
+  const watch = createTestWatch();
+  feedFixesWithOffset(watch, 3, INSIDE_M, -HOUR_MS);
+  expect(watch.state.fix.timeMs).toBe(watch.getTimeMs());
+});
+
+describe('after a forward step that is reversed', () => {
+  function createCorrectedWatch(sendEvents = () => undefined) {
+    const watch = createTestWatch();
+    watch.moveClock(48 * HOUR_MS);
+    watch.feedFixes(3, INSIDE_M);
+    sendEvents(watch);
+    watch.moveClock(-48 * HOUR_MS);
+    watch.feedFixes(1, INSIDE_M);
+    return watch;
+  }
+
+  test('watch time is device time again', () => {
+    const watch = createCorrectedWatch();
+    expect(watch.state.nowMs).toBe(watch.getTimeMs());
+  });
+
+  test('a pause that began in between ends after 30 minutes', () => {
+    const watch = createCorrectedWatch((steppedWatch) => steppedWatch.sendEvent('pause', { reason: 'pause' }));
+    watch.feedFixesFor(30 * MINUTE_MS, INSIDE_M);
+    expect(watch.getStatus()).toBe('active');
+  });
+
+  test('the blind alarm comes within 60 s', () => {
+    const watch = createCorrectedWatch();
+    watch.tickAfter(MINUTE_MS);
+    expect(watch.listSoundingKinds()).toEqual(['blind']);
+  });
+});

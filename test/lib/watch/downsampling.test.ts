@@ -1,3 +1,4 @@
+import { countFixesBeyond } from '../../../src/lib/watch/rules/breach';
 import { createTestWatch } from '../../support/testWatch';
 import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
@@ -41,7 +42,7 @@ test.each([
 test('counts a burst of fixes within one second once', () => {
   const watch = createTestWatch();
   feedAtIntervals(watch, [5000, ...repeatIntervals(9, 100)], OUTSIDE_M);
-  expect(watch.state.outsideCount).toBe(1);
+  expect(countFixesBeyond(watch.state, 'ring')).toBe(1);
 });
 
 test('detects a drag at 1 Hz when only every fifth fix is usable', () => {

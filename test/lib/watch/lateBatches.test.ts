@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../../src/lib/time';
+import { countFixesBeyond } from '../../../src/lib/watch/rules/breach';
 import { createTestWatch } from '../../support/testWatch';
 import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
@@ -28,7 +29,7 @@ test('counts a batch that is delivered twice only once', () => {
   const fixes = watch.collectFixes(repeatDistance(3, OUTSIDE_M));
   watch.deliverFixes(fixes);
   watch.deliverFixes(fixes);
-  expect(watch.state.outsideCount).toBe(3);
+  expect(countFixesBeyond(watch.state, 'ring')).toBe(3);
 });
 
 test('raises no drag alarm for late fixes from a pause that has expired', () => {

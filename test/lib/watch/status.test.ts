@@ -23,7 +23,8 @@ test('ranks the blind state above suspended', () => {
 });
 
 test.each([
-  ['drag', 'creep'],
+  ['drag', 'zone'],
+  ['zone', 'creep'],
   ['creep', 'blind'],
   ['blind', 'battery'],
   ['battery', 'suspended'],
@@ -37,6 +38,7 @@ test('displays a sounding alarm before a more severe kind that only chimed', () 
   const watch = createTestWatch();
   watch.sendEvent('battery', { levelPct: 20, isCharging: false });
   watch.sendEvent('steps', { recentStepCount: 20 });
+  watch.feedFixes(5, OUTSIDE_M);
   expect(getDisplayedAlarm(watch.state).kind).toBe('suspended');
 });
 
@@ -63,4 +65,14 @@ test('leaves the previous state unchanged', () => {
   watch.acknowledge();
   watch.feedFixesFor(6 * MINUTE_MS, OUTSIDE_M);
   expect(JSON.stringify(previousState)).toBe(previousJson);
+});
+
+test('throws on an unknown event', () => {
+  expect(() => createTestWatch().sendEvent('renamedEvent')).toThrow('unknown watch event');
+});
+
+test('records a change of the boat length', () => {
+  const watch = createTestWatch();
+  watch.sendEvent('changeSettings', { settings: { ...watch.state.settings, boatLengthM: 14 } });
+  expect(watch.listRecords('change')).toMatchObject([{ kind: 'boatLengthChanged', boatLengthM: 14 }]);
 });

@@ -55,7 +55,7 @@ test('a kill during a fix loses no other track point', async () => {
 });
 
 test('a kill during Start never leaves a stored watch without a watchdog', async () => {
-  const phones = await listPhonesKilledDuring(createTestPhone, (phone, { stores, watch }) => {
+  const phones = await listPhonesKilledDuring(createTestPhone, (phone, { position, start }) => {
     position.handleFix(phone.createFix(0));
     return start.startWatch(SETUP);
   });

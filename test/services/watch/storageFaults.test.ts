@@ -30,14 +30,16 @@ describe('while writes fail', () => {
     expect([listSoundTimesS(phone, 'drag'), phone.soundPlayer.getLoopingSoundId()]).toEqual([[25], 'siren']);
   });
 
-  test('the user is told, also in the status notification', async () => {
+  test('the fault is a full disk', async () => {
     const phone = await createPhoneWithFault('write');
     await phone.feedFixes(1, INSIDE_M);
-    const faultText = phone.getServices().stores.settings.getState().translator.t('fault.storage');
-    expect([listFaults(phone), listPresented(phone, 'status')[0].body]).toEqual([
-      ['storage'],
-      expect.stringContaining(faultText),
-    ]);
+    expect(listFaults(phone)).toEqual(['storageFull']);
+  });
+
+  test('the status notification says what is at risk', async () => {
+    const phone = await createPhoneWithFault('write');
+    await phone.feedFixes(1, INSIDE_M);
+    expect(listPresented(phone, 'status')[0].body).toContain('this watch is not being saved');
   });
 
   test.each([3, 5, 10])('a long-lived runtime that counts %i fixes keeps the watchdog quiet', async (fixCount) => {
@@ -74,11 +76,11 @@ describe('while writes fail', () => {
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
 
-  test('Stop leaves nothing running', async () => {
+  test('Stop leaves only the silent reminder to free some storage', async () => {
     const phone = await createPhoneWithFault('write');
     await phone.feedFixes(5, OUTSIDE_M);
     await sendCommand(phone, 'stop');
-    expect(getOutputs(phone)).toEqual(NO_OUTPUTS);
+    expect(getOutputs(phone)).toEqual({ ...NO_OUTPUTS, scheduledKinds: ['reminder'] });
   });
 });
 

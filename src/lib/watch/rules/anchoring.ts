@@ -27,6 +27,8 @@ export const anchoringSchema = undoableSchema.extend({
   sinceMs: z.number(),
   /** Where the anchor lay before each re-anchoring. */
   failedPositions: z.array(latLonSchema),
+  /** The mark of "Anchor down" while re-anchoring. It outlasts a pause that expires. */
+  pendingDrop: z.object({ position: latLonSchema, timeMs: z.number() }).nullable(),
   /** What an undo restores. */
   undo: undoableSchema.extend({ circle: circleSchema }).nullable(),
 });
@@ -34,12 +36,16 @@ export const anchoringSchema = undoableSchema.extend({
 type Anchoring = WatchState['anchoring'];
 
 export function createAnchoring({ centreSource, chainM, depthM }: WatchSetup, nowMs: number): Anchoring {
-  return { centreSource, chainM, depthM, sinceMs: nowMs, failedPositions: [], undo: null };
+  return { centreSource, chainM, depthM, sinceMs: nowMs, failedPositions: [], pendingDrop: null, undo: null };
 }
 
 function changeCircle(draft: WatchDraft, kind: CircleChangeKind, circle: Circle, changes: Partial<Anchoring>): void {
   const { centreSource, chainM } = draft.anchoring;
-  updateGroup(draft, 'anchoring', { undo: { circle: draft.circle, centreSource, chainM }, ...changes });
+  updateGroup(draft, 'anchoring', {
+    undo: { circle: draft.circle, centreSource, chainM },
+    pendingDrop: null,
+    ...changes,
+  });
   draft.circle = circle;
   updateGroup(draft, 'breaches', { countStartTimeMs: draft.nowMs });
   updateGroup(draft, 'swing', { offer: null });
@@ -89,15 +95,22 @@ export function resetCentre(draft: WatchDraft): void {
   endSuspension(draft);
 }
 
+/** A later mark replaces an earlier one. */
+export function markAnchorDrop(draft: WatchDraft, { lat, lon }: LatLon): void {
+  updateGroup(draft, 'anchoring', { pendingDrop: { position: { lat, lon }, timeMs: draft.nowMs } });
+}
+
 /** Ends the re-anchoring pause with a new circle. It also applies if that pause has expired meanwhile. */
 export function reanchor(draft: WatchDraft, circle: Circle): void {
-  const drop = draft.pause?.drop;
+  const drop = draft.anchoring.pendingDrop;
   if (!drop && isSamePosition(circle.centre, draft.circle.centre)) return endPause(draft, draft.nowMs);
   if (drop) draft.records.push({ type: 'anchorDrop', ...drop });
+  // The correction for the phone's distance from the bow moves the centre by less than a boat length.
+  const isAtDrop = drop !== null && computeDistanceM(drop.position, circle.centre) <= draft.settings.boatLengthM;
   const failedPosition = getAnchorPosition(draft) ?? draft.circle.centre;
   restartSwing(draft);
   changeCircle(draft, 'reanchored', circle, {
-    centreSource: drop && isSamePosition(drop.position, circle.centre) ? 'drop' : 'hand',
+    centreSource: isAtDrop ? 'drop' : 'hand',
     chainM: null,
     depthM: null,
     sinceMs: draft.nowMs,

@@ -19,12 +19,14 @@ type LimitName = 'ring' | 'zone';
 export const breachesSchema = z.object({
   ring: samplesSchema,
   zone: samplesSchema,
+  /** The area of the latest `zone` alarm, to which its silence applies. */
+  alarmedZoneId: z.string().nullable(),
   /** End of the latest interruption, or time of the latest change of a limit. */
   countStartTimeMs: z.number(),
 });
 
 export function createBreaches(countStartTimeMs: number): WatchState['breaches'] {
-  return { ring: [], zone: [], countStartTimeMs };
+  return { ring: [], zone: [], alarmedZoneId: null, countStartTimeMs };
 }
 
 function appendSample(samples: Samples, timeMs: number, isBeyond: boolean): Samples {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { latLonSchema, type LatLon } from '../../geo/geodesy';
+import { latLonSchema } from '../../geo/geodesy';
 import { MINUTE_MS } from '../../time';
+import { updateGroup } from '../draft';
 import type { InterruptionKind, PauseReason, WatchDraft } from '../types';
 import { disarmWatch, rearmWatch } from './arming';
 import { restartSwingIfMoved } from './swing';
@@ -13,8 +14,6 @@ export const pauseSchema = z.object({
   untilMs: z.number(),
   /** Where the boat lay when the pause began. */
   boatPosition: latLonSchema,
-  /** The mark of "Anchor down" while re-anchoring. */
-  drop: z.object({ position: latLonSchema, timeMs: z.number() }).nullable(),
 });
 
 const CHANGE_KINDS: Readonly<Record<PauseReason, InterruptionKind>> = {
@@ -26,14 +25,9 @@ const CHANGE_KINDS: Readonly<Record<PauseReason, InterruptionKind>> = {
 export function startPause(draft: WatchDraft, reason: PauseReason): void {
   if (draft.pause?.reason === reason) return;
   const boatPosition = draft.pause?.boatPosition ?? { lat: draft.fix.lat, lon: draft.fix.lon };
+  updateGroup(draft, 'anchoring', { pendingDrop: null });
   disarmWatch(draft, CHANGE_KINDS[reason]);
-  draft.pause = { reason, untilMs: draft.nowMs + MAX_PAUSE_MS, boatPosition, drop: null };
-}
-
-/** Does nothing unless the user is re-anchoring. A later mark replaces an earlier one. */
-export function markAnchorDrop(draft: WatchDraft, { lat, lon }: LatLon): void {
-  if (draft.pause?.reason !== 'reanchor') return;
-  draft.pause = { ...draft.pause, drop: { position: { lat, lon }, timeMs: draft.nowMs } };
+  draft.pause = { reason, untilMs: draft.nowMs + MAX_PAUSE_MS, boatPosition };
 }
 
 export function endPause(draft: WatchDraft, timeMs: number): void {

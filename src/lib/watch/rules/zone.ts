@@ -1,5 +1,5 @@
 import { clearAlarm, raiseAlarm, resetAlarm } from '../alarms';
-import { computeZoneDistanceM, getNearestZoneLimit } from '../boundary';
+import { findNearestZoneLimit, getNearestZoneLimit } from '../boundary';
 import { recordChange, updateGroup } from '../draft';
 import type { WatchDraft } from '../types';
 import type { Zone } from '../zone';
@@ -14,13 +14,16 @@ export function raiseZoneAlarm(draft: WatchDraft): void {
   const limit = getNearestZoneLimit(draft);
   if (!limit) return;
   // Another area is another danger, so it starts its own episode and sounds at once.
-  if (draft.alarms.zone && hasLeftAlarmedZone(draft)) resetAlarm(draft, 'zone');
+  if (!isTouchingAlarmedZone(draft)) {
+    resetAlarm(draft, 'zone');
+    updateGroup(draft, 'breaches', { alarmedZoneId: limit.zone.id });
+  }
   raiseAlarm(draft, 'zone', draft.fix.timeMs, 'repeating', { zone: { id: limit.zone.id, name: limit.zone.name } });
 }
 
-function hasLeftAlarmedZone({ zones, alarms, fix, settings }: WatchDraft): boolean {
-  const zone = zones.find(({ id }) => id === alarms.zone?.zone?.id);
-  return !zone || computeZoneDistanceM(zone, fix) > settings.boatLengthM / 2;
+function isTouchingAlarmedZone({ zones, breaches, fix, settings }: WatchDraft): boolean {
+  const alarmedZones = zones.filter(({ id }) => id === breaches.alarmedZoneId);
+  return (findNearestZoneLimit(alarmedZones, settings.boatLengthM, fix)?.marginM ?? Infinity) <= 0;
 }
 
 export function clearResolvedZoneAlarm(draft: WatchDraft): void {

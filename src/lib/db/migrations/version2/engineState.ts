@@ -73,11 +73,20 @@ function upgradeState(state: State, centreSource: string): object {
   const { pause, suspension, previousCircle } = state;
   const { chainM, depthM } = state.setup;
   return {
-    ...{ id, logEntryId, startPosition, startedAtMs, settings, circle, idCount, nowMs, fix, silencedUntilMs },
+    id,
+    logEntryId,
+    startPosition,
+    startedAtMs,
+    settings,
+    circle,
+    idCount,
+    nowMs,
+    fix,
+    silencedUntilMs,
     ...upgradeSwingFields(state),
     endedAtMs: null,
     alarms: upgradeAlarms(state),
-    pause: pause && { ...pause, boatPosition: { lat: fix.lat, lon: fix.lon }, drop: null },
+    pause: pause && { ...pause, boatPosition: { lat: fix.lat, lon: fix.lon } },
     suspension: suspension && {
       startedAtMs: suspension.startedAtMs,
       boatFix: fix,
@@ -85,9 +94,12 @@ function upgradeState(state: State, centreSource: string): object {
     },
     away: null,
     anchoring: {
-      ...{ centreSource, chainM, depthM },
+      centreSource,
+      chainM,
+      depthM,
       sinceMs: startedAtMs,
       failedPositions: [],
+      pendingDrop: null,
       undo: previousCircle && { circle: previousCircle, centreSource: 'boat', chainM },
     },
     battery: {
@@ -102,7 +114,12 @@ function upgradeState(state: State, centreSource: string): object {
       unusableDeadlineMs: state.poorAccuracyDeadlineMs,
       cause: state.blindCause,
     },
-    breaches: { ring: upgradeOutsideCount(state), zone: [], countStartTimeMs: state.countStartTimeMs },
+    breaches: {
+      ring: upgradeOutsideCount(state),
+      zone: [],
+      alarmedZoneId: null,
+      countStartTimeMs: state.countStartTimeMs,
+    },
     carrying: {
       lastStepTimeMs: state.lastStepTimeMs,
       walkingSpeedSinceMs: state.walkingSpeedSinceMs,
