@@ -102,7 +102,7 @@ export const SCENARIOS = {
     label: 'Re-anchoring',
     description: 'After "Re-anchor" the boat motors to a new spot, waits for "Anchor down", then falls back.',
     getMotion: ({ watch }) =>
-      watch?.pause?.reason === 'reanchor' && !watch.pause.drop
+      watch?.pause?.reason === 'reanchor' && !watch.anchoring.pendingDrop
         ? { anchorTarget: SECOND_ANCHOR_POINT, rodeFraction: DROP_RODE_FRACTION }
         : {},
   },

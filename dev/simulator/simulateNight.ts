@@ -19,7 +19,7 @@ export interface NightOptions {
   readonly durationS?: number;
   readonly failureTimeS?: number;
   /** Speed of the anchor from `failureTimeS` on. */
-  readonly failureSpeedMs?: number;
+  readonly failureSpeedMps?: number;
   /** Start of the wind shift, squall, reversal or gusts, or the time of slack water. */
   readonly changeTimeS?: number;
   readonly boat?: BoatDimensions;
@@ -54,7 +54,7 @@ function sampleFailure(random: Random, options: NightOptions, durationS: number)
   const isHolding = options.failureKind === 'none';
   const timeS = isHolding ? Infinity : Math.round(random.sampleUniform(0.25, 0.6) * durationS);
   const speedMps = options.failureKind === 'drag' ? random.sampleUniform(0.1, 0.8) : random.sampleUniform(8, 25) / 3600;
-  return { timeS: isHolding ? timeS : (options.failureTimeS ?? timeS), speedMps: options.failureSpeedMs ?? speedMps };
+  return { timeS: isHolding ? timeS : (options.failureTimeS ?? timeS), speedMps: options.failureSpeedMps ?? speedMps };
 }
 
 export function simulateNight(options: NightOptions): Night {

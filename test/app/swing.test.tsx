@@ -75,7 +75,7 @@ test('the creep alarm says how far, which way and over how long', async () => {
     weatherKind: 'steady',
     failureKind: 'creep',
     failureTimeS: 1800,
-    failureSpeedMs: 20 / 3600,
+    failureSpeedMps: 20 / 3600,
     durationS: 4 * 3600,
   });
   const phone = await openApp();

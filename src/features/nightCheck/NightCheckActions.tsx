@@ -16,10 +16,10 @@ import { formatReport } from './describeNightCheck';
 function useStartBlocker(): 'watchRunning' | 'dropRecording' | 'noFix' | null {
   const { isWatchRunning, drop } = useWatchModel(({ watch, drop }) => ({ isWatchRunning: watch !== null, drop }));
   const isRecording = useDeviceModel(({ nowMs }) => drop !== null && isDropRecording(drop, nowMs));
-  const { freshFix } = useLivePosition();
+  const { currentFix } = useLivePosition();
   if (isWatchRunning) return 'watchRunning';
   if (isRecording) return 'dropRecording';
-  return freshFix ? null : 'noFix';
+  return currentFix ? null : 'noFix';
 }
 
 export function NightCheckActions({ check }: { readonly check: NightCheck | null }): ReactElement {

@@ -19,9 +19,10 @@ import { disarmWatch } from './rules/arming';
 import { endAway, evaluateAway, extendAway, getAutomaticReturnMs, goAshore } from './rules/away';
 import { evaluateBattery } from './rules/battery';
 import { evaluateBlind, evaluateLocationAccess, getBlindDeadlineMs, NO_FIX_TIMEOUT_MS } from './rules/blind';
+import { reopenOffer } from './rules/offer';
 import { endPause, expirePause, startPause } from './rules/pause';
 import { confirmDrag, evaluateSteps, evaluateSuspension } from './rules/suspension';
-import { evaluateSwing, reopenOffer } from './rules/swing';
+import { evaluateSwing } from './rules/swing';
 import { editZones } from './rules/zone';
 import type {
   AccessProblem,

@@ -15,7 +15,7 @@ import { blindSchema } from './rules/blind';
 import { breachesSchema } from './rules/breach';
 import { pauseSchema } from './rules/pause';
 import { carryingSchema, suspensionSchema } from './rules/suspension';
-import { swingSchema } from './rules/swing';
+import { swingSchema } from './rules/swingState';
 
 /** The settings that the alarm rules read. */
 export const watchSettingsSchema = z.object({

@@ -61,7 +61,8 @@ test('names poor accuracy as the cause', () => {
 test.each(['permissionRevoked', 'locationOff'])('is raised at once with the cause %s', (problem) => {
   const watch = createTestWatch();
   watch.sendEvent('locationAccess', { problem });
-  expect([watch.getStatus(), watch.state.blind.cause]).toEqual(['blind', problem]);
+  expect(watch.getStatus()).toBe('blind');
+  expect(watch.state.blind.cause).toEqual(problem);
 });
 
 test('keeps sounding after access returns, until a fix arrives', () => {

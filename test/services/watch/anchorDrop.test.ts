@@ -42,7 +42,8 @@ test('records the fixes of the open app without background permission', async ()
   const phone = await createPhoneWithDrop({ access: { ...FULL_ACCESS, background: 'askable' } });
   phone.advanceTime(5000);
   await phone.getServices().drop.recordForegroundFix(phone.createFix(10));
-  expect([await countDropFixes(phone), phone.fixSource.isUpdatingInBackground()]).toEqual([2, false]);
+  expect(await countDropFixes(phone)).toBe(2);
+  expect(phone.fixSource.isUpdatingInBackground()).toBe(false);
 });
 
 test('stops the location task after 30 minutes', async () => {
@@ -84,7 +85,8 @@ test('leaves nothing running when the mark is cleared', async () => {
   const phone = await createPhoneWithDrop();
   await phone.getServices().drop.clearDrop();
   await reopenApp(phone);
-  expect([getOutputs(phone), phone.getServices().stores.watch.getState().drop]).toEqual([NO_OUTPUTS, null]);
+  expect(getOutputs(phone)).toEqual(NO_OUTPUTS);
+  expect(phone.getServices().stores.watch.getState().drop).toBeNull();
 });
 
 test('keeps a drop that is a day old when the app opens', async () => {

@@ -123,7 +123,8 @@ describe.each([HOUR_MS, -HOUR_MS])('with a new runtime for each fix, a clock ste
     phone.enterHeadlessMode();
     phone.clock.stepClock(stepMs);
     await phone.feedFixes(20, INSIDE_M);
-    expect([phone.soundedNotifications, getStoredStatus(phone)]).toEqual([[], 'active']);
+    expect(phone.soundedNotifications).toEqual([]);
+    expect(getStoredStatus(phone)).toBe('active');
   });
 
   test('does not delay the watchdog after a pause', async () => {

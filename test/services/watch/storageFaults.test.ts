@@ -27,7 +27,8 @@ describe('while writes fail', () => {
   test('a drag sounds on both paths', async () => {
     const phone = await createPhoneWithFault('write');
     await phone.feedFixes(5, OUTSIDE_M);
-    expect([listSoundTimesS(phone, 'drag'), phone.soundPlayer.getLoopingSoundId()]).toEqual([[25], 'siren']);
+    expect(listSoundTimesS(phone, 'drag')).toEqual([25]);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 
   test('the fault is a full disk', async () => {
@@ -90,7 +91,8 @@ describe('once writes succeed again', () => {
     await phone.feedFixes(5, OUTSIDE_M);
     phone.state.setState({ storageFault: 'none' });
     await phone.feedFixes(1, OUTSIDE_M);
-    expect([countRows(phone, 'TrackPoint'), countRows(phone, "AlarmEvent WHERE kind = 'drag'")]).toEqual([7, 1]);
+    expect(countRows(phone, 'TrackPoint')).toBe(7);
+    expect(countRows(phone, "AlarmEvent WHERE kind = 'drag'")).toBe(1);
   });
 
   test.each([

@@ -46,7 +46,7 @@ async function runWeek() {
     failureKind: 'drag',
     durationS: WEEK_S + 900,
     failureTimeS: WEEK_S,
-    failureSpeedMs: 0.3,
+    failureSpeedMps: 0.3,
   });
   const radiusM = night.chainM + night.boatLengthM;
   const faults = planFaults(createRandom(SEED));
