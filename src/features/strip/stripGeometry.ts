@@ -1,0 +1,106 @@
+// The strip's shapes in points, with the origin at its top left.
+import { groups, max } from 'd3-array';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, curveStepAfter, line } from 'd3-shape';
+
+import type { DistanceBin } from '../../lib/history/distanceBins';
+import { listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
+import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
+import type { WatchChangeKind } from '../../lib/watch/types';
+import type { Tone } from '../../theme/palettes';
+
+export const PLOT_HEIGHT = 50;
+/** The label of the alarm line needs this much above it. */
+export const LABEL_HEIGHT = 15;
+export const MARK_RADIUS = 3.5;
+export const BASELINE_Y = PLOT_HEIGHT - MARK_RADIUS - 1;
+
+const MARKED_CHANGE_KINDS: readonly WatchChangeKind[] = [
+  'circleEdited',
+  'centreReset',
+  'offerAccepted',
+  'chainAdded',
+  'reanchored',
+  'changeUndone',
+];
+
+export interface TimeAxis {
+  readonly startTimeMs: number;
+  readonly endTimeMs: number;
+  readonly width: number;
+}
+
+export interface StripData extends TimeAxis {
+  readonly bins: readonly DistanceBin[];
+  readonly history: WatchHistory;
+  readonly ringWidthM: number;
+}
+
+export interface StripMark {
+  readonly x: number;
+  readonly tone: Tone;
+}
+
+export interface StripGeometry {
+  /** The band between the least and the greatest distance of each bin. */
+  readonly distancePath: string;
+  readonly alarmPath: string;
+  /** The last step of the alarm line. */
+  readonly alarmLabel: { readonly x: number; readonly y: number; readonly radiusM: number } | null;
+  readonly interruptions: readonly { readonly x: number; readonly width: number }[];
+  /** At most one per point of width and tone, the most severe last. */
+  readonly marks: readonly StripMark[];
+}
+
+function listMarks({ changes, alarms }: WatchHistory, toX: (timeMs: number) => number): StripMark[] {
+  const markedAlarms = alarms.filter(({ kind }) => kind !== 'approach');
+  const createMarks = (events: readonly { readonly timeMs: number }[], tone: Tone): StripMark[] =>
+    [...new Set(events.map(({ timeMs }) => Math.round(toX(timeMs))))].map((x) => ({ x, tone }));
+  const circleChanges = changes.filter(({ kind }) => MARKED_CHANGE_KINDS.includes(kind));
+  const movementAlarms = markedAlarms.filter(({ kind }) => ALARM_POLICIES[kind].isMovement);
+  const otherAlarms = markedAlarms.filter(({ kind }) => !ALARM_POLICIES[kind].isMovement);
+  return [
+    ...createMarks(circleChanges, 'neutral'),
+    ...createMarks(otherAlarms, 'warning'),
+    ...createMarks(movementAlarms, 'danger'),
+  ];
+}
+
+export function createTimeScale({ startTimeMs, endTimeMs, width }: TimeAxis): ScaleLinear<number, number> {
+  const domain = [startTimeMs, Math.max(endTimeMs, startTimeMs + 1)];
+  return scaleLinear(domain, [MARK_RADIUS, width - MARK_RADIUS]).clamp(true);
+}
+
+export function computeStripGeometry(data: StripData): StripGeometry {
+  const { bins, history, endTimeMs, ringWidthM } = data;
+  const steps = history.changes
+    .map(({ timeMs, circle }) => ({ timeMs, radiusM: circle.radiusM + ringWidthM }))
+    .filter((step, index, allSteps) => step.radiusM !== allSteps[index - 1]?.radiusM);
+  const lastStep = steps.at(-1);
+  const topM = Math.max(max(steps, (step) => step.radiusM) ?? 1, max(bins, (bin) => bin.maxDistanceM) ?? 1);
+  const toX = createTimeScale(data);
+  const toY = scaleLinear([0, topM], [BASELINE_Y, LABEL_HEIGHT]);
+
+  const createBand = area<DistanceBin>(
+    (bin) => toX(bin.timeMs),
+    (bin) => toY(bin.minDistanceM),
+    (bin) => toY(bin.maxDistanceM),
+  ).digits(1);
+  const createSteps = line<(typeof steps)[number]>(
+    (step) => toX(step.timeMs),
+    (step) => toY(step.radiusM),
+  ).curve(curveStepAfter);
+
+  return {
+    distancePath: groups(bins, (bin) => bin.segmentKey)
+      .map(([, segment]) => createBand(segment))
+      .join(''),
+    alarmPath: (lastStep && createSteps([...steps, { ...lastStep, timeMs: endTimeMs + 1 }])) ?? '',
+    alarmLabel: lastStep ? { x: toX(lastStep.timeMs), y: toY(lastStep.radiusM), radiusM: lastStep.radiusM } : null,
+    interruptions: listInterruptions(history.changes).map(({ startMs, endMs }) => ({
+      x: toX(startMs),
+      width: toX(Math.min(endMs, endTimeMs)) - toX(startMs),
+    })),
+    marks: listMarks(history, toX),
+  };
+}

@@ -1,0 +1,66 @@
+// The past of one watch, running or logged, without its track.
+import { bisector } from 'd3-array';
+
+import type { TimedPosition } from '../watch/fix';
+import type { AlarmKind, Circle, InterruptionKind, WatchChangeKind } from '../watch/types';
+
+export interface HistoryChange {
+  readonly kind: WatchChangeKind;
+  readonly timeMs: number;
+  /** The circle after the change. */
+  readonly circle: Circle;
+}
+
+export interface HistoryAlarm extends TimedPosition {
+  readonly kind: AlarmKind;
+}
+
+/** Both lists are in order of time. */
+export interface WatchHistory {
+  readonly changes: readonly HistoryChange[];
+  readonly alarms: readonly HistoryAlarm[];
+}
+
+/** A period in which the track is not that of a boat at anchor. `endMs` is Infinity while it lasts. */
+export interface Interruption {
+  readonly startMs: number;
+  readonly endMs: number;
+}
+
+const INTERRUPTION_KINDS: Readonly<Record<InterruptionKind, true>> = {
+  paused: true,
+  weighingStarted: true,
+  reanchoringStarted: true,
+  suspended: true,
+  wentAshore: true,
+};
+
+/** A state is rebuilt without its pause. */
+const INTERRUPTION_END_KINDS: readonly WatchChangeKind[] = ['resumed', 'stateRebuilt', 'ended'];
+
+const timeBisector = bisector((change: { readonly timeMs: number }) => change.timeMs);
+
+/** Returns the latest change at or before `timeMs`, or the first change if `timeMs` precedes them all. */
+export function findChangeAt<Change extends HistoryChange>(
+  changes: readonly Change[],
+  timeMs: number,
+): Change | undefined {
+  return changes[Math.max(0, timeBisector.right(changes, timeMs) - 1)];
+}
+
+export function listInterruptions(changes: readonly HistoryChange[]): Interruption[] {
+  const interruptions: Interruption[] = [];
+  let startMs: number | null = null;
+  for (const { kind, timeMs } of changes) {
+    if (kind in INTERRUPTION_KINDS) startMs ??= timeMs;
+    else if (startMs !== null && INTERRUPTION_END_KINDS.includes(kind)) {
+      interruptions.push({ startMs, endMs: timeMs });
+      startMs = null;
+    }
+  }
+  return startMs === null ? interruptions : [...interruptions, { startMs, endMs: Infinity }];
+}
+
+export function isInterruptedAt(interruptions: readonly Interruption[], timeMs: number): boolean {
+  return interruptions.some(({ startMs, endMs }) => timeMs > startMs && timeMs < endMs);
+}
