@@ -1,89 +1,77 @@
-// The words for an alarm and for the watch's state, shared by the screens and the notifications.
-import { computeBearingDeg, computeDistanceM } from '../lib/geo/geodesy';
-import { getAlarmMarginM, getCentreDistanceM, isBoatOutside } from '../lib/watch/boundary';
-import { isSuspensionBreached } from '../lib/watch/rules/suspension';
-import { getWatchStatus } from '../lib/watch/selectors';
-import type { AlarmKind, WatchState } from '../lib/watch/types';
+// The wording of the watch's state, shared by the screens and the notifications.
+import { getNearestLimit } from '../lib/watch/boundary';
+import { listAlarms } from '../lib/watch/selectors';
+import type { Alarm, PauseReason, WatchState } from '../lib/watch/types';
+import { getHoldingVerdict } from '../lib/watch/verdict';
+import { formatWatchTime } from './describeTime';
+import { getZoneLabel } from './describeZoneName';
 import type { MessageKey, Translator } from './translator';
 
-export interface AlarmDescription {
-  readonly title: string;
-  /** The primary value, if there is one. */
-  readonly figure: { readonly value: string; readonly suffix: string } | null;
-  readonly body: string;
-}
+export { describeAlarm, joinAlarmText } from './describeAlarm';
 
-export function describeAlarm(kind: AlarmKind, watch: WatchState, translator: Translator): AlarmDescription {
-  const { t, formatLength, formatLengthValue, lengthUnit } = translator;
-  const createFigure = (lengthM: number, label: string): AlarmDescription['figure'] => ({
-    value: formatLengthValue(lengthM),
-    suffix: `${lengthUnit} ${label}`,
-  });
-  const marginM = getAlarmMarginM(watch);
-  const fromAnchor = t('alarm.fromAnchor', { distance: formatLength(getCentreDistanceM(watch)) });
+const PAUSE_STATUS_KEYS: Readonly<Record<PauseReason, MessageKey>> = {
+  pause: 'status.paused',
+  weighAnchor: 'status.weighing',
+  reanchor: 'status.reanchoring',
+};
 
+/** Null for a kind that leaves the status unchanged. */
+function getAlarmStatusKey({ kind, cause }: Alarm, watch: WatchState): MessageKey | null {
   switch (kind) {
     case 'drag':
-      return isBoatOutside(watch)
-        ? {
-            title: t('alarm.dragTitle'),
-            figure: createFigure(Math.max(1, -marginM), t('alarm.outside')),
-            body: fromAnchor,
-          }
-        : { title: t('alarm.dragTitle'), figure: null, body: t('alarm.backInside') };
-    case 'creep': {
-      if (!watch.swing.creep) return { title: t('alarm.creepTitle'), figure: null, body: fromAnchor };
-      const { from, to, durationMs } = watch.swing.creep;
-      const distanceM = computeDistanceM(from, to);
-      const direction = translator.formatDirection(computeBearingDeg(from, to));
-      const duration = translator.formatDuration(durationMs);
-      return {
-        title: t('alarm.creepTitle'),
-        figure: createFigure(distanceM, t('alarm.creepDirection', { direction })),
-        body: t('alarm.creepBody', { distance: formatLength(distanceM), direction, duration }),
-      };
-    }
-    case 'approach':
-      return {
-        title: t('alarm.approachTitle'),
-        figure: createFigure(Math.max(0, marginM), t('alarm.roomLeft')),
-        body: fromAnchor,
-      };
-    case 'zone':
-    case 'overdue':
-    case 'rearmed':
-      return { title: t(`alarm.${kind}Title`), figure: null, body: fromAnchor };
+      return cause === 'swing' ? 'status.swungOut' : 'status.drag';
     case 'blind':
-      return { title: t('alarm.blindTitle'), figure: null, body: t(`alarm.${watch.blind.cause}`) };
-    case 'battery':
-      return {
-        title: t('alarm.batteryTitle'),
-        figure: { value: translator.formatPercent(watch.battery.levelPct ?? 0), suffix: '' },
-        body: t('alarm.batteryBody'),
-      };
+      return watch.blind.cause === 'jump' ? 'status.jump' : 'status.blind';
+    case 'zone':
+    case 'creep':
     case 'suspended':
-      return isSuspensionBreached(watch)
-        ? { title: t('alarm.recentreTitle'), figure: null, body: t('alarm.recentreBody') }
-        : { title: t('alarm.suspendedTitle'), figure: null, body: t('alarm.suspendedBody') };
+      return `status.${kind}`;
+    case 'battery':
+    case 'overdue':
+    case 'approach':
+    case 'rearmed':
+      return null;
   }
 }
 
-/** One line, for a notification or a screen reader. */
-export function joinAlarmText({ figure, body }: AlarmDescription): string {
-  return figure ? `${`${figure.value} ${figure.suffix}`.trim()} · ${body}` : body;
+/** The most severe running alarm that determines the status, acknowledged or not. */
+export function getStatusAlarm(watch: WatchState): Alarm | null {
+  return listAlarms(watch).find((alarm) => getAlarmStatusKey(alarm, watch) !== null) ?? null;
 }
 
 export function getStatusKey(watch: WatchState): MessageKey {
-  switch (getWatchStatus(watch)) {
-    case 'paused':
-      return watch.pause?.reason === 'weighAnchor' ? 'status.weighing' : 'status.paused';
-    case 'alarm':
-      return watch.alarms.drag ? 'status.drag' : 'status.creep';
-    case 'blind':
-      return 'status.blind';
-    case 'suspended':
-      return 'status.suspended';
-    default:
-      return isBoatOutside(watch) ? 'status.outside' : 'status.active';
-  }
+  if (watch.pause) return PAUSE_STATUS_KEYS[watch.pause.reason];
+  if (watch.away) return 'status.away';
+  const alarm = getStatusAlarm(watch);
+  const alarmKey = alarm && getAlarmStatusKey(alarm, watch);
+  if (alarmKey) return alarmKey;
+  if (watch.suspension) return 'status.suspended';
+  const { marginM, zone } = getNearestLimit(watch);
+  if (marginM >= 0) return 'status.active';
+  return zone ? 'status.zone' : 'status.outside';
+}
+
+/** "Room left 19 m", with the name of the area if one is the nearest limit. */
+export function describeNearestLimit(watch: WatchState, translator: Translator): string {
+  const { t, formatLength } = translator;
+  const { marginM, zone } = getNearestLimit(watch);
+  const distance = formatLength(Math.abs(marginM));
+  if (!zone) return t(marginM < 0 ? 'notification.outside' : 'notification.roomLeft', { distance });
+  const name = getZoneLabel(translator, zone, watch.zones);
+  return t(marginM < 0 ? 'watch.touchingZone' : 'watch.roomLeftToZone', { distance, name });
+}
+
+/** "Holding since 18:35". Null if the track supports no claim. */
+export function describeVerdict(watch: WatchState, translator: Translator): string | null {
+  const { t, formatDirection, formatLength } = translator;
+  const verdict = getHoldingVerdict(watch);
+  if (!verdict) return null;
+  if (verdict.kind === 'tooEarly') return t('verdict.tooEarly');
+  if (verdict.kind === 'holding')
+    return t('verdict.holding', { time: formatWatchTime(watch, verdict.sinceMs, translator) });
+  return t(`verdict.${verdict.kind}`, {
+    distance: formatLength(verdict.distanceM),
+    direction: formatDirection(verdict.bearingDeg),
+    time: formatWatchTime(watch, verdict.timeMs, translator),
+  });
 }

@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { getFaultKey } from '../../i18n/describeFault';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useServices } from '../../store/ServicesContext';
-import { useDeviceModel, useFaults, useWatchModel } from '../../store/hooks';
+import { useFaults, useWatchModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
 import { LostWatchBanner } from './LostWatchBanner';
 
-/** The faults that the user has not dismissed, and the offline notice. */
+/** The faults that the user has not dismissed. */
 export function NoticeBanners(): ReactElement {
   const { t } = useTranslator();
   const palette = usePalette();
   const { faults } = useServices();
-  const isOnline = useDeviceModel((model) => model.isOnline);
   const isWatchRunning = useWatchModel((model) => model.watch !== null);
   return (
     <>
@@ -30,7 +29,6 @@ export function NoticeBanners(): ReactElement {
           />
         </Banner>
       ))}
-      {!isOnline && <Banner tone="neutral" icon="cloud-off-outline" text={t('chart.offline')} />}
     </>
   );
 }

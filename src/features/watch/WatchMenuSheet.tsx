@@ -29,6 +29,11 @@ export function WatchMenuSheet({ onUndo, onClose }: Props): ReactElement {
       <Section>
         {onUndo && <NavigationRow icon="undo" title={t('watch.undoChange')} onPress={createClosingHandler(onUndo)} />}
         <NavigationRow
+          icon="shape-polygon-plus"
+          title={t('zones.title')}
+          onPress={createClosingHandler(() => navigation.navigate('EditZones'))}
+        />
+        <NavigationRow
           icon="book-open-variant"
           title={t('log.title')}
           onPress={createClosingHandler(() => navigation.navigate('LogList'))}
