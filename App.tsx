@@ -1,6 +1,8 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ChartViewContext, type ChartViewProps } from './src/features/chart/ChartViewContext';
+import { ChartViewContext } from './src/features/chart/ChartViewContext';
+import type { MapProps } from './src/features/chart/mapLibrary';
+import { SavedChartsProvider } from './src/features/chart/saved/SavedChartsContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/createServices';
 import { ServicesContext } from './src/store/ServicesContext';
@@ -9,13 +11,11 @@ import { CrashBoundary } from './src/shell/CrashBoundary';
 import { ForegroundTasks } from './src/shell/ForegroundTasks';
 import { StartupGate } from './src/shell/StartupGate';
 
-interface Props {
+interface Props extends MapProps {
   readonly services: Services;
-  /** The map behind every chart. Null draws the charts as plain plots. */
-  readonly chartView: ComponentType<ChartViewProps> | null;
 }
 
-export function App({ services, chartView }: Props): ReactElement {
+export function App({ services, chartView = null, loadOfflinePacks }: Props): ReactElement {
   return (
     <ServicesContext value={services}>
       <ChartViewContext value={chartView}>
@@ -23,7 +23,7 @@ export function App({ services, chartView }: Props): ReactElement {
           <StartupGate>
             <ForegroundTasks />
             <CrashBoundary>
-              <RootNavigator />
+              <SavedChartsProvider loadOfflinePacks={loadOfflinePacks}><RootNavigator /></SavedChartsProvider>
             </CrashBoundary>
           </StartupGate>
         </AppProviders>

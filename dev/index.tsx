@@ -2,28 +2,31 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { lazy, Suspense, type ComponentType } from 'react';
+import { Suspense } from 'react';
 import { Platform } from 'react-native';
 
-import type { ChartViewProps } from '../src/features/chart/ChartViewContext';
+import { createLazyMapProps, type MapProps } from '../src/features/chart/mapLibrary';
 import { Preview } from './preview/panel/Preview';
 import { loadSimulation } from './preview/loadSimulation';
 
+const simulationPromise = loadSimulation();
+
 /** Both maps load lazily, because each one fails to bundle for the other's platform. */
-function selectChartView(): ComponentType<ChartViewProps> | null {
-  if (Platform.OS === 'web') return lazy(() => import('./chart/MapLibreChartView'));
+function selectMapProps(): MapProps {
+  if (Platform.OS === 'web') {
+    return createLazyMapProps(async () =>
+      (await import('./chart/loadPreviewMap')).loadPreviewMap((await simulationPromise).phone.state),
+    );
+  }
   const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
-  if (!token) return null;
-  return lazy(async () =>
-    (await import('../src/features/chart/mapbox/loadMapboxChartView')).loadMapboxChartView(token),
-  );
+  if (!token) return {};
+  return createLazyMapProps(async () => (await import('../src/features/chart/mapbox/loadMapbox')).loadMapbox(token));
 }
 
-const simulationPromise = loadSimulation();
-const chartView = selectChartView();
+const mapProps = selectMapProps();
 
 registerRootComponent(() => (
   <Suspense>
-    <Preview simulationPromise={simulationPromise} chartView={chartView} />
+    <Preview simulationPromise={simulationPromise} {...mapProps} />
   </Suspense>
 ));

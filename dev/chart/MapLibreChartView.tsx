@@ -7,7 +7,7 @@ import { toLatLon, type ChartCollection, type SourceId } from '../../src/feature
 import { ICON_IMAGE_SCALE } from '../../src/features/chart/overlay/icons';
 import { useThemeName } from '../../src/theme/ThemeContext';
 import { applyLayers, createMap } from './createMap';
-import { buildDemoBayLayers } from './demoBayLayers';
+import { addImagery, buildDemoBayLayers } from './demoBayLayers';
 import { loadMapImages, setMarkImages } from './mapImages';
 
 function useSourceData(map: MapLibreMap | null, id: SourceId, collection: ChartCollection): void {
@@ -17,8 +17,8 @@ function useSourceData(map: MapLibreMap | null, id: SourceId, collection: ChartC
 }
 
 /** Draws the chart in a browser, over a fictional bay. */
-export default function MapLibreChartView(props: ChartViewProps): ReactElement {
-  const { sources, layers, targetCamera, size, isInteractive, onCameraChange, onPress } = props;
+export function MapLibreChartView(props: ChartViewProps): ReactElement {
+  const { sources, layers, baseMap, targetCamera, size, isInteractive, onCameraChange, onPress } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   /** Null until the style and the icons have loaded. */
   const [map, setMap] = useState<MapLibreMap | null>(null);
@@ -54,8 +54,10 @@ export default function MapLibreChartView(props: ChartViewProps): ReactElement {
     if (map) setMarkImages(map, themeName);
   }, [map, themeName]);
   useEffect(() => {
-    if (map) applyLayers(map, [...buildDemoBayLayers(themeName), ...layers]);
-  }, [map, themeName, layers]);
+    if (map) applyLayers(map, [...buildDemoBayLayers(themeName, baseMap), ...layers]);
+  }, [map, themeName, baseMap, layers]);
+  const hasImagery = baseMap.chartLayer === 'satellite';
+  useEffect(() => (map && hasImagery ? addImagery(map, themeName) : undefined), [map, hasImagery, themeName]);
 
   useSourceData(map, 'anchorages', sources.anchorages);
   useSourceData(map, 'zones', sources.zones);

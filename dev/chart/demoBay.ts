@@ -1,4 +1,4 @@
-import type { Feature, FeatureCollection, Position } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 
 import { projectToLatLon, type LatLon, type PlanePoint } from '../../src/lib/geo/geodesy';
 
@@ -15,12 +15,6 @@ const COAST: readonly (readonly [number, number])[] = [
 ];
 const SMOOTHING_PASS_COUNT = 4;
 
-/** Each band reaches this far from the coast, give or take the ripple. */
-const DEPTH_BANDS = [
-  { kind: 'shoal', widthM: 31, rippleM: 7 },
-  { kind: 'shallows', widthM: 13, rippleM: 3 },
-];
-
 export type DemoMarkKind = 'anchorage' | 'portBuoy' | 'starboardBuoy';
 
 const MARKS: readonly (PlanePoint & { readonly kind: DemoMarkKind })[] = [
@@ -31,46 +25,33 @@ const MARKS: readonly (PlanePoint & { readonly kind: DemoMarkKind })[] = [
   { kind: 'starboardBuoy', x: 150, y: -360 },
 ];
 
-function getCyclic(ring: readonly PlanePoint[], index: number): PlanePoint {
-  return ring.at(index % ring.length)!;
-}
-
 /** Chaikin's corner cutting. */
 function smoothRing(ring: readonly PlanePoint[], passCount: number): readonly PlanePoint[] {
   if (passCount === 0) return ring;
   const cutRing = ring.flatMap(({ x, y }, index) => {
-    const next = getCyclic(ring, index + 1);
+    const next = ring[(index + 1) % ring.length]!;
     return [0.25, 0.75].map((share) => ({ x: x + (next.x - x) * share, y: y + (next.y - y) * share }));
   });
   return smoothRing(cutRing, passCount - 1);
 }
 
-function offsetSeaward(ring: readonly PlanePoint[], widthM: number, rippleM: number): PlanePoint[] {
-  return ring.map(({ x, y }, index) => {
-    const [previous, next] = [getCyclic(ring, index - 1), getCyclic(ring, index + 1)];
-    const direction = Math.atan2(next.y - previous.y, next.x - previous.x);
-    const distanceM = widthM + rippleM * Math.sin(index * 1.7 + widthM);
-    return { x: x + distanceM * Math.sin(direction), y: y - distanceM * Math.cos(direction) };
-  });
-}
-
-function toPosition(point: PlanePoint): Position {
+export function toPosition(point: PlanePoint): [lon: number, lat: number] {
   const { lat, lon } = projectToLatLon(DEMO_ANCHOR, point);
   return [lon, lat];
 }
 
-function createArea(kind: string, controlPoints: readonly PlanePoint[]): Feature {
-  const ring = smoothRing(controlPoints, SMOOTHING_PASS_COUNT).map(toPosition);
-  return { type: 'Feature', properties: { kind }, geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]!]] } };
+export function listCoastPoints(): readonly PlanePoint[] {
+  const controlPoints = COAST.map(([x, y]) => ({ x, y }));
+  return smoothRing(controlPoints, SMOOTHING_PASS_COUNT);
 }
 
 export function buildDemoBay(): FeatureCollection {
-  const coast = COAST.map(([x, y]) => ({ x, y }));
-  const bands = DEPTH_BANDS.map(({ kind, widthM, rippleM }) => createArea(kind, offsetSeaward(coast, widthM, rippleM)));
+  const ring = listCoastPoints().map(toPosition);
+  const land: Feature = { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]!]] } };
   const marks = MARKS.map<Feature>((mark) => ({
     type: 'Feature',
     properties: { kind: mark.kind },
     geometry: { type: 'Point', coordinates: toPosition(mark) },
   }));
-  return { type: 'FeatureCollection', features: [...bands, createArea('land', coast), ...marks] };
+  return { type: 'FeatureCollection', features: [land, ...marks] };
 }

@@ -4,14 +4,18 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { BaseMapContext } from '../features/chart/BaseMapContext';
 import { TranslatorContext } from '../i18n/TranslatorContext';
 import { useSettingsModel } from '../store/hooks';
 import { CompactContext, isCompactFrame } from '../theme/CompactContext';
 import { isDarkTheme, PALETTES, type ThemeName } from '../theme/palettes';
 import { ThemeContext } from '../theme/ThemeContext';
 import { ToastProvider } from '../ui/Toast';
+import { useSunsetNightMode } from './useSunsetNightMode';
 
 export function AppProviders({ children }: { readonly children: ReactNode }): ReactElement {
+  useSunsetNightMode();
+  const baseMap = useSettingsModel(({ settings: { chartLayer, areSeamarksShown } }) => ({ chartLayer, areSeamarksShown }));
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const translator = useSettingsModel((model) => model.translator);
   const themeName = useSettingsModel(({ settings: { theme, isNightMode } }): ThemeName => {
@@ -26,7 +30,7 @@ export function AppProviders({ children }: { readonly children: ReactNode }): Re
           <TranslatorContext value={translator}>
             <StatusBar style={isDarkTheme(themeName) ? 'light' : 'dark'} />
             <CompactProvider>
-              <ToastProvider>{children}</ToastProvider>
+              <BaseMapContext value={baseMap}><ToastProvider>{children}</ToastProvider></BaseMapContext>
             </CompactProvider>
           </TranslatorContext>
         </ThemeContext>

@@ -1,4 +1,4 @@
-import { createElement, Suspense, useContext, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { createElement, Suspense, useContext, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { LatLon } from '../../lib/geo/geodesy';
@@ -31,7 +31,7 @@ function useHandles({ handles, scene: { circle }, onMoveCentre }: ChartProps): r
 
 /** The part of a chart that needs its measured size. */
 export function ChartContent(props: ChartProps & { readonly viewport: Viewport }): ReactElement {
-  const { viewport, onPressAnchorage, onCameraChange, fitRequestCount = 0, isInteractive = true } = props;
+  const { viewport, onPressAnchorage, fitRequestCount = 0, isInteractive = true } = props;
   const alarmRadiusM = useSteadyAlarmRadius(props.scene);
   const scene = useMemo(() => ({ ...props.scene, alarmRadiusM }), [props.scene, alarmRadiusM]);
 
@@ -51,7 +51,10 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
 
   const chartCamera = useChartCamera({ scene, viewport, fitRequestCount }, grabbedId !== null);
   const { camera } = chartCamera;
-  useEffect(() => onCameraChange?.(camera, viewport), [onCameraChange, camera, viewport]);
+  const reportCamera = useEffectEvent(() => props.onCameraChange?.(camera, viewport));
+  useEffect(() => {
+ reportCamera();
+}, [camera, viewport]);
   const overlay = useChartOverlay({ scene, handles, zoom: camera.zoom, themeName: overlayThemeName, isOverImagery });
 
   const { acceptTap } = useTapGuard();

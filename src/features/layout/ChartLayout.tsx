@@ -1,16 +1,26 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { LatLon } from '../../lib/geo/geodesy';
 import { usePalette } from '../../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { IconButton } from '../../ui/IconButton';
 import { useIsCovered } from '../../ui/ModalLayer';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
+import type { Camera } from '../chart/camera/mercator';
+import { FOOTER_HEIGHT } from '../chart/ChartFooter';
 import type { ChartProps } from '../chart/chartProps';
+import { LayersSheet } from '../chart/layerMenu/LayersSheet';
+import { OfflineBanner } from '../chart/saved/OfflineBanner';
 import { NightModeButton } from '../settings/NightModeButton';
 import { NoticeBanners } from './NoticeBanners';
 
-export type ChartFrameProps = Pick<ChartProps, 'topInset' | 'cornerInset'>;
+export type ChartFrameProps = Pick<ChartProps, 'topInset' | 'cornerInset' | 'onCameraChange'>;
+
+const BUTTON_PITCH = MIN_TARGET_SIZE + SPACING.sm;
 
 interface Props {
   readonly renderChart: (frameProps: ChartFrameProps) => ReactNode;
@@ -18,7 +28,7 @@ interface Props {
   readonly header: ReactNode;
   /** The first of the square buttons on the right. */
   readonly menuButton?: ReactNode;
-  /** The last of those buttons, in place of the night mode button. */
+  /** The last of those buttons, in place of the night mode button. Null shows neither. */
   readonly toolButton?: ReactNode;
   /** The dock's instruments and fields. They scroll if they do not fit. */
   readonly dock: ReactNode;
@@ -42,24 +52,45 @@ export function ChartLayout({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCovered = useIsCovered();
+  const { t } = useTranslator();
+  const [isLayersOpen, setLayersOpen] = useState(false);
+  const [chartHeight, setChartHeight] = useState(Infinity);
+  const [headerHeight, setHeaderHeight] = useState(MIN_TARGET_SIZE);
+  const [centreStore] = useState(() => createStore<LatLon | null>(() => null));
+  const onCameraChange = ({ centre }: Camera): void => centreStore.setState(centre, true);
+
+  const fixedButtonCount = 1 + [menuButton, toolButton].filter(Boolean).length;
+  const hasNightButton =
+    toolButton === undefined && insets.top + (fixedButtonCount + 1) * BUTTON_PITCH + FOOTER_HEIGHT <= chartHeight;
+  const buttonsHeight = insets.top + (fixedButtonCount + (hasNightButton ? 1 : 0)) * BUTTON_PITCH;
+  const cornerInset = useMemo(() => ({ width: BUTTON_PITCH + SPACING.md, height: buttonsHeight }), [buttonsHeight]);
+  const topInset = insets.top + Math.max(MIN_TARGET_SIZE, headerHeight);
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.water }]}>
       <KeyboardAvoidingView behavior="padding" aria-hidden={isCovered} style={styles.fill}>
-        <View style={[styles.chart, isKeyboardVisible && { minHeight: insets.top }]}>
-          {renderChart({ topInset: insets.top + MIN_TARGET_SIZE })}
+        <View
+          style={[styles.chart, isKeyboardVisible && { minHeight: insets.top }]}
+          onLayout={({ nativeEvent }) => setChartHeight(nativeEvent.layout.height)}
+        >
+          {renderChart({ topInset, cornerInset, onCameraChange })}
           <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
-            <View style={[styles.column, styles.fill]}>
+            <View
+              style={[styles.column, styles.fill]}
+              onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            >
               {header}
               <NoticeBanners />
             </View>
             <View style={styles.column}>
               {menuButton}
-              {toolButton ?? <NightModeButton />}
+              <IconButton icon="layers-outline" label={t('chart.layers')} onPress={() => setLayersOpen(true)} />
+              {hasNightButton ? <NightModeButton /> : toolButton}
             </View>
           </View>
         </View>
         <View style={[styles.dock, { backgroundColor: palette.background, borderColor: palette.border }]}>
+          <OfflineBanner centreStore={centreStore} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
@@ -72,6 +103,7 @@ export function ChartLayout({
           </View>
         </View>
       </KeyboardAvoidingView>
+      {isLayersOpen && <LayersSheet onClose={() => setLayersOpen(false)} />}
       {children}
     </View>
   );
@@ -85,6 +117,7 @@ const styles = StyleSheet.create({
     left: SPACING.md,
     right: SPACING.md,
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

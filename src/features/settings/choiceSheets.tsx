@@ -8,6 +8,7 @@ import { useServices } from '../../store/ServicesContext';
 import { useSettings, useSettingsModel } from '../../store/hooks';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { useRunAction } from '../../ui/useRunAction';
+import { SunsetSwitch } from './SunsetSwitch';
 import { useUpdateSettings } from './useUpdateSettings';
 
 interface Props {
@@ -59,7 +60,7 @@ export function ThemeSheet({ onClose }: Props): ReactElement {
       value={getThemeChoice(useSettings())}
       onChange={(theme) => updateSettings(theme === 'night' ? { isNightMode: true } : { theme, isNightMode: false })}
       onClose={onClose}
-    />
+    ><SunsetSwitch /></ChoiceSheet>
   );
 }
 

@@ -35,7 +35,7 @@ function toMercatorDeg(lat: number): number {
   return Math.asinh(Math.tan(clampLatitude(lat) * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
-function computePixelsPerDegree(zoom: number): number {
+export function computePixelsPerDegree(zoom: number): number {
   return (WORLD_SIZE_PX * 2 ** zoom) / 360;
 }
 

@@ -11,7 +11,7 @@ import { MAP_IMAGES } from '../overlay/iconImages';
 import { ICON_IMAGE_SCALE } from '../overlay/icons';
 import { useThemeName } from '../../../theme/ThemeContext';
 import { SPACING } from '../../../theme/tokens';
-import { buildBaseLayers, ROOT_STYLE, SEAMARK_SOURCE, STREETS_SOURCE } from './baseStyle';
+import { buildBaseLayers, IMAGERY_SOURCE, ROOT_STYLE, SEAMARK_SOURCE, STREETS_SOURCE } from './baseStyle';
 import { MapboxCamera } from './MapboxCamera';
 import { useTileAvailability } from './useTileAvailability';
 
@@ -24,7 +24,7 @@ const ATTRIBUTION_POSITION = { right: SPACING.sm, bottom: FOOTER_HEIGHT };
 
 /** Mount it only after the access token has been set: without one, Mapbox ends the process on Android. */
 export function MapboxChartView(props: ChartViewProps): ReactElement {
-  const { sources, layers, targetCamera, isInteractive, onCameraChange, onPress } = props;
+  const { sources, layers, baseMap, targetCamera, isInteractive, onCameraChange, onPress } = props;
   const mapRef = useRef<MapView>(null);
   const { hasTiles, onLoadingError, checkTiles } = useTileAvailability(mapRef);
 
@@ -32,9 +32,9 @@ export function MapboxChartView(props: ChartViewProps): ReactElement {
   const layerStyle = useMemo(
     // The library's type requires `source-layer`, and it ignores an empty one.
     () => ({
-      layers: [...buildBaseLayers(themeName, hasTiles), ...layers].map((layer) => ({ 'source-layer': '', ...layer })),
+      layers: [...buildBaseLayers(themeName, baseMap, hasTiles), ...layers].map((layer) => ({ 'source-layer': '', ...layer })),
     }),
-    [themeName, hasTiles, layers],
+    [themeName, baseMap, hasTiles, layers],
   );
 
   // MapView registers its events with the native side again whenever one of these callbacks changes.
@@ -77,6 +77,7 @@ export function MapboxChartView(props: ChartViewProps): ReactElement {
       <MapboxCamera targetCamera={targetCamera} />
       <Images images={IMAGES} />
       <VectorSource {...STREETS_SOURCE} />
+      <RasterSource {...IMAGERY_SOURCE} />
       <RasterSource {...SEAMARK_SOURCE} />
       {SOURCE_IDS.map((id) => (
         // At the default maximum of 18, coordinates would be rounded to whole pixels at the highest zoom.

@@ -1,4 +1,6 @@
 import { PALETTES, type ThemeName } from '../../../theme/palettes';
+import type { BaseMap } from '../BaseMapContext';
+import { IMAGERY_BRIGHTNESS, NIGHT_IMAGERY_COLORS } from '../imagery';
 
 /**
  * The style is inline and has no sources, so it loads without a network and the overlay always has a style to draw on.
@@ -12,6 +14,8 @@ export const ROOT_STYLE = {
 };
 
 export const STREETS_SOURCE = { id: 'streets', url: 'mapbox://mapbox.mapbox-streets-v8' };
+
+export const IMAGERY_SOURCE = { id: 'imagery', url: 'mapbox://mapbox.satellite', tileSize: 256 };
 
 export const SEAMARK_SOURCE = {
   id: 'seamarks',
@@ -36,36 +40,55 @@ export interface BaseLayer {
 /** The layers that show whether any vector tile has arrived. */
 export const PROBE_LAYER_IDS = ['water', 'roads'];
 
-function buildSeamarkLayers(themeName: ThemeName): BaseLayer[] {
-  const { outline, secondaryText, border } = PALETTES.night;
-  const isNight = themeName === 'night';
-  const isDark = themeName === 'dark';
-  // Two layers, because a native layer keeps a paint property that is no longer passed.
+interface RasterPaints {
+  readonly day: BaseLayer['paint'];
+  /** Stops of luminance, from 0 to 1, and their colours. */
+  readonly nightStops: readonly (number | string)[];
+}
+
+/**
+ * Two layers, because a native layer keeps a paint property that is no longer passed. A source whose layers are all
+ * hidden requests no tiles.
+ */
+function buildRasterLayers(source: string, isShown: boolean, themeName: ThemeName, paints: RasterPaints): BaseLayer[] {
+  const createLayer = (id: string, isVisible: boolean, paint: BaseLayer['paint']): BaseLayer => ({
+    id,
+    type: 'raster',
+    source,
+    layout: { visibility: isVisible ? 'visible' : 'none' },
+    paint,
+  });
   return [
-    {
-      id: 'seamarks',
-      type: 'raster',
-      source: SEAMARK_SOURCE.id,
-      layout: { visibility: isNight ? 'none' : 'visible' },
-      // The symbols have black outlines and text. Lifting black keeps them visible on dark water, in their true hues.
-      paint: { 'raster-brightness-min': isDark ? 0.4 : 0, 'raster-brightness-max': isDark ? 0.85 : 1 },
-    },
-    {
-      id: 'seamarks-night',
-      type: 'raster',
-      source: SEAMARK_SOURCE.id,
-      layout: { visibility: isNight ? 'visible' : 'none' },
-      // Maps luminance to reds, inverted so that black text is legible and its white halo is dim.
-      paint: {
-        'raster-color': ['interpolate', ['linear'], ['raster-value'], 0, secondaryText, 0.5, outline, 1, border],
-        'raster-color-range': [0, 1],
-      },
-    },
+    createLayer(source, isShown && themeName !== 'night', paints.day),
+    createLayer(`${source}-night`, isShown && themeName === 'night', {
+      'raster-color': ['interpolate', ['linear'], ['raster-value'], ...paints.nightStops],
+      'raster-color-range': [0, 1],
+    }),
   ];
 }
 
+/** They lie above the vector chart, which therefore shows wherever imagery is missing. */
+function buildImageryLayers(themeName: ThemeName, isShown: boolean): BaseLayer[] {
+  return buildRasterLayers(IMAGERY_SOURCE.id, isShown, themeName, {
+    day: { 'raster-brightness-max': IMAGERY_BRIGHTNESS[themeName] },
+    nightStops: [0, NIGHT_IMAGERY_COLORS.black, 1, NIGHT_IMAGERY_COLORS.white],
+  });
+}
+
+function buildSeamarkLayers(themeName: ThemeName, { areSeamarksShown, chartLayer }: BaseMap): BaseLayer[] {
+  const { outline, secondaryText, border } = PALETTES.night;
+  const isDark = themeName === 'dark';
+  const isOverDarkWater = isDark || chartLayer === 'satellite';
+  return buildRasterLayers(SEAMARK_SOURCE.id, areSeamarksShown, themeName, {
+    // The symbols have black outlines and text. Lifting black keeps them visible on dark water, in their true hues.
+    day: { 'raster-brightness-min': isOverDarkWater ? 0.4 : 0, 'raster-brightness-max': isDark ? 0.85 : 1 },
+    // Inverted, so that black text is legible and its white halo is dim.
+    nightStops: [0, secondaryText, 0.5, outline, 1, border],
+  });
+}
+
 /** Vector tiles contain only the water, so the background is the land. Without tiles it has to look like water. */
-export function buildBaseLayers(themeName: ThemeName, hasTiles: boolean): BaseLayer[] {
+export function buildBaseLayers(themeName: ThemeName, baseMap: BaseMap, hasTiles: boolean): BaseLayer[] {
   const { land, water, coastline, secondaryText } = PALETTES[themeName];
   const selectSourceLayer = (sourceLayer: string): Pick<BaseLayer, 'source' | 'source-layer'> => ({
     source: STREETS_SOURCE.id,
@@ -108,6 +131,7 @@ export function buildBaseLayers(themeName: ThemeName, hasTiles: boolean): BaseLa
       minzoom: 14,
       paint: { 'fill-color': coastline, 'fill-opacity': 0.3 },
     },
+    ...buildImageryLayers(themeName, baseMap.chartLayer === 'satellite'),
     {
       id: 'place-names',
       type: 'symbol',
@@ -122,6 +146,6 @@ export function buildBaseLayers(themeName: ThemeName, hasTiles: boolean): BaseLa
       },
       paint: { 'text-color': secondaryText, 'text-halo-color': land, 'text-halo-width': 1 },
     },
-    ...buildSeamarkLayers(themeName),
+    ...buildSeamarkLayers(themeName, baseMap),
   ];
 }
