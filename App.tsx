@@ -23,7 +23,9 @@ export function App({ services, chartView = null, loadOfflinePacks }: Props): Re
           <StartupGate>
             <ForegroundTasks />
             <CrashBoundary>
-              <SavedChartsProvider loadOfflinePacks={loadOfflinePacks}><RootNavigator /></SavedChartsProvider>
+              <SavedChartsProvider loadOfflinePacks={loadOfflinePacks}>
+                <RootNavigator />
+              </SavedChartsProvider>
             </CrashBoundary>
           </StartupGate>
         </AppProviders>

@@ -26,7 +26,7 @@ test('does not load Mapbox before a chart mounts', () => {
   expect(mockLoadMapbox).not.toHaveBeenCalled();
 });
 
-test('hands the app a map when a token is set', () => {
+test('hands the app a map and its offline packs when a token is set', () => {
   const [[renderRoot]] = jest.mocked(registerRootComponent).mock.calls;
-  expect(renderRoot().props.chartView).not.toBeNull();
+  expect(renderRoot().props).toMatchObject({ chartView: expect.anything(), loadOfflinePacks: expect.any(Function) });
 });

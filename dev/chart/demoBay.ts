@@ -47,7 +47,11 @@ export function listCoastPoints(): readonly PlanePoint[] {
 
 export function buildDemoBay(): FeatureCollection {
   const ring = listCoastPoints().map(toPosition);
-  const land: Feature = { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]!]] } };
+  const land: Feature = {
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]!]] },
+  };
   const marks = MARKS.map<Feature>((mark) => ({
     type: 'Feature',
     properties: { kind: mark.kind },

@@ -40,5 +40,6 @@ export function addImagery(map: MapLibreMap, themeName: ThemeName): () => void {
     return id;
   });
   // A map that has been removed has no layers left.
-  return () => ids.filter((id) => map.getStyle() && map.getLayer(id)).forEach((id) => map.removeLayer(id).removeSource(id));
+  return () =>
+    ids.filter((id) => map.getStyle() && map.getLayer(id)).forEach((id) => map.removeLayer(id).removeSource(id));
 }

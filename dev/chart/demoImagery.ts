@@ -91,5 +91,10 @@ export function createImagerySource(halfSizeM: number, isNight: boolean): Canvas
   if (isNight) recolourForNight(context);
 
   const locate = (x: number, y: number): [number, number] => toPosition({ x: x * halfSizeM, y: y * halfSizeM });
-  return { type: 'canvas', canvas, animate: false, coordinates: [locate(-1, 1), locate(1, 1), locate(1, -1), locate(-1, -1)] };
+  return {
+    type: 'canvas',
+    canvas,
+    animate: false,
+    coordinates: [locate(-1, 1), locate(1, 1), locate(1, -1), locate(-1, -1)],
+  };
 }

@@ -12,7 +12,11 @@ const SIZE_RATIO = 0.87;
 export type FakePackStore = Record<string, { readonly stepCount: number; readonly sizeBytes: number }>;
 
 /** Downloads in real time, and fails when the phone is offline or its disk is full. `onChange` can persist `packs`. */
-export function createFakeOfflinePacks(phone: PhoneStore, packs: FakePackStore = {}, onChange?: () => void): OfflinePacks {
+export function createFakeOfflinePacks(
+  phone: PhoneStore,
+  packs: FakePackStore = {},
+  onChange?: () => void,
+): OfflinePacks {
   const isDiskFull = (): boolean => phone.getState().storageFault === 'write';
 
   async function deletePack(packId: string): Promise<void> {

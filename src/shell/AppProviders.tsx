@@ -15,7 +15,10 @@ import { useSunsetNightMode } from './useSunsetNightMode';
 
 export function AppProviders({ children }: { readonly children: ReactNode }): ReactElement {
   useSunsetNightMode();
-  const baseMap = useSettingsModel(({ settings: { chartLayer, areSeamarksShown } }) => ({ chartLayer, areSeamarksShown }));
+  const baseMap = useSettingsModel(({ settings: { chartLayer, areSeamarksShown } }) => ({
+    chartLayer,
+    areSeamarksShown,
+  }));
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const translator = useSettingsModel((model) => model.translator);
   const themeName = useSettingsModel(({ settings: { theme, isNightMode } }): ThemeName => {
@@ -30,7 +33,9 @@ export function AppProviders({ children }: { readonly children: ReactNode }): Re
           <TranslatorContext value={translator}>
             <StatusBar style={isDarkTheme(themeName) ? 'light' : 'dark'} />
             <CompactProvider>
-              <BaseMapContext value={baseMap}><ToastProvider>{children}</ToastProvider></BaseMapContext>
+              <BaseMapContext value={baseMap}>
+                <ToastProvider>{children}</ToastProvider>
+              </BaseMapContext>
             </CompactProvider>
           </TranslatorContext>
         </ThemeContext>

@@ -1,4 +1,13 @@
-import { createElement, Suspense, useContext, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import {
+  createElement,
+  Suspense,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { LatLon } from '../../lib/geo/geodesy';
@@ -53,8 +62,8 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
   const { camera } = chartCamera;
   const reportCamera = useEffectEvent(() => props.onCameraChange?.(camera, viewport));
   useEffect(() => {
- reportCamera();
-}, [camera, viewport]);
+    reportCamera();
+  }, [camera, viewport]);
   const overlay = useChartOverlay({ scene, handles, zoom: camera.zoom, themeName: overlayThemeName, isOverImagery });
 
   const { acceptTap } = useTapGuard();

@@ -60,7 +60,9 @@ export function ThemeSheet({ onClose }: Props): ReactElement {
       value={getThemeChoice(useSettings())}
       onChange={(theme) => updateSettings(theme === 'night' ? { isNightMode: true } : { theme, isNightMode: false })}
       onClose={onClose}
-    ><SunsetSwitch /></ChoiceSheet>
+    >
+      <SunsetSwitch />
+    </ChoiceSheet>
   );
 }
 

@@ -85,7 +85,8 @@ export function createSavedChartService(database: Database, loadOfflinePacks: Lo
 
   function startDownload(packs: OfflinePacks, chart: SavedChart): void {
     const controller = new AbortController();
-    const showProgress = (progressPct: number): void => setDownloadState(chart.id, { kind: 'downloading', progressPct });
+    const showProgress = (progressPct: number): void =>
+      setDownloadState(chart.id, { kind: 'downloading', progressPct });
     showProgress(0);
     const completion = downloadChart(packs, chart, controller, showProgress).then((state) => {
       downloads.delete(chart.id);

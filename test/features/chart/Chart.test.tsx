@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BOTTOM_INSET_PX } from '../../../src/features/chart/camera/fitCamera';
@@ -6,6 +6,7 @@ import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercat
 import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { appendToDisplayTrack, createDisplayTrack } from '../../../src/lib/track/displayTrack';
+import { TAP_GUARD_DURATION_MS } from '../../../src/theme/tokens';
 import { silenceConsole } from '../../support/silenceConsole';
 import { CENTRE } from '../../support/watchConstants';
 import { createBoat, getPosition, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
@@ -60,13 +61,24 @@ describe('Chart', () => {
     expect(Object.keys(sources).filter((id) => sources[id] !== before.sources[id])).toEqual(['scene']);
   });
 
-  test('does not refit after the user has panned', () => {
+  test('does not refit after the user has panned', async () => {
     const { view, getProps } = createRecordingView();
     const update = renderChart({ view });
     const { targetCamera, onCameraChange } = getProps();
-    act(() => onCameraChange({ centre: getPosition(500, 0), zoom: 17 }, true));
+    await act(async () => onCameraChange({ centre: getPosition(500, 0), zoom: 17 }, true));
     update({ scene: { ...WATCH_SCENE, boat: createBoat(200, 0) } });
     expect(getProps().targetCamera).toBe(targetCamera);
+  });
+
+  test('offers to refit after a pan', async () => {
+    const { view, getProps } = createRecordingView();
+    renderChart({ view });
+    const { targetCamera, onCameraChange } = getProps();
+    await act(async () => onCameraChange({ centre: getPosition(500, 0), zoom: 17 }, true));
+    act(() => jest.advanceTimersByTime(TAP_GUARD_DURATION_MS));
+    fireEvent.press(screen.getByRole('button', { name: 'Centre the chart' }));
+    expect(getProps().targetCamera).not.toBe(targetCamera);
+    expect(getProps().targetCamera).toEqual(targetCamera);
   });
 
   test.each([
@@ -120,6 +132,28 @@ describe('moving the centre', () => {
     renderChart({ onMoveCentre });
     await fireGesture('chart-plot-pan', [{}, {}, { translationX: 40 }]);
     expect(onMoveCentre).not.toHaveBeenCalled();
+  });
+});
+
+describe('a handle', () => {
+  function renderHandle() {
+    const handle = { id: 'a', kind: 'corner', label: 'Corner 1', position: CENTRE, onMove: jest.fn(), onPress: jest.fn() };
+    renderChart({ handles: [handle] });
+    return handle;
+  }
+
+  test('reports a tap without moving', async () => {
+    const handle = renderHandle();
+    await fireGesture('chart-a-tap', [{}, {}]);
+    expect(handle.onPress).toHaveBeenCalled();
+    expect(handle.onMove).not.toHaveBeenCalled();
+  });
+
+  test('moves north by a screen reader action', () => {
+    const handle = renderHandle();
+    const event = { nativeEvent: { actionName: 'moveNorth' } };
+    fireEvent(screen.getByRole('button', { name: 'Corner 1' }), 'accessibilityAction', event);
+    expect(handle.onMove.mock.lastCall[0].lat).toBeGreaterThan(CENTRE.lat);
   });
 });
 

@@ -30,6 +30,8 @@ describe('fitCamera', () => {
     ['boat', { boat: createBoat(200, 0) }],
     ['offered circle', { offeredCircle: { centre: getPosition(150, 0), radiusM: 50 } }],
     ['creep arrow', { creep: { from: CENTRE, to: getPosition(200, 0) } }],
+    ['walker', { away: { walkerPosition: getPosition(200, 0) } }],
+    ['fit position', { fitPositions: [getPosition(200, 0)] }],
     ['outermost position', { outermostPosition: getPosition(200, 0) }],
   ])('includes a %s outside the ring', (_name, fields) => {
     expect(areAllVisible([getPosition(200, 0)], fitScene({ ...WATCH_SCENE, ...fields }), VIEWPORT)).toBe(true);
@@ -42,6 +44,18 @@ describe('fitCamera', () => {
   test('frames anchorages on both sides of the antimeridian with the smaller longitude span', () => {
     const anchorages = [179, -179].map((lon) => ({ id: String(lon), position: { lat: -17, lon } }));
     expect(Math.abs(fitScene({ anchorages }).centre.lon)).toBeCloseTo(180, 1);
+  });
+
+  test('frames a season that spans more than half of the longitudes', () => {
+    const anchorages = [10, -60, -140, 175].map((lon) => ({ id: String(lon), position: { lat: 0, lon } }));
+    expect(fitScene({ anchorages }).centre.lon).toBeCloseTo(-87.5, 0);
+  });
+
+  test('keeps a boat outside the ring clear of the buttons', () => {
+    const viewport = { ...VIEWPORT, cornerInset: { width: 68, height: 260 } };
+    const boat = createBoat(100, 100);
+    const { x } = projectToOffset(fitScene({ ...WATCH_SCENE, boat }, viewport), boat.position);
+    expect(x).toBeLessThan(VIEWPORT.width / 2 - 68);
   });
 
   test('keeps the ring visible when the top inset exceeds the height', () => {
@@ -67,6 +81,16 @@ describe('updateCameraFit', () => {
     ['the chart is resized', { ...input, viewport: { ...VIEWPORT, height: 400 } }],
   ])('refits when %s', (_name, nextInput) => {
     expect(updateCameraFit(fit, nextInput)).not.toBe(fit);
+  });
+
+  test('fills the view with the ring again after a spike of the accuracy', () => {
+    const spikeFit = updateCameraFit(fit, changeScene({ alarmRadiusM: 80 }));
+    expect(updateCameraFit(spikeFit, input).camera).toEqual(fit.camera);
+  });
+
+  test('stays still when an edit moves a fit position inwards', () => {
+    const editFit = updateCameraFit(null, changeScene({ fitPositions: [getPosition(150, 0)] }));
+    expect(updateCameraFit(editFit, changeScene({ fitPositions: [getPosition(70, 0)] }))).toBe(editFit);
   });
 
   test('keeps the camera that the user chose when the boat moves', () => {

@@ -9,10 +9,10 @@ import {
   mockCommands,
 } from '@rnmapbox/maps';
 import { act, screen } from '@testing-library/react-native';
-import { lazy } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { loadMapboxChartView } from '../../../src/features/chart/mapbox/loadMapboxChartView';
+import { loadMapbox } from '../../../src/features/chart/mapbox/loadMapbox';
+import { createLazyMapProps } from '../../../src/features/chart/mapLibrary';
 import { PALETTES } from '../../../src/theme/palettes';
 import { renderChart } from './fixtures';
 
@@ -41,7 +41,7 @@ const createMapState = (isGestureActive) => ({
 });
 
 async function renderMap(props = {}) {
-  const update = renderChart({ view: lazy(() => loadMapboxChartView('pk.token')), ...props });
+  const update = renderChart({ view: createLazyMapProps(() => loadMapbox('pk.token')).chartView, ...props });
   await act(async () => {});
   return update;
 }
@@ -95,7 +95,8 @@ describe('the map', () => {
 
   test('keeps the overlay precise at zoom 22', async () => {
     await renderMap();
-    expect([getProps(Camera).maxZoomLevel, getProps(ShapeSource).maxZoomLevel]).toEqual([22, 22]);
+    expect(getProps(Camera).maxZoomLevel).toBe(22);
+    expect(getProps(ShapeSource).maxZoomLevel).toBe(22);
   });
 
   test('bundles every image that a layer names', async () => {

@@ -1,11 +1,14 @@
+import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercator';
 import { selectDrawnAnchorages } from '../../../src/features/chart/overlay/anchorages';
 import { toLatLon } from '../../../src/features/chart/overlay/features';
 import { buildChartLayers } from '../../../src/features/chart/overlay/layers';
-import { buildScene } from '../../../src/features/chart/overlay/sceneFeatures';
+import { MARKER_RADII_PX } from '../../../src/features/chart/overlay/markerFeatures';
+import { buildScene, buildZoneFeatures } from '../../../src/features/chart/overlay/sceneFeatures';
 import { buildOlderTrackFeatures, buildRecentTrackFeatures } from '../../../src/features/chart/overlay/trackFeatures';
-import { computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { computeBearingDeg, computeDistanceM, projectToLatLon } from '../../../src/lib/geo/geodesy';
 import { createDisplayTrack } from '../../../src/lib/track/displayTrack';
 import { THEME_NAMES } from '../../../src/theme/palettes';
+import { CENTRE } from '../../support/watchConstants';
 import { createBoat, getPosition, WATCH_SCENE } from './fixtures';
 
 const findGeometry = (scene, role, zoom = 20) =>
@@ -52,6 +55,61 @@ describe('circles', () => {
     const longitudes = ring.map(([lon]) => lon);
     expect(Math.max(...longitudes) - Math.min(...longitudes)).toBeLessThan(0.01);
   });
+});
+
+describe('a centre that is not the anchor', () => {
+  const scene = { ...WATCH_SCENE, isCentreAnchor: false };
+
+  test('has no anchor marker', () => {
+    expect(findGeometry(scene, 'anchor')).toBeUndefined();
+  });
+
+  test('gives the boat no heading', () => {
+    expect(findGeometry(scene, 'boatDot')).toBeDefined();
+  });
+});
+
+describe('markers at one position', () => {
+  const scene = {
+    ...WATCH_SCENE,
+    boat: createBoat(0, 0),
+    startPosition: CENTRE,
+    alarmPositions: [CENTRE, CENTRE],
+    failedPositions: [CENTRE],
+  };
+  const radiiPx = { ...MARKER_RADII_PX, boatDot: 9 };
+
+  test.each([15, 18, 21])('are all drawn clear of each other at zoom %i', (zoom) => {
+    const markers = buildScene(scene, [], zoom).features.filter(({ properties }) => properties.role in radiiPx);
+    const computeGapPx = (first, second) =>
+      computeDistanceM(toLatLon(first.geometry.coordinates), toLatLon(second.geometry.coordinates)) /
+        computeMetresPerPixel({ centre: CENTRE, zoom }) -
+      radiiPx[first.properties.role] -
+      radiiPx[second.properties.role];
+    const gapsPx = markers.flatMap((first, index) => markers.slice(index + 1).map((second) => computeGapPx(first, second)));
+    expect(markers).toHaveLength(6);
+    expect(Math.min(...gapsPx)).toBeGreaterThan(0);
+  });
+
+  test('leave the boat at its true position', () => {
+    expect(toLatLon(findGeometry(scene, 'boatDot').coordinates)).toEqual(scene.boat.position);
+  });
+
+  test('point to their true position', () => {
+    expect(toLatLon(findGeometry(scene, 'leader').coordinates[0])).toEqual(CENTRE);
+  });
+});
+
+test('the drift arrow leads away from the boat on its bearing', () => {
+  const [, tip] = findGeometry({ ...WATCH_SCENE, driftBearingDeg: 180 }, 'drift').coordinates;
+  expect(computeBearingDeg(WATCH_SCENE.boat.position, toLatLon(tip))).toBeCloseTo(180, 1);
+});
+
+test('a zone has continuous longitudes across the antimeridian', () => {
+  const corners = [-50, 50, 0].map((x) => projectToLatLon({ lat: 80, lon: 180 }, { x, y: Math.abs(x) }));
+  const [{ geometry }] = buildZoneFeatures({ zones: [{ id: 'a', name: '', corners }] });
+  const longitudes = geometry.coordinates[0].map(([lon]) => lon);
+  expect(Math.max(...longitudes) - Math.min(...longitudes)).toBeLessThan(0.01);
 });
 
 describe('the track', () => {

@@ -8,7 +8,8 @@ import { IMAGERY_BRIGHTNESS } from '../imagery';
 
 const COAST = 'M-30 78C10 80 38 66 50 48S72 22 98 24S140 8 150-20';
 const LAND = `${COAST}H-30z`;
-const WEED = 'M84 52c8-8 22-7 25 0s-8 8-14 11s-16-4-11-11zM52 76c4-5 13-4 14 1s-17 6-14-1zM118 38c4-4 12-3 12 1s-15 5-12-1z';
+const WEED =
+  'M84 52c8-8 22-7 25 0s-8 8-14 11s-16-4-11-11zM52 76c4-5 13-4 14 1s-17 6-14-1zM118 38c4-4 12-3 12 1s-15 5-12-1z';
 const TREES = 'M22 22h.1M34 30h.1M30 12h.1M14 44h.1M52 10h.1M62 14h.1M26 50h.1M8 26h.1M90 6h.1M44 20h.1M104 4h.1';
 
 const { border, coastline, dangerTint, successTint, surface } = PALETTES.night;

@@ -34,12 +34,19 @@ export function LayerTiles({ value, onChange }: Props): ReactElement {
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(layer)}
-            style={[styles.tile, { backgroundColor: palette.surface, borderColor: isSelected ? palette.primary : palette.border }]}
+            style={[
+              styles.tile,
+              { backgroundColor: palette.surface, borderColor: isSelected ? palette.primary : palette.border },
+            ]}
           >
             <LayerPicture layer={layer} height={pictureHeight} />
             <View style={styles.caption}>
               <Text variant="strong">{label}</Text>
-              <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={20} color={isSelected ? palette.primary : palette.outline} />
+              <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                size={20}
+                color={isSelected ? palette.primary : palette.outline}
+              />
             </View>
           </Touchable>
         );

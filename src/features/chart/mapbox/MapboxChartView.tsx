@@ -32,7 +32,10 @@ export function MapboxChartView(props: ChartViewProps): ReactElement {
   const layerStyle = useMemo(
     // The library's type requires `source-layer`, and it ignores an empty one.
     () => ({
-      layers: [...buildBaseLayers(themeName, baseMap, hasTiles), ...layers].map((layer) => ({ 'source-layer': '', ...layer })),
+      layers: [...buildBaseLayers(themeName, baseMap, hasTiles), ...layers].map((layer) => ({
+        'source-layer': '',
+        ...layer,
+      })),
     }),
     [themeName, baseMap, hasTiles, layers],
   );

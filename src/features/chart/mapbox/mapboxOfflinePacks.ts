@@ -1,4 +1,4 @@
-import { offlineManager, type OfflinePack } from '@rnmapbox/maps';
+import { offlineManager } from '@rnmapbox/maps';
 import { Paths } from 'expo-file-system';
 
 import { PACK_CONTENTS, type PackContent, type PackRequest } from '../../../lib/savedCharts/packs';
@@ -17,7 +17,11 @@ const PACK_SOURCES: Readonly<Record<PackContent, { styleURL: string; tilesets: s
 };
 
 /** Both platforms omit the counts until the first progress. */
-type PackStatus = Partial<Awaited<ReturnType<OfflinePack['status']>>>;
+interface PackStatus {
+ readonly completedResourceCount?: number;
+ readonly requiredResourceCount?: number;
+ readonly completedResourceSize?: number;
+}
 
 /** The reported `state` is "complete", and `percentage` is NaN, while both counts are still 0. */
 function getFraction({ completedResourceCount = 0, requiredResourceCount = 0 }: PackStatus): number {
@@ -39,7 +43,11 @@ async function listCompletePacks(): Promise<Map<string, number>> {
 }
 
 /** The library drops events that precede the result of `createPack`, and sends none if every tile was cached. */
-function pollStatus(packId: string, onStatus: (status: PackStatus) => void, onError: (error: unknown) => void): () => void {
+function pollStatus(
+  packId: string,
+  onStatus: (status: PackStatus) => void,
+  onError: (error: unknown) => void,
+): () => void {
   const interval = setInterval(() => {
     offlineManager
       .getPack(packId)

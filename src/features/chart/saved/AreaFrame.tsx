@@ -17,9 +17,24 @@ interface Props {
 export function AreaFrame({ topInset, isRefused, problem }: Props): ReactElement {
   const { danger, primary } = usePalette();
   const color = isRefused ? danger : primary;
-  return <View style={[styles.frame, getFrameInsets(topInset), { borderColor: color, backgroundColor: `${color}14` }]}>{problem !== undefined && <View role="alert"><Banner tone="danger" icon="alert" text={problem} /></View>}</View>;
+  return (
+    <View style={[styles.frame, getFrameInsets(topInset), { borderColor: color, backgroundColor: `${color}14` }]}>
+      {problem !== undefined && (
+        <View role="alert">
+          <Banner tone="danger" icon="alert" text={problem} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', alignItems: 'center', padding: SPACING.sm, borderWidth: 2.5, borderRadius: RADII.thumbnail, pointerEvents: 'none' },
+  frame: {
+    position: 'absolute',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    borderWidth: 2.5,
+    borderRadius: RADII.thumbnail,
+    pointerEvents: 'none',
+  },
 });

@@ -83,8 +83,19 @@ export function AreaPicker({ service, onClose }: Props): ReactElement {
     <ChartLayout
       renderChart={({ topInset = 0, onCameraChange }) => (
         <>
-          <Chart topInset={topInset} scene={scene} onCameraChange={(camera, viewport) => { onCameraChange?.(camera, viewport); setBounds(computeFrameBounds(camera, viewport)); }} />
-          <AreaFrame topInset={topInset} isRefused={refusal === 'tooLarge' || refusal === 'totalLimit'} problem={problem ? t(`savedCharts.${problem}`) : undefined} />
+          <Chart
+            topInset={topInset}
+            scene={scene}
+            onCameraChange={(camera, viewport) => {
+              onCameraChange?.(camera, viewport);
+              setBounds(computeFrameBounds(camera, viewport));
+            }}
+          />
+          <AreaFrame
+            topInset={topInset}
+            isRefused={refusal === 'tooLarge' || refusal === 'totalLimit'}
+            problem={problem ? t(`savedCharts.${problem}`) : undefined}
+          />
         </>
       )}
       header={<BackHeader hint={t('savedCharts.frameHint')} onBack={onClose} />}
@@ -104,7 +115,12 @@ export function AreaPicker({ service, onClose }: Props): ReactElement {
               </Text>
             )}
           </View>
-          <SwitchRow icon="satellite-variant" title={t('savedCharts.includeImagery')} isOn={hasImagery} onChange={setHasImagery} />
+          <SwitchRow
+            icon="satellite-variant"
+            title={t('savedCharts.includeImagery')}
+            isOn={hasImagery}
+            onChange={setHasImagery}
+          />
         </>
       }
       actions={

@@ -30,7 +30,8 @@ function describeState(
     return { text, tone: 'success', icon: 'check-circle' };
   }
   if (!isOnline) return { text: t('savedCharts.waiting'), tone: 'warning', icon: 'cloud-off-outline' };
-  if (state.kind !== 'downloading') return { text: t(`savedCharts.${state.kind}Status`), tone: 'warning', icon: 'alert' };
+  if (state.kind !== 'downloading')
+    return { text: t(`savedCharts.${state.kind}Status`), tone: 'warning', icon: 'alert' };
   const text = t('savedCharts.downloading', { percent: formatPercent(state.progressPct) });
   return { text, tone: 'neutral', icon: 'download' };
 }
@@ -81,10 +82,18 @@ export function SavedChartCard({ chart, onRename, onResume, onCancel, onDelete }
             {name}
           </Text>
           <Text variant="caption" isSecondary>
-            {t(hasImagery ? 'savedCharts.withImagery' : 'savedCharts.chartOnly', { extent: formatExtent(translator, bounds) })}
+            {t(hasImagery ? 'savedCharts.withImagery' : 'savedCharts.chartOnly', {
+              extent: formatExtent(translator, bounds),
+            })}
           </Text>
         </View>
-        <IconButton icon="pencil-outline" label={t('savedCharts.renameLabel', { name })} color={palette.secondaryText} isPlain onPress={onRename} />
+        <IconButton
+          icon="pencil-outline"
+          label={t('savedCharts.renameLabel', { name })}
+          color={palette.secondaryText}
+          isPlain
+          onPress={onRename}
+        />
       </View>
       <View style={[styles.row, styles.status]}>
         <Icon name={icon} size={18} color={color} />
@@ -92,7 +101,13 @@ export function SavedChartCard({ chart, onRename, onResume, onCancel, onDelete }
           {text}
         </Text>
         {state.kind === 'saved' && (
-          <IconButton icon="trash-can-outline" label={t('savedCharts.deleteLabel', { name })} color={palette.secondaryText} isPlain onPress={onDelete} />
+          <IconButton
+            icon="trash-can-outline"
+            label={t('savedCharts.deleteLabel', { name })}
+            color={palette.secondaryText}
+            isPlain
+            onPress={onDelete}
+          />
         )}
       </View>
       {state.kind === 'downloading' && (
