@@ -1,6 +1,8 @@
 import { ALL_VARIANTS, defineScreenshotTest } from './screenshotTest';
 
-const VARIANTS = ALL_VARIANTS.filter(({ name }) => ['phone', 'small', 'dark', 'night', 'contrast', 'de'].includes(name));
+const VARIANTS = ALL_VARIANTS.filter(({ name }) =>
+  ['phone', 'small', 'dark', 'night', 'contrast', 'de'].includes(name),
+);
 
 defineScreenshotTest('chart layers', VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await press('map.setWatch');
@@ -35,7 +37,9 @@ defineScreenshotTest('saved charts', VARIANTS, async ({ preview, t, press, captu
   await captureScreenshot('saved-progress');
   await preview.selectScenario('Offline');
   await captureScreenshot('saved-stopped');
-  await preview.press(t('savedCharts.renameLabel').replace('%{name}', t('savedCharts.defaultName').replace('%{number}', '2')));
+  await preview.press(
+    t('savedCharts.renameLabel').replace('%{name}', t('savedCharts.defaultName').replace('%{number}', '2')),
+  );
   await captureScreenshot('saved-rename');
   await press('common.cancel');
   await press('common.back');

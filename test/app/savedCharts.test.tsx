@@ -2,7 +2,15 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createFakeOfflinePacks, FAKE_STEP_COUNT, FAKE_STEP_INTERVAL_MS } from '../../dev/chart/fakeOfflinePacks';
-import { feedFixes, flushUpdates, layOutChart, openApp, pressControl, pressTwice, typeText } from '../support/renderApp';
+import {
+  feedFixes,
+  flushUpdates,
+  layOutChart,
+  openApp,
+  pressControl,
+  pressTwice,
+  typeText,
+} from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { CENTRE } from '../support/watchConstants';
 

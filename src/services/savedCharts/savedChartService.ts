@@ -31,7 +31,7 @@ export interface SavedChartService {
   readonly store: StoreApi<SavedChartsModel>;
   /** Reads the charts once, and the free space on every call. */
   loadCharts(): Promise<void>;
-  /** Resolves once the download has started. */
+  /** Resolves once the download has started. Does nothing if `name` is in use, as after a double tap. */
   addChart(name: string, area: ChartArea): Promise<void>;
   resumeDownload(chartId: string): Promise<void>;
   renameChart(chartId: string, name: string): Promise<void>;
@@ -104,6 +104,7 @@ export function createSavedChartService(database: Database, loadOfflinePacks: Lo
       }),
     addChart: (name, area) =>
       runQueued(async (packs) => {
+        if (charts.some((chart) => chart.name === name)) return;
         const chart = { id: uuid.v4(), name, ...area };
         states.set(chart.id, { kind: 'downloading', progressPct: 0 });
         await writeCharts([chart, ...charts]);

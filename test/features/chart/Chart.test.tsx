@@ -137,7 +137,14 @@ describe('moving the centre', () => {
 
 describe('a handle', () => {
   function renderHandle() {
-    const handle = { id: 'a', kind: 'corner', label: 'Corner 1', position: CENTRE, onMove: jest.fn(), onPress: jest.fn() };
+    const handle = {
+      id: 'a',
+      kind: 'corner',
+      label: 'Corner 1',
+      position: CENTRE,
+      onMove: jest.fn(),
+      onPress: jest.fn(),
+    };
     renderChart({ handles: [handle] });
     return handle;
   }

@@ -45,7 +45,11 @@ function emitProgress(name, completedCount, requiredCount) {
 
 const emitError = (name, message) => DeviceEventEmitter.emit(OfflineCallbackName.Error, { payload: { name, message } });
 
-async function startDownload({ id = `pack-${++packCount}`, content = 'chart', controller = new AbortController() } = {}) {
+async function startDownload({
+  id = `pack-${++packCount}`,
+  content = 'chart',
+  controller = new AbortController(),
+} = {}) {
   const onProgress = jest.fn();
   const result = packs.downloadPack({ id, content, bounds: BOUNDS }, onProgress, controller.signal).then(
     (sizeBytes) => ({ sizeBytes }),

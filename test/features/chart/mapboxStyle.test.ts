@@ -22,7 +22,8 @@ const SOURCES = {
 const CHART = { chartLayer: 'chart', areSeamarksShown: true };
 const SATELLITE = { chartLayer: 'satellite', areSeamarksShown: true };
 
-const listVisibleRasters = (themeName, baseMap) => buildBaseLayers(themeName, baseMap, true).filter((layer) => layer.layout?.visibility === 'visible');
+const listVisibleRasters = (themeName, baseMap) =>
+  buildBaseLayers(themeName, baseMap, true).filter((layer) => layer.layout?.visibility === 'visible');
 
 const buildLayers = (themeName, isSet) => [
   ...buildBaseLayers(themeName, isSet ? SATELLITE : CHART, !isSet),
@@ -36,7 +37,12 @@ const buildLayers = (themeName, isSet) => [
   }),
 ];
 
-test.each(THEME_NAMES.flatMap((themeName) => [[themeName, false], [themeName, true]]))('conforms to the style specification in the %s theme (imagery and every state: %s)', (themeName, isSet) => {
+test.each(
+  THEME_NAMES.flatMap((themeName) => [
+    [themeName, false],
+    [themeName, true],
+  ]),
+)('conforms to the style specification in the %s theme (imagery and every state: %s)', (themeName, isSet) => {
   const style = { ...ROOT_STYLE, sources: SOURCES, layers: buildLayers(themeName, isSet) };
   expect(validate(JSON.stringify(style)).map((error) => error.message)).toEqual([]);
 });

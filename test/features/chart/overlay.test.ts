@@ -86,7 +86,9 @@ describe('markers at one position', () => {
         computeMetresPerPixel({ centre: CENTRE, zoom }) -
       radiiPx[first.properties.role] -
       radiiPx[second.properties.role];
-    const gapsPx = markers.flatMap((first, index) => markers.slice(index + 1).map((second) => computeGapPx(first, second)));
+    const gapsPx = markers.flatMap((first, index) =>
+      markers.slice(index + 1).map((second) => computeGapPx(first, second)),
+    );
     expect(markers).toHaveLength(6);
     expect(Math.min(...gapsPx)).toBeGreaterThan(0);
   });

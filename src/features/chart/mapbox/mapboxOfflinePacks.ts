@@ -18,9 +18,9 @@ const PACK_SOURCES: Readonly<Record<PackContent, { styleURL: string; tilesets: s
 
 /** Both platforms omit the counts until the first progress. */
 interface PackStatus {
- readonly completedResourceCount?: number;
- readonly requiredResourceCount?: number;
- readonly completedResourceSize?: number;
+  readonly completedResourceCount?: number;
+  readonly requiredResourceCount?: number;
+  readonly completedResourceSize?: number;
 }
 
 /** The reported `state` is "complete", and `percentage` is NaN, while both counts are still 0. */
