@@ -8,7 +8,7 @@ import { useServices } from '../../store/ServicesContext';
 import { useSettings, useSettingsModel } from '../../store/hooks';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
 import { useRunAction } from '../../ui/useRunAction';
-import { SunsetSwitch } from './SunsetSwitch';
+import { SunsetSwitch } from '../chart/layerMenu/SunsetSwitch';
 import { useUpdateSettings } from './useUpdateSettings';
 
 interface Props {

@@ -7,10 +7,10 @@ import { Button } from '../../../ui/Button';
 import { DividedList } from '../../../ui/Card';
 import { NavigationRow, SwitchRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
-import { SunsetSwitch } from '../../settings/SunsetSwitch';
 import { useUpdateSettings } from '../../settings/useUpdateSettings';
 import { ChartViewContext } from '../ChartViewContext';
 import { LayerTiles } from './LayerTiles';
+import { SunsetSwitch } from './SunsetSwitch';
 
 /** It also has night mode, whose own button a short chart has no room for. */
 export function LayersSheet({ onClose }: { readonly onClose: () => void }): ReactElement {

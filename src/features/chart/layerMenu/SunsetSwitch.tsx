@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslator } from '../../i18n/TranslatorContext';
-import { useDeviceModel, useSettings, useWatchModel } from '../../store/hooks';
-import { SwitchRow } from '../../ui/ListRow';
-import { useUpdateSettings } from './useUpdateSettings';
+import { useTranslator } from '../../../i18n/TranslatorContext';
+import { useDeviceModel, useSettings, useWatchModel } from '../../../store/hooks';
+import { SwitchRow } from '../../../ui/ListRow';
+import { useUpdateSettings } from '../../settings/useUpdateSettings';
 
 export function SunsetSwitch(): ReactElement {
   const { t } = useTranslator();
