@@ -36,7 +36,7 @@ defineScreenshotTest('first-night check', ALL_VARIANTS, async ({ preview, t, pre
   await captureScreenshot('night-check-passed');
 
   await press('nightCheck.repeat');
-  await preview.selectScenario('GPS loss');
+  await preview.toggleCondition('GPS loss');
   await preview.setSpeed(60);
   await preview.waitForText(t('nightCheck.actionPrompt'));
   await pressPanelControl('Notification action');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NightCheckActions } from '../features/nightCheck/NightCheckActions';
+import { NightCheckIntro } from '../features/nightCheck/NightCheckIntro';
 import { NightCheckProgress } from '../features/nightCheck/NightCheckProgress';
 import { NightCheckSteps } from '../features/nightCheck/NightCheckSteps';
 import { NightCheckVerdict } from '../features/nightCheck/NightCheckVerdict';
@@ -13,7 +14,6 @@ import { useTranslator } from '../i18n/TranslatorContext';
 import { useServices } from '../store/ServicesContext';
 import { SPACING } from '../theme/tokens';
 import { Screen, ScreenContent, useContentStyle } from '../ui/Screen';
-import { Text } from '../ui/Text';
 
 export function NightCheckScreen(): ReactElement {
   const { t } = useTranslator();
@@ -25,7 +25,7 @@ export function NightCheckScreen(): ReactElement {
   return (
     <Screen title={t('nightCheck.title')} onBack={navigation.goBack}>
       <ScreenContent>
-        {!check && <Text isSecondary>{t('nightCheck.intro')}</Text>}
+        {!check && <NightCheckIntro />}
         {check &&
           (check.phase === 'finished' ? <NightCheckVerdict check={check} /> : <NightCheckProgress check={check} />)}
         <ReadinessSummary isWatching={false} onPress={() => setReadinessOpen(true)} />

@@ -93,8 +93,9 @@ export function createNightCheckService(
   async function advanceCheck(previousCheck: NightCheck, reduce: Reducer): Promise<NightCheck> {
     if (await isLocationTaskTaken()) return finishNightCheck(previousCheck);
     const nowMs = clock.getTimeMs();
-    const observedCheck = await observeWatchdog(endCountingIfDue(previousCheck, nowMs), nowMs);
-    const check = finishIfUnanswered(reduce(observedCheck, nowMs), nowMs);
+    // The event comes before the observation, because the action has already removed the notification.
+    const reducedCheck = reduce(endCountingIfDue(previousCheck, nowMs), nowMs);
+    const check = finishIfUnanswered(await observeWatchdog(reducedCheck, nowMs), nowMs);
     if (check.postponedAtMs !== previousCheck.postponedAtMs) await postponeWatchdog();
     return check;
   }

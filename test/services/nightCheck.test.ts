@@ -143,6 +143,22 @@ test('fails the watchdog that the phone does not present', async () => {
   expect(await readScore(phone)).toMatchObject({ watchdog: 'failed', action: 'incomplete' });
 });
 
+test('passes the watchdog that a late action removed before the app could see it', async () => {
+  const phone = await startLockedCheck();
+  phone.advanceTime(110_000);
+  await phone.notifier.dismiss('nightCheck');
+  await phone.pressAcknowledge();
+  expect((await readScore(phone)).watchdog).toBe('passed');
+});
+
+test('ends when the anchor is dropped, and leaves the drop its location task', async () => {
+  const phone = await startCheck();
+  await phone.getServices().drop.markDrop(phone.createFix(0));
+  await feedMinutes(phone, 2);
+  expect(phone.soundedNotifications).toEqual([]);
+  expect(phone.fixSource.isUpdatingInBackground()).toBe(true);
+});
+
 test("does not count another notification's action", async () => {
   const phone = await startLockedCheck();
   await feedMinutes(phone, 1);
