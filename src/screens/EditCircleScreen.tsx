@@ -4,21 +4,22 @@ import type { ReactElement } from 'react';
 import { Chart } from '../features/chart/Chart';
 import { BackHeader } from '../features/layout/BackHeader';
 import { ChartLayout } from '../features/layout/ChartLayout';
+import { BoatOutsideSheet } from '../features/setup/BoatOutsideSheet';
 import { RadiusControl } from '../features/setup/RadiusControl';
 import { RadiusSummary } from '../features/setup/RadiusSummary';
 import { useCircleDraft } from '../features/setup/useCircleDraft';
 import { ZonesButton } from '../features/setup/ZonesButton';
-import { useCircleChange } from '../features/watch/useCircleChange';
+import { MoreChainButtons } from '../features/watch/MoreChainButtons';
+import { useCircleConfirmation } from '../features/watch/useCircleConfirmation';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { Button, ButtonRow } from '../ui/Button';
-import { Text } from '../ui/Text';
 
 export function EditCircleScreen(): ReactElement | null {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const sendCommand = useSendCommand();
-  const { requestChange, confirmationSheet } = useCircleChange();
+  const { requestChange, sheetProps } = useCircleConfirmation();
   const draft = useCircleDraft();
   if (!draft) return null;
   const { circle, isChanged, changeCircle } = draft;
@@ -33,15 +34,13 @@ export function EditCircleScreen(): ReactElement | null {
       renderChart={(frame) => (
         <Chart {...frame} scene={draft.scene} onMoveCentre={(centre) => changeCircle({ centre })} />
       )}
-      header={<BackHeader hint={t('setup.dragHint')} onBack={navigation.goBack} />}
+      header={<BackHeader hint={t(isChanged ? 'edit.armedHint' : 'setup.dragHint')} onBack={navigation.goBack} />}
       toolButton={<ZonesButton onPress={() => navigation.navigate('EditZones')} />}
       dock={
         <>
           <RadiusControl radiusM={circle.radiusM} onChange={(radiusM) => changeCircle({ radiusM })} />
           <RadiusSummary advice={draft.advice} alarmRadiusM={draft.alarmRadiusM} />
-          <Text variant="caption" isSecondary>
-            {t('edit.armedHint')}
-          </Text>
+          <MoreChainButtons onAdded={navigation.goBack} />
         </>
       }
       actions={
@@ -56,7 +55,7 @@ export function EditCircleScreen(): ReactElement | null {
         </ButtonRow>
       }
     >
-      {confirmationSheet}
+      {sheetProps && <BoatOutsideSheet {...sheetProps} />}
     </ChartLayout>
   );
 }

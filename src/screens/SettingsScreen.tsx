@@ -67,8 +67,8 @@ export function SettingsScreen(): ReactElement {
         <AlarmRulesSection />
         <Section title={t('settings.dataSection')}>
           <NavigationRow
-            icon="map-check-outline"
-            title={t('settings.savedCharts')}
+            icon="download"
+            title={t('savedCharts.title')}
             detail={t('settings.savedChartsHint')}
             onPress={() => navigation.navigate('SavedCharts')}
           />

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Zone } from '../../lib/watch/zone';
 import { useSettings } from '../../store/hooks';
-import { SPACING } from '../../theme/tokens';
-import { Chip } from '../../ui/Chip';
+import { RADII, SPACING } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { LinkButton } from '../../ui/LinkButton';
 import { BackHeader } from '../layout/BackHeader';
 import type { SetupForm } from './useSetupForm';
 
@@ -24,7 +25,7 @@ export function SetupHeader({ form, earlierZones, onEditBoat }: Props): ReactEle
   const { bowOffsetM } = useSettings();
   const { mode, simple, classic, drop } = form;
 
-  function getAction(): ComponentProps<typeof Chip> | null {
+  function getAction(): ComponentProps<typeof LinkButton> | null {
     if (mode === 'simple' && simple.isCentreMoved)
       return {
         label: t(drop ? 'setup.backToMark' : 'setup.backToBoat'),
@@ -52,9 +53,9 @@ export function SetupHeader({ form, earlierZones, onEditBoat }: Props): ReactEle
     <View style={styles.header}>
       <BackHeader hint={action ? undefined : getHint()} onBack={navigation.goBack} />
       {action && (
-        <View style={styles.action}>
-          <Chip {...action} />
-        </View>
+        <Card style={styles.action}>
+          <LinkButton {...action} isCompact />
+        </Card>
       )}
     </View>
   );
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  action: { flexShrink: 1 },
+  action: { flexShrink: 1, paddingVertical: 0, paddingHorizontal: SPACING.md, borderRadius: RADII.control },
 });

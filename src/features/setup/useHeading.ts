@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Heading } from '../../services/devices';
 import { useServices } from '../../store/ServicesContext';
 
-/** A phone without a magnetometer may report nothing at all rather than an error. */
+/** A phone without a magnetometer may emit neither a reading nor an error. */
 const FIRST_READING_TIMEOUT_MS = 4_000;
 
 export function useHeading(): Heading | 'waiting' | 'absent' {

@@ -20,7 +20,7 @@ const BOW_Y = HIGH_WATER_Y - 11;
 const LABEL_HEIGHT = 20;
 /** Hull, keel and sail, with the origin at the waterline below the bow. */
 const HULL_PATH = 'M0 -11 L76 -8 L70 5 L48 6 L46 16 L37 16 L33 6 L13 4 Z';
-const SAIL_PATH = 'M32 -42 L32 -14 L62 -14 Z M29 -40 L29 -14 L7 -14 Z';
+const SAIL_PATH = 'M32 -39 L32 -14 L60 -14 Z M29 -37 L29 -14 L7 -14 Z';
 
 /** A side view of the boat at high water. The two water levels are to scale; the boat and the chain are not. */
 export function ChainDiagram({ plan }: { readonly plan: ChainPlan | null }): ReactElement {
