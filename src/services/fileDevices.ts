@@ -7,6 +7,8 @@ export interface PhotoPicker {
   pickPhotos(source: PhotoSource): Promise<readonly string[] | 'refused'>;
   /** Returns, once, the result of a pick during which Android destroyed the activity. */
   takePendingPhotos(): Promise<readonly string[]>;
+  /** False if the file at `uri` cannot be decoded as an image. */
+  isReadableImage(uri: string): Promise<boolean>;
 }
 
 /** A `path` is relative to the document directory. */

@@ -1,6 +1,8 @@
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createPhotoPicker } from '../../src/services/adapters/photoPicker';
+import { silenceConsole } from '../support/silenceConsole';
 
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
@@ -48,4 +50,15 @@ test.each([
 test('rejects if the pending pick failed', async () => {
   library.getPendingResultAsync.mockResolvedValue({ code: 'ERR_FAILED_TO_WRITE_FILE', message: 'no space' });
   await expect(picker.takePendingPhotos()).rejects.toThrow('ERR_FAILED_TO_WRITE_FILE');
+});
+
+test('accepts a file that expo-image decodes', async () => {
+  jest.spyOn(Image, 'loadAsync').mockResolvedValue({ width: 64, height: 48 });
+  expect(await createPhotoPicker().isReadableImage('file:///cache/a.jpg')).toBe(true);
+});
+
+test('refuses a file that expo-image cannot decode', async () => {
+  silenceConsole('warn');
+  jest.spyOn(Image, 'loadAsync').mockRejectedValue(new Error('Failed to load the image'));
+  expect(await createPhotoPicker().isReadableImage('file:///cache/a.jpg')).toBe(false);
 });

@@ -7,6 +7,8 @@ export interface MemoryFiles {
   readonly pickableUris: string[];
   /** The result of a pick that outlived the process. */
   readonly pendingUris: string[];
+  /** The picked files that are no images. */
+  readonly unreadableUris: string[];
   /** The source URI of each stored photo, by path. */
   readonly storedPhotos: Map<string, string>;
   readonly sharedFiles: { readonly name: string; readonly chunks: readonly string[] }[];
@@ -16,12 +18,14 @@ export function createMemoryFiles(): MemoryFiles {
   const files: MemoryFiles = {
     pickableUris: [],
     pendingUris: [],
+    unreadableUris: [],
     storedPhotos: new Map(),
     sharedFiles: [],
     devices: {
       photoPicker: {
         pickPhotos: async () => files.pickableUris.splice(0),
         takePendingPhotos: async () => files.pendingUris.splice(0),
+        isReadableImage: async (uri) => !files.unreadableUris.includes(uri),
       },
       photoStorage: {
         async importFile(sourceUri, id) {

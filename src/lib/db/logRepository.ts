@@ -1,4 +1,5 @@
-import { foldText, normaliseText } from '../log/entryText';
+import { normaliseText } from '../log/entryText';
+import { createSearchText, listSearchTerms } from '../log/searchText';
 import type { EntryRecord, EntrySetup, EntrySummary, EntryText, LoggedAlarm, LoggedChange } from '../log/types';
 import type { AlarmKind, Circle } from '../watch/types';
 import type { SqlExecutor } from './connection';
@@ -38,9 +39,10 @@ function toSummary(row: SummaryRow): EntrySummary {
 /** Newest first. An empty `searchText` matches every entry. Unlike LIKE, `instr` has no wildcards. */
 export async function readSummaries(sql: SqlExecutor, searchText: string): Promise<EntrySummary[]> {
   const rows = await sql.query<SummaryRow>(
-    `SELECT ${SUMMARY_COLUMNS} FROM ${VISIBLE_ENTRIES} WHERE ?1 = '' OR instr(searchText, ?1) > 0
+    `SELECT ${SUMMARY_COLUMNS} FROM ${VISIBLE_ENTRIES} 
+     WHERE ?1 = '[]' OR NOT EXISTS (SELECT 1 FROM json_each(?1) WHERE instr(searchText, value) = 0)
      ORDER BY startedAt DESC, LogEntry.rowid DESC`,
-    [foldText(normaliseText(searchText))],
+    [JSON.stringify(listSearchTerms(searchText))],
   );
   return rows.map(toSummary);
 }
@@ -82,10 +84,14 @@ async function readChanges(sql: SqlExecutor, watchId: string): Promise<LoggedCha
   return rows.map((row) => ({ kind: row.kind, timeMs: row.timeMs, circle: toCircle(row) }));
 }
 
-export function writeEntryText(sql: SqlExecutor, logEntryId: string, text: EntryText): Promise<void> {
+/** An edit is later than the one before it, also if the device clock was set back between them. */
+const SET_EDITED_AT = 'editedAt = max(?, coalesce(editedAt, 0) + 1)';
+
+export function writeEntryText(sql: SqlExecutor, logEntryId: string, text: EntryText, nowMs: number): Promise<void> {
   const values = [text.placeName, text.manoeuvre, text.notes].map(normaliseText);
   return sql.run(
-    `UPDATE LogEntry SET placeName = nullif(?, ''), manoeuvre = nullif(?, ''), notes = ?, searchText = ? WHERE id = ?`,
-    [...values, foldText(values.join('\n')), logEntryId],
+    `UPDATE LogEntry SET placeName = nullif(?, ''), manoeuvre = nullif(?, ''), notes = ?, searchText = ?, ${SET_EDITED_AT}
+     WHERE id = ?`,
+    [...values, createSearchText(text), nowMs, logEntryId],
   );
 }

@@ -22,18 +22,6 @@ export function normaliseText(text: string): string {
   return text.replaceAll('\0', '').trim();
 }
 
-/**
- * Removes the differences of case, width and accent that a search ignores. SQLite folds only ASCII. Upper case comes
- * last because it merges ß with ss, ς with σ and ı with i.
- */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .toUpperCase();
-}
-
 /** The place name, or the position until one is typed. */
 export function getEntryName({ placeName, startPosition }: Pick<EntrySummary, 'placeName' | 'startPosition'>): string {
   return placeName.trim() || formatPosition(startPosition, 1);

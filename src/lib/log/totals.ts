@@ -1,5 +1,4 @@
 import { HOUR_MS, MINUTE_MS } from '../time';
-import { foldText } from './entryText';
 import type { EntrySummary } from './types';
 
 /** A stay includes a night if it includes this hour of local time, so a watch set after midnight counts too. */
@@ -27,7 +26,7 @@ export function countNights(entry: EntrySummary, nowMs: number): number {
 
 /** Entries are at one place if they share a name or, unnamed, a cell of 0.01°. */
 function getPlaceKey({ placeName, startPosition: { lat, lon } }: EntrySummary): string {
-  return foldText(placeName) || `${lat.toFixed(2)},${lon.toFixed(2)}`;
+  return placeName.toUpperCase() || `${lat.toFixed(2)},${lon.toFixed(2)}`;
 }
 
 export function computeTotals(entries: readonly EntrySummary[], nowMs: number): LogTotals {

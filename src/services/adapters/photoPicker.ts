@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -10,6 +11,8 @@ import {
 import type { PhotoPicker } from '../fileDevices';
 
 const OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
+/** Decoding at full size could exhaust the memory of the process that runs the watch. */
+const PROBE_SIZE = { maxWidth: 64, maxHeight: 64 };
 
 function listUris({ assets }: ImagePickerResult): string[] {
   return (assets ?? []).map((asset) => asset.uri);
@@ -31,6 +34,15 @@ export function createPhotoPicker(): PhotoPicker {
       if (result === null) return [];
       if ('code' in result) throw new Error(`the pending pick failed with ${result.code}: ${result.message}`);
       return listUris(result);
+    },
+    async isReadableImage(uri) {
+      try {
+        await Image.loadAsync(uri, PROBE_SIZE);
+        return true;
+      } catch (error) {
+        console.warn(`decoding ${uri} failed`, error);
+        return false;
+      }
     },
   };
 }

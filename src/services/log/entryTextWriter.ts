@@ -10,7 +10,7 @@ export interface EntryTextWriter {
   retryUnsavedTexts(): Promise<void>;
 }
 
-export function createEntryTextWriter({ database }: ServiceDependencies): EntryTextWriter {
+export function createEntryTextWriter({ database, devices }: ServiceDependencies): EntryTextWriter {
   const unsavedTexts = new Map<string, EntryText>();
 
   async function saveText(logEntryId: string, text: EntryText): Promise<void> {
@@ -20,7 +20,7 @@ export function createEntryTextWriter({ database }: ServiceDependencies): EntryT
       }
     }
     unsavedTexts.set(logEntryId, text);
-    await writeEntryText(database, logEntryId, text);
+    await writeEntryText(database, logEntryId, text, devices.clock.getTimeMs());
     if (unsavedTexts.get(logEntryId) === text) unsavedTexts.delete(logEntryId);
   }
 
