@@ -45,7 +45,6 @@ const SCRIPT = `
     FROM AlarmEventVersion1;
   DROP TABLE AlarmEventVersion1;
   CREATE INDEX AlarmEventByTime ON AlarmEvent (watchId, t);
-  CREATE INDEX AlarmEventWithoutApproach ON AlarmEvent (watchId, kind, t) WHERE kind <> 'approach';
 `;
 
 export function upgradeWatchTables(connection: SqlConnection): Promise<void> {
