@@ -25,7 +25,11 @@ function listRingLabels(scene: ChartScene, camera: Camera, { t, formatLength }: 
   const { circle, alarmRadiusM, away, isAlarming } = scene;
   if (!circle) return [];
   if (away) {
-    const candidates = [0, 180].map((bearingDeg) => projectRingPoint(camera, circle, bearingDeg, LABEL_HEIGHT_PX));
+    const candidates = [1, 2, 3].flatMap((rowCount) =>
+      [0, 180, 315, 45, 225, 135].map((bearingDeg) =>
+        projectRingPoint(camera, circle, bearingDeg, rowCount * LABEL_HEIGHT_PX),
+      ),
+    );
     return [{ id: 'away', text: away.boatLabel, color: 'secondaryText', candidates }];
   }
 

@@ -58,7 +58,9 @@ function buildAreaLayers(themeName: ThemeName, colors: OverlayColors, isOverImag
 }
 
 function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): ChartLayer[] {
-  const { water, secondaryText, track, danger, success, warning } = colors;
+  const { water, secondaryText, danger, success, warning } = colors;
+  // Shallow water in imagery has the hue of the track colour.
+  const track = isOverImagery ? colors.text : colors.track;
   const casingOpacity = isOverImagery ? 0.7 : 0;
   return [
     createCasing('olderTrack', water, 3, casingOpacity / 2),
