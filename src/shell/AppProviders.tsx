@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { BaseMapContext } from '../features/chart/BaseMapContext';
+import { LogQueryProvider } from '../features/log/LogQueryProvider';
 import { TranslatorContext } from '../i18n/TranslatorContext';
 import { useSettingsModel } from '../store/hooks';
 import { CompactContext, isCompactFrame } from '../theme/CompactContext';
@@ -34,7 +35,9 @@ export function AppProviders({ children }: { readonly children: ReactNode }): Re
             <StatusBar style={isDarkTheme(themeName) ? 'light' : 'dark'} />
             <CompactProvider>
               <BaseMapContext value={baseMap}>
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <LogQueryProvider>{children}</LogQueryProvider>
+                </ToastProvider>
               </BaseMapContext>
             </CompactProvider>
           </TranslatorContext>
