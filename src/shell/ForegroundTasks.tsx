@@ -23,11 +23,11 @@ export function ForegroundTasks(): null {
 
   useEffect(() => {
     const interval = setInterval(
-      () => void faults.runAndReportFault('storage', foreground.handleTick),
+      () => void faults.runAndReportFault('internal', foreground.handleTick),
       TICK_INTERVAL_MS,
     );
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void faults.runAndReportFault('storage', foreground.refreshApp);
+      if (appState === 'active') void faults.runAndReportFault('internal', foreground.refreshApp);
     });
     return () => {
       clearInterval(interval);
