@@ -18,6 +18,7 @@ const MAX_SCATTER_M = 3;
 const MIN_ALONG_ACROSS_RATIO = 1.5;
 const MAX_AXIS_TURN_RAD = 30 * RADIANS_PER_DEGREE;
 const MIN_SIGNIFICANCE = 2;
+const MAX_YAW_GROWTH_RATIO = 1.4;
 /** Two hours. */
 const EARLIER_LOAD_BLOCK_COUNT = 24;
 const MIN_EARLIER_YAW_RATIO = 0.6;
@@ -94,6 +95,11 @@ function endsBeyondEarlierTrack(trend: Trend, blocks: readonly TrackBlock[]): bo
   return Math.min(...listLeadsM(trend.end, trend, blocks)) >= MIN_DISPLACEMENT_M;
 }
 
+/** A rising wind or stream lifts the chain and also moves the boat outwards, but it increases the yaw. */
+function isLoadRising({ thirds: [first, , last] }: Trend): boolean {
+  return measureYaw(last).strengthM > MAX_YAW_GROWTH_RATIO * measureYaw(first).strengthM;
+}
+
 /** A boat that came from behind in a light wind has a bend in its chain, and a rising load pulls that straight. */
 function isChainStraightening(trend: Trend, blocks: readonly TrackBlock[]): boolean {
   const { window, thirds, start } = trend;
@@ -124,6 +130,7 @@ function isCreep(trend: Trend, blocks: readonly TrackBlock[], anchor: KnownAncho
     followsRode(trend) &&
     isOutward(trend, blocks) &&
     endsBeyondEarlierTrack(trend, blocks) &&
+    !isLoadRising(trend) &&
     !isChainStraightening(trend, blocks) &&
     !(anchor && isExplainedByAnchor(trend, anchor))
   );

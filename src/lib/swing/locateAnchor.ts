@@ -1,12 +1,14 @@
 // Circle fits to the track, and the conditions under which the centre of a fit is the anchor.
-import type { PlanePoint } from '../geo/geodesy';
+import { sum } from 'd3-array';
+
+import { RADIANS_PER_DEGREE, type PlanePoint } from '../geo/geodesy';
 import { MINUTE_MS } from '../time';
 import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit } from './fitCircle';
 import { computePlaneDistanceM } from './plane';
 import { computeCentroid, computeMean, computeMedian } from './statistics';
 import { selectAfter, type TrackBlock, type MeanPoint } from './track';
 import type { SwingCircle, SwingContext } from './types';
-import { measureYaw } from './yaw';
+import { MIN_LOADED_YAW_M, computeRadialStepVariance, measureYaw } from './yaw';
 
 export const FIT_WINDOW_MS = 60 * MINUTE_MS;
 const MIN_SWEEP_DEG = 90;
@@ -29,6 +31,8 @@ const MAX_OFFER_UNCERTAINTY_M = 4;
 /** Half an hour, which averages out the GPS wander. */
 const OVERSHOOT_BLOCK_COUNT = 6;
 export const MAX_OVERSHOOT_M = 5;
+const MIN_YAW_NOISE_RATIO = 2;
+const MAX_YAW_ERROR_RAD = 10 * RADIANS_PER_DEGREE;
 
 export function meetsSweepAndResidualLimits({ sweepDeg, residualM }: CircleFit): boolean {
   return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
@@ -97,10 +101,21 @@ export function containsTrack({ centre, fitRadiusM }: SwingCircle, blocks: reado
   return true;
 }
 
+/** A curved drag or a changing load can also fit a circle, but the boat yaws along the circle around its anchor. */
+export function yawsAlongCircle({ centre }: SwingCircle, blocks: readonly TrackBlock[]): boolean {
+  const yaws = blocks.flatMap((block) => {
+    const { strengthM, noiseM } = measureYaw([block]);
+    if (strengthM < Math.max(MIN_LOADED_YAW_M, MIN_YAW_NOISE_RATIO * noiseM)) return [];
+    return { strengthM, radialM: Math.sqrt(Math.max(0, computeRadialStepVariance(block, centre) - noiseM ** 2)) };
+  });
+  return sum(yaws, ({ radialM }) => radialM) <= sum(yaws, ({ strengthM }) => strengthM) * Math.sin(MAX_YAW_ERROR_RAD);
+}
+
 export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[], context: SwingContext): boolean {
   return (
     isWiderThanBoatAndNoise(fit, context, MIN_OFFER_RADIUS_RESIDUALS) &&
     fit.uncertaintyM <= MAX_OFFER_UNCERTAINTY_M &&
-    containsTrack(fit, blocks)
+    containsTrack(fit, blocks) &&
+    yawsAlongCircle(fit, blocks)
   );
 }

@@ -1,19 +1,18 @@
 // Tells a swing out of the watch circle from a drag out of it.
-import { RADIANS_PER_DEGREE, type PlanePoint } from '../geo/geodesy';
+import type { PlanePoint } from '../geo/geodesy';
 import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit, type FitPoint } from './fitCircle';
-import { MAX_OVERSHOOT_M, containsTrack, isWiderThanBoatAndNoise, mergeByCell } from './locateAnchor';
-import { computeDirectionRad, computePlaneDistanceM } from './plane';
+import { MAX_OVERSHOOT_M, containsTrack, isWiderThanBoatAndNoise, mergeByCell, yawsAlongCircle } from './locateAnchor';
+import { computePlaneDistanceM } from './plane';
 import { computeFilteredPosition, computeSustainedValue } from './recentTrack';
-import { computeMean } from './statistics';
 import type { MeanPoint, TrackBlock } from './track';
 import type { SwingCircle, SwingContext, TimedPoint } from './types';
-import { MIN_LOADED_YAW_M, measureYaw } from './yaw';
 
 const MIN_SWEEP_DEG = 60;
 const MIN_RADIUS_RESIDUALS = 8;
 /** The longest rode that is assumed when the chain is unknown. */
 const MAX_RADIUS_BOAT_LENGTHS = 8;
-const MAX_YAW_ERROR_RAD = 20 * RADIANS_PER_DEGREE;
+const MAX_UNCERTAINTY_M = 8;
+const MAX_RADIAL_ERROR_M = 8;
 
 function hasPlausibleRadius(fit: CircleFit, context: SwingContext): boolean {
   const { scopeM, boatLengthM } = context;
@@ -21,17 +20,13 @@ function hasPlausibleRadius(fit: CircleFit, context: SwingContext): boolean {
   return fit.fitRadiusM <= maxRadiusM && isWiderThanBoatAndNoise(fit, context, MIN_RADIUS_RESIDUALS);
 }
 
-/** A curved drag can also fit a circle, but only on a swing does the boat yaw along that circle. */
-function yawsAlongCircle({ centre }: CircleFit, blocks: readonly TrackBlock[]): boolean {
-  const errors = blocks.flatMap((block) => {
-    const { axisRad, strengthM } = measureYaw([block]);
-    return strengthM >= MIN_LOADED_YAW_M ? [Math.abs(Math.cos(axisRad - computeDirectionRad(centre, block)))] : [];
-  });
-  return errors.length === 0 || computeMean(errors, (error) => error) <= Math.sin(MAX_YAW_ERROR_RAD);
-}
-
 export function isBeyondCircle(boat: PlanePoint, { centre, fitRadiusM }: SwingCircle): boolean {
   return computePlaneDistanceM(centre, boat) > fitRadiusM + MAX_OVERSHOOT_M;
+}
+
+/** A fast drag leaves too few points to raise the residual, so each point is checked. */
+function followsCircle({ centre, fitRadiusM }: CircleFit, arc: readonly FitPoint[]): boolean {
+  return arc.every((point) => Math.abs(computePlaneDistanceM(centre, point) - fitRadiusM) <= MAX_RADIAL_ERROR_M);
 }
 
 function endsOnCircle(fit: CircleFit, samples: readonly TimedPoint[]): boolean {
@@ -51,6 +46,8 @@ export function fitSwingExit(
       fit !== null &&
       fit.sweepDeg >= MIN_SWEEP_DEG &&
       listVisitedSectors(arc, fit.centre).length >= MIN_SWEEP_DEG / SECTOR_WIDTH_DEG &&
+      fit.uncertaintyM <= MAX_UNCERTAINTY_M &&
+      followsCircle(fit, arc) &&
       hasPlausibleRadius(fit, context) &&
       endsOnCircle(fit, recentSamples) &&
       containsTrack(fit, blocks) &&

@@ -1,3 +1,5 @@
+import type { PlanePoint } from '../geo/geodesy';
+import { subtractPoints } from './plane';
 import { computeMean, computePrincipalAxes } from './statistics';
 import type { TrackBlock } from './track';
 
@@ -7,6 +9,8 @@ export interface Yaw {
   readonly axisRad: number;
   /** Root mean square of the 20-second steps along the axis, less the noise. It grows with the load on the chain. */
   readonly strengthM: number;
+  /** Root mean square of the steps across the axis. */
+  readonly noiseM: number;
 }
 
 /** Swell and GPS noise alone reach this strength, so a weaker yaw does not show a load. */
@@ -18,5 +22,12 @@ export function measureYaw(blocks: readonly TrackBlock[]): Yaw {
     xy: computeMean(blocks, ({ steps }) => steps.xy),
     yy: computeMean(blocks, ({ steps }) => steps.yy),
   });
-  return { axisRad, strengthM: Math.sqrt(major - minor) };
+  return { axisRad, strengthM: Math.sqrt(major - minor), noiseM: Math.sqrt(minor) };
+}
+
+/** Returns the variance of the steps towards and away from `centre`, which is 0 for any arc around it. */
+export function computeRadialStepVariance(block: TrackBlock, centre: PlanePoint): number {
+  const { x, y } = subtractPoints(block, centre);
+  const { xx, xy, yy, xw, yw, ww } = block.steps;
+  return (ww + 2 * (x * xw + y * yw) + x * x * xx + 2 * x * y * xy + y * y * yy) / (x * x + y * y);
 }
