@@ -76,9 +76,8 @@ function selectEstimate(
 export function analyseSwing(
   previousHistory: SwingHistory,
   newSamples: readonly TimedPoint[],
-  { anchor = null, ...otherFields }: Omit<SwingContext, 'anchor'> & Partial<SwingContext>,
+  context: SwingContext,
 ): SwingAnalysis {
-  const context = { ...otherFields, anchor };
   const { timeMs } = context;
   const history = appendSamples(previousHistory, newSamples, timeMs);
   if (newSamples.length === 0 || timeMs - history.startTimeMs < MIN_ELAPSED_MS) {

@@ -8,20 +8,20 @@ import type { CreepDetection, KnownAnchor, TimedPoint } from './types';
 import { MIN_LOADED_YAW_M, measureYaw } from './yaw';
 
 /** Windows of 30 minutes to 3 hours: a fast creep shows in a short one, a slow creep in a long one. Multiples of 3. */
-const WINDOW_BLOCK_COUNTS = [6, 12, 18, 24, 36];
+const WINDOW_BLOCK_COUNTS = [6, 9, 12, 15, 18, 24, 36];
 const HOUR_BLOCK_COUNT = 12;
 const MAX_MISSING_BLOCK_COUNT = 2;
 
 const MIN_DISPLACEMENT_M = 8;
 const MIN_DISPLACEMENT_SCATTERS = 2.5;
 const MAX_SCATTER_M = 3;
-const MIN_ALONG_ACROSS_RATIO = 1.5;
+const MIN_ALONG_ACROSS_RATIO = 1.25;
 const MAX_AXIS_TURN_RAD = 30 * RADIANS_PER_DEGREE;
 const MIN_SIGNIFICANCE = 2;
-const MAX_YAW_GROWTH_RATIO = 1.4;
+const MAX_YAW_GROWTH_RATIO = 1.6;
 /** Two hours. */
 const EARLIER_LOAD_BLOCK_COUNT = 24;
-const MIN_EARLIER_YAW_RATIO = 0.6;
+const MIN_EARLIER_YAW_RATIO = 0.5;
 const MIN_EARLIER_ADVANCE_M = 10;
 
 /** The movement between the first and the last third of a window. */
@@ -67,12 +67,12 @@ function isGradual({ scatterM }: Trend): boolean {
   return scatterM <= MAX_SCATTER_M;
 }
 
-/** The boat yaws under load about one axis. A swing turns that axis and moves the boat along it. */
+/** The boat yaws under load about one distinct axis. A swing turns that axis and moves the boat along it. */
 function followsRode({ window, thirds, directionRad, alongM, acrossM }: Trend): boolean {
   return (
     alongM >= MIN_ALONG_ACROSS_RATIO * acrossM &&
     measureYaw(window).strengthM >= MIN_LOADED_YAW_M &&
-    thirds.every((third) => Math.abs(Math.cos(measureYaw(third).axisRad - directionRad)) <= Math.sin(MAX_AXIS_TURN_RAD))
+    thirds.map(measureYaw).every(({ axisRad, strengthM, noiseM }) => strengthM >= noiseM && Math.abs(Math.cos(axisRad - directionRad)) <= Math.sin(MAX_AXIS_TURN_RAD))
   );
 }
 

@@ -32,6 +32,8 @@ const MAX_OFFER_UNCERTAINTY_M = 4;
 const OVERSHOOT_BLOCK_COUNT = 6;
 export const MAX_OVERSHOOT_M = 5;
 const MIN_YAW_NOISE_RATIO = 2;
+/** Fewer can be the boat's fall back on its chain. */
+const MIN_YAWING_BLOCK_COUNT = 3;
 const MAX_YAW_ERROR_RAD = 10 * RADIANS_PER_DEGREE;
 
 export function meetsSweepAndResidualLimits({ sweepDeg, residualM }: CircleFit): boolean {
@@ -108,6 +110,7 @@ export function yawsAlongCircle({ centre }: SwingCircle, blocks: readonly TrackB
     if (strengthM < Math.max(MIN_LOADED_YAW_M, MIN_YAW_NOISE_RATIO * noiseM)) return [];
     return { strengthM, radialM: Math.sqrt(Math.max(0, computeRadialStepVariance(block, centre) - noiseM ** 2)) };
   });
+  if (yaws.length < MIN_YAWING_BLOCK_COUNT) return true;
   return sum(yaws, ({ radialM }) => radialM) <= sum(yaws, ({ strengthM }) => strengthM) * Math.sin(MAX_YAW_ERROR_RAD);
 }
 

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { ascending, quantileSorted } from 'd3-array';
 
 import type { PlanePoint } from '../geo/geodesy';
 
@@ -17,7 +17,8 @@ export function computeMean<Item>(items: readonly Item[], getValue: (item: Item)
 
 /** Returns NaN for no values, as `computeMean` does. */
 export function computeMedian(values: readonly number[]): number {
-  return median(values) ?? NaN;
+  // On these short arrays, sorting is several times faster than the selection that d3's `median` runs.
+  return quantileSorted([...values].sort(ascending), 0.5) ?? NaN;
 }
 
 /** Returns the median of each coordinate. */

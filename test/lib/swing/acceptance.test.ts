@@ -32,7 +32,7 @@ test('acceptance check 5: Keep current leaves the centre unchanged', () => {
     35,
   );
   watch.sendEvent('answerOffer', { estimateId: watch.state.swing.offer.id, isAccepted: false });
-  expect(watch.state).toMatchObject({ offer: null, circle: { centre: CENTRE } });
+  expect(watch.state).toMatchObject({ swing: { offer: null }, circle: { centre: CENTRE } });
 });
 
 test('acceptance check 6: logs a creep alarm for estimates 30 minutes and 8 m apart with a residual of 2 m', () => {
