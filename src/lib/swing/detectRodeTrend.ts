@@ -72,7 +72,12 @@ function followsRode({ window, thirds, directionRad, alongM, acrossM }: Trend): 
   return (
     alongM >= MIN_ALONG_ACROSS_RATIO * acrossM &&
     measureYaw(window).strengthM >= MIN_LOADED_YAW_M &&
-    thirds.map(measureYaw).every(({ axisRad, strengthM, noiseM }) => strengthM >= noiseM && Math.abs(Math.cos(axisRad - directionRad)) <= Math.sin(MAX_AXIS_TURN_RAD))
+    thirds
+      .map(measureYaw)
+      .every(
+        ({ axisRad, strengthM, noiseM }) =>
+          strengthM >= noiseM && Math.abs(Math.cos(axisRad - directionRad)) <= Math.sin(MAX_AXIS_TURN_RAD),
+      )
   );
 }
 

@@ -35,7 +35,10 @@ describe('in steady wind', () => {
   });
 
   test('ignores a movement within the circle of a located anchor', () => {
-    const track = createTrack({ getAngleDeg: getYawAngleDeg, getRadiusM: (minute) => 25 + 20 * computeRamp(minute, 30, 90) });
+    const track = createTrack({
+      getAngleDeg: getYawAngleDeg,
+      getRadiusM: (minute) => 25 + 20 * computeRamp(minute, 30, 90),
+    });
     const anchor = { position: { x: 0, y: 0 }, reachM: 50, isLocated: true };
     expect(analyseTrack(track, 150, { anchor }).creeps).toEqual([]);
   });
@@ -140,12 +143,16 @@ describe('on simulated nights', () => {
     const creeps = SEEDS.map((seed) =>
       detectFirstCreep({ seed, weatherKind: 'steady', failureKind: 'creep', failureTimeS: 3600 }),
     );
-    expect(creeps.filter((creep) => creep?.displacementM > 0 && creep.displacementM < 30).length).toBeGreaterThanOrEqual(17);
+    expect(
+      creeps.filter((creep) => creep?.displacementM > 0 && creep.displacementM < 30).length,
+    ).toBeGreaterThanOrEqual(17);
   });
 
   test('detects a creep in at most 1 of 20 land breezes that straighten 40 m of chain', () => {
     const boat = { boatLengthM: 10, depthM: 7, chainM: 40 };
-    const creeps = SEEDS.map((seed) => detectFirstCreep({ seed, boat, weatherKind: 'landBreeze', failureKind: 'none' }));
+    const creeps = SEEDS.map((seed) =>
+      detectFirstCreep({ seed, boat, weatherKind: 'landBreeze', failureKind: 'none' }),
+    );
     expect(creeps.filter(Boolean).length).toBeLessThanOrEqual(1);
   });
 });

@@ -19,7 +19,8 @@ function createDrag({ speedMps = 0.3, distanceM = 100, getAngleDeg = getYawAngle
   return createTrack({ getAngleDeg, getAnchor: createSlip(distanceM, 40, distanceM / speedMps / 60) });
 }
 
-const getDisplacementM = (watch, speedMps) => (watch.getMinute(watch.state.alarms.drag.raisedAtMs) - 40) * 60 * speedMps;
+const getDisplacementM = (watch, speedMps) =>
+  (watch.getMinute(watch.state.alarms.drag.raisedAtMs) - 40) * 60 * speedMps;
 
 describe('an outward run inside a wide circle', () => {
   test.each([0.05, 0.3, 0.8])('at %d m/s sounds within 30 m', (speedMps) => {
@@ -43,12 +44,18 @@ describe('an outward run inside a wide circle', () => {
 
   test('sounds although every fifth fix is a cached position', () => {
     const track = createDrag();
-    const watch = createTrackWatch((minute) => track(Math.round(minute * 12) % 5 === 4 ? Math.min(minute, 40) : minute));
+    const watch = createTrackWatch((minute) =>
+      track(Math.round(minute * 12) % 5 === 4 ? Math.min(minute, 40) : minute),
+    );
     expect(getDisplacementM(watch.runUntilAlarm(60), 0.3)).toBeLessThan(30);
   });
 
   test('keeps sounding after the boat has stopped', () => {
-    expect(createTrackWatch(createDrag({ distanceM: 30 })).runUntil(55).listSoundingKinds()).toEqual(['drag']);
+    expect(
+      createTrackWatch(createDrag({ distanceM: 30 }))
+        .runUntil(55)
+        .listSoundingKinds(),
+    ).toEqual(['drag']);
   });
 
   describe('once acknowledged', () => {
@@ -163,7 +170,11 @@ describe('an exit from a small circle', () => {
     const watch = runToExit({ getAngleDeg: getWindShiftAngleDeg, getAnchor: createSlip(-60, 55, 2) }).runUntil(55);
     watch.acknowledge();
     const { alarms, swing } = watch.runUntil(56).state;
-    expect({ ...alarms.drag, offer: swing.offer }).toMatchObject({ cause: 'outside', isAcknowledged: false, offer: null });
+    expect({ ...alarms.drag, offer: swing.offer }).toMatchObject({
+      cause: 'outside',
+      isAcknowledged: false,
+      offer: null,
+    });
   });
 });
 

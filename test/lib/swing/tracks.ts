@@ -38,8 +38,10 @@ export const createWindShift = (turnDeg, startMinute, durationMinutes) => (minut
   getYawAngleDeg(minute) + turnDeg * computeRamp(minute, startMinute, durationMinutes);
 
 /** Adds a straight oscillation along `axisDeg`. */
-export const addSwell = (track, axisDeg, amplitudeM = 1.5) => (minute) =>
-  offsetPoint(track(minute), axisDeg * RADIANS_PER_DEGREE, amplitudeM * Math.sin(3 * minute));
+export const addSwell =
+  (track, axisDeg, amplitudeM = 1.5) =>
+  (minute) =>
+    offsetPoint(track(minute), axisDeg * RADIANS_PER_DEGREE, amplitudeM * Math.sin(3 * minute));
 
 export function addNoise(track, sigmaM, seed = 1) {
   const random = createRandom(seed);
@@ -81,7 +83,10 @@ export function analyseTrack(track, endMinute, options = {}) {
 export const getErrorM = ({ centre }) => Math.hypot(centre.x, centre.y);
 
 /** Starts a watch at the track's first position. Its circle is centred there, or on the track's origin in Classic mode. */
-export function createTrackWatch(track, { radiusM = 120, chainM = null, centreSource = chainM ? 'classic' : 'boat', settings = {} } = {}) {
+export function createTrackWatch(
+  track,
+  { radiusM = 120, chainM = null, centreSource = chainM ? 'classic' : 'boat', settings = {} } = {},
+) {
   const start = track(0);
   const isBoatCentred = centreSource === 'boat';
   const watch = createTestWatch({

@@ -1,7 +1,15 @@
 import { getDrift } from '../../../src/lib/watch/drift';
 import { getHoldingVerdict } from '../../../src/lib/watch/verdict';
 import { START_TIME_MS } from '../../support/watchConstants';
-import { addNoise, computeRamp, createSlip, createTrack, createTrackWatch, createWindShift, getYawAngleDeg } from './tracks';
+import {
+  addNoise,
+  computeRamp,
+  createSlip,
+  createTrack,
+  createTrackWatch,
+  createWindShift,
+  getYawAngleDeg,
+} from './tracks';
 
 const startWatch = (motion = {}, setup = {}) =>
   createTrackWatch(addNoise(createTrack({ getAngleDeg: getYawAngleDeg, ...motion }), 0.5), setup);

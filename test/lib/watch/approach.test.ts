@@ -1,7 +1,14 @@
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
 import { createTestWatch } from '../../support/testWatch';
 import { INSIDE_M } from '../../support/watchConstants';
-import { computeRamp, createSlip, createTrack, createTrackWatch, createWindShift, getYawAngleDeg } from '../swing/tracks';
+import {
+  computeRamp,
+  createSlip,
+  createTrack,
+  createTrackWatch,
+  createWindShift,
+  getYawAngleDeg,
+} from '../swing/tracks';
 
 const listSounds = (watch) =>
   watch.records
