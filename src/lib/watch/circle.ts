@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { computeDestination, latLonSchema, type LatLon } from '../geo/geodesy';
+import { latLonSchema } from '../geo/geodesy';
 import { clampToRange, LIMITS } from '../limits';
-import type { Circle } from './types';
 
 /** A circle around the boat must hold her on the far side of her anchor: twice a rode of 4.5 boat lengths. */
 const DEFAULT_RADIUS_BOAT_LENGTHS = 9;
@@ -12,20 +11,9 @@ export const circleSchema = z.object({ centre: latLonSchema, radiusM: z.number()
 /** Where the centre came from. With any source but `boat`, the centre is the anchor. */
 export const centreSourceSchema = z.enum(['boat', 'classic', 'drop', 'hand', 'estimate']);
 
-export interface ClassicInput {
-  readonly bearingDeg: number;
-  readonly chainM: number;
-  readonly depthM: number;
-}
-
 /** Horizontal distance that a straight chain spans. */
 export function computeScopeM(chainM: number, depthM: number): number {
   return Math.sqrt(Math.max(chainM ** 2 - depthM ** 2, 0));
-}
-
-export function computeClassicCircle(boatPosition: LatLon, input: ClassicInput, boatLengthM: number): Circle {
-  const scopeM = computeScopeM(input.chainM, input.depthM);
-  return { centre: computeDestination(boatPosition, scopeM, input.bearingDeg), radiusM: scopeM + boatLengthM };
 }
 
 /** For a circle that is centred on the boat. */
