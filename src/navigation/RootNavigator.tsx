@@ -42,15 +42,21 @@ export function RootNavigator(): ReactElement {
   const updateRouteName = (): void => setRouteName(navigationRef.getCurrentRoute()?.name);
 
   const [areModalsDeferred, setModalsDeferred] = useState(false);
-  const { isWatchRunning, hasAlarm, hasOffer } = useWatchModel(({ watch }) => {
+  const { isWatchRunning, isInterrupted, hasAlarm, hasOffer } = useWatchModel(({ watch }) => {
     const alarm = watch && getDisplayedAlarm(watch);
     return {
       isWatchRunning: watch !== null,
+      isInterrupted: Boolean(watch?.pause ?? watch?.away),
       hasAlarm: alarm !== null && (alarm.sound === 'repeating' || !areModalsDeferred),
       hasOffer: watch !== null && watch.swing.offer !== null && !areModalsDeferred,
     };
   });
   const isOfferDue = hasOffer && !hasAlarm && routeName !== 'EditCircle' && routeName !== 'EditZones';
+
+  // Weighing, re-anchoring and going ashore can start on the Alarm screen above any route, and their controls are on Home.
+  useEffect(() => {
+    if (isInterrupted && navigationRef.isReady()) navigationRef.navigate('Home', undefined, { pop: true });
+  }, [isInterrupted, navigationRef]);
 
   useEffect(() => {
     const modalName = hasAlarm ? 'Alarm' : isOfferDue && 'CentreOffer';
@@ -83,7 +89,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
           )}
           <Stack.Screen name="LogList" component={LogListScreen} />
-          {/* From iOS 26 the swipe back starts anywhere, and would compete with the replay slider and the photos. */}
+          {/* From iOS 26 the swipe back starts anywhere, and would compete with the distance strip and the photos. */}
           <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SavedCharts" component={SavedChartsScreen} />

@@ -3,56 +3,41 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AcknowledgeButton } from '../features/alarm/AcknowledgeButton';
+import { AlarmFooter } from '../features/alarm/AlarmFooter';
 import { AlarmHeadline } from '../features/alarm/AlarmHeadline';
-import { AlarmPosition } from '../features/alarm/AlarmPosition';
-import { ResetCentreSheet } from '../features/alarm/ResetCentreSheet';
 import { useAlarmColors } from '../features/alarm/useAlarmColors';
 import { AccessButton } from '../features/readiness/AccessButton';
 import { useMissingAccess } from '../features/readiness/useReadiness';
-import { StopSheet } from '../features/watch/StopSheet';
 import { WatchChart } from '../features/watch/WatchChart';
-import { useTranslator } from '../i18n/TranslatorContext';
-import { getAcknowledgementEffect, getDisplayedAlarm } from '../lib/watch/selectors';
+import { WatchPosition } from '../features/watch/WatchPosition';
+import { WatchSheet, type WatchSheetName } from '../features/watch/WatchSheet';
+import { listDisplayedAlarms } from '../lib/watch/selectors';
 import { useWatch } from '../store/hooks';
 import { RADII } from '../theme/tokens';
-import { Button, ButtonRow } from '../ui/Button';
 import { Page } from '../ui/Page';
 
 const ignoreBack = (): void => undefined;
 
 export function AlarmScreen(): ReactElement | null {
-  const { t } = useTranslator();
-  const alarm = useWatch(getDisplayedAlarm);
-  const isSilenceTemporary = alarm !== null && getAcknowledgementEffect(alarm) === 'silence';
-  const colors = useAlarmColors(alarm?.kind);
+  const alarms = useWatch(listDisplayedAlarms) ?? [];
+  const [leadingAlarm] = alarms;
+  const colors = useAlarmColors(leadingAlarm?.kind);
   const missingAccess = useMissingAccess();
-  const [openSheet, setOpenSheet] = useState<'reset' | 'stop' | null>(null);
-  usePreventRemove(alarm !== null, ignoreBack);
-  if (!alarm) return null;
+  // A sheet belongs to the alarm under which it was opened, so it never covers a more severe one.
+  const [sheet, setSheet] = useState<{ name: WatchSheetName | null; alarmId?: string }>({ name: null });
+  usePreventRemove(leadingAlarm !== undefined, ignoreBack);
+  if (!leadingAlarm) return null;
 
-  const outline = { background: colors.background, border: colors.foreground, text: colors.foreground };
+  const setSheetName = (name: WatchSheetName | null): void => setSheet({ name, alarmId: leadingAlarm.id });
   return (
     <View style={styles.screen}>
       <StatusBar style={colors.statusBarStyle} />
       <Page
         backgroundColor={colors.background}
-        footer={
-          <>
-            <AcknowledgeButton
-              kinds={[alarm.kind]}
-              hint={t(isSilenceTemporary ? 'alarm.silenceHint' : 'alarm.dismissHint')}
-              colors={colors}
-            />
-            <ButtonRow>
-              <Button label={t('alarm.reset')} variant={outline} onPress={() => setOpenSheet('reset')} />
-              <Button label={t('stop.confirm')} variant={outline} onPress={() => setOpenSheet('stop')} />
-            </ButtonRow>
-          </>
-        }
+        footer={<AlarmFooter alarms={alarms} colors={colors} onOpenSheet={setSheetName} />}
       >
-        <AlarmHeadline alarm={alarm} color={colors.foreground} />
-        {alarm.kind === 'blind' && missingAccess && (
+        <AlarmHeadline alarm={leadingAlarm} color={colors.foreground} />
+        {missingAccess && (
           <View>
             <AccessButton missingAccess={missingAccess} />
           </View>
@@ -60,10 +45,9 @@ export function AlarmScreen(): ReactElement | null {
         <View style={styles.chart}>
           <WatchChart isInteractive={false} />
         </View>
-        <AlarmPosition color={colors.foreground} />
+        <WatchPosition color={colors.foreground} />
       </Page>
-      {openSheet === 'reset' && <ResetCentreSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'stop' && <StopSheet onClose={() => setOpenSheet(null)} />}
+      {sheet.name && sheet.alarmId === leadingAlarm.id && <WatchSheet name={sheet.name} onChange={setSheetName} />}
     </View>
   );
 }

@@ -1,69 +1,96 @@
 import { useState, type ReactElement } from 'react';
 
+import { AshoreActions } from '../features/ashore/AshoreActions';
+import { AshoreDock } from '../features/ashore/AshoreDock';
 import { ChartLayout } from '../features/layout/ChartLayout';
-import { ReadinessSheet } from '../features/readiness/ReadinessSheet';
-import { AlarmMargin } from '../features/watch/AlarmMargin';
-import { EstimateLine } from '../features/watch/EstimateLine';
-import { FinishWeighingSheet } from '../features/watch/FinishWeighingSheet';
-import { StopSheet } from '../features/watch/StopSheet';
-import { UndoBanner } from '../features/watch/UndoBanner';
-import { useCircleChange } from '../features/watch/useCircleChange';
+import { ReanchorActions } from '../features/reanchor/ReanchorActions';
+import { ReanchorDock } from '../features/reanchor/ReanchorDock';
+import { useReanchoring } from '../features/reanchor/useReanchoring';
+import { BoatOutsideSheet } from '../features/setup/BoatOutsideSheet';
+import { ActiveChart } from '../features/watch/ActiveChart';
+import { useCircleConfirmation } from '../features/watch/useCircleConfirmation';
+import { useReplayTime } from '../features/watch/useReplayTime';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { WatchActions } from '../features/watch/WatchActions';
-import { WatchChart } from '../features/watch/WatchChart';
-import { WatchInstruments } from '../features/watch/WatchInstruments';
+import { WatchDock } from '../features/watch/WatchDock';
+import { WatchHeader } from '../features/watch/WatchHeader';
 import { WatchMenuSheet } from '../features/watch/WatchMenuSheet';
 import { WatchNotice } from '../features/watch/WatchNotice';
-import { WatchStatusPill } from '../features/watch/WatchStatusPill';
+import { WatchSheet, type WatchSheetName } from '../features/watch/WatchSheet';
+import { WeighAnchorActions } from '../features/watch/WeighAnchorActions';
 import { WeighAnchorDock } from '../features/watch/WeighAnchorDock';
 import { useTranslator } from '../i18n/TranslatorContext';
+import type { Circle } from '../lib/watch/types';
 import { useWatch } from '../store/hooks';
 import { IconButton } from '../ui/IconButton';
 
 export function WatchActiveScreen(): ReactElement {
   const { t } = useTranslator();
   const sendCommand = useSendCommand();
-  const { requestChange, confirmationSheet } = useCircleChange();
+  const { requestChange, sheetProps } = useCircleConfirmation();
+  const { edits, setEdits, reopenControls } = useReanchoring();
+  const [replayTimeMs, setReplayTimeMs] = useReplayTime();
+  const isAshore = useWatch((watch) => watch.away !== null);
   const isWeighing = useWatch((watch) => watch.pause?.reason === 'weighAnchor');
   const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'readiness' | 'stop' | 'finish' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [sheetName, setSheetName] = useState<WatchSheetName | 'menu' | null>(null);
 
   function undoChange(): void {
     if (previousCircle) requestChange(previousCircle, () => sendCommand({ type: 'undoCircleChange' }));
   }
 
+  function confirmReanchoring(circle: Circle): void {
+    requestChange(circle, () => sendCommand({ type: 'reanchor', circle }));
+  }
+
+  function renderControls(): { dock: ReactElement; actions: ReactElement } {
+    if (isAshore) {
+      return { dock: <AshoreDock />, actions: <AshoreActions onConfirmReturn={() => setSheetName('return')} /> };
+    }
+    if (isWeighing) {
+      return { dock: <WeighAnchorDock />, actions: <WeighAnchorActions onFinish={() => setSheetName('finishWeighing')} /> };
+    }
+    if (edits) {
+      return {
+        dock: <ReanchorDock edits={edits} onEdit={setEdits} />,
+        actions: <ReanchorActions edits={edits} onConfirm={confirmReanchoring} />,
+      };
+    }
+    return {
+      dock: (
+        <WatchDock
+          replayTimeMs={replayTimeMs}
+          onReplay={setReplayTimeMs}
+          onOpenReadiness={() => setSheetName('readiness')}
+          onFinishReanchoring={reopenControls}
+        />
+      ),
+      actions: <WatchActions onPause={() => setSheetName('pause')} onStop={() => setSheetName('stop')} />,
+    };
+  }
+
+  const { dock, actions } = renderControls();
   return (
     <ChartLayout
-      renderChart={(frame) => <WatchChart {...frame} />}
-      header={
-        <>
-          <WatchStatusPill />
-          <UndoBanner onUndo={undoChange} />
-        </>
-      }
-      menuButton={<IconButton icon="dots-horizontal" label={t('common.more')} onPress={() => setOpenSheet('menu')} />}
+      renderChart={(frame) => (
+        <ActiveChart {...frame} replayTimeMs={replayTimeMs} reanchorEdits={edits} onEditReanchor={setEdits} />
+      )}
+      header={<WatchHeader replayTimeMs={replayTimeMs} onEndReplay={() => setReplayTimeMs(null)} onUndo={undoChange} />}
+      menuButton={<IconButton icon="dots-horizontal" label={t('common.more')} onPress={() => setSheetName('menu')} />}
       dock={
         <>
           <WatchNotice />
-          {isWeighing ? (
-            <WeighAnchorDock />
-          ) : (
-            <>
-              <AlarmMargin onOpenReadiness={() => setOpenSheet('readiness')} />
-              <WatchInstruments />
-              <EstimateLine />
-            </>
-          )}
+          {dock}
         </>
       }
-      actions={<WatchActions onStop={() => setOpenSheet('stop')} onFinishWeighing={() => setOpenSheet('finish')} />}
+      actions={actions}
     >
-      {openSheet === 'menu' && <WatchMenuSheet onUndo={previousCircle ? undoChange : undefined} onClose={closeSheet} />}
-      {openSheet === 'readiness' && <ReadinessSheet onClose={closeSheet} />}
-      {openSheet === 'stop' && <StopSheet onClose={closeSheet} />}
-      {openSheet === 'finish' && <FinishWeighingSheet onClose={closeSheet} />}
-      {confirmationSheet}
+      {sheetName === 'menu' ? (
+        <WatchMenuSheet onUndo={undoChange} onStop={() => setSheetName('stop')} onClose={() => setSheetName(null)} />
+      ) : (
+        sheetName && <WatchSheet name={sheetName} onChange={setSheetName} />
+      )}
+      {sheetProps && <BoatOutsideSheet {...sheetProps} />}
     </ChartLayout>
   );
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LanguagePreference } from '../i18n/languages';
 import type { Translator } from '../i18n/translator';
 import type { AnchorDrop } from '../lib/anchorDrop';
+import type { WatchHistory } from '../lib/history/watchHistory';
 import { DEFAULT_SETUP, type LastSetup } from '../lib/lastSetup';
 import type { NightCheck } from '../lib/nightCheck/nightCheck';
 import type { PhoneStatus } from '../lib/readiness';
@@ -25,6 +26,8 @@ export interface WatchModel {
   readonly isWatchLost: boolean;
   /** Null until the app opens; the background task never loads it. */
   readonly track: DisplayTrack | null;
+  /** Loaded with `track`. */
+  readonly history: WatchHistory | null;
   readonly drop: AnchorDrop | null;
   readonly lastSetup: LastSetup;
   readonly isTestAlarmSounding: boolean;
@@ -71,6 +74,7 @@ export function createStores(nowMs: number, translator: Translator): Stores {
       watch: null,
       isWatchLost: false,
       track: null,
+      history: null,
       drop: null,
       lastSetup: DEFAULT_SETUP,
       isTestAlarmSounding: false,

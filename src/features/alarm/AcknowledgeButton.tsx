@@ -2,29 +2,35 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { AlarmKind } from '../../lib/watch/types';
+import type { Alarm } from '../../lib/watch/types';
+import { useWatch } from '../../store/hooks';
 import { useIsCompact } from '../../theme/CompactContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useSendCommand } from '../watch/useSendCommand';
+import { describeAcknowledgement } from './describeAcknowledgement';
 import type { AlarmColors } from './useAlarmColors';
 
 interface Props {
-  readonly kinds: readonly AlarmKind[];
-  readonly hint: string;
+  /** The alarms that the screen names. No other is acknowledged. */
+  readonly alarms: readonly Alarm[];
   readonly colors: AlarmColors;
 }
 
 /** The largest target in the app, in the inverse of the Alarm screen's colours. */
-export function AcknowledgeButton({ kinds, hint, colors }: Props): ReactElement {
-  const { t } = useTranslator();
+export function AcknowledgeButton({ alarms, colors }: Props): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
   const isCompact = useIsCompact();
   const sendCommand = useSendCommand();
+  const hint = useWatch((watch) => describeAcknowledgement(watch, translator)) ?? undefined;
+  const kinds = alarms.map(({ kind }) => kind);
   return (
     <Touchable
       aria-label={t('alarm.acknowledge')}
       accessibilityHint={hint}
+      actionKey={alarms.map(({ id, sound }) => `${id} ${sound}`).join()}
       onPress={() => sendCommand({ type: 'acknowledge', kinds })}
       style={[styles.button, { backgroundColor: colors.foreground, minHeight: isCompact ? 80 : 100 }]}
     >

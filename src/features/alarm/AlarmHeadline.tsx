@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
+import { describeAlarm, joinAlarmText } from '../../i18n/describeAlarm';
+import { formatWatchTime } from '../../i18n/describeTime';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { toDeviceTimeMs } from '../../lib/watch/clock';
 import type { Alarm } from '../../lib/watch/types';
 import { useServices } from '../../store/ServicesContext';
 import { useWatch } from '../../store/hooks';
@@ -11,36 +11,35 @@ import { useIsCompact } from '../../theme/CompactContext';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { ALARM_ICONS } from './alarmIcons';
+import { ALARM_PRESENTATIONS } from './alarmPresentation';
 
-export function AlarmHeadline({
-  alarm,
-  color,
-}: {
+interface Props {
   readonly alarm: Alarm;
   readonly color: string;
-}): ReactElement | null {
+}
+
+export function AlarmHeadline({ alarm: { id, kind, sound, raisedAtMs }, color }: Props): ReactElement | null {
   const translator = useTranslator();
-  const { stores } = useServices();
+  const { watch: watchService } = useServices();
   const isCompact = useIsCompact();
   const text = useWatch((watch) => {
-    const { title, figure, body } = describeAlarm(alarm.kind, watch, translator);
-    const time = translator.formatDate(toDeviceTimeMs(watch, alarm.raisedAtMs), 'time');
-    return { title, body, value: figure?.value, suffix: figure?.suffix, since: translator.t('alarm.since', { time }) };
+    const { figure, ...description } = describeAlarm(kind, watch, translator);
+    const since = translator.t('alarm.since', { time: formatWatchTime(watch, raisedAtMs, translator) });
+    return { ...description, ...figure, since };
   });
 
-  // Announced once per alarm; a live region would repeat itself with every fix.
+  // Announced once per episode and sound; a live region would repeat itself with every fix.
   useEffect(() => {
-    const { watch } = stores.watch.getState();
+    const watch = watchService.getState();
     if (!watch) return;
-    const description = describeAlarm(alarm.kind, watch, translator);
+    const description = describeAlarm(kind, watch, translator);
     AccessibilityInfo.announceForAccessibility(`${description.title}. ${joinAlarmText(description)}`);
-  }, [alarm.id, alarm.kind, stores, translator]);
+  }, [id, kind, sound, watchService, translator]);
 
   if (!text) return null;
   return (
     <View style={styles.headline}>
-      {!isCompact && <Icon name={ALARM_ICONS[alarm.kind]} size={48} color={color} />}
+      {!isCompact && <Icon name={ALARM_PRESENTATIONS[kind].icon} size={48} color={color} />}
       <Text variant="headline" role="heading" color={color} isCentred>
         {text.title}
       </Text>
@@ -50,9 +49,19 @@ export function AlarmHeadline({
           <Text variant="value" color={color}>{` ${text.suffix}`}</Text>
         </Text>
       )}
+      {text.drift !== undefined && (
+        <Text variant="value" color={color} isCentred>
+          {text.drift}
+        </Text>
+      )}
       <Text variant="strong" color={color} isCentred>
         {text.body}
       </Text>
+      {text.note !== undefined && (
+        <Text variant="heading" color={color} isCentred style={styles.note}>
+          {text.note}
+        </Text>
+      )}
       <Text variant="caption" color={color} isCentred>
         {text.since}
       </Text>
@@ -62,4 +71,5 @@ export function AlarmHeadline({
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', gap: SPACING.xs / 2 },
+  note: { marginTop: SPACING.xs },
 });

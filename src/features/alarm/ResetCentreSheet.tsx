@@ -1,19 +1,27 @@
 import type { ReactElement } from 'react';
 
+import type { MessageKey } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { hasCurrentFix } from '../../lib/watch/selectors';
+import { hasCurrentFix, listDisplayedAlarms } from '../../lib/watch/selectors';
+import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Sheet } from '../../ui/Sheet';
 import { useSendCommand } from '../watch/useSendCommand';
+import { ALARM_PRESENTATIONS } from './alarmPresentation';
+
+function getBodyKey(watch: WatchState): MessageKey {
+  if (!listDisplayedAlarms(watch).some(({ kind }) => ALARM_PRESENTATIONS[kind].isEndedByReset)) return 'reset.unrelatedBody';
+  return watch.suspension ? 'reset.carriedBody' : 'reset.body';
+}
 
 export function ResetCentreSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslator();
   const sendCommand = useSendCommand();
-  const isFixFresh = useWatch(hasCurrentFix);
+  const bodyKey = useWatch((watch) => (hasCurrentFix(watch) ? getBodyKey(watch) : null));
 
-  if (!isFixFresh) {
+  if (bodyKey === null) {
     return (
       <Sheet
         title={t('gps.waiting')}
@@ -26,7 +34,7 @@ export function ResetCentreSheet({ onClose }: { readonly onClose: () => void }):
   return (
     <ConfirmSheet
       title={t('reset.title')}
-      body={t('reset.body')}
+      body={t(bodyKey)}
       confirmLabel={t('reset.confirm')}
       onConfirm={() => sendCommand({ type: 'resetCentre' })}
       onClose={onClose}

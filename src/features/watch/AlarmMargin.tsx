@@ -1,69 +1,86 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeDrift } from '../../i18n/describeAlarm';
+import { formatWatchTime } from '../../i18n/describeTime';
+import { getZoneLabel } from '../../i18n/describeZoneName';
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { getAlarmRadiusM, getCentreDistanceM } from '../../lib/watch/boundary';
-import { getApproachDistanceM } from '../../lib/watch/rules/approach';
+import { getNearestLimit, type Limit } from '../../lib/watch/boundary';
+import { getMovementAlarm, getWatchStatus } from '../../lib/watch/selectors';
+import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { getToneColors } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
-import { RADII, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { Figure } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
 import { ReadinessSummary } from '../readiness/ReadinessSummary';
 import { getMarginTone } from './getWatchTone';
 
-/** The dominant number of Watch Active, over a bar that runs from the anchor to the alarm radius. */
+/** The dominant number of Watch Active: the distance to the nearest limit. */
 export function AlarmMargin({ onOpenReadiness }: { readonly onOpenReadiness: () => void }): ReactElement | null {
-  const { t, formatLength, formatLengthValue, lengthUnit } = useTranslator();
+  const translator = useTranslator();
   const palette = usePalette();
-  const readings = useWatch((watch) => ({
-    distanceM: getCentreDistanceM(watch),
-    alarmRadiusM: getAlarmRadiusM(watch),
-    approachDistanceM: getApproachDistanceM(watch),
-    tone: getMarginTone(watch),
-  }));
-  if (!readings) return null;
+  const reading = useWatch((watch) => {
+    const limit = getNearestLimit(watch);
+    const status = getWatchStatus(watch);
+    return {
+      label: formatLabel(limit, translator),
+      value: translator.formatLengthValue(Math.abs(limit.marginM)),
+      caption: formatCaption(limit, watch, translator),
+      drift: status === 'alarm' ? describeDrift(watch, translator) : undefined,
+      tone: getMarginTone(watch),
+      status,
+    };
+  });
+  if (!reading) return null;
 
-  const { distanceM, alarmRadiusM, approachDistanceM, tone } = readings;
-  const marginM = alarmRadiusM - distanceM;
-  const toneColor = getToneColors(palette, tone).foreground;
-  const toBarPercent = (lengthM: number): `${number}%` => `${Math.min(100, (100 * lengthM) / alarmRadiusM)}%`;
-
+  const { label, value, caption, drift, tone, status } = reading;
+  const color = tone === 'success' ? palette.text : getToneColors(palette, tone).foreground;
+  const isWatching = status === 'active' && (tone === 'success' || tone === 'warning');
   return (
-    <View>
-      <View style={styles.row}>
-        <View>
-          <Figure
-            variant="hero"
-            label={t(marginM < 0 ? 'watch.outside' : 'watch.roomLeft')}
-            value={formatLengthValue(Math.abs(marginM))}
-            unit={lengthUnit}
-            color={tone === 'success' ? palette.text : toneColor}
-          />
-        </View>
-        <View style={styles.side}>
-          <ReadinessSummary isWatching={tone === 'success' || tone === 'warning'} onPress={onOpenReadiness} />
-          <Text variant="caption" isSecondary style={styles.alarmRadius}>
-            {t('watch.alarmAt', { distance: formatLength(alarmRadiusM) })}
-          </Text>
-        </View>
+    <View style={styles.row}>
+      <View style={styles.figure}>
+        <Figure variant="hero" label={label} value={value} unit={translator.lengthUnit} color={color} />
       </View>
-      <View aria-hidden style={[styles.bar, { backgroundColor: `${palette.outline}44` }]}>
-        <View style={[styles.barFill, { width: toBarPercent(distanceM), backgroundColor: toneColor }]} />
-        <View
-          style={[styles.approachMark, { left: toBarPercent(approachDistanceM), backgroundColor: palette.warning }]}
-        />
+      <View style={styles.side}>
+        {status === 'alarm' ? (
+          drift !== undefined && (
+            <Text variant="badge" color={palette.danger} style={styles.sideText}>
+              {drift}
+            </Text>
+          )
+        ) : (
+          <View style={styles.readiness}>
+            <ReadinessSummary isWatching={isWatching} onPress={onOpenReadiness} />
+          </View>
+        )}
+        <Text variant="caption" isSecondary style={styles.sideText}>
+          {caption}
+        </Text>
       </View>
     </View>
   );
 }
 
+function formatLabel({ marginM, zone }: Limit, { t }: Translator): string {
+  if (marginM >= 0) return t('watch.roomLeft');
+  return t(zone ? 'watch.insideZone' : 'watch.outside');
+}
+
+function formatCaption({ marginM, zone }: Limit, watch: WatchState, translator: Translator): string {
+  const { t } = translator;
+  if (zone) return t('watch.toZone', { name: getZoneLabel(translator, zone, watch.zones) });
+  if (marginM >= 0) return t('watch.toRing');
+  const alarm = getMovementAlarm(watch);
+  return alarm ? t('alarm.since', { time: formatWatchTime(watch, alarm.raisedAtMs, translator) }) : t('watch.pastRing');
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACING.lg },
-  side: { flex: 1, alignItems: 'flex-end', paddingBottom: 10 },
-  alarmRadius: { marginTop: -SPACING.sm, textAlign: 'right' },
-  bar: { height: 8, marginBottom: SPACING.xs, borderRadius: RADII.pill },
-  barFill: { height: 8, borderRadius: RADII.pill },
-  approachMark: { position: 'absolute', top: -4, width: 2, height: 16 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md, marginBottom: -SPACING.xs },
+  figure: { maxWidth: '64%' },
+  side: { flex: 1, alignItems: 'flex-end', gap: SPACING.xs, paddingBottom: 10 },
+  readiness: { maxWidth: '100%', marginBottom: -SPACING.md },
+  sideText: { textAlign: 'right', pointerEvents: 'none' },
 });

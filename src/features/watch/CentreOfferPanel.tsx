@@ -1,30 +1,39 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeBearingDeg, computeDistanceM, type LatLon } from '../../lib/geo/geodesy';
+import { computeBearingDeg, computeDistanceM } from '../../lib/geo/geodesy';
 import { isOutsideCircle } from '../../lib/watch/boundary';
 import type { Circle } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
+import { SwitchRow } from '../../ui/ListRow';
 import { SheetPanel } from '../../ui/Sheet';
 import { StatRow, StatTile } from '../../ui/StatTile';
 
 interface Props {
-  readonly currentCentre: LatLon;
+  readonly currentCircle: Circle;
+  /** It has `suggestedRadiusM` only with the user's consent. */
   readonly offeredCircle: Circle;
+  readonly suggestedRadiusM: number | null;
+  readonly onRadiusConsent: (isGiven: boolean) => void;
   readonly onAnswer: (isAccepted: boolean) => void;
 }
 
-export function CentreOfferPanel({ currentCentre, offeredCircle, onAnswer }: Props): ReactElement {
-  const { t, formatDirection, formatLength, formatLengthValue, lengthUnit } = useTranslator();
-  const palette = usePalette();
+export function CentreOfferPanel({
+  currentCircle,
+  offeredCircle,
+  suggestedRadiusM,
+  onRadiusConsent,
+  onAnswer,
+}: Props): ReactElement {
+  const { t, formatLength } = useTranslator();
   const wouldExcludeBoat = useWatch((watch) => isOutsideCircle(offeredCircle, watch.fix));
-  const offsetM = computeDistanceM(currentCentre, offeredCircle.centre);
-  const bearingDeg = computeBearingDeg(currentCentre, offeredCircle.centre);
-  const formatMarginLabel = (directionDeg: number): string =>
-    t('offer.room', { direction: formatDirection(directionDeg) });
+  const offsetM = computeDistanceM(currentCircle.centre, offeredCircle.centre);
+  const bearingDeg = computeBearingDeg(currentCircle.centre, offeredCircle.centre);
+  const radiusChangeM = offeredCircle.radiusM - currentCircle.radiusM;
+  const radiusKey = suggestedRadiusM !== null && suggestedRadiusM > currentCircle.radiusM ? 'widen' : 'tighten';
 
   return (
     <SheetPanel
@@ -40,19 +49,30 @@ export function CentreOfferPanel({ currentCentre, offeredCircle, onAnswer }: Pro
     >
       {wouldExcludeBoat && <Banner tone="danger" icon="alert" text={t('offer.boatOutside')} />}
       <StatRow>
-        <StatTile
-          label={formatMarginLabel(bearingDeg)}
-          value={`+${formatLengthValue(offsetM)}`}
-          unit={lengthUnit}
-          color={palette.success}
-        />
-        <StatTile
-          label={formatMarginLabel(bearingDeg + 180)}
-          value={`−${formatLengthValue(offsetM)}`}
-          unit={lengthUnit}
-          color={palette.warning}
-        />
+        <MarginChangeTile bearingDeg={bearingDeg} changeM={radiusChangeM + offsetM} />
+        <MarginChangeTile bearingDeg={bearingDeg + 180} changeM={radiusChangeM - offsetM} />
       </StatRow>
+      {suggestedRadiusM !== null && (
+        <SwitchRow
+          title={t(`offer.${radiusKey}`, { radius: formatLength(suggestedRadiusM) })}
+          detail={t(`offer.${radiusKey}Detail`, { radius: formatLength(currentCircle.radiusM) })}
+          isOn={offeredCircle.radiusM === suggestedRadiusM}
+          onChange={onRadiusConsent}
+        />
+      )}
     </SheetPanel>
+  );
+}
+
+function MarginChangeTile({ bearingDeg, changeM }: { readonly bearingDeg: number; readonly changeM: number }): ReactElement {
+  const { t, formatDirection, formatLengthValue, lengthUnit } = useTranslator();
+  const palette = usePalette();
+  return (
+    <StatTile
+      label={t('offer.room', { direction: formatDirection(bearingDeg) })}
+      value={`${changeM < 0 ? '−' : '+'}${formatLengthValue(Math.abs(changeM))}`}
+      unit={lengthUnit}
+      color={changeM < 0 ? palette.warning : palette.success}
+    />
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { Button } from '../../ui/Button';
+import type { PauseReason } from '../../lib/watch/types';
+import { Button, ButtonRow } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useSendCommand } from './useSendCommand';
 
@@ -9,22 +10,25 @@ export function StopSheet({ onClose }: { readonly onClose: () => void }): ReactE
   const { t } = useTranslator();
   const sendCommand = useSendCommand();
 
-  function startWeighing(): void {
+  function startPause(reason: PauseReason): void {
     onClose();
-    sendCommand({ type: 'pause', reason: 'weighAnchor' });
+    sendCommand({ type: 'pause', reason });
   }
 
   return (
     <ConfirmSheet
       title={t('stop.title')}
-      body={t('stop.body')}
+      body={t('stop.choices')}
       cancelLabel={t('stop.keep')}
       confirmLabel={t('stop.confirm')}
       isDestructive
       onConfirm={() => sendCommand({ type: 'stop' })}
       onClose={onClose}
     >
-      <Button label={t('stop.weigh')} icon="arrow-collapse-up" onPress={startWeighing} />
+      <ButtonRow>
+        <Button label={t('stop.weigh')} icon="arrow-collapse-up" onPress={() => startPause('weighAnchor')} />
+        <Button label={t('reanchor.title')} icon="anchor" onPress={() => startPause('reanchor')} />
+      </ButtonRow>
     </ConfirmSheet>
   );
 }

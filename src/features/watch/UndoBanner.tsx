@@ -1,16 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { LinkButton } from '../../ui/LinkButton';
 
 const VISIBLE_DURATION_MS = 12_000;
 
-/** Appears for a moment after each change of the circle. The menu offers the same undo for as long as it is possible. */
+/** Appears briefly after each change of the circle. The menu offers the same undo for as long as it is possible. */
 export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactElement | null {
-  const { t } = useTranslator();
+  const translator = useTranslator();
   const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
+  const text = useWatch((watch) => describeChange(watch, translator));
   const [expiredCircle, setExpiredCircle] = useState(previousCircle);
 
   useEffect(() => {
@@ -18,10 +21,21 @@ export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactEl
     return () => clearTimeout(timeout);
   }, [previousCircle]);
 
-  if (!previousCircle || previousCircle === expiredCircle) return null;
+  if (text === null || previousCircle === expiredCircle) return null;
   return (
-    <Banner tone="neutral" text={t('watch.circleChanged')}>
-      <LinkButton label={t('watch.undo')} icon="undo" onPress={onUndo} />
+    <Banner tone="neutral" text={text}>
+      <LinkButton label={translator.t('watch.undo')} icon="undo" onPress={onUndo} />
     </Banner>
   );
+}
+
+function describeChange({ circle, anchoring: { undo, chainM } }: WatchState, translator: Translator): string | null {
+  const { t, formatLength } = translator;
+  if (!undo) return null;
+  const { lat, lon } = undo.circle.centre;
+  if (lat !== circle.centre.lat || lon !== circle.centre.lon) return t('watch.circleChanged');
+  const radius = formatLength(circle.radiusM);
+  return chainM === null || chainM === undo.chainM
+    ? t('watch.radiusChanged', { radius })
+    : t('watch.chainAdded', { radius, chain: formatLength(chainM) });
 }

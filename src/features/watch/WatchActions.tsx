@@ -7,31 +7,22 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { useSendCommand } from './useSendCommand';
 
 interface Props {
+  readonly onPause: () => void;
   readonly onStop: () => void;
-  readonly onFinishWeighing: () => void;
 }
 
-export function WatchActions({ onStop, onFinishWeighing }: Props): ReactElement {
+export function WatchActions({ onPause, onStop }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const sendCommand = useSendCommand();
-  const pauseReason = useWatch((watch) => watch.pause?.reason);
-  const resumeWatch = (): void => sendCommand({ type: 'resume' });
+  const isPaused = useWatch((watch) => watch.pause !== null);
 
-  if (pauseReason === 'weighAnchor') {
-    return (
-      <ButtonRow>
-        <Button label={t('stop.keep')} onPress={resumeWatch} />
-        <Button label={t('weigh.finish')} variant="primary" onPress={onFinishWeighing} />
-      </ButtonRow>
-    );
-  }
   return (
     <ButtonRow>
-      {pauseReason ? (
-        <Button label={t('watch.resume')} icon="play" variant="primary" onPress={resumeWatch} />
+      {isPaused ? (
+        <Button label={t('watch.resume')} icon="play" variant="primary" onPress={() => sendCommand({ type: 'resume' })} />
       ) : (
-        <Button label={t('watch.pause')} icon="pause" onPress={() => sendCommand({ type: 'pause', reason: 'pause' })} />
+        <Button label={t('watch.pause')} icon="pause" onPress={onPause} />
       )}
       <Button
         label={t('watch.radius')}

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Chart, type ChartProps } from '../chart/Chart';
+import { computeDistanceM, type LatLon } from '../../lib/geo/geodesy';
+import { MIN_OFFER_OFFSET_M } from '../../lib/watch/rules/offer';
+import type { WatchState } from '../../lib/watch/types';
+import { useWatch } from '../../store/hooks';
+import { useAshoreOverrides } from '../ashore/useAshoreOverrides';
+import { Chart } from '../chart/Chart';
+import type { ChartProps } from '../chart/chartProps';
 import type { ChartScene } from '../chart/chartScene';
 import { useWatchScene } from './useWatchScene';
 
@@ -9,7 +15,17 @@ interface Props extends Omit<ChartProps, 'scene'> {
   readonly overrides?: ChartScene;
 }
 
+/** The located anchor, unless the centre already marks it. */
+function getSeparateAnchorPosition({ swing: { estimate }, anchoring, circle }: WatchState): LatLon | null {
+  if (!estimate) return null;
+  const isAtCentre = computeDistanceM(circle.centre, estimate.position) <= MIN_OFFER_OFFSET_M;
+  return isAtCentre && anchoring.centreSource !== 'boat' ? null : estimate.position;
+}
+
 export function WatchChart({ overrides, ...chartProps }: Props): ReactElement {
   const scene = useWatchScene();
-  return <Chart {...chartProps} scene={{ ...scene, ...overrides }} />;
+  const ashoreOverrides = useAshoreOverrides();
+  const anchorPosition = useWatch(getSeparateAnchorPosition);
+  const anchorOverrides = anchorPosition && { isCentreAnchor: false, dropPosition: anchorPosition };
+  return <Chart {...chartProps} scene={{ ...scene, ...anchorOverrides, ...ashoreOverrides, ...overrides }} />;
 }

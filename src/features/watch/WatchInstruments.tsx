@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { useWatch } from '../../store/hooks';
 import { StatRow, StatTile } from '../../ui/StatTile';
+import { GpsTile } from './GpsTile';
 import { useAnchorReadings } from './useAnchorReadings';
 
 export function WatchInstruments(): ReactElement | null {
@@ -11,19 +11,9 @@ export function WatchInstruments(): ReactElement | null {
   if (!readings) return null;
   return (
     <StatRow>
-      <StatTile label={t('watch.toAnchor')} value={readings.distance} unit={lengthUnit} color={readings.color} />
+      <StatTile label={readings.label} value={readings.distance} unit={lengthUnit} color={readings.color} />
       <StatTile label={t('watch.bearing')} value={readings.bearing} unit={t('units.true')} color={readings.color} />
-      <AccuracyTile color={readings.color} />
+      <GpsTile />
     </StatRow>
   );
-}
-
-/** Separate, because the age of the fix changes every second. */
-function AccuracyTile({ color }: { readonly color: string | undefined }): ReactElement | null {
-  const { t, formatDuration, formatLengthValue, lengthUnit } = useTranslator();
-  const tile = useWatch((watch) => ({
-    label: t('watch.gps', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) }),
-    value: `±${formatLengthValue(watch.fix.accuracyM)}`,
-  }));
-  return tile && <StatTile {...tile} unit={lengthUnit} color={color} />;
 }

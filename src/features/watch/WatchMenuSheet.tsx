@@ -1,48 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { MessageKey } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useWatch } from '../../store/hooks';
 import { Section } from '../../ui/Card';
+import type { IconName } from '../../ui/Icon';
 import { NavigationRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
-import { PositionButton } from '../position/PositionButton';
+import { WatchPosition } from './WatchPosition';
 
 interface Props {
-  /** Absent if there is no change to undo. */
-  readonly onUndo?: () => void;
+  readonly onUndo: () => void;
+  readonly onStop: () => void;
   readonly onClose: () => void;
 }
 
-export function WatchMenuSheet({ onUndo, onClose }: Props): ReactElement {
+export function WatchMenuSheet({ onUndo, onStop, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const fix = useWatch((watch) => watch.fix);
-  const createClosingHandler = (action: () => void) => () => {
-    onClose();
-    action();
-  };
+  const canUndo = useWatch((watch) => watch.anchoring.undo !== null);
+
+  function renderRow(icon: IconName, titleKey: MessageKey, runAction: () => void): ReactElement {
+    function closeAndRun(): void {
+      onClose();
+      runAction();
+    }
+    return <NavigationRow icon={icon} title={t(titleKey)} onPress={closeAndRun} />;
+  }
 
   return (
     <Sheet title={t('common.more')} onClose={onClose}>
-      {fix && <PositionButton position={fix} />}
+      <WatchPosition />
       <Section>
-        {onUndo && <NavigationRow icon="undo" title={t('watch.undoChange')} onPress={createClosingHandler(onUndo)} />}
-        <NavigationRow
-          icon="shape-polygon-plus"
-          title={t('zones.title')}
-          onPress={createClosingHandler(() => navigation.navigate('EditZones'))}
-        />
-        <NavigationRow
-          icon="book-open-variant"
-          title={t('log.title')}
-          onPress={createClosingHandler(() => navigation.navigate('LogList'))}
-        />
-        <NavigationRow
-          icon="cog-outline"
-          title={t('settings.title')}
-          onPress={createClosingHandler(() => navigation.navigate('Settings'))}
-        />
+        {canUndo && renderRow('undo', 'watch.undoChange', onUndo)}
+        {renderRow('shape-polygon-plus', 'zones.title', () => navigation.navigate('EditZones'))}
+        {renderRow('arrow-collapse-up', 'stop.menuTitle', onStop)}
+        {renderRow('book-open-variant', 'log.title', () => navigation.navigate('LogList'))}
+        {renderRow('cog-outline', 'settings.title', () => navigation.navigate('Settings'))}
       </Section>
     </Sheet>
   );

@@ -1,40 +1,44 @@
 import type { ReactElement } from 'react';
 
-import { describeAlarm } from '../../i18n/describeWatch';
-import type { Translator } from '../../i18n/translator';
+import { describeAlarm } from '../../i18n/describeAlarm';
+import type { MessageKey } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { WatchState } from '../../lib/watch/types';
+import { listAlarms } from '../../lib/watch/selectors';
+import type { AlarmKind, PauseReason } from '../../lib/watch/types';
 import { useDeviceModel, useWatch } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
+import { ALARM_PRESENTATIONS } from '../alarm/alarmPresentation';
 
-/** Says why the watch would not sound right now. */
+const PAUSE_NOTICE_KEYS: Readonly<Record<PauseReason, MessageKey>> = {
+  pause: 'watch.pausedNotice',
+  weighAnchor: 'weigh.notice',
+  reanchor: 'reanchor.notice',
+};
+
+/** The banners of the dock: a pause, the running alarms that are not sounding, and refused notifications. */
 export function WatchNotice(): ReactElement {
-  const translator = useTranslator();
-  const notice = useWatch((watch) => formatNotice(watch, translator));
+  const { t, formatCountdown } = useTranslator();
+  const pauseText = useWatch(
+    ({ pause, nowMs }) => pause && t(PAUSE_NOTICE_KEYS[pause.reason], { time: formatCountdown(pause.untilMs - nowMs) }),
+  );
+  const kinds = useWatch((watch) => listAlarms(watch).map(({ kind }) => kind));
   const permission = useDeviceModel(({ status }) => status?.notificationPermission);
   return (
     <>
-      {notice !== null && <Banner tone="warning" icon="bell-off-outline" text={notice} />}
+      {pauseText !== null && <Banner tone="warning" icon="bell-off-outline" text={pauseText} />}
+      {kinds?.map((kind) => (
+        <AlarmBanner key={kind} kind={kind} />
+      ))}
       {(permission === 'askable' || permission === 'blocked') && (
-        <Banner tone="warning" icon="alert" text={translator.t('readiness.notificationsRefused')} />
+        <Banner tone="warning" icon="alert" text={t('readiness.notificationsRefused')} />
       )}
     </>
   );
 }
 
-function formatNotice(watch: WatchState, translator: Translator): string | null {
-  const { t, formatCountdown } = translator;
-  const { pause, alarms, silencedUntilMs, nowMs } = watch;
-  if (pause) {
-    return t(pause.reason === 'pause' ? 'watch.pausedNotice' : 'weigh.notice', {
-      time: formatCountdown(pause.untilMs - nowMs),
-    });
-  }
-
-  const kind = (['drag', 'blind', 'suspended'] as const).find((candidate) => alarms[candidate]);
-  if (!kind) return null;
-  const untilMs = silencedUntilMs[kind];
-  const cause = kind === 'drag' ? [] : [describeAlarm(kind, watch, translator).body];
-  const silence = untilMs === undefined ? [] : [t('watch.silencedNotice', { time: formatCountdown(untilMs - nowMs) })];
-  return [...cause, ...silence].join('\n') || null;
+function AlarmBanner({ kind }: { readonly kind: AlarmKind }): ReactElement | null {
+  const translator = useTranslator();
+  const { icon, banner } = ALARM_PRESENTATIONS[kind];
+  const text = useWatch((watch) => banner && describeAlarm(kind, watch, translator)[banner.text]);
+  return banner && text !== null ? <Banner tone={banner.tone} icon={icon} text={text} /> : null;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getStatusKey } from '../../i18n/describeWatch';
+import { getStatusAlarm, getStatusKey } from '../../i18n/describeWatch';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { WatchState } from '../../lib/watch/types';
@@ -14,9 +14,13 @@ export function WatchStatusPill(): ReactElement | null {
   return pill && <StatusPill {...pill} />;
 }
 
-function formatStatus(watch: WatchState, { t, formatDuration }: Translator): string {
+function formatStatus(watch: WatchState, { t, formatCountdown, formatDuration }: Translator): string {
   const tone = getStatusTone(watch);
   if (tone === 'neutral') return t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) });
   const status = t(getStatusKey(watch));
-  return tone === 'success' ? `${status} · ${formatDuration(watch.nowMs - watch.startedAtMs)}` : status;
+  if (tone === 'success') return `${status} · ${formatDuration(watch.nowMs - watch.startedAtMs)}`;
+
+  const kind = getStatusAlarm(watch)?.kind;
+  const untilMs = kind && watch.silencedUntilMs[kind];
+  return untilMs === undefined ? status : t('status.silenced', { status, time: formatCountdown(untilMs - watch.nowMs) });
 }

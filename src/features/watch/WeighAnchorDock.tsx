@@ -1,34 +1,58 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWatchTime } from '../../i18n/describeTime';
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
+import { getAnchorPosition, hasCurrentFix } from '../../lib/watch/selectors';
+import type { WatchState } from '../../lib/watch/types';
+import { useWatch, useWatchModel } from '../../store/hooks';
+import type { WatchModel } from '../../store/stores';
 import { SPACING } from '../../theme/tokens';
 import { Figure } from '../../ui/StatTile';
+import { Text } from '../../ui/Text';
 import { useAnchorReadings } from './useAnchorReadings';
 
 /** Guides the helm to the anchor. */
 export function WeighAnchorDock(): ReactElement | null {
-  const { t, lengthUnit } = useTranslator();
+  const translator = useTranslator();
+  const { t, formatDuration, lengthUnit } = translator;
   const readings = useAnchorReadings();
-  if (!readings) return null;
-  return (
-    <View style={styles.row}>
-      <Figure
-        variant="hero"
-        label={t('watch.toAnchor')}
-        value={readings.distance}
-        unit={lengthUnit}
-        color={readings.color}
-      />
-      <Figure
-        variant="hero"
-        label={t('watch.bearing')}
-        value={readings.bearing}
-        unit={t('units.true')}
-        color={readings.color}
-      />
-    </View>
+  const sourceText = useWatchModel(({ watch, history }) => watch && describeTarget(watch, history, translator));
+  const ageText = useWatch((watch) =>
+    hasCurrentFix(watch) ? null : t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) }),
   );
+  if (!readings) return null;
+
+  const { label, distance, bearing, color } = readings;
+  return (
+    <>
+      <View style={styles.row}>
+        <Figure variant="hero" label={label} value={distance} unit={lengthUnit} color={color} />
+        <Figure variant="hero" label={t('watch.bearing')} value={bearing} unit={t('units.true')} color={color} />
+      </View>
+      {ageText !== null && <Text variant="strong">{ageText}</Text>}
+      {sourceText !== null && (
+        <Text variant="caption" isSecondary>
+          {sourceText}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** Says how far the anchor's position can be trusted. Null if the user gave it and no movement has followed. */
+function describeTarget(watch: WatchState, history: WatchModel['history'], translator: Translator): string | null {
+  const { t } = translator;
+  const { estimate } = watch.swing;
+  if (!getAnchorPosition(watch)) return t('weigh.noAnchor');
+  const knownAtMs = estimate?.timeMs ?? watch.anchoring.sinceMs;
+  const laterAlarm = history?.alarms.findLast(
+    ({ kind, timeMs }) => ALARM_POLICIES[kind].isMovement && timeMs > knownAtMs,
+  );
+  if (laterAlarm) return t('weigh.anchorMoved', { time: formatWatchTime(watch, laterAlarm.timeMs, translator) });
+  return estimate && t('weigh.located', { time: formatWatchTime(watch, estimate.timeMs, translator) });
 }
 
 const styles = StyleSheet.create({

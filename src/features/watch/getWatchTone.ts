@@ -1,6 +1,6 @@
-import { getCentreDistanceM, isBoatOutside } from '../../lib/watch/boundary';
+import { getCentreDistanceM, getNearestLimit } from '../../lib/watch/boundary';
 import { getApproachDistanceM } from '../../lib/watch/rules/approach';
-import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
+import { getMovementAlarm, getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { Tone } from '../../theme/palettes';
 
@@ -10,11 +10,13 @@ export function getStatusTone(watch: WatchState): Tone {
   if (status === 'alarm') return 'danger';
   if (status !== 'active') return 'warning';
   if (!hasCurrentFix(watch)) return 'neutral';
-  return isBoatOutside(watch) ? 'danger' : 'success';
+  return getNearestLimit(watch).marginM < 0 ? 'danger' : 'success';
 }
 
 export function getMarginTone(watch: WatchState): Tone {
   if (!hasCurrentFix(watch) || watch.pause || watch.suspension) return 'neutral';
-  if (isBoatOutside(watch)) return 'danger';
-  return getCentreDistanceM(watch) > getApproachDistanceM(watch) ? 'warning' : 'success';
+  const { marginM, zone } = getNearestLimit(watch);
+  if (marginM < 0 || getMovementAlarm(watch)) return 'danger';
+  const isNearZone = zone !== null && marginM < watch.settings.boatLengthM;
+  return isNearZone || getCentreDistanceM(watch) > getApproachDistanceM(watch) ? 'warning' : 'success';
 }

@@ -1,11 +1,15 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeBearingDeg } from '../../lib/geo/geodesy';
-import { getCentreDistanceM } from '../../lib/watch/boundary';
-import { hasCurrentFix } from '../../lib/watch/selectors';
+import { computeBearingDeg, computeDistanceM } from '../../lib/geo/geodesy';
+import { getAnchorPosition, hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 
+/** Below this distance, GPS noise determines the bearing. */
+const MIN_BEARING_DISTANCE_M = 1;
+
 export interface AnchorReadings {
+  /** Names the target: the best known position of the anchor, or else the centre. */
+  readonly label: string;
   readonly distance: string;
   readonly bearing: string;
   /** Grey for a stale position. */
@@ -13,14 +17,16 @@ export interface AnchorReadings {
 }
 
 export function useAnchorReadings(): AnchorReadings | null {
-  const { formatBearing, formatLengthValue } = useTranslator();
+  const { t, formatBearing, formatLengthValue } = useTranslator();
   const palette = usePalette();
   return useWatch((watch) => {
-    const distanceM = getCentreDistanceM(watch);
+    const anchorPosition = getAnchorPosition(watch);
+    const target = anchorPosition ?? watch.circle.centre;
+    const distanceM = computeDistanceM(watch.fix, target);
     return {
+      label: t(anchorPosition ? 'watch.toAnchor' : 'watch.toCentre'),
       distance: formatLengthValue(distanceM),
-      // On top of the centre, a bearing is only noise.
-      bearing: distanceM < 1 ? '–' : formatBearing(computeBearingDeg(watch.fix, watch.circle.centre)),
+      bearing: distanceM < MIN_BEARING_DISTANCE_M ? '–' : formatBearing(computeBearingDeg(watch.fix, target)),
       color: hasCurrentFix(watch) ? undefined : palette.secondaryText,
     };
   });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { computeAlarmRadiusM } from '../../lib/watch/boundary';
+import { getAlarmRadiusM } from '../../lib/watch/boundary';
+import { getDrift } from '../../lib/watch/drift';
 import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch, useWatchModel } from '../../store/hooks';
 import type { ChartScene } from '../chart/chartScene';
@@ -8,27 +9,29 @@ import type { ChartScene } from '../chart/chartScene';
 /** The running watch as the chart draws it. The one-second clock leaves it unchanged. */
 export function useWatchScene(): ChartScene {
   const track = useWatchModel((model) => model.track);
-  const fields = useWatch((watch) => ({
-    fix: watch.fix,
-    circle: watch.circle,
-    startPosition: watch.startPosition,
-    boatLengthM: watch.settings.boatLengthM,
-    creep: watch.swing.creep,
-    isStale: !hasCurrentFix(watch),
-    isAlarming: getWatchStatus(watch) === 'alarm',
-  }));
+  const fields = useWatch((watch) => {
+    const isAlarming = getWatchStatus(watch) === 'alarm';
+    return {
+      fix: watch.fix,
+      boatLengthM: watch.settings.boatLengthM,
+      isStale: !hasCurrentFix(watch),
+      circle: watch.circle,
+      isCentreAnchor: watch.anchoring.centreSource !== 'boat',
+      alarmRadiusM: getAlarmRadiusM(watch),
+      isAlarming,
+      zones: watch.zones,
+      selectedZoneId: watch.alarms.zone?.zone?.id,
+      startPosition: watch.startPosition,
+      failedPositions: watch.anchoring.failedPositions,
+      creep: watch.swing.creep ?? undefined,
+      driftBearingDeg: isAlarming ? getDrift(watch)?.bearingDeg : undefined,
+    };
+  });
 
   return useMemo(() => {
     if (!fields) return {};
-    const { fix, circle, startPosition, boatLengthM, creep, isStale, isAlarming } = fields;
-    return {
-      boat: { position: fix, accuracyM: fix.accuracyM, lengthM: boatLengthM, isStale },
-      circle,
-      alarmRadiusM: computeAlarmRadiusM(circle.radiusM, boatLengthM, fix.accuracyM),
-      isAlarming,
-      startPosition,
-      track: track ?? undefined,
-      creep: creep ?? undefined,
-    };
+    const { fix, boatLengthM, isStale, ...scene } = fields;
+    const boat = { position: fix, accuracyM: fix.accuracyM, lengthM: boatLengthM, isStale };
+    return { ...scene, boat, track: track ?? undefined };
   }, [fields, track]);
 }

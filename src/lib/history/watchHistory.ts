@@ -2,7 +2,7 @@
 import { bisector } from 'd3-array';
 
 import type { TimedPosition } from '../watch/fix';
-import type { AlarmKind, Circle, InterruptionKind, WatchChangeKind } from '../watch/types';
+import type { AlarmKind, Circle, InterruptionKind, WatchChangeKind, WatchRecord } from '../watch/types';
 
 export interface HistoryChange {
   readonly kind: WatchChangeKind;
@@ -63,4 +63,19 @@ export function listInterruptions(changes: readonly HistoryChange[]): Interrupti
 
 export function isInterruptedAt(interruptions: readonly Interruption[], timeMs: number): boolean {
   return interruptions.some(({ startMs, endMs }) => timeMs > startMs && timeMs < endMs);
+}
+
+/** Keeps `events` in order of time. Returns `events` itself if it already holds `event`. */
+function insertEvent<Event extends HistoryChange | HistoryAlarm>(events: readonly Event[], event: Event): readonly Event[] {
+  if (events.some(({ kind, timeMs }) => kind === event.kind && timeMs === event.timeMs)) return events;
+  const index = timeBisector.right(events, event.timeMs);
+  return [...events.slice(0, index), event, ...events.slice(index)];
+}
+
+/** Returns `history` itself if `record` is neither a change nor an alarm. */
+export function appendToHistory(history: WatchHistory, record: WatchRecord): WatchHistory {
+  if (record.type === 'change') return { ...history, changes: insertEvent(history.changes, record) };
+  if (record.type !== 'alarmRaised') return history;
+  const { kind, raisedAtMs } = record.alarm;
+  return { ...history, alarms: insertEvent(history.alarms, { kind, timeMs: raisedAtMs, ...record.position }) };
 }

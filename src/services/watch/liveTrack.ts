@@ -1,10 +1,16 @@
-import { readTrack } from '../../lib/db/trackQueries';
-import { appendToDisplayTrack, createDisplayTrack, type DisplayTrack } from '../../lib/track/displayTrack';
-import type { TimedPosition } from '../../lib/watch/fix';
-import type { WatchState, WatchTransition } from '../../lib/watch/types';
+import { readWatchHistory } from '../../lib/db/readWatchHistory';
+import { readTrackPage } from '../../lib/db/trackQueries';
+import { appendToHistory, type WatchHistory } from '../../lib/history/watchHistory';
+import {
+  appendToDisplayTrack,
+  createDisplayTrack,
+  createDisplayTrackBuilder,
+  type DisplayTrack,
+} from '../../lib/track/displayTrack';
+import type { WatchRecord, WatchState, WatchTransition } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
 
-/** The running watch's track for the chart. The background task never loads it. */
+/** The running watch's track and history, for the chart and the strip. The background task never loads them. */
 export interface LiveTrack {
   /** Starts the track of a new watch. */
   startTrack(state: WatchState): void;
@@ -13,44 +19,66 @@ export interface LiveTrack {
   applyTransition(transition: WatchTransition): void;
 }
 
+interface Recording {
+  readonly track: DisplayTrack;
+  readonly history: WatchHistory;
+}
+
+/** Skips the records that `recording` already holds. */
+function appendRecords({ track, history }: Recording, records: readonly WatchRecord[]): Recording {
+  const lastTimeMs = track.recent.at(-1)?.timeMs ?? -Infinity;
+  const points = records.flatMap((record) =>
+    record.type === 'trackPoint' && record.fix.timeMs > lastTimeMs ? record.fix : [],
+  );
+  return { track: points.reduce(appendToDisplayTrack, track), history: records.reduce(appendToHistory, history) };
+}
+
 export function createLiveTrack({ database, stores, faults }: ServiceDependencies): LiveTrack {
-  let track: DisplayTrack | null = null;
-  /** The points that arrive while the stored ones are read. Null unless a read is under way. */
-  let arrivedPoints: TimedPosition[] | null = null;
+  let recording: Recording | null = null;
+  /** The records that arrive while the stored ones are read. Null unless a read is under way. */
+  let arrivedRecords: WatchRecord[] | null = null;
 
-  function setTrack(nextTrack: DisplayTrack | null): void {
-    track = nextTrack;
-    stores.watch.setState({ track });
+  function setRecording(nextRecording: Recording | null): void {
+    recording = nextRecording;
+    arrivedRecords = null;
+    stores.watch.setState(recording ?? { track: null, history: null });
   }
 
-  function clearTrack(): void {
-    arrivedPoints = null;
-    setTrack(null);
+  /** Holds one page of points at a time. */
+  async function readDisplayTrack({ id, startedAtMs }: WatchState): Promise<DisplayTrack> {
+    const builder = createDisplayTrackBuilder();
+    let afterTimeMs: number | undefined = startedAtMs - 1;
+    while (afterTimeMs !== undefined) {
+      const page = await readTrackPage(database, id, afterTimeMs);
+      builder.addPoints(page);
+      afterTimeMs = page.at(-1)?.timeMs;
+    }
+    return builder.getTrack();
   }
 
-  async function loadTrack({ id, startedAtMs }: WatchState): Promise<void> {
-    if (track) return;
-    const newPoints: TimedPosition[] = [];
-    arrivedPoints = newPoints;
-    const storedPoints = await readTrack(database, id, startedAtMs);
-    if (arrivedPoints !== newPoints) return;
-    arrivedPoints = null;
-    const lastTimeMs = storedPoints.at(-1)?.timeMs ?? -Infinity;
-    setTrack(createDisplayTrack(storedPoints.concat(newPoints.filter(({ timeMs }) => timeMs > lastTimeMs))));
+  async function loadTrack(state: WatchState): Promise<void> {
+    if (recording) return;
+    const newRecords: WatchRecord[] = [];
+    arrivedRecords = newRecords;
+    const track = await readDisplayTrack(state);
+    const history = await readWatchHistory(database, state.id);
+    if (arrivedRecords === newRecords) setRecording(appendRecords({ track, history }, newRecords));
   }
 
   return {
     loadTrack,
-    startTrack: ({ fix }) => setTrack(createDisplayTrack([fix])),
+    startTrack({ fix, circle, startedAtMs }) {
+      const history: WatchHistory = { changes: [{ kind: 'started', timeMs: startedAtMs, circle }], alarms: [] };
+      setRecording({ track: createDisplayTrack([fix]), history });
+    },
     applyTransition({ state, records }) {
-      if (state.endedAtMs !== null) return clearTrack();
-      if (track && records.some(({ type }) => type === 'clockCorrection')) {
-        clearTrack();
+      if (state.endedAtMs !== null) return setRecording(null);
+      if (recording && records.some(({ type }) => type === 'clockCorrection')) {
+        setRecording(null);
         return void faults.runAndReportFault('internal', () => loadTrack(state));
       }
-      const points = records.flatMap((record) => (record.type === 'trackPoint' ? record.fix : []));
-      arrivedPoints?.push(...points);
-      if (track && points.length > 0) setTrack(points.reduce(appendToDisplayTrack, track));
+      arrivedRecords?.push(...records);
+      if (recording && records.length > 0) setRecording(appendRecords(recording, records));
     },
   };
 }

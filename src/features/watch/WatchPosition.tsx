@@ -5,8 +5,8 @@ import { hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch } from '../../store/hooks';
 import { PositionButton } from '../position/PositionButton';
 
-/** The position for a radio call. A stale one states its age. */
-export function AlarmPosition({ color }: { readonly color: string }): ReactElement | null {
+/** The boat's position for a radio call. A stale one states its age. */
+export function WatchPosition({ color }: { readonly color?: string }): ReactElement | null {
   const { t, formatDuration } = useTranslator();
   const props = useWatch((watch) => ({
     position: watch.fix,
