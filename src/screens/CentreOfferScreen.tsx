@@ -31,7 +31,13 @@ export function CentreOfferScreen(): ReactElement | null {
   return (
     <View style={[styles.screen, { backgroundColor: palette.water }]}>
       <WatchChart overrides={{ offeredCircle }} topInset={insets.top} style={styles.chart} />
-      <CentreOfferPanel currentCircle={circle} offeredCircle={offeredCircle} suggestedRadiusM={suggestedRadiusM} onRadiusConsent={(isGiven) => setConsentedRadiusM(isGiven ? suggestedRadiusM : null)} onAnswer={answerOffer} />
+      <CentreOfferPanel
+        currentCircle={circle}
+        offeredCircle={offeredCircle}
+        suggestedRadiusM={suggestedRadiusM}
+        onRadiusConsent={(isGiven) => setConsentedRadiusM(isGiven ? suggestedRadiusM : null)}
+        onAnswer={answerOffer}
+      />
     </View>
   );
 }

@@ -48,7 +48,10 @@ export function WatchActiveScreen(): ReactElement {
       return { dock: <AshoreDock />, actions: <AshoreActions onConfirmReturn={() => setSheetName('return')} /> };
     }
     if (isWeighing) {
-      return { dock: <WeighAnchorDock />, actions: <WeighAnchorActions onFinish={() => setSheetName('finishWeighing')} /> };
+      return {
+        dock: <WeighAnchorDock />,
+        actions: <WeighAnchorActions onFinish={() => setSheetName('finishWeighing')} />,
+      };
     }
     if (edits) {
       return {

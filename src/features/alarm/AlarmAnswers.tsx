@@ -38,7 +38,11 @@ export function AlarmAnswers({ alarm, colors: { outline }, onOpenSheet }: Props)
         <ButtonRow>
           <Button label={t('alarm.goingAshore')} variant={outline} onPress={() => onOpenSheet('goAshore')} />
           {alarm.sound === 'repeating' && (
-            <Button label={t('alarm.boatMoving')} variant={outline} onPress={() => sendCommand({ type: 'confirmDrag' })} />
+            <Button
+              label={t('alarm.boatMoving')}
+              variant={outline}
+              onPress={() => sendCommand({ type: 'confirmDrag' })}
+            />
           )}
         </ButtonRow>
       );

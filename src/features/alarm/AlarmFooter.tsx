@@ -24,7 +24,9 @@ export function AlarmFooter({ alarms, colors, onOpenSheet }: Props): ReactElemen
   const { t } = useTranslator();
   // The phone's position is not the boat's while the user is ashore.
   const canReset = useWatch((watch) => watch.away === null);
-  const isResetRemedy = alarms.some(({ kind, sound }) => ALARM_PRESENTATIONS[kind].isEndedByReset && sound === 'repeating');
+  const isResetRemedy = alarms.some(
+    ({ kind, sound }) => ALARM_PRESENTATIONS[kind].isEndedByReset && sound === 'repeating',
+  );
   const resetProps = { label: t('alarm.reset'), onPress: () => onOpenSheet('resetCentre') };
 
   return (

@@ -11,7 +11,7 @@ import { useIsCompact } from '../../theme/CompactContext';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { ALARM_PRESENTATIONS } from './alarmPresentation';
+import { ALARM_ICONS } from './alarmIcons';
 
 interface Props {
   readonly alarm: Alarm;
@@ -39,7 +39,7 @@ export function AlarmHeadline({ alarm: { id, kind, sound, raisedAtMs }, color }:
   if (!text) return null;
   return (
     <View style={styles.headline}>
-      {!isCompact && <Icon name={ALARM_PRESENTATIONS[kind].icon} size={48} color={color} />}
+      {!isCompact && <Icon name={ALARM_ICONS[kind]} size={48} color={color} />}
       <Text variant="headline" role="heading" color={color} isCentred>
         {text.title}
       </Text>

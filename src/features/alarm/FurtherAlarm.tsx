@@ -9,7 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { ALARM_PRESENTATIONS } from './alarmPresentation';
+import { ALARM_ICONS } from './alarmIcons';
 
 /** Names a pending alarm that is less severe than the headline's. */
 export function FurtherAlarm({ kind, color }: { readonly kind: AlarmKind; readonly color: string }): ReactElement {
@@ -18,7 +18,7 @@ export function FurtherAlarm({ kind, color }: { readonly kind: AlarmKind; readon
   useAnnouncement(text);
   return (
     <View style={styles.row}>
-      <Icon name={ALARM_PRESENTATIONS[kind].icon} color={color} />
+      <Icon name={ALARM_ICONS[kind]} color={color} />
       <Text variant="heading" color={color}>
         {text}
       </Text>

@@ -12,7 +12,8 @@ import { useSendCommand } from '../watch/useSendCommand';
 import { ALARM_PRESENTATIONS } from './alarmPresentation';
 
 function getBodyKey(watch: WatchState): MessageKey {
-  if (!listDisplayedAlarms(watch).some(({ kind }) => ALARM_PRESENTATIONS[kind].isEndedByReset)) return 'reset.unrelatedBody';
+  if (!listDisplayedAlarms(watch).some(({ kind }) => ALARM_PRESENTATIONS[kind].isEndedByReset))
+    return 'reset.unrelatedBody';
   return watch.suspension ? 'reset.carriedBody' : 'reset.body';
 }
 

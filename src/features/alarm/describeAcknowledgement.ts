@@ -14,7 +14,9 @@ function describeEffect(alarm: Alarm, watch: WatchState, translator: Translator)
       return t(ALARM_PRESENTATIONS[alarm.kind].untilWorseKey ?? 'alarm.severalHint');
     case 'dismiss':
       return alarm.kind === 'overdue' && watch.away
-        ? t('alarm.overdueHint', { time: formatWatchTime(watch, watch.away.returnByMs + OVERDUE_TIMEOUT_MS, translator) })
+        ? t('alarm.overdueHint', {
+            time: formatWatchTime(watch, watch.away.returnByMs + OVERDUE_TIMEOUT_MS, translator),
+          })
         : t('alarm.dismissHint');
   }
 }

@@ -40,7 +40,9 @@ function CompassArrow({ bearingDeg, boatPosition, color }: Props): ReactElement 
   const heading = useHeading();
   const variationDeg = useMemo(() => computeVariationDeg(boatPosition), [boatPosition]);
   const headingDeg =
-    typeof heading !== 'string' && heading.isCalibrated ? (heading.trueDeg ?? heading.magneticDeg + variationDeg) : null;
+    typeof heading !== 'string' && heading.isCalibrated
+      ? (heading.trueDeg ?? heading.magneticDeg + variationDeg)
+      : null;
   const angleDeg = Math.round(normaliseBearing(bearingDeg - (headingDeg ?? 0)));
   const hour = Math.round(angleDeg / DEGREES_PER_CLOCK_HOUR) || 12;
 

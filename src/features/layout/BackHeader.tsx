@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -9,10 +9,12 @@ import { IconButton } from '../../ui/IconButton';
 interface Props {
   readonly hint?: string;
   readonly onBack: () => void;
+  /** Follows the hint. */
+  readonly children?: ReactNode;
 }
 
 /** The header of a chart screen that is not the home screen. */
-export function BackHeader({ hint, onBack }: Props): ReactElement {
+export function BackHeader({ hint, onBack, children }: Props): ReactElement {
   const { t } = useTranslator();
   return (
     <View style={styles.header}>
@@ -22,6 +24,7 @@ export function BackHeader({ hint, onBack }: Props): ReactElement {
           <Banner tone="neutral" text={hint} />
         </View>
       )}
+      {children}
     </View>
   );
 }

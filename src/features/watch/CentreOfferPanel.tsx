@@ -64,7 +64,13 @@ export function CentreOfferPanel({
   );
 }
 
-function MarginChangeTile({ bearingDeg, changeM }: { readonly bearingDeg: number; readonly changeM: number }): ReactElement {
+function MarginChangeTile({
+  bearingDeg,
+  changeM,
+}: {
+  readonly bearingDeg: number;
+  readonly changeM: number;
+}): ReactElement {
   const { t, formatDirection, formatLengthValue, lengthUnit } = useTranslator();
   const palette = usePalette();
   return (

@@ -12,8 +12,13 @@ import { useSendCommand } from './useSendCommand';
 
 const CHAIN_LENGTHS: Readonly<Record<Units, readonly number[]>> = { metres: [5, 10, 20], feet: [15, 30, 60] };
 
+interface Props {
+  readonly onAdded?: () => void;
+  readonly isDisabled?: boolean;
+}
+
 /** One tap enlarges the armed circle, and then calls `onAdded`. */
-export function MoreChainButtons({ onAdded }: { readonly onAdded?: () => void }): ReactElement | null {
+export function MoreChainButtons({ onAdded, isDisabled }: Props): ReactElement | null {
   const { t, formatLength, units } = useTranslator();
   const sendCommand = useSendCommand();
   const radiusM = useWatch((watch) => watch.circle.radiusM);
@@ -37,7 +42,7 @@ export function MoreChainButtons({ onAdded }: { readonly onAdded?: () => void })
             key={lengthM}
             label={`+${formatLength(lengthM)}`}
             accessibilityLabel={t('moreChain.add', { length: formatLength(lengthM) })}
-            isDisabled={isAtLimit}
+            isDisabled={isDisabled || isAtLimit}
             onPress={() => addChain(lengthM)}
           />
         ))}

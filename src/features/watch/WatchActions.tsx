@@ -20,7 +20,12 @@ export function WatchActions({ onPause, onStop }: Props): ReactElement {
   return (
     <ButtonRow>
       {isPaused ? (
-        <Button label={t('watch.resume')} icon="play" variant="primary" onPress={() => sendCommand({ type: 'resume' })} />
+        <Button
+          label={t('watch.resume')}
+          icon="play"
+          variant="primary"
+          onPress={() => sendCommand({ type: 'resume' })}
+        />
       ) : (
         <Button label={t('watch.pause')} icon="pause" onPress={onPause} />
       )}

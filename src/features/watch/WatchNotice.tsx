@@ -7,6 +7,7 @@ import { listAlarms } from '../../lib/watch/selectors';
 import type { AlarmKind, PauseReason } from '../../lib/watch/types';
 import { useDeviceModel, useWatch } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
+import { ALARM_ICONS } from '../alarm/alarmIcons';
 import { ALARM_PRESENTATIONS } from '../alarm/alarmPresentation';
 
 const PAUSE_NOTICE_KEYS: Readonly<Record<PauseReason, MessageKey>> = {
@@ -38,7 +39,7 @@ export function WatchNotice(): ReactElement {
 
 function AlarmBanner({ kind }: { readonly kind: AlarmKind }): ReactElement | null {
   const translator = useTranslator();
-  const { icon, banner } = ALARM_PRESENTATIONS[kind];
+  const { banner } = ALARM_PRESENTATIONS[kind];
   const text = useWatch((watch) => banner && describeAlarm(kind, watch, translator)[banner.text]);
-  return banner && text !== null ? <Banner tone={banner.tone} icon={icon} text={text} /> : null;
+  return banner && text !== null ? <Banner tone={banner.tone} icon={ALARM_ICONS[kind]} text={text} /> : null;
 }

@@ -22,5 +22,7 @@ function formatStatus(watch: WatchState, { t, formatCountdown, formatDuration }:
 
   const kind = getStatusAlarm(watch)?.kind;
   const untilMs = kind && watch.silencedUntilMs[kind];
-  return untilMs === undefined ? status : t('status.silenced', { status, time: formatCountdown(untilMs - watch.nowMs) });
+  return untilMs === undefined
+    ? status
+    : t('status.silenced', { status, time: formatCountdown(untilMs - watch.nowMs) });
 }

@@ -24,5 +24,7 @@ export function WatchStrip(props: Props): ReactElement | null {
   }));
   const { track, circle } = scene;
   if (!axis || !history || !track || !circle || alarmRadiusM === undefined) return null;
-  return <DistanceStrip {...props} {...axis} track={track} history={history} ringWidthM={alarmRadiusM - circle.radiusM} />;
+  return (
+    <DistanceStrip {...props} {...axis} track={track} history={history} ringWidthM={alarmRadiusM - circle.radiusM} />
+  );
 }

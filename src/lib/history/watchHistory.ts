@@ -66,7 +66,10 @@ export function isInterruptedAt(interruptions: readonly Interruption[], timeMs: 
 }
 
 /** Keeps `events` in order of time. Returns `events` itself if it already holds `event`. */
-function insertEvent<Event extends HistoryChange | HistoryAlarm>(events: readonly Event[], event: Event): readonly Event[] {
+function insertEvent<Event extends HistoryChange | HistoryAlarm>(
+  events: readonly Event[],
+  event: Event,
+): readonly Event[] {
   if (events.some(({ kind, timeMs }) => kind === event.kind && timeMs === event.timeMs)) return events;
   const index = timeBisector.right(events, event.timeMs);
   return [...events.slice(0, index), event, ...events.slice(index)];
