@@ -1,7 +1,7 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { useSendCommand } from '../features/watch/useSendCommand';
-import { describeAlarm } from '../i18n/describeWatch';
+import { describeAlarm } from '../i18n/describeAlarm';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { getDisplayedAlarm } from '../lib/watch/selectors';
 import { useWatch, useWatchModel } from '../store/hooks';
