@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -41,6 +42,15 @@ function toIosLanguageTag(languageTag: string): string {
 
 function qualifyPermissions(names: readonly string[]): string[] {
   return names.map((name) => `android.permission.${name}`);
+}
+
+/** The plugin of expo-task-manager always adds `fetch`, and App Review rejects a background mode that is not used. */
+function removeFetchBackgroundMode(expoConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(expoConfig, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
 }
 
 const languageTags = listFiles(LOCALE_DIRECTORY, '.json').map((fileName) => path.basename(fileName, '.json'));
@@ -137,8 +147,10 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: { ios: languageTags.map(toIosLanguageTag), android: languageTags } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: NAVY }],
+    // An app that is built with Xcode 27 and has no scene manifest crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@rnmapbox/maps',
   ],
 };
 
-export default config;
+export default removeFetchBackgroundMode(config);

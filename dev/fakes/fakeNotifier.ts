@@ -1,106 +1,130 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import type {
-  AlarmNotifier,
-  NotificationKind,
-  NotificationLabels,
-  NotificationOptions,
-} from '../../src/services/devices';
+// The app's own combination of notifiers, on fakes of the two notification libraries.
+import { MIN_PERIOD_S, toSeriesId } from '../../src/services/adapters/notifications/alarmSeries';
+import type { LoopListener, LoopNotifier } from '../../src/services/adapters/notifications/loopingAlarms';
+import { combineNotifiers } from '../../src/services/adapters/notifications/notifier';
+import type { AlarmNotifier, NotificationKind, NotificationLabels, NotifierListener } from '../../src/services/devices';
+import type { SystemServices } from '../../src/services/systemServices';
 import type { FakeClock } from './fakeClock';
+import { createFakeNotificationAudio, type FakeNotificationAudio } from './fakeNotificationAudio';
+import {
+  createFakeNotificationCentre,
+  type FakeNotificationCentre,
+  type NotificationLibrary,
+  type ScheduledNotification,
+} from './fakeNotificationCentre';
 import type { PhoneStore } from './phoneState';
 
-export interface FakeNotification extends NotificationOptions {
-  readonly kind: NotificationKind;
-  readonly body: string;
-}
-
-export interface ScheduledNotification extends FakeNotification {
-  readonly dueAtElapsedMs: number;
-}
-
-/** The operating system's side of notifications. It outlives the app's process. */
-export interface FakeNotifier extends AlarmNotifier {
-  /** The presented notifications, newest first. */
-  readonly tray: StoreApi<{ readonly notifications: readonly FakeNotification[] }>;
+export interface FakeNotifier extends AlarmNotifier, Pick<FakeNotificationCentre, 'tray' | 'restoreAfterReboot'> {
+  readonly audio: FakeNotificationAudio;
+  /** A fault that is injected here applies from the next runtime on. */
+  readonly libraries: { readonly standard: AlarmNotifier; readonly loop: LoopNotifier };
+  /** Every scheduled notification of both libraries, including backstops and the members of a series. */
+  listAllScheduled(): ScheduledNotification[];
+  /** For each id that the app has scheduled, the notification that is due first. */
   listScheduled(): ScheduledNotification[];
   getLabels(): NotificationLabels | null;
-  presentDueNotifications(): void;
-  /** What Android does when it boots: the tray is empty, and whatever fell due while it was off does not fire. */
-  restoreAfterReboot(): void;
-  pressAcknowledge(): Promise<void>;
+  /** Returns, for each loop that fired, a function that reports its delivery to the app. */
+  presentDueNotifications(): (() => Promise<void>)[];
+  /**
+   * Presses the action of the newest notification of `kind`, or of any kind. If none is presented, the press
+   * arrives late, for a notification that named no kind.
+   */
+  pressAcknowledge(kind?: NotificationKind): Promise<void>;
 }
 
-export function createFakeNotifier(clock: FakeClock, phone: PhoneStore): FakeNotifier {
-  const tray = createStore(() => ({ notifications: [] as readonly FakeNotification[] }));
-  const scheduled = new Map<string, ScheduledNotification>();
-  let labels: NotificationLabels | null = null;
-  let acknowledgeListener: (() => Promise<void>) | undefined;
+type RemovalMethods = Pick<AlarmNotifier, 'cancel' | 'dismiss' | 'cancelAll' | 'listScheduledIds'>;
 
-  function listOthers(id: string): FakeNotification[] {
-    return tray.getState().notifications.filter((notification) => notification.id !== id);
+function createRemovalMethods(centre: FakeNotificationCentre, library: NotificationLibrary): RemovalMethods {
+  async function cancelNotifications(id?: string): Promise<void> {
+    centre.removeScheduled(library, id);
+    centre.removePresented(library, id);
   }
-
-  function presentNotification(notification: FakeNotification): void {
-    if (phone.getState().notificationPermission !== 'granted') return;
-    tray.setState({ notifications: [{ ...notification }, ...listOthers(notification.id)] });
-  }
-
-  function scheduleNotification(notification: FakeNotification, delayS: number): void {
-    scheduled.set(notification.id, { ...notification, dueAtElapsedMs: clock.getElapsedMs() + delayS * 1000 });
-  }
-
-  async function dismiss(id: string): Promise<void> {
-    const notifications = listOthers(id);
-    if (notifications.length < tray.getState().notifications.length) tray.setState({ notifications });
-  }
-
   return {
-    tray,
-    dismiss,
-    async configure(newLabels) {
-      labels = newLabels;
-    },
+    cancel: cancelNotifications,
+    cancelAll: () => cancelNotifications(),
+    dismiss: async (id) => centre.removePresented(library, id),
+    listScheduledIds: async () =>
+      centre.listScheduled().flatMap((entry) => (entry.library === library ? entry.id : [])),
+  };
+}
+
+export function createFakeNotifier(clock: FakeClock, phone: PhoneStore, system: SystemServices): FakeNotifier {
+  const audio = createFakeNotificationAudio(clock, phone, system);
+  const centre = createFakeNotificationCentre(clock, phone, audio);
+  const listPresented = () => centre.tray.getState().notifications;
+  let labels: NotificationLabels | null = null;
+  let standardListener: NotifierListener | undefined;
+  let loopListener: LoopListener | undefined;
+
+  const standard: AlarmNotifier = {
+    ...createRemovalMethods(centre, 'standard'),
+    configure: async (newLabels) => void (labels = newLabels),
     async schedule(kind, body, options) {
-      if (options.trigger) scheduleNotification({ ...options, kind, body }, options.trigger.delayS);
-      else presentNotification({ ...options, kind, body });
+      const { trigger } = options;
+      if (trigger?.repeats && trigger.delayS < MIN_PERIOD_S)
+        throw new Error(`period of ${trigger.delayS} s is too short`);
+      centre.addNotification({ ...options, library: 'standard', kind, body });
     },
-    cancel(id) {
-      scheduled.delete(id);
-      return dismiss(id);
-    },
-    async cancelAll() {
-      scheduled.clear();
-      tray.setState({ notifications: [] });
-    },
-    listScheduledIds: async () => [...scheduled.keys()],
-    listPresentedIds: async () => tray.getState().notifications.map(({ id }) => id),
-    setAcknowledgeListener(listener) {
-      acknowledgeListener = listener;
-    },
+    listPresentedIds: async () => listPresented().flatMap(({ library, id }) => (library === 'standard' ? id : [])),
+    setListener: (listener) => void (standardListener = listener),
     getPermission: async () => phone.getState().notificationPermission,
     requestPermission: async () => phone.setState(({ promptAnswer }) => ({ notificationPermission: promptAnswer })),
     isSoundEnabled: async () => phone.getState().isNotificationSoundEnabled,
-    canBypassDoNotDisturb: async () => phone.getState().canBypassDoNotDisturb,
-    listScheduled: () => [...scheduled.values()],
+  };
+
+  const loop: LoopNotifier = {
+    ...createRemovalMethods(centre, 'loop'),
+    async schedule(loopRequest) {
+      const { id, kind, title, body, sound, alarmKinds, dueAtMs } = loopRequest;
+      const trigger = dueAtMs === null ? null : { delayS: (dueAtMs - clock.getTimeMs()) / 1000, repeats: false };
+      centre.addNotification({ library: 'loop', id, kind, title, body, sound, alarmKinds, trigger, loopRequest });
+    },
+    listPresented: async () =>
+      listPresented().flatMap(({ loopRequest: request, presentedAtMs }) => (request ? { request, presentedAtMs } : [])),
+    setListener: (listener) => void (loopListener = listener),
+  };
+
+  const createRuntimeNotifier = (): AlarmNotifier =>
+    combineNotifiers(standard, system.platform === 'android' ? loop : null, clock);
+  let notifier = createRuntimeNotifier();
+
+  return {
+    ...standard,
+    // Each runtime calls this once, so it is where the state in the memory of the previous runtime is discarded.
+    setListener(listener) {
+      notifier = createRuntimeNotifier();
+      notifier.setListener(listener);
+    },
+    schedule: (kind, body, options) => notifier.schedule(kind, body, options),
+    cancel: (id) => notifier.cancel(id),
+    dismiss: (id) => notifier.dismiss(id),
+    cancelAll: () => notifier.cancelAll(),
+    listScheduledIds: () => notifier.listScheduledIds(),
+    listPresentedIds: () => notifier.listPresentedIds(),
+
+    audio,
+    libraries: { standard, loop },
+    tray: centre.tray,
+    restoreAfterReboot: centre.restoreAfterReboot,
     getLabels: () => labels,
-    presentDueNotifications() {
-      for (const notification of scheduled.values()) {
-        if (notification.dueAtElapsedMs > clock.getElapsedMs()) continue;
-        if (notification.trigger?.repeats) scheduleNotification(notification, notification.trigger.delayS);
-        else scheduled.delete(notification.id);
-        presentNotification(notification);
-      }
+    listAllScheduled: centre.listScheduled,
+    listScheduled() {
+      const notifications = centre.listScheduled().sort((a, b) => a.dueAtElapsedMs - b.dueAtElapsedMs);
+      const seriesIds = notifications.map(({ id }) => toSeriesId(id));
+      return notifications.filter(({ id }, index) => seriesIds.indexOf(toSeriesId(id)) === index);
     },
-    restoreAfterReboot() {
-      tray.setState({ notifications: [] });
-      for (const notification of scheduled.values()) {
-        const { id, trigger, dueAtElapsedMs } = notification;
-        const overdueS = (clock.getElapsedMs() - dueAtElapsedMs) / 1000;
-        if (overdueS < 0) continue;
-        if (trigger?.repeats) scheduleNotification(notification, trigger.delayS - (overdueS % trigger.delayS));
-        else scheduled.delete(id);
-      }
+    presentDueNotifications: () =>
+      centre
+        .presentDueNotifications()
+        .flatMap(({ loopRequest }) => (loopRequest ? async () => loopListener?.onDelivery(loopRequest) : [])),
+    async pressAcknowledge(kind) {
+      const notification = listPresented().find((presented) =>
+        kind ? presented.kind === kind : presented.kind !== 'status' && presented.kind !== 'reminder',
+      );
+      if (notification) centre.removePresented(notification.library, notification.id);
+      audio.resetCooldown();
+      const listener = notification?.library === 'loop' ? loopListener : standardListener;
+      await listener?.onAcknowledge(notification?.alarmKinds ?? []);
     },
-    pressAcknowledge: async () => acknowledgeListener?.(),
   };
 }

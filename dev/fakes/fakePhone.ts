@@ -32,18 +32,19 @@ export type FakePhone = Omit<Devices, keyof FakeDevices> & FakeDevices & { reado
 export function createFakePhone(startTimeMs: number, hostDevices: HostDevices): FakePhone {
   const state = createStore(() => READY_PHONE_STATE);
   const clock = createFakeClock(startTimeMs);
+  const system = createFakeSystem(state);
   return {
     ...hostDevices,
     ...createFaultyFileDevices(state, hostDevices),
     state,
     clock,
     fixSource: createFakeFixSource(state),
-    notifier: createFakeNotifier(clock, state),
+    notifier: createFakeNotifier(clock, state, system),
     stepSource: createFakeStepSource(clock, state),
     compass: createFakeCompass(state),
     volume: createFakeVolumeControl(state),
     power: createFakePowerSource(state),
-    system: createFakeSystem(state),
+    system,
     haptics: { vibrateAlarm: async () => undefined, vibrateConfirmation: async () => undefined },
     openDatabase: () => openFaultyDatabase(state, hostDevices.openDatabase),
   };

@@ -15,7 +15,8 @@ export interface PhoneState {
   readonly access: LocationAccess;
   readonly notificationPermission: PermissionState;
   readonly isNotificationSoundEnabled: boolean;
-  readonly canBypassDoNotDisturb: boolean;
+  /** Mutes the notification stream, and not the alarm stream. */
+  readonly isDoNotDisturbOn: boolean;
   readonly motionPermission: PermissionState | 'unavailable';
   /** What the user answers to any permission prompt. */
   readonly promptAnswer: 'granted' | 'blocked';
@@ -51,7 +52,7 @@ export const READY_PHONE_STATE: PhoneState = {
   access: FULL_ACCESS,
   notificationPermission: 'granted',
   isNotificationSoundEnabled: true,
-  canBypassDoNotDisturb: true,
+  isDoNotDisturbOn: false,
   motionPermission: 'granted',
   promptAnswer: 'granted',
   powerSaving: { isOptimised: false, isLowPowerMode: false },

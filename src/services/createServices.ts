@@ -2,7 +2,6 @@ import { resolveLocale } from '../i18n/resolveLocale';
 import { createTranslator } from '../i18n/translator';
 import { createDatabase } from '../lib/db/database';
 import { DEFAULT_SETTINGS } from '../lib/settings';
-import { ALARM_KINDS } from '../lib/watch/alarmPolicy';
 import { createStores } from '../store/stores';
 import type { Devices } from './devices';
 import { createDropService, type DropService } from './dropService';
@@ -66,12 +65,15 @@ export function createServices(devices: Devices): Services {
     onFixes: (fixes) => runTask(() => watch.handleBackgroundFixes(fixes)),
     onError: (error) => runTask(() => watch.handleLocationError(error)),
   });
-  devices.notifier.setAcknowledgeListener(() =>
-    runTask(async () => {
-      await watch.sendCommand({ type: 'acknowledge', kinds: ALARM_KINDS });
-      await testAlarm.setTestAlarm(false);
-    }),
-  );
+  devices.notifier.setListener({
+    onAcknowledge: (kinds) =>
+      runTask(async () => {
+        await watch.sendCommand({ type: 'acknowledge', kinds });
+        await testAlarm.setTestAlarm(false);
+      }),
+    onError: (error) => faults.reportFault('notification', error),
+    getAcknowledgeTitle: () => settings.getTranslator().t('alarm.acknowledge'),
+  });
 
   return { ...dependencies, watch, start, drop, position, testAlarm, nightCheck, phoneStatus, log, foreground };
 }

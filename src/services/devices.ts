@@ -51,13 +51,27 @@ export interface Compass {
 export type NotificationKind = AlarmKind | 'test' | 'watchdog' | 'status' | 'reminder';
 
 export interface NotificationOptions {
-  /** A notification replaces the scheduled or presented one with the same `id`, and sounds again. */
+  /** A notification replaces the scheduled or presented one with the same `id`. */
   readonly id: string;
   readonly title: string;
-  /** An alarm sound uses the alarm stream and vibrates. Null is silent. */
+  /** Null is silent. An alarm sound vibrates. On Android it loops, and a repeated post restarts it only when necessary. */
   readonly sound: SoundId | null;
-  /** Null presents the notification at once. With `repeats`, `delayS` is also the period and is at least 60. */
+  /** The kinds that the text names. The acknowledge action passes them to `onAcknowledge`. */
+  readonly alarmKinds?: readonly AlarmKind[];
+  /**
+   * Null presents the notification at once. With `repeats`, an alarm sound recurs about every minute from `delayS` on,
+   * and for any other sound `delayS` is also the period and is at least 60.
+   */
   readonly trigger: { readonly delayS: number; readonly repeats: boolean } | null;
+}
+
+export interface NotifierListener {
+  /** The user pressed the acknowledge action, which has removed its notification. */
+  onAcknowledge(alarmKinds: readonly AlarmKind[]): Promise<void>;
+  /** A failure that no rejection reports, such as that of one library while the other succeeded. */
+  onError(error: unknown): void;
+  /** Android's alarm notifications carry the title of their action, also in a runtime that never calls `configure`. */
+  getAcknowledgeTitle(): string;
 }
 
 export interface NotificationLabels {
@@ -66,10 +80,7 @@ export interface NotificationLabels {
   readonly statusChannel: string;
 }
 
-/**
- * Local notifications. Every kind but `status` and `reminder` has the acknowledge action. `status` is persistent, and
- * `watchdog` plays the long version of its sound.
- */
+/** Local notifications. Every kind but `status` and `reminder` has the acknowledge action. `status` is persistent. */
 export interface AlarmNotifier {
   /** Creates or renames the channels and the action. They outlive the process. */
   configure(labels: NotificationLabels): Promise<void>;
@@ -82,13 +93,11 @@ export interface AlarmNotifier {
   listScheduledIds(): Promise<string[]>;
   listPresentedIds(): Promise<string[]>;
   /** Called once, while the entry module loads. */
-  setAcknowledgeListener(listener: () => Promise<void>): void;
+  setListener(listener: NotifierListener): void;
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<void>;
   /** False if the user has blocked or silenced the channel of `soundId`, or notification sounds on iOS. */
   isSoundEnabled(soundId: AlarmSoundId): Promise<boolean>;
-  /** False if Do Not Disturb is known to silence `soundId`. iOS does not tell. */
-  canBypassDoNotDisturb(soundId: AlarmSoundId): Promise<boolean>;
 }
 
 export interface SoundPlayer {

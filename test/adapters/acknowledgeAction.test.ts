@@ -10,10 +10,13 @@ import { setPlatform } from './platform';
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsMock').createNotificationsMock());
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
-const listener = jest.fn();
+const onAcknowledge = jest.fn();
+const onError = jest.fn();
+const setListener = () => setAcknowledgeListener({ onAcknowledge, onError });
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
-function createResponse({ actionIdentifier = 'acknowledge', date = 1000 } = {}) {
-  return { actionIdentifier, notification: { date, request: { identifier: 'alarm' } } };
+function createResponse({ actionIdentifier = 'acknowledge', date = 1000, content = {} } = {}) {
+  return { actionIdentifier, notification: { date, request: { identifier: 'alarm', content } } };
 }
 const emitEvent = (response) => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response);
 const runTask = (data) => defineTask.mock.lastCall[1]({ data });
@@ -21,6 +24,7 @@ const runTask = (data) => defineTask.mock.lastCall[1]({ data });
 beforeEach(() => {
   jest.resetAllMocks();
   setPlatform('android');
+  Notifications.dismissNotificationAsync.mockResolvedValue();
 });
 
 test('registers an action that works without unlocking the phone', async () => {
@@ -35,7 +39,7 @@ test('registers an action that works without unlocking the phone', async () => {
 });
 
 test('registers the task that it defines on Android', async () => {
-  setAcknowledgeListener(listener);
+  setListener();
   await registerAcknowledgeAction("I'm on it");
   expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(defineTask.mock.lastCall[0]);
 });
@@ -50,47 +54,73 @@ test.each([
   ['event', emitEvent],
   ['task', runTask],
 ])('delivers a response that arrives by the %s', async (_name, deliver) => {
-  setAcknowledgeListener(listener);
+  setListener();
   await deliver(createResponse());
-  expect(listener).toHaveBeenCalledTimes(1);
+  await flushPromises();
+  expect(onAcknowledge).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['parsed data', { data: { alarmKinds: ['blind'] } }, ['blind']],
+  ["the task's unparsed data", { dataString: '{"alarmKinds":["overdue"]}' }, ['overdue']],
+  ['a notification without data', {}, []],
+])('passes the alarm kinds of %s', async (_name, content, expectedKinds) => {
+  setListener();
+  await runTask(createResponse({ content }));
+  expect(onAcknowledge).toHaveBeenCalledWith(expectedKinds);
+});
+
+test('removes the notification on Android', async () => {
+  setListener();
+  await runTask(createResponse());
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('alarm');
+});
+
+test('acknowledges although the notification cannot be removed', async () => {
+  Notifications.dismissNotificationAsync.mockRejectedValue(new Error('dismissal failed'));
+  setListener();
+  await runTask(createResponse());
+  expect(onAcknowledge).toHaveBeenCalled();
 });
 
 test('delivers the response that launched the process', () => {
   setPlatform('ios');
   Notifications.getLastNotificationResponse.mockReturnValue(createResponse());
-  setAcknowledgeListener(listener);
-  expect(listener).toHaveBeenCalledTimes(1);
+  setListener();
+  expect(onAcknowledge).toHaveBeenCalledTimes(1);
 });
 
 test('delivers a response once if it arrives by every route', async () => {
   Notifications.getLastNotificationResponse.mockReturnValue(createResponse());
-  setAcknowledgeListener(listener);
+  setListener();
   emitEvent(createResponse());
   await runTask(createResponse());
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(onAcknowledge).toHaveBeenCalledTimes(1);
 });
 
-test('delivers a response to a later notification with the same id', () => {
-  setAcknowledgeListener(listener);
+test('delivers a response to a later notification with the same id', async () => {
+  setListener();
   emitEvent(createResponse({ date: 1000 }));
   emitEvent(createResponse({ date: 121_000 }));
-  expect(listener).toHaveBeenCalledTimes(2);
+  await flushPromises();
+  expect(onAcknowledge).toHaveBeenCalledTimes(2);
 });
 
 test('keeps the task running until a delivery that the event started completes', async () => {
   let isComplete = false;
-  listener.mockImplementation(async () => {
-    await new Promise((resolve) => setTimeout(resolve));
+  onAcknowledge.mockImplementation(async () => {
+    await flushPromises();
     isComplete = true;
   });
-  setAcknowledgeListener(listener);
+  setListener();
   emitEvent(createResponse());
   await runTask(createResponse());
   expect(isComplete).toBe(true);
 });
 
-test('does not acknowledge when the notification itself is tapped', () => {
-  setAcknowledgeListener(listener);
+test('does not acknowledge when the notification itself is tapped', async () => {
+  setListener();
   emitEvent(createResponse({ actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER }));
-  expect(listener).not.toHaveBeenCalled();
+  await flushPromises();
+  expect(onAcknowledge).not.toHaveBeenCalled();
 });

@@ -11,6 +11,7 @@ export function createNotificationsMock() {
     'getLastNotificationResponse',
     'getNotificationChannelAsync',
     'getPermissionsAsync',
+    'getPresentedNotificationsAsync',
     'registerTaskAsync',
     'requestPermissionsAsync',
     'scheduleNotificationAsync',

@@ -30,6 +30,14 @@ test('plays in silent mode and in the background with a mixable session', async 
   });
 });
 
+test.each(['playLoop', 'playOnce'])(
+  '%s keeps the iOS audio session active when its player pauses',
+  async (methodName) => {
+    await soundPlayer[methodName]('siren');
+    expect(createAudioPlayer).toHaveBeenCalledWith(expect.anything(), { keepAudioSessionActive: true });
+  },
+);
+
 test('loops the alarm natively', async () => {
   await soundPlayer.playLoop('siren');
   expect(players[0].loop).toBe(true);

@@ -101,10 +101,16 @@ describe('Android', () => {
     expect(await stepSource.countRecentSteps(WINDOW_MS)).toBe(0);
   });
 
-  test('does not subscribe in the background', async () => {
-    setAppState('background');
+  test.each([
+    ['pauses', () => setAppState('background')],
+    ['is destroyed, within a minute', () => jest.setSystemTime(NOW_MS + 60_000)],
+  ])('counts steps again after the activity %s', async (_name, changeActivity) => {
+    // The library stops the sensor of the existing subscription.
+    listeners.clear();
+    changeActivity();
     await stepSource.countRecentSteps(WINDOW_MS);
-    expect(listeners.size).toBe(0);
+    emitTotals(1, 19);
+    expect(await stepSource.countRecentSteps(WINDOW_MS)).toBe(18);
   });
 
   test('stop releases the sensor', () => {

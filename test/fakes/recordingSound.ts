@@ -1,10 +1,11 @@
 import type { FakeClock } from '../../dev/fakes/fakeClock';
-import type { FakeNotification, FakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { ALARM_PERIOD_MS, type AlarmSoundId, type SoundId } from '../../src/lib/sounds';
 import type { SoundPlayer } from '../../src/services/devices';
 
 export interface RecordingSoundPlayer extends SoundPlayer {
   readonly playedOnceIds: SoundId[];
+  /** The chime or preview that was started last and not stopped. */
+  getOneShotSoundId(): SoundId | null;
   getLoopingSoundId(): AlarmSoundId | null;
   /** How often the current loop has started its file. */
   getLoopPlayCount(): number;
@@ -15,6 +16,7 @@ export interface RecordingSoundPlayer extends SoundPlayer {
 export function createRecordingSoundPlayer(getElapsedMs: FakeClock['getElapsedMs']): RecordingSoundPlayer {
   const playedOnceIds: SoundId[] = [];
   let loop: { soundId: AlarmSoundId; startedAtMs: number } | null = null;
+  let oneShotSoundId: SoundId | null = null;
   const interruptLoop = (): void => {
     loop = null;
   };
@@ -25,21 +27,15 @@ export function createRecordingSoundPlayer(getElapsedMs: FakeClock['getElapsedMs
       if (loop?.soundId !== soundId) loop = { soundId, startedAtMs: getElapsedMs() };
     },
     stopLoop: async () => interruptLoop(),
-    playOnce: async (soundId) => void playedOnceIds.push(soundId),
-    stopOnce: async () => undefined,
+    async playOnce(soundId) {
+      playedOnceIds.push(soundId);
+      oneShotSoundId = soundId;
+    },
+    async stopOnce() {
+      oneShotSoundId = null;
+    },
+    getOneShotSoundId: () => oneShotSoundId,
     getLoopingSoundId: () => loop?.soundId ?? null,
     getLoopPlayCount: () => (loop ? 1 + Math.floor((getElapsedMs() - loop.startedAtMs) / ALARM_PERIOD_MS) : 0),
   };
-}
-
-export type SoundedNotification = FakeNotification & { readonly elapsedMs: number };
-
-/** Returns a list that grows with each notification that `notifier` presents with a sound. */
-export function recordSoundedNotifications(notifier: FakeNotifier, clock: FakeClock): SoundedNotification[] {
-  const sounded: SoundedNotification[] = [];
-  notifier.tray.subscribe(({ notifications: [newest] }, previous) => {
-    if (newest?.sound && !previous.notifications.includes(newest))
-      sounded.push({ ...newest, elapsedMs: clock.getElapsedMs() });
-  });
-  return sounded;
 }

@@ -1,16 +1,13 @@
 // The real services and real SQLite on a fake phone, with no user interface and no timer.
+import type { SoundedNotification } from '../../dev/fakes/fakeNotificationAudio';
 import { createFakePhone, type FakePhone } from '../../dev/fakes/fakePhone';
 import { computeDestination } from '../../src/lib/geo/geodesy';
 import { FIX_INTERVAL_MS, type Fix, type RawFix } from '../../src/lib/watch/fix';
 import type { WatchSetup, WatchState } from '../../src/lib/watch/types';
 import { createServices, type Services } from '../../src/services/createServices';
+import type { NotificationKind } from '../../src/services/devices';
 import { createMemoryFiles, type MemoryFiles } from '../fakes/memoryFiles';
-import {
-  createRecordingSoundPlayer,
-  recordSoundedNotifications,
-  type RecordingSoundPlayer,
-  type SoundedNotification,
-} from '../fakes/recordingSound';
+import { createRecordingSoundPlayer, type RecordingSoundPlayer } from '../fakes/recordingSound';
 import { createMemoryDatabase, type MemoryDatabase } from '../fakes/sqlJsDatabase';
 import { CENTRE, START_TIME_MS } from './watchConstants';
 
@@ -42,9 +39,12 @@ export interface TestPhone extends FakePhone {
   deliverFixes(fixes: readonly RawFix[]): Promise<void>;
   /** Delivers `count` fixes, each after 5 s. */
   feedFixes(count: number, distanceM: number, overrides?: Partial<RawFix>): Promise<void>;
-  /** Lets time pass. Only scheduled notifications fire. */
+  /** Advances the clock with no JavaScript running, as if the app crashed at start-up. Scheduled notifications fire. */
   advanceTime(durationMs: number): void;
-  pressAcknowledge(): Promise<void>;
+  /** Like `advanceTime`, but the app receives the delivery of each looping notification, as it does on Android. */
+  advanceTimeWithDeliveries(durationMs: number): Promise<void>;
+  /** Presses the action of the notification of `kind`, or of the newest one that has an action. */
+  pressAcknowledge(kind?: NotificationKind): Promise<void>;
   startWatch(setup?: WatchSetup): Promise<void>;
 }
 
@@ -73,7 +73,7 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
     soundPlayer,
     sqlite,
     files,
-    soundedNotifications: recordSoundedNotifications(devices.notifier, devices.clock),
+    soundedNotifications: devices.notifier.audio.soundedNotifications,
     getServices: () => (services ??= createServices(phone)),
     getWatch: () => phone.getServices().stores.watch.getState().watch,
     killProcess() {
@@ -105,7 +105,13 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
         devices.notifier.presentDueNotifications();
       }
     },
-    pressAcknowledge: () => runInProcess(() => devices.notifier.pressAcknowledge()),
+    async advanceTimeWithDeliveries(durationMs) {
+      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 1000) {
+        devices.clock.advanceTime(Math.min(1000, remainingMs));
+        for (const reportDelivery of devices.notifier.presentDueNotifications()) await runInProcess(reportDelivery);
+      }
+    },
+    pressAcknowledge: (kind) => runInProcess(() => devices.notifier.pressAcknowledge(kind)),
     async startWatch(setup = SETUP) {
       const { foreground, position, start } = phone.getServices();
       await foreground.openApp();
@@ -114,6 +120,14 @@ export async function createTestPhone(databaseFile?: Uint8Array): Promise<TestPh
       if (result !== 'started') throw new Error(`startWatch was refused: ${result}`);
     },
   };
+  return phone;
+}
+
+export async function createWatchingIphone(): Promise<TestPhone> {
+  const phone = await createTestPhone();
+  Object.assign(phone.system, { platform: 'ios' });
+  phone.state.setState({ isLocked: true });
+  await phone.startWatch();
   return phone;
 }
 

@@ -5,6 +5,8 @@ import { MINUTE_MS } from '../../lib/time';
 
 /** Longer than any window that is queried. */
 const RETENTION_MS = 10 * MINUTE_MS;
+/** The library also stops the sensor when Android destroys the activity, for which JavaScript receives no event. */
+const MAX_SUBSCRIPTION_AGE_MS = MINUTE_MS;
 
 export interface StepCounter {
   countSteps(windowMs: number): Promise<number>;
@@ -12,11 +14,14 @@ export interface StepCounter {
 }
 
 /**
- * Counts steps from live events, since Android has no step history. The library pauses the sensor in the background and
- * then reports the missed steps in one event, so each foreground period gets a new subscription and a new baseline.
+ * Counts steps from live events, since Android has no step history. The library stops the sensor when the activity
+ * pauses, but a new subscription registers it in any state (`SensorProxy.kt`), so the next query subscribes again. The
+ * first event of a subscription is its baseline, which excludes the steps that were missed before it. Without
+ * permission or a pedometer, a subscription receives no event.
  */
 export function createLiveStepCounter(): StepCounter {
   let subscriptions: { remove(): void }[] = [];
+  let subscribedAtMs = -Infinity;
   let samples: { readonly timeMs: number; readonly stepCount: number }[] = [];
 
   function selectSamples(windowMs: number): typeof samples {
@@ -27,9 +32,11 @@ export function createLiveStepCounter(): StepCounter {
   function unsubscribe(): void {
     for (const subscription of subscriptions) subscription.remove();
     subscriptions = [];
+    subscribedAtMs = -Infinity;
   }
 
-  function subscribe(): void {
+  function renewSubscription(): void {
+    unsubscribe();
     let previousTotal: number | null = null;
     subscriptions = [
       Pedometer.watchStepCount(({ steps: total }) => {
@@ -38,15 +45,14 @@ export function createLiveStepCounter(): StepCounter {
         }
         previousTotal = total;
       }),
-      AppState.addEventListener('change', (state) => {
-        if (state !== 'active') unsubscribe();
-      }),
+      AppState.addEventListener('change', unsubscribe),
     ];
+    subscribedAtMs = Date.now();
   }
 
   return {
     async countSteps(windowMs) {
-      if (subscriptions.length === 0 && AppState.currentState === 'active') subscribe();
+      if (Math.abs(Date.now() - subscribedAtMs) >= MAX_SUBSCRIPTION_AGE_MS) renewSubscription();
       return selectSamples(windowMs).reduce((sum, { stepCount }) => sum + stepCount, 0);
     },
     stop() {

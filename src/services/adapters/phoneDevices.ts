@@ -4,7 +4,9 @@ import { openDatabase } from './database';
 import { createFixSource } from './fixSource';
 import { createHaptics } from './haptics';
 import { createLanguageStorage } from './languageStorage';
-import { createNotifier } from './notifications/notifier';
+import { createExpoNotifier } from './notifications/expoNotifier';
+import { createLoopNotifier } from './notifications/loopNotifier';
+import { combineNotifiers } from './notifications/notifier';
 import { createPhoneFileDevices } from './phoneFileDevices';
 import { createPowerSource } from './powerSource';
 import { createSoundPlayer } from './soundPlayer';
@@ -14,12 +16,14 @@ import { createVolumeControl } from './volumeControl';
 
 /** Call it once, while the entry module loads. It needs no Android activity, so it also runs in a headless runtime. */
 export function createPhoneDevices(): Devices {
+  const clock = { getTimeMs: () => Date.now() };
+  // app.config.ts adds the entitlement from the same variable.
+  const hasCriticalAlertEntitlement = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === 'true';
   return {
-    clock: { getTimeMs: () => Date.now() },
+    clock,
     fixSource: createFixSource(),
     compass: createCompass(),
-    // app.config.ts adds the entitlement from the same variable.
-    notifier: createNotifier({ hasCriticalAlertEntitlement: process.env.EXPO_PUBLIC_CRITICAL_ALERTS === 'true' }),
+    notifier: combineNotifiers(createExpoNotifier({ hasCriticalAlertEntitlement }), createLoopNotifier(), clock),
     soundPlayer: createSoundPlayer(),
     volume: createVolumeControl(),
     haptics: createHaptics(),

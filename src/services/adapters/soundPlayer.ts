@@ -24,6 +24,11 @@ interface Loop {
   error: Error | null;
 }
 
+function createPlayer(soundId: SoundId): AudioPlayer {
+  // By default iOS deactivates the audio session 100 ms after a player pauses, which cuts off a sound that is loading.
+  return createAudioPlayer(SOUND_ASSETS[soundId], { keepAudioSessionActive: true });
+}
+
 function releasePlayer(player: AudioPlayer): void {
   // `remove` only unregisters the player, and `release` frees it asynchronously on Android.
   player.pause();
@@ -32,7 +37,7 @@ function releasePlayer(player: AudioPlayer): void {
 }
 
 function createLoop(soundId: AlarmSoundId): Loop {
-  const loop: Loop = { soundId, player: createAudioPlayer(SOUND_ASSETS[soundId]), error: null };
+  const loop: Loop = { soundId, player: createPlayer(soundId), error: null };
   loop.player.loop = true;
   loop.player.addListener('playbackStatusUpdate', ({ error }) => {
     if (error) loop.error = new Error(`Playback of sound "${soundId}" failed: ${error}`);
@@ -90,7 +95,7 @@ export function createSoundPlayer(): SoundPlayer {
     },
     async playOnce(soundId) {
       releaseOneShot();
-      const player = createAudioPlayer(SOUND_ASSETS[soundId]);
+      const player = createPlayer(soundId);
       oneShotPlayer = player;
       await setAudioModeAsync(AUDIO_MODE);
       if (oneShotPlayer === player) player.play();

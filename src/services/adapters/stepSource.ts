@@ -27,18 +27,20 @@ async function getPermission(): Promise<PermissionState | 'unavailable'> {
   return toPermissionState(await Pedometer.getPermissionsAsync());
 }
 
+async function countStepHistory(windowMs: number): Promise<number> {
+  // Without permission, a query shows the prompt.
+  return (await getPermission()) === 'granted' ? queryStepHistory(windowMs) : 0;
+}
+
 export function createStepSource(): StepSource {
   const counter: StepCounter =
-    Platform.OS === 'ios' ? { countSteps: queryStepHistory, stop: () => undefined } : createLiveStepCounter();
+    Platform.OS === 'ios' ? { countSteps: countStepHistory, stop: () => undefined } : createLiveStepCounter();
   return {
     getPermission,
     async requestPermission() {
       await Pedometer.requestPermissionsAsync();
     },
-    async countRecentSteps(windowMs) {
-      // Without permission, an iOS query shows the prompt and an Android subscription never delivers.
-      return (await getPermission()) === 'granted' ? counter.countSteps(windowMs) : 0;
-    },
+    countRecentSteps: counter.countSteps,
     stop: counter.stop,
   };
 }

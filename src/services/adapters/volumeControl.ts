@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import { RINGER_MODE, VolumeManager } from 'react-native-volume-manager';
 
 import type { VolumeControl, VolumeLevels } from '../devices';
-import { isAlarmStreamRestricted } from './alarmStream';
 import { createMuteSwitchReader } from './muteSwitch';
 
 /** Android truncates `level * stepCount` in single precision, which can restore a level one step too low. */
@@ -10,12 +9,11 @@ const ANDROID_ROUNDING_MARGIN = 0.001;
 
 async function getLevels(): Promise<VolumeLevels> {
   // Android returns every stream, although the result type lists only one.
-  const result: { volume: number; alarm?: number; notification?: number } = await VolumeManager.getVolume();
-  const levels = { media: result.volume, alarm: result.alarm ?? null };
-  return isAlarmStreamRestricted() ? { ...levels, notification: result.notification } : levels;
+  const result: { volume: number; alarm?: number } = await VolumeManager.getVolume();
+  return { media: result.volume, alarm: result.alarm ?? null };
 }
 
-async function setAndroidLevel(type: 'music' | 'alarm' | 'notification', level: number): Promise<void> {
+async function setAndroidLevel(type: 'music' | 'alarm', level: number): Promise<void> {
   await VolumeManager.setVolume(Math.min(1, level + ANDROID_ROUNDING_MARGIN), { type, showUI: false });
 }
 
@@ -31,10 +29,9 @@ export function createVolumeControl(): VolumeControl {
   }
   return {
     getLevels,
-    async setLevels({ media, alarm, notification }) {
+    async setLevels({ media, alarm }) {
       if (alarm !== null) await setAndroidLevel('alarm', alarm);
       await setAndroidLevel('music', media);
-      if (notification !== undefined && isAlarmStreamRestricted()) await setAndroidLevel('notification', notification);
     },
     // `isAndroidDeviceSilent` is also true at zero media volume, which the volume override corrects.
     isMuted: async () => (await VolumeManager.getRingerMode()) !== RINGER_MODE.normal,

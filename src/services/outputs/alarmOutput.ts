@@ -1,18 +1,11 @@
 // Sounds an alarm on two independent paths. The notification uses the alarm stream and outlives the process; the audio
 // loop ignores a muted notification channel. Either can fail without affecting the other.
 import { ALARM_PERIOD_MS, DEFAULT_ALARM_SOUND_ID, type AlarmSoundId } from '../../lib/sounds';
-import type { NotificationKind } from '../devices';
 import type { ServiceDependencies } from '../serviceDependencies';
+import type { SoundingAlarm } from './soundingAlarm';
 import { createVolumeOverride } from './volumeOverride';
 
 const ALARM_NOTIFICATION_ID = 'alarm';
-
-export interface SoundingAlarm {
-  readonly id: string;
-  readonly kind: NotificationKind;
-  readonly title: string;
-  readonly body: string;
-}
 
 export interface AlarmOutput {
   /** Idempotent: makes the phone sound `alarm`, or stops the output if it is null. Never rejects. */
@@ -37,7 +30,7 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
   }
 
   async function postAlarm(
-    { id, kind, title, body }: SoundingAlarm,
+    { id, kind, alarmKinds, title, body }: SoundingAlarm,
     sound: AlarmSoundId,
     nowMs: number,
   ): Promise<void> {
@@ -46,7 +39,7 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
     if (lastPost?.key === key && nowMs - lastPost.timeMs < ALARM_PERIOD_MS - 500) return;
     const [isPosted] = await Promise.all([
       runAndReportFault('notification', () =>
-        notifier.schedule(kind, body, { id: ALARM_NOTIFICATION_ID, title, sound, trigger: null }),
+        notifier.schedule(kind, body, { id: ALARM_NOTIFICATION_ID, title, sound, alarmKinds, trigger: null }),
       ),
       runAndReportFault('sound', () => haptics.vibrateAlarm()),
     ]);
@@ -59,6 +52,8 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
     await Promise.all([
       isVolumeOverridden && runAndReportFault('sound', () => volumeOverride.raiseVolume()),
       postAlarm(alarm, soundId, nowMs),
+      // Ends a sound preview or a chime.
+      runAndReportFault('sound', () => soundPlayer.stopOnce()),
       // Asserted on every event, because a call or a Bluetooth disconnect pauses the player.
       runAndReportFault('sound', () => playLoop(soundId)),
     ]);
@@ -69,7 +64,7 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
     lastPost = null;
     failedSoundId = null;
     const results = await Promise.all([
-      runAndReportFault('notification', () => notifier.cancel(ALARM_NOTIFICATION_ID)),
+      runAndReportFault('notification', () => notifier.dismiss(ALARM_NOTIFICATION_ID)),
       runAndReportFault('sound', () => soundPlayer.stopLoop()),
       runAndReportFault('sound', () => volumeOverride.restoreVolume()),
     ]);

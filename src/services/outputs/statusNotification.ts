@@ -1,59 +1,61 @@
-import { getFaultKey } from '../../i18n/describeFault';
-import { getStatusKey } from '../../i18n/describeWatch';
-import type { Translator } from '../../i18n/translator';
-import { toDeviceTimeMs } from '../../lib/watch/clock';
-import { getAlarmMarginM } from '../../lib/watch/boundary';
-import { getWatchStatus } from '../../lib/watch/selectors';
+import { describeNearestLimit } from '../../i18n/describeWatch';
+import { getNearestLimit, type Limit } from '../../lib/watch/boundary';
 import type { WatchState } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
+import { describeStatus, joinStatusText } from './statusText';
 
-export const STATUS_NOTIFICATION_ID = 'status';
+const STATUS_NOTIFICATION_ID = 'status';
+/** A smaller change of the margin waits for the next change of the text, which the time causes once a minute. */
+const MIN_MARGIN_CHANGE_M = 5;
+const MIN_MARGIN_CHANGE_FRACTION = 0.25;
 
 export interface StatusNotification {
   updateStatus(state: WatchState): Promise<void>;
-  /** Call it after the notification was removed. */
+  removeStatus(): Promise<void>;
+  /** Call it after all notifications were cancelled. */
   resetStatus(): void;
 }
 
-export function createStatusNotification({
-  devices: { notifier },
-  faults,
-  settings,
-}: ServiceDependencies): StatusNotification {
-  let postedText: string | null = null;
+function isLimitSimilar(posted: Limit, current: Limit): boolean {
+  const toleranceM = Math.max(MIN_MARGIN_CHANGE_M, Math.abs(posted.marginM) * MIN_MARGIN_CHANGE_FRACTION);
+  const isSameSide = posted.marginM < 0 === current.marginM < 0;
+  return posted.zone?.id === current.zone?.id && isSameSide && Math.abs(current.marginM - posted.marginM) < toleranceM;
+}
+
+export function createStatusNotification({ devices, faults, settings }: ServiceDependencies): StatusNotification {
+  const { notifier, system } = devices;
+  /** `unknown` in a new runtime: an earlier one may have posted the notification. */
+  let posted: { readonly limit: Limit; readonly textKey: string } | 'none' | 'unknown' = 'unknown';
+
+  async function removeStatus(): Promise<void> {
+    await notifier.dismiss(STATUS_NOTIFICATION_ID);
+    posted = 'none';
+  }
 
   return {
+    removeStatus,
     async updateStatus(state) {
+      // On iOS, a notification that coincides with another can crash an active app, whose screen shows the status.
+      if (system.platform === 'ios' && system.isAppActive()) {
+        if (posted !== 'none') await removeStatus();
+        return;
+      }
       const translator = settings.getTranslator();
-      const title = formatTitle(state, translator);
-      const details = [formatTimeLine(state, translator)];
-      const storageFault = faults.listFaults().find((kind) => kind === 'storage' || kind === 'storageFull');
-      if (storageFault) details.push(translator.t(getFaultKey(storageFault, true)));
-      const body = details.join('\n');
+      const text = describeStatus(state, faults.listFaults(), translator);
+      const textKey = JSON.stringify([text, translator.units]);
+      const limit = getNearestLimit(state);
+      const isCurrent =
+        typeof posted === 'object' &&
+        posted.textKey === textKey &&
+        (!text.hasMargin || isLimitSimilar(posted.limit, limit));
+      if (isCurrent) return;
 
-      if (postedText === title + body) return;
+      const { title, body } = joinStatusText(text, describeNearestLimit(state, translator));
       await notifier.schedule('status', body, { id: STATUS_NOTIFICATION_ID, title, sound: null, trigger: null });
-      postedText = title + body;
+      posted = { limit, textKey };
     },
     resetStatus() {
-      postedText = null;
+      posted = 'none';
     },
   };
-}
-
-function formatTitle(state: WatchState, { t, formatLength }: Translator): string {
-  const status = getWatchStatus(state);
-  if (status === 'blind' || status === 'paused' || status === 'suspended') return t(getStatusKey(state));
-  const marginM = getAlarmMarginM(state);
-  return t(marginM < 0 ? 'notification.outside' : 'notification.roomLeft', {
-    distance: formatLength(Math.abs(marginM)),
-  });
-}
-
-/** The notification cannot update itself once the process is dead, so it states a time of day and never an age. */
-function formatTimeLine(state: WatchState, { t, formatDate }: Translator): string {
-  const formatTime = (watchTimeMs: number): string => formatDate(toDeviceTimeMs(state, watchTimeMs), 'time');
-  return state.pause
-    ? t('notification.pausedUntil', { time: formatTime(state.pause.untilMs) })
-    : t('notification.positionAt', { time: formatTime(state.intake.receivedAtMs) });
 }

@@ -1,10 +1,8 @@
-import { describeAlarm, joinAlarmText } from '../../i18n/describeWatch';
-import type { Translator } from '../../i18n/translator';
-import { getDisplayedAlarm } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
-import { createAlarmOutput, type SoundingAlarm } from './alarmOutput';
-import { createStatusNotification, STATUS_NOTIFICATION_ID } from './statusNotification';
+import { createAlarmOutput } from './alarmOutput';
+import { describeSoundingAlarm, describeTestAlarm } from './soundingAlarm';
+import { createStatusNotification } from './statusNotification';
 import { applyWarningOutput } from './warningOutput';
 import { createWatchdog } from './watchdog';
 
@@ -40,10 +38,10 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
 
   function applySound(state: WatchState | null): Promise<void> {
     const translator = dependencies.settings.getTranslator();
-    const alarm = state && selectSoundingAlarm(state, translator);
+    const alarm = state && describeSoundingAlarm(state, translator);
     // A real alarm ends the test, so that acknowledging it leaves the phone silent.
     if (alarm && isTestAlarmSounding) setTestAlarm(false);
-    const testAlarm = isTestAlarmSounding ? createTestAlarm(translator) : null;
+    const testAlarm = isTestAlarmSounding ? describeTestAlarm(translator) : null;
     return alarmOutput.applyAlarmOutput(alarm ?? testAlarm, state?.nowMs ?? devices.clock.getTimeMs());
   }
 
@@ -61,8 +59,7 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
     async stopWatchOutputs() {
       await applySound(null);
       await runAndReportFault('notification', () => watchdog.cancelWatchdog());
-      await runAndReportFault('notification', () => devices.notifier.cancel(STATUS_NOTIFICATION_ID));
-      status.resetStatus();
+      await runAndReportFault('notification', () => status.removeStatus());
     },
     async stopAllOutputs() {
       await applySound(null);
@@ -73,15 +70,4 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
       status.resetStatus();
     },
   };
-}
-
-function selectSoundingAlarm(state: WatchState, translator: Translator): SoundingAlarm | null {
-  const alarm = getDisplayedAlarm(state);
-  if (alarm?.sound !== 'repeating') return null;
-  const description = describeAlarm(alarm.kind, state, translator);
-  return { id: alarm.id, kind: alarm.kind, title: description.title, body: joinAlarmText(description) };
-}
-
-function createTestAlarm({ t }: Translator): SoundingAlarm {
-  return { id: 'test', kind: 'test', title: t('alarm.testTitle'), body: t('alarm.testBody') };
 }

@@ -1,11 +1,11 @@
+import { FULL_VOLUME } from '../../../src/lib/readiness';
 import { failDevice, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, listFaults, listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
-import { createTestPhone, createWatchingPhone } from '../../support/testPhone';
+import { createTestPhone, createWatchingIphone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const ORIGINAL_VOLUME = { media: 0.4, alarm: 0.7 };
-const FULL_VOLUME = { media: 1, alarm: 1, notification: 1 };
 
 async function createAlarmingPhone(settings = {}) {
   const phone = await createWatchingPhone();
@@ -14,10 +14,18 @@ async function createAlarmingPhone(settings = {}) {
   return phone;
 }
 
-test('reposts the alarm notification every 10 s', async () => {
-  const phone = await createAlarmingPhone();
-  await phone.feedFixes(6, OUTSIDE_M);
+test('reposts the alarm notification every 10 s on iOS, where it cannot loop', async () => {
+  const phone = await createWatchingIphone();
+  await phone.feedFixes(11, OUTSIDE_M);
   expect(listSoundTimesS(phone, 'drag')).toEqual([25, 35, 45, 55]);
+});
+
+test('ends a sound preview', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(4, OUTSIDE_M);
+  await phone.soundPlayer.playOnce('bell');
+  await phone.feedFixes(1, OUTSIDE_M);
+  expect(phone.soundPlayer.getOneShotSoundId()).toBeNull();
 });
 
 test('vibrates with the alarm', async () => {
@@ -57,7 +65,8 @@ test('plays the audio when notifications are refused', async () => {
 test('plays one chime and no loop for the approach warning', async () => {
   const phone = await createWatchingPhone();
   await phone.feedFixes(10, 35);
-  expect([phone.soundPlayer.playedOnceIds, phone.soundPlayer.getLoopingSoundId()]).toEqual([['chime'], null]);
+  expect(phone.soundPlayer.playedOnceIds).toEqual(['chime']);
+  expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
 });
 
 test('removes the approach notification when the warning re-arms', async () => {
@@ -76,14 +85,16 @@ describe('when a device throws', () => {
     const phone = await createWatchingPhone();
     failDevice(phone.soundPlayer, 'playLoop');
     await phone.feedFixes(5, OUTSIDE_M);
-    expect([listSoundTimesS(phone, 'drag'), listFaults(phone)]).toEqual([[25], ['sound']]);
+    expect(listSoundTimesS(phone, 'drag')).toEqual([25]);
+    expect(listFaults(phone)).toEqual(['sound']);
   });
 
   test('a failing notifier leaves the audio to sound', async () => {
     const phone = await createWatchingPhone();
     for (const name of ['schedule', 'cancel', 'dismiss', 'listScheduledIds']) failDevice(phone.notifier, name);
     await phone.feedFixes(5, OUTSIDE_M);
-    expect([phone.soundPlayer.getLoopingSoundId(), listFaults(phone)]).toEqual(['siren', ['notification']]);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
+    expect(listFaults(phone)).toEqual(['notification']);
   });
 
   test.each([
@@ -92,11 +103,13 @@ describe('when a device throws', () => {
     ['stepSource', 'countRecentSteps'],
     ['power', 'getBatteryStatus'],
     ['soundPlayer', 'playOnce'],
+    ['soundPlayer', 'stopOnce'],
   ])('a failing %s.%s leaves both paths to sound', async (deviceName, methodName) => {
     const phone = await createWatchingPhone();
     failDevice(phone[deviceName], methodName);
     await phone.feedFixes(5, OUTSIDE_M);
-    expect([listSoundTimesS(phone, 'drag'), phone.soundPlayer.getLoopingSoundId()]).toEqual([[25], 'siren']);
+    expect(listSoundTimesS(phone, 'drag')).toEqual([25]);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 
   test.each([0, 1])('the default sound replaces a chosen one that fails after %i calls', async (callCount) => {
@@ -139,9 +152,28 @@ describe('the volume override', () => {
 
   test.each(['acknowledge', 'stop'])('restores the volume at %s', async (type) => {
     const phone = await createAlarmingPhone();
-    await sendCommand(phone, type);
+    await sendCommand(phone, type, { kinds: ['drag'] });
     expect(phone.state.getState().volume).toEqual(ORIGINAL_VOLUME);
   });
+
+  test('raises a volume that is lowered to zero during the alarm', async () => {
+    const phone = await createAlarmingPhone();
+    phone.state.setState({ volume: { media: 0, alarm: 0 } });
+    await phone.feedFixes(1, OUTSIDE_M);
+    expect(phone.state.getState().volume).toEqual(FULL_VOLUME);
+  });
+
+  test.each([false, true])(
+    'restores the volume from before the alarm, not the lowered one (kill: %p)',
+    async (isKilled) => {
+      const phone = await createAlarmingPhone();
+      phone.state.setState({ volume: { media: 0, alarm: 0 } });
+      if (isKilled) phone.killProcess();
+      await phone.feedFixes(1, OUTSIDE_M);
+      await phone.pressAcknowledge();
+      expect(phone.state.getState().volume).toEqual(ORIGINAL_VOLUME);
+    },
+  );
 
   test('restores the volume after several kills', async () => {
     const phone = await createAlarmingPhone();
@@ -180,6 +212,7 @@ describe('the test alarm', () => {
     await phone.getServices().testAlarm.setTestAlarm(true);
     await phone.feedFixes(5, OUTSIDE_M);
     await phone.getServices().testAlarm.setTestAlarm(false);
-    expect([listPresented(phone, 'drag').length, phone.soundPlayer.getLoopingSoundId()]).toEqual([1, 'siren']);
+    expect(listPresented(phone, 'drag')).toHaveLength(1);
+    expect(phone.soundPlayer.getLoopingSoundId()).toBe('siren');
   });
 });

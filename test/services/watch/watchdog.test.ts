@@ -1,11 +1,14 @@
+import { max, pairs } from 'd3-array';
+
+import { HOUR_MS } from '../../../src/lib/time';
 import { failDevice, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
-import { createWatchingPhone } from '../../support/testPhone';
+import { createWatchingIphone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
-async function createPausedPhone() {
-  const phone = await createWatchingPhone();
+async function createPausedPhone(createPhone = createWatchingPhone) {
+  const phone = await createPhone();
   await sendCommand(phone, 'pause', { reason: 'pause' });
   return phone;
 }
@@ -18,9 +21,9 @@ async function createPhoneWithSilencedWatchdog() {
   return phone;
 }
 
-test('is one repeating 60 s notification from Start', async () => {
-  const phone = await createWatchingPhone();
-  expect(phone.notifier.listScheduled()).toMatchObject([{ sound: 'siren', trigger: { delayS: 60, repeats: true } }]);
+test('is one repeating 60 s notification from Start on iOS', async () => {
+  const phone = await createWatchingIphone();
+  expect(phone.notifier.listAllScheduled()).toMatchObject([{ sound: 'siren', trigger: { delayS: 60, repeats: true } }]);
 });
 
 test('is postponed without being cancelled first', async () => {
@@ -56,12 +59,41 @@ test('is postponed even if the scheduled notifications cannot be listed', async 
   expect(phone.soundedNotifications).toEqual([]);
 });
 
+test('is removed once the open app sounds the blind alarm itself', async () => {
+  const phone = await createWatchingPhone();
+  for (let second = 0; second < 200; second += 1) {
+    phone.advanceTime(1000);
+    await phone.getServices().watch.handleTick();
+  }
+  expect(listSoundTimesS(phone, 'watchdog')).toEqual([60]);
+  expect(listPresented(phone, 'watchdog')).toEqual([]);
+});
+
 describe('through a pause', () => {
-  test('sounds every minute from 60 s after its end', async () => {
-    const phone = await createPausedPhone();
+  test('repeats from 60 s after its end on iOS', async () => {
+    const phone = await createPausedPhone(createWatchingIphone);
     phone.killProcess();
-    phone.advanceTime(1_980_000);
-    expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860, 1920, 1980]);
+    phone.advanceTime(2_000_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([1860, 1922, 1984]);
+  });
+
+  test.each([
+    ['iOS', createWatchingIphone],
+    ['Android', createWatchingPhone],
+  ])('never leaves 10 minutes without a sound in a night with no JavaScript on %s', async (_name, createPhone) => {
+    const phone = await createPausedPhone(createPhone);
+    phone.killProcess();
+    phone.advanceTime(12 * HOUR_MS);
+    const gapsS = pairs([...listSoundTimesS(phone, 'watchdog'), 12 * 3600], (earlierS, laterS) => laterS - earlierS);
+    expect(max(gapsS)).toBeLessThan(600);
+  });
+
+  test('is not scheduled again by each new runtime', async () => {
+    const phone = await createPausedPhone();
+    phone.enterHeadlessMode();
+    const schedule = jest.spyOn(phone.notifier, 'schedule');
+    await phone.feedFixes(3, INSIDE_M);
+    expect(schedule).not.toHaveBeenCalledWith('watchdog', expect.anything(), expect.anything());
   });
 
   test('never sounds while fixes arrive', async () => {
@@ -71,19 +103,20 @@ describe('through a pause', () => {
   });
 
   test('returns to one 60 s notification at Resume, also in a new runtime', async () => {
-    const phone = await createPausedPhone();
+    const phone = await createPausedPhone(createWatchingIphone);
     phone.killProcess();
     await sendCommand(phone, 'resume');
-    expect(phone.notifier.listScheduled()).toMatchObject([{ trigger: { delayS: 60, repeats: true } }]);
+    expect(phone.notifier.listAllScheduled()).toMatchObject([{ trigger: { delayS: 60 } }]);
   });
 
   test('stays within the 64 notifications that iOS keeps while one series replaces another', async () => {
-    const phone = await createPausedPhone();
-    const { schedule, listScheduled } = phone.notifier;
+    const phone = await createPausedPhone(createWatchingIphone);
+    const { standard } = phone.notifier.libraries;
+    const { schedule } = standard;
     let maxScheduledCount = 0;
-    jest.spyOn(phone.notifier, 'schedule').mockImplementation(async (...parameters) => {
+    jest.spyOn(standard, 'schedule').mockImplementation(async (...parameters) => {
       await schedule(...parameters);
-      maxScheduledCount = Math.max(maxScheduledCount, listScheduled().length);
+      maxScheduledCount = Math.max(maxScheduledCount, phone.notifier.listAllScheduled().length);
     });
     phone.advanceTime(5000);
     await sendCommand(phone, 'pause', { reason: 'weighAnchor' });
@@ -102,17 +135,17 @@ describe('through a pause', () => {
 });
 
 describe('through a silence', () => {
-  test('of the blind alarm sounds every minute from its end', async () => {
+  test('of the blind alarm repeats from its end', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
-    phone.advanceTime(180_000);
-    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 180, 240]);
+    await phone.advanceTimeWithDeliveries(190_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 180, 245]);
   });
 
   test('of the blind alarm returns to 60 s at the next fix', async () => {
     const phone = await createPhoneWithSilencedWatchdog();
     await phone.feedFixes(1, INSIDE_M);
-    phone.advanceTime(120_000);
-    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 125, 185]);
+    phone.advanceTime(60_000);
+    expect(listSoundTimesS(phone, 'watchdog')).toEqual([60, 125]);
   });
 
   test('that was unacknowledged for an hour is removed from the tray by the next fix', async () => {
@@ -120,6 +153,14 @@ describe('through a silence', () => {
     phone.advanceTime(3_600_000);
     await phone.feedFixes(1, INSIDE_M);
     expect(listPresented(phone, 'watchdog')).toEqual([]);
+  });
+
+  test('of the blind alarm does not claim missing fixes while inaccurate ones arrive', async () => {
+    const phone = await createWatchingPhone();
+    await phone.feedFixes(25, INSIDE_M, { accuracyM: 80 });
+    await phone.pressAcknowledge();
+    await phone.feedFixes(30, INSIDE_M, { accuracyM: 80 });
+    expect(phone.soundedNotifications.map(({ kind }) => kind)).toEqual(['blind', 'blind']);
   });
 
   test('of the drag alarm sounds 60 s after the last fix', async () => {

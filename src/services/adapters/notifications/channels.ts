@@ -68,7 +68,7 @@ export async function setChannels({ soundChannels, statusChannel }: Notification
   ]);
 }
 
-/** The channels of the alarm and of the watchdog. A missing channel is null. */
+/** The looping channel and that of scheduled alarms. A missing channel is null. */
 function readAlarmChannels(soundId: AlarmSoundId): Promise<(Notifications.NotificationChannel | null)[]> {
   const channels = [getSoundChannel(soundId, 'short'), getSoundChannel(soundId, 'long')];
   return Promise.all(channels.map(({ id }) => Notifications.getNotificationChannelAsync(id)));
@@ -78,10 +78,4 @@ function readAlarmChannels(soundId: AlarmSoundId): Promise<(Notifications.Notifi
 export async function areChannelsAudible(soundId: AlarmSoundId): Promise<boolean> {
   const channels = await readAlarmChannels(soundId);
   return channels.every((channel) => channel?.sound && channel.importance >= Notifications.AndroidImportance.DEFAULT);
-}
-
-/** Only the user can set `bypassDnd`: Android ignores it from an app without Do Not Disturb access. */
-export async function canChannelsBypassDoNotDisturb(soundId: AlarmSoundId): Promise<boolean> {
-  const channels = await readAlarmChannels(soundId);
-  return channels.every((channel) => channel?.bypassDnd);
 }

@@ -1,100 +1,14 @@
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import type { AlarmNotifier, Clock } from '../../devices';
+import { MIN_PERIOD_S, withAlarmSeries } from './alarmSeries';
+import { BACKSTOP_DELAY_S, withLoopingAlarms, type LoopNotifier } from './loopingAlarms';
 
-import type { AlarmSoundId, SoundId } from '../../../lib/sounds';
-import type { AlarmNotifier } from '../../devices';
-import { isAlarmStreamRestricted } from '../alarmStream';
-import { toPermissionState } from '../permissionState';
-import { registerAcknowledgeAction, setAcknowledgeListener } from './acknowledgeAction';
-import { areChannelsAudible, canChannelsBypassDoNotDisturb, setChannels } from './channels';
-import { createRequest, toCriticalRequest } from './request';
-
-const FIRST_API_LEVEL_WITH_CHANNELS = 26;
-
-/** Without a handler, a notification that arrives in the foreground is discarded. */
-function setForegroundHandler(): void {
-  Notifications.setNotificationHandler({
-    handleNotification: async ({ request: { content } }) => ({
-      // Only iOS distinguishes the banner from the list. On Android the channel decides.
-      shouldShowBanner: !('interruptionLevel' in content && content.interruptionLevel === 'passive'),
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-    handleError: (id, error) => console.error(`Notification "${id}" was not presented`, error),
-  });
-}
-
-async function isSoundEnabled(soundId: AlarmSoundId): Promise<boolean> {
-  if (Platform.OS === 'android') return Platform.Version < FIRST_API_LEVEL_WITH_CHANNELS || areChannelsAudible(soundId);
-  const { ios } = await Notifications.getPermissionsAsync();
-  return Boolean(ios?.allowsSound);
-}
-
-/** `hasCriticalAlertEntitlement`: the build has Apple's critical-alert entitlement. */
-export function createNotifier({
-  hasCriticalAlertEntitlement,
-}: {
-  hasCriticalAlertEntitlement: boolean;
-}): AlarmNotifier {
-  setForegroundHandler();
-
-  async function shouldSendCritical(sound: SoundId | null): Promise<boolean> {
-    if (Platform.OS !== 'ios' || !hasCriticalAlertEntitlement || sound === null || sound === 'chime') return false;
-    // Without the user's consent, a critical request would only trade the alarm sound for a short system tone.
-    const { ios } = await Notifications.getPermissionsAsync();
-    return Boolean(ios?.allowsCriticalAlerts);
-  }
-
-  return {
-    setAcknowledgeListener,
-    isSoundEnabled,
-    // The alarm stream passes Do Not Disturb by default.
-    canBypassDoNotDisturb: async (soundId) => !isAlarmStreamRestricted() || canChannelsBypassDoNotDisturb(soundId),
-    async configure(labels) {
-      if (Platform.OS === 'android') await setChannels(labels);
-      await registerAcknowledgeAction(labels.acknowledgeAction);
-    },
-    async schedule(kind, body, options) {
-      const request = createRequest(kind, body, options);
-      const isCritical = await shouldSendCritical(options.sound);
-      // Never cancel first: a process killed between the two calls would have no watchdog. The library does not set
-      // Android's "only alert once" flag, so a replacement sounds again.
-      await Notifications.scheduleNotificationAsync(isCritical ? toCriticalRequest(request) : request);
-      // An immediate notification bypasses Android's schedule, and would leave an entry with the same id in it.
-      if (Platform.OS === 'android' && !options.trigger)
-        await Notifications.cancelScheduledNotificationAsync(options.id);
-    },
-    async cancel(id) {
-      try {
-        await Notifications.cancelScheduledNotificationAsync(id);
-      } finally {
-        await Notifications.dismissNotificationAsync(id);
-      }
-    },
-    dismiss: (id) => Notifications.dismissNotificationAsync(id),
-    async cancelAll() {
-      try {
-        await Notifications.cancelAllScheduledNotificationsAsync();
-      } finally {
-        await Notifications.dismissAllNotificationsAsync();
-      }
-    },
-    async listScheduledIds() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier }) => identifier);
-    },
-    async listPresentedIds() {
-      const notifications = await Notifications.getPresentedNotificationsAsync();
-      return notifications.map(({ request }) => request.identifier);
-    },
-    async getPermission() {
-      return toPermissionState(await Notifications.getPermissionsAsync());
-    },
-    async requestPermission() {
-      await Notifications.requestPermissionsAsync({
-        ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: hasCriticalAlertEntitlement },
-      });
-    },
-  };
+/** Builds the app's notifier from its libraries. `loopNotifier` is null on iOS, where no notification can loop. */
+export function combineNotifiers(
+  standardNotifier: AlarmNotifier,
+  loopNotifier: LoopNotifier | null,
+  clock: Clock,
+): AlarmNotifier {
+  if (!loopNotifier) return withAlarmSeries(standardNotifier, MIN_PERIOD_S);
+  // The backstop of the 60 s watchdog is replaced on every fix, so it must remain a single notification.
+  return withLoopingAlarms(withAlarmSeries(standardNotifier, MIN_PERIOD_S + BACKSTOP_DELAY_S), loopNotifier, clock);
 }

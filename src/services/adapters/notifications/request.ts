@@ -45,12 +45,19 @@ function createTrigger(trigger: NotificationOptions['trigger'], channelId: strin
 export function createRequest(
   kind: NotificationKind,
   body: string,
-  { id, title, sound, trigger }: NotificationOptions,
+  { id, title, sound, trigger, alarmKinds }: NotificationOptions,
 ): NotificationRequestInput {
-  const channel = sound && getSoundChannel(sound, kind === 'watchdog' ? 'long' : 'short');
+  // No JavaScript runs to post a scheduled notification again after 10 s, so it plays the long sound.
+  const channel = sound && getSoundChannel(sound, trigger ? 'long' : 'short');
   return {
     identifier: id,
-    content: { title, body, ...getKindContent(kind), ...getSoundContent(channel) },
+    content: {
+      title,
+      body,
+      ...(alarmKinds && { data: { alarmKinds } }),
+      ...getKindContent(kind),
+      ...getSoundContent(channel),
+    },
     trigger: createTrigger(trigger, channel?.id ?? SILENT_CHANNEL_ID),
   };
 }

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { createNotifier } from '../../src/services/adapters/notifications/notifier';
-import { DENIED, GRANTED, setPlatform, UNDETERMINED } from './platform';
+import { createExpoNotifier } from '../../src/services/adapters/notifications/expoNotifier';
+import { DENIED, GRANTED, mockAppState, setPlatform, UNDETERMINED } from './platform';
 
 jest.mock('expo-notifications', () => jest.requireActual('./notificationsMock').createNotificationsMock());
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -16,7 +16,7 @@ async function scheduleRequest(kind, options = {}) {
 beforeEach(() => {
   jest.resetAllMocks();
   setPlatform('android');
-  notifier = createNotifier({ hasCriticalAlertEntitlement: false });
+  notifier = createExpoNotifier({ hasCriticalAlertEntitlement: false });
 });
 
 test('presents an alarm at once on the channel of its sound, with the acknowledge action', async () => {
@@ -70,6 +70,54 @@ test('makes the status silent, sticky and passive, with no action', async () => 
   });
 });
 
+test('posts the status with a single call', async () => {
+  await scheduleRequest('status', { sound: null });
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('stores the alarm kinds in the notification', async () => {
+  expect((await scheduleRequest('drag', { alarmKinds: ['drag', 'battery'] })).content.data).toEqual({
+    alarmKinds: ['drag', 'battery'],
+  });
+});
+
+describe('on iOS', () => {
+  let setAppState;
+  const listPostedIds = () => Notifications.scheduleNotificationAsync.mock.calls.map(([{ identifier }]) => identifier);
+  const postNotification = (id) =>
+    notifier.schedule('drag', 'Body', { id, title: 'Title', sound: 'horn', trigger: null });
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    setPlatform('ios');
+    setAppState = mockAppState();
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('an active app posts the second of two notifications 300 ms later', async () => {
+    void postNotification('first');
+    void postNotification('second');
+    await jest.advanceTimersByTimeAsync(299);
+    expect(listPostedIds()).toEqual(['first']);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(listPostedIds()).toEqual(['first', 'second']);
+  });
+
+  test('an active app waits after a scheduled notification has fired', async () => {
+    await Notifications.setNotificationHandler.mock.lastCall[0].handleNotification({ request: { content: {} } });
+    void postNotification('alarm');
+    await jest.advanceTimersByTimeAsync(299);
+    expect(listPostedIds()).toEqual([]);
+  });
+
+  test('an app in the background does not wait', async () => {
+    setAppState('background');
+    await Promise.all([postNotification('first'), postNotification('second')]);
+    expect(listPostedIds()).toEqual(['first', 'second']);
+  });
+});
+
 test('gives a reminder no action', async () => {
   expect((await scheduleRequest('reminder')).content).not.toHaveProperty('categoryIdentifier');
 });
@@ -116,6 +164,11 @@ describe('removal', () => {
   });
 });
 
+test('lists the presented ids', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([{ request: { identifier: 'watchdog' } }]);
+  expect(await notifier.listPresentedIds()).toEqual(['watchdog']);
+});
+
 test('lists the scheduled ids', async () => {
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'watchdog' }]);
   expect(await notifier.listScheduledIds()).toEqual(['watchdog']);
@@ -137,7 +190,7 @@ describe('critical alerts', () => {
   const TIME_SENSITIVE = { interruptionLevel: 'timeSensitive' };
 
   test.each([true, false])('are requested only with the entitlement (%s)', async (hasCriticalAlertEntitlement) => {
-    await createNotifier({ hasCriticalAlertEntitlement }).requestPermission();
+    await createExpoNotifier({ hasCriticalAlertEntitlement }).requestPermission();
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledWith({
       ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: hasCriticalAlertEntitlement },
     });
@@ -151,7 +204,7 @@ describe('critical alerts', () => {
   ])('%s', async (_name, hasCriticalAlertEntitlement, allowsCriticalAlerts, sound, expected) => {
     setPlatform('ios');
     Notifications.getPermissionsAsync.mockResolvedValue({ ios: { allowsCriticalAlerts } });
-    notifier = createNotifier({ hasCriticalAlertEntitlement });
+    notifier = createExpoNotifier({ hasCriticalAlertEntitlement });
     expect((await scheduleRequest('drag', { sound })).content).toMatchObject(expected);
   });
 });
