@@ -34,7 +34,7 @@ export const MAX_OVERSHOOT_M = 5;
 const MIN_YAW_NOISE_RATIO = 2;
 /** Fewer can be the boat's fall back on its chain. */
 const MIN_YAWING_BLOCK_COUNT = 3;
-const MAX_YAW_ERROR_RAD = 10 * RADIANS_PER_DEGREE;
+const MAX_OFFER_YAW_ERROR_DEG = 10;
 
 export function meetsSweepAndResidualLimits({ sweepDeg, residualM }: CircleFit): boolean {
   return sweepDeg >= MIN_SWEEP_DEG && residualM <= MAX_RESIDUAL_M;
@@ -104,14 +104,14 @@ export function containsTrack({ centre, fitRadiusM }: SwingCircle, blocks: reado
 }
 
 /** A curved drag or a changing load can also fit a circle, but the boat yaws along the circle around its anchor. */
-export function yawsAlongCircle({ centre }: SwingCircle, blocks: readonly TrackBlock[]): boolean {
+export function yawsAlongCircle({ centre }: SwingCircle, blocks: readonly TrackBlock[], maxErrorDeg: number): boolean {
   const yaws = blocks.flatMap((block) => {
     const { strengthM, noiseM } = measureYaw([block]);
     if (strengthM < Math.max(MIN_LOADED_YAW_M, MIN_YAW_NOISE_RATIO * noiseM)) return [];
     return { strengthM, radialM: Math.sqrt(Math.max(0, computeRadialStepVariance(block, centre) - noiseM ** 2)) };
   });
   if (yaws.length < MIN_YAWING_BLOCK_COUNT) return true;
-  return sum(yaws, ({ radialM }) => radialM) <= sum(yaws, ({ strengthM }) => strengthM) * Math.sin(MAX_YAW_ERROR_RAD);
+  return sum(yaws, ({ radialM }) => radialM) <= sum(yaws, ({ strengthM }) => strengthM) * Math.sin(maxErrorDeg * RADIANS_PER_DEGREE);
 }
 
 export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[], context: SwingContext): boolean {
@@ -119,6 +119,6 @@ export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[], co
     isWiderThanBoatAndNoise(fit, context, MIN_OFFER_RADIUS_RESIDUALS) &&
     fit.uncertaintyM <= MAX_OFFER_UNCERTAINTY_M &&
     containsTrack(fit, blocks) &&
-    yawsAlongCircle(fit, blocks)
+    yawsAlongCircle(fit, blocks, MAX_OFFER_YAW_ERROR_DEG)
   );
 }

@@ -3,7 +3,7 @@ import type { PlanePoint } from '../geo/geodesy';
 import { SECTOR_WIDTH_DEG, fitCircle, listVisitedSectors, type CircleFit, type FitPoint } from './fitCircle';
 import { MAX_OVERSHOOT_M, containsTrack, isWiderThanBoatAndNoise, mergeByCell, yawsAlongCircle } from './locateAnchor';
 import { computePlaneDistanceM } from './plane';
-import { computeFilteredPosition, computeSustainedValue } from './recentTrack';
+import { computeFilteredPosition } from './recentTrack';
 import type { MeanPoint, TrackBlock } from './track';
 import type { SwingCircle, SwingContext, TimedPoint } from './types';
 
@@ -11,8 +11,9 @@ const MIN_SWEEP_DEG = 60;
 const MIN_RADIUS_RESIDUALS = 8;
 /** The longest rode that is assumed when the chain is unknown. */
 const MAX_RADIUS_BOAT_LENGTHS = 8;
-const MAX_UNCERTAINTY_M = 8;
-const MAX_RADIAL_ERROR_M = 8;
+const MAX_UNCERTAINTY_M = 11;
+const MAX_RADIAL_ERROR_M = 10;
+const MAX_YAW_ERROR_DEG = 15;
 
 function hasPlausibleRadius(fit: CircleFit, context: SwingContext): boolean {
   const { scopeM, boatLengthM } = context;
@@ -29,9 +30,9 @@ function followsCircle({ centre, fitRadiusM }: CircleFit, arc: readonly FitPoint
   return arc.every((point) => Math.abs(computePlaneDistanceM(centre, point) - fitRadiusM) <= MAX_RADIAL_ERROR_M);
 }
 
+/** The filtered position lags a boat that has just begun to drag, so the newest sample is checked too. */
 function endsOnCircle(fit: CircleFit, samples: readonly TimedPoint[]): boolean {
-  const distanceM = computeSustainedValue(samples, (sample) => computePlaneDistanceM(fit.centre, sample));
-  return distanceM <= fit.fitRadiusM + MAX_OVERSHOOT_M && !isBeyondCircle(computeFilteredPosition(samples), fit);
+  return [computeFilteredPosition(samples), ...samples.slice(-1)].every((point) => !isBeyondCircle(point, fit));
 }
 
 /** Returns the circle on which the boat has reached its position, or null if its track is not a clean arc. */
@@ -51,7 +52,7 @@ export function fitSwingExit(
       hasPlausibleRadius(fit, context) &&
       endsOnCircle(fit, recentSamples) &&
       containsTrack(fit, blocks) &&
-      yawsAlongCircle(fit, blocks);
+      yawsAlongCircle(fit, blocks, MAX_YAW_ERROR_DEG);
     return isCleanArc ? fit : null;
   }
   // A tide takes longer than the hour that `points` cover.
