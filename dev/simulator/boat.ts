@@ -1,8 +1,9 @@
 import { RADIANS_PER_DEGREE, type PlanePoint } from '../../src/lib/geo/geodesy';
-import { computeDirectionRad, computePlaneDistanceM, offsetPoint, wrapAngle } from '../../src/lib/swing/plane';
+import { computeDirectionRad, computePlaneDistanceM, offsetPoint } from '../../src/lib/swing/plane';
 import { createChain, solveCatenary } from './chain';
 import { createGaussMarkov, type Random } from './random';
 import type { Wind } from './weather';
+import { wrapAngle } from './wrapAngle';
 
 export interface BoatDimensions {
   readonly boatLengthM: number;

@@ -161,6 +161,14 @@ describe('an exit from a small circle', () => {
     expect(watch.runUntil(60).listSoundingKinds()).toEqual([]);
   });
 
+  test('in a swing keeps sounding when the boat leaves the arc inside the circle', () => {
+    const getRadiusM = (minute) => 35 + 10 * computeRamp(minute, 70, 20);
+    const getAngleDeg = (minute) => getWindShiftAngleDeg(minute) - 180 * computeRamp(minute, 50, 15);
+    const watch = runToExit({ getAngleDeg, getRadiusM });
+    const { id } = watch.state.alarms.drag;
+    expect(watch.runUntil(95).state.alarms.drag).toMatchObject({ id, isAcknowledged: false });
+  });
+
   test('in a drag during a wind shift does not have the cause swing', () => {
     const getAnchor = (minute) => ({ x: 0, y: 60 * computeRamp(minute, 33, 2) });
     expect(runToExit({ getAngleDeg: getWindShiftAngleDeg, getAnchor }).state.alarms.drag.cause).not.toBe('swing');

@@ -12,17 +12,21 @@ import { getSwingContext, listRecentSamples, listUnanalysedSamples } from './swi
 
 export function evaluateDrag(draft: WatchDraft): void {
   trackOutwardRun(draft);
-  // The user was told that the anchor holds, so the correction sounds at once.
-  if (draft.alarms.drag?.cause === 'swing' && isSwingRefuted(draft)) resetAlarm(draft, 'drag');
+  if (draft.alarms.drag?.cause === 'swing') reviewSwingCause(draft);
 
   if (draft.alarms.drag) clearResolvedDragAlarm(draft);
   else if (isLimitBreached(draft, 'ring')) raiseExitAlarm(draft);
   else if (isOutwardRunActive(draft)) raiseDragAlarm(draft, 'outward');
 }
 
-function isSwingRefuted(state: WatchState): boolean {
-  const { estimate } = state.swing;
-  return !estimate || isBoatBeyondEstimate(state, estimate);
+/** The user was told that the track is a swing. If it no longer is, the episode ends, and a new one sounds at once. */
+function reviewSwingCause(draft: WatchDraft): void {
+  const { estimate } = draft.swing;
+  if (estimate && !isBoatBeyondEstimate(draft, estimate)) return;
+  if (!isLimitBreached(draft, 'ring') && !isOutwardRunActive(draft)) return;
+  const fit = fitExitArc(draft);
+  if (fit) applyEstimate(draft, { ...fit, isOfferable: true });
+  else resetAlarm(draft, 'drag');
 }
 
 function fitExitArc(state: WatchState): CircleFit | null {

@@ -83,8 +83,8 @@ function applyCreep(draft: WatchDraft, { from, to, durationMs }: CreepDetection)
   const creep = { from: projectToLatLon(origin, from), to: projectToLatLon(origin, to), durationMs };
   updateGroup(draft, 'swing', { creep });
   addAnchorMovement(draft, 'crept', draft.nowMs, subtractPoints(to, from));
-  // A running drag alarm already reports that the anchor is moving, unless it reports a swing.
-  if (!draft.alarms.drag || draft.alarms.drag.cause === 'swing') raiseAlarm(draft, 'creep', draft.nowMs);
+  // A running drag alarm already reports that the anchor is moving.
+  if (!draft.alarms.drag) raiseAlarm(draft, 'creep', draft.nowMs);
 }
 
 function updateOutwardLimit(draft: WatchDraft): void {

@@ -70,7 +70,8 @@ function getKnownAnchor(state: WatchState): KnownAnchor | null {
   }
   if (anchoring.centreSource === 'boat' || swing.movement) return null;
   const scopeM = getScopeM(state);
-  const reachM = scopeM === null ? null : scopeM + settings.boatLengthM;
+  // A centre that was placed by eye is too inexact to measure a reach from.
+  const reachM = scopeM === null || anchoring.centreSource === 'hand' ? null : scopeM + settings.boatLengthM;
   return { position: projectToPlane(startPosition, circle.centre), reachM, isLocated: false };
 }
 
