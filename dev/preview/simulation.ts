@@ -84,9 +84,12 @@ export function startSimulation(phone: FakePhone, snapshot: Snapshot): Simulatio
     }
   }
 
-  /** True while an offer or a repeating alarm is pending. */
+  /** True while an offer, a repeating alarm or the night check's alarm is pending. */
   function isWaitingForUser(): boolean {
-    const { watch } = store.getState().services.stores.watch.getState();
+    const { stores } = store.getState().services;
+    const { check } = stores.nightCheck.getState();
+    if (check?.phase === 'watchdog' && check.hasWatchdogFired) return true;
+    const { watch } = stores.watch.getState();
     return watch !== null && (watch.swing.offer !== null || getDisplayedAlarm(watch)?.sound === 'repeating');
   }
 

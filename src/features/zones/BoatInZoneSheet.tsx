@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { getZoneLabel } from '../../i18n/describeZoneName';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Zone } from '../../lib/watch/zone';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { getZoneLabel } from './describeZone';
 
 interface Props {
   /** The member of `zones` that the boat touches. */

@@ -1,6 +1,7 @@
 import type { Dispatch, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getZoneLabel } from '../../i18n/describeZoneName';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeDestination } from '../../lib/geo/geodesy';
 import { convertToMetres } from '../../lib/units';
@@ -12,7 +13,7 @@ import type { IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { describePart, getVertexLabel, getZoneLabel, type ReferencePoint } from './describeZone';
+import { describePart, getVertexLabel, type ReferencePoint } from './describeZone';
 
 /** In the user's units. */
 const MOVE_STEPS = { metres: 3, feet: 10 };

@@ -1,6 +1,7 @@
 import type { Dispatch, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getZoneLabel } from '../../i18n/describeZoneName';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { DraftAction, ZoneDraft } from '../../lib/zones/zoneDraft';
 import { useIsCompact } from '../../theme/CompactContext';
@@ -12,7 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { LinkButton } from '../../ui/LinkButton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { describeZone, getZoneLabel, type ReferencePoint } from './describeZone';
+import { describeZone, type ReferencePoint } from './describeZone';
 
 interface Props {
   readonly draft: ZoneDraft;

@@ -13,12 +13,6 @@ export interface ReferencePoint {
   readonly isAnchor: boolean;
 }
 
-/** An unnamed zone is numbered by its index in `zones`. */
-export function getZoneLabel({ t }: Translator, zone: Zone, zones: readonly Zone[]): string {
-  const number = zones.indexOf(zone) + 1;
-  return zone.name || t(zone.sector ? 'zones.numberedSector' : 'zones.numberedArea', { number });
-}
-
 export function getVertexLabel({ t }: Translator, zone: Zone, vertexIndex: number): string {
   return t(zone.sector ? 'zones.side' : 'zones.corner', { number: vertexIndex + 1, total: zone.corners.length });
 }

@@ -1,10 +1,11 @@
 import type { Dispatch } from 'react';
 
+import { getZoneLabel } from '../../i18n/describeZoneName';
 import type { Translator } from '../../i18n/translator';
 import type { DraftAction, ZoneDraft } from '../../lib/zones/zoneDraft';
 import { getPartPosition, listVertices } from '../../lib/zones/zoneShapes';
 import type { ChartHandle } from '../chart/chartProps';
-import { getVertexLabel, getZoneLabel } from './describeZone';
+import { getVertexLabel } from './describeZone';
 
 /** Returns a handle for each vertex of the selected zone, and one that moves a whole area. */
 export function listZoneHandles(
