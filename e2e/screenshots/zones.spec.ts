@@ -13,7 +13,7 @@ defineScreenshotTest('keep-out editor', ALL_VARIANTS, async ({ preview, t, press
   await preview.tap(preview.app.getByTestId('chart-vertex2-handle'));
   await captureScreenshot('zones-corner');
   await press('common.done');
-  await preview.dragHandle('vertex0', 130, 40);
+  await preview.dragHandle('vertex0', 170, 40);
   await captureScreenshot('zones-crossing');
   await press('watch.undo');
   await press('zones.addSector');

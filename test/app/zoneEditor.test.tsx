@@ -19,7 +19,7 @@ async function openEditor() {
   await layOutChart();
 }
 
-/** A new area lies across the north-west rim of the 40 m circle. */
+/** A new area lies across the south-west rim of the 40 m circle. */
 async function openEditorWithArea() {
   const phone = await openAppWithWatch();
   await openEditor();
@@ -56,7 +56,7 @@ describe('the keep-out editor', () => {
 
   it('refuses an outline that crosses itself', async () => {
     const phone = await openEditorWithArea();
-    await dragHandle('vertex0', 160, 40);
+    await dragHandle('vertex0', 200, 40);
     await pressControl('Apply');
     expect(screen.getByText(/^The outline crosses itself/)).toBeOnTheScreen();
     expect(getZones(phone)).toEqual([]);
@@ -74,7 +74,7 @@ describe('the keep-out editor', () => {
     const phone = await openEditorWithArea();
     await pressControl('Adjust Area 1');
     await pressRepeatedly(/^Move 3\sm east/, 5);
-    await pressRepeatedly(/^Move 3\sm south/, 5);
+    await pressRepeatedly(/^Move 3\sm north/, 5);
     await pressControl('Done');
     await pressControl('Apply');
     expect(getZones(phone)).toEqual([]);
@@ -124,6 +124,6 @@ describe('the keep-out editor', () => {
     phone.killProcess();
     await launchApp(phone);
     await openEditor();
-    expect(screen.getByText('From 290° to 350° true')).toBeOnTheScreen();
+    expect(screen.getByText('From 200° to 260° true')).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,6 @@ import type { Zone } from '../../lib/watch/zone';
 import { createZoneDraft, reduceZoneDraft } from '../../lib/zones/zoneDraft';
 import { createArea, createSector, type Anchorage } from '../../lib/zones/zoneShapes';
 import { findShapeFault, findTouchedZone } from '../../lib/zones/zoneValidation';
-import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -91,7 +90,7 @@ export function ZoneEditor(props: Props): ReactElement {
     if (zone && name !== zone.name) dispatch({ type: 'replaceZone', zone: { ...zone, name } });
   }
 
-  const hint = zone && !problem ? t(zone.sector ? 'zones.sectorHint' : 'zones.areaHint') : undefined;
+  const hint = zone && t(zone.sector ? 'zones.sectorHint' : 'zones.areaHint');
   const armedZones = isArmed && isChanged ? initialZones : undefined;
   const isAdjusting = zone !== undefined && selectedPart !== null;
   return (
@@ -106,12 +105,7 @@ export function ZoneEditor(props: Props): ReactElement {
           }
         />
       )}
-      header={
-        <>
-          <BackHeader hint={hint} onBack={goBack} />
-          {problemText !== null && <Banner tone="danger" icon="alert" text={problemText} />}
-        </>
-      }
+      header={<BackHeader hint={problemText ?? hint} hintTone={problem ? 'danger' : 'neutral'} onBack={goBack} />}
       dock={
         isAdjusting ? (
           <PartControls draft={draft} zone={zone} dispatch={dispatch} reference={reference} />

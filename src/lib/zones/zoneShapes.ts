@@ -7,8 +7,8 @@ import type { Zone } from '../watch/zone';
 import { computeCentroid, createSquare, getCorner, movePolygon } from './polygon';
 import { getSideBearingDeg, listSectorCorners, turnSector, type Sector } from './sector';
 
-/** In order of preference. The chart's buttons cover its top right. */
-const PLACEMENT_BEARINGS_DEG = [315, 225, 135, 45, 270, 180, 90, 0];
+/** In order of preference. The lower half of the chart is in thumb reach and free of buttons. */
+const PLACEMENT_BEARINGS_DEG = [225, 135, 315, 45, 180, 270, 90, 0];
 const AREA_HALF_SIDE_PER_RADIUS = 0.4;
 const MIN_AREA_HALF_SIDE_M = 8;
 const INITIAL_SWEEP_DEG = 60;

@@ -41,7 +41,7 @@ describe.each([
     });
 
     it.each([30, 80])('is clear of a boat that lies %d m out on the preferred bearing', (distanceM) => {
-      const boatPosition = computeDestination(centre, distanceM, 315);
+      const boatPosition = computeDestination(centre, distanceM, 225);
       const zone = createZone('id', { ...anchorage, boatPosition }, []);
       expect(findTouchedZone([zone], boatPosition, BOAT_LENGTH_M)).toBeNull();
     });
@@ -92,7 +92,7 @@ describe.each([
     });
   });
 
-  describe('a sector from 285° to 345°', () => {
+  describe('a sector from 195° to 255°', () => {
     const sector = createSector('sector', anchorage, []);
     const getRimPosition = (bearingDeg) => computeDestination(centre, 80, bearingDeg);
 
@@ -102,11 +102,11 @@ describe.each([
     });
 
     it('stays narrow when one side is dragged past the other', () => {
-      expect(editZone(sector, dragTo(0, getRimPosition(30))).zones[0].sector.sweepDeg).toBe(10);
+      expect(editZone(sector, dragTo(0, getRimPosition(300))).zones[0].sector.sweepDeg).toBe(10);
     });
 
     it('has a valid shape at its widest', () => {
-      const drags = [90, 200, 300].map((bearingDeg) => dragTo(1, getRimPosition(bearingDeg)));
+      const drags = [0, 110, 210].map((bearingDeg) => dragTo(1, getRimPosition(bearingDeg)));
       expect(findShapeFault(editZone(sector, ...drags).zones[0])).toBeNull();
     });
   });
