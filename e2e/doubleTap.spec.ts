@@ -51,6 +51,7 @@ test('a double tap on Cancel does not pause', async ({ preview }) => {
 test('a double tap on Resume does not pause again', async ({ preview }) => {
   await preview.startWatch();
   await preview.press('Pause');
+  await preview.press(/^Pause for/);
   await preview.doubleTap('Resume');
   await expectWatching(preview);
 });

@@ -84,7 +84,8 @@ export const SCENARIOS = {
   chainHelper: {
     ...ANCHORING,
     label: 'Chain helper',
-    description: 'As Anchoring, on a boat with 1.8 m draught and 60 m of chain. Try "How much chain?" with a 6 m depth.',
+    description:
+      'As Anchoring, on a boat with 1.8 m draught and 60 m of chain. Try "How much chain?" with a 6 m depth.',
     prepareApp: ({ settings }) => settings.updateSettings({ bowHeightM: 1, draughtM: 1.8, chainOnBoardM: 60 }),
   },
   knownBay: {

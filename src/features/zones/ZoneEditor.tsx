@@ -1,5 +1,5 @@
 import { useMemo, useReducer, useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -7,6 +7,7 @@ import type { Zone } from '../../lib/watch/zone';
 import { createZoneDraft, reduceZoneDraft } from '../../lib/zones/zoneDraft';
 import { createArea, createSector, type Anchorage } from '../../lib/zones/zoneShapes';
 import { findShapeFault, findTouchedZone } from '../../lib/zones/zoneValidation';
+import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -105,7 +106,15 @@ export function ZoneEditor(props: Props): ReactElement {
           }
         />
       )}
-      header={<BackHeader hint={problemText ?? hint} hintTone={problem ? 'danger' : 'neutral'} onBack={goBack} />}
+      header={
+        <BackHeader hint={problem ? undefined : hint} onBack={goBack}>
+          {problemText !== null && (
+            <View style={styles.problem}>
+              <Banner tone="danger" text={problemText} />
+            </View>
+          )}
+        </BackHeader>
+      }
       dock={
         isAdjusting ? (
           <PartControls draft={draft} zone={zone} dispatch={dispatch} reference={reference} />
@@ -160,3 +169,7 @@ export function ZoneEditor(props: Props): ReactElement {
     </ChartLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { flexShrink: 1, pointerEvents: 'none' },
+});
