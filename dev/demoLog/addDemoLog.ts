@@ -30,5 +30,5 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
     // The phone's photo storage copies files, and a drawn picture is a data URI.
     if (Platform.OS === 'web') await log.importPhotos({ logEntryId: id, position: null }, skies.map(drawPicture));
   }
-  log.store.setState(({ revision }) => ({ revision: revision + 1 }));
+  log.publishChange();
 }

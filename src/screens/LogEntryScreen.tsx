@@ -1,12 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EntryView } from '../features/log/entry/EntryView';
 import { LoadFailure } from '../features/log/LoadFailure';
-import { useLogQuery } from '../features/log/useLogQuery';
+import { useEntryQuery } from '../features/log/logQueries';
 import { useTranslator } from '../i18n/TranslatorContext';
 import type { RootStackParamList } from '../navigation/routes';
-import type { LogService } from '../services/log/logService';
 import { Button } from '../ui/Button';
 import { Loading } from '../ui/Loading';
 import { Message } from '../ui/Message';
@@ -18,13 +17,12 @@ export function LogEntryScreen({
 }: NativeStackScreenProps<RootStackParamList, 'LogEntry'>): ReactElement {
   const { t } = useTranslator();
   const { logEntryId, isEditing = false } = route.params;
-  const readEntry = useCallback((log: LogService) => log.readEntry(logEntryId), [logEntryId]);
-  const { data: entry, hasFailed, retry } = useLogQuery(readEntry);
+  const { data: entry, isError, refetch } = useEntryQuery(logEntryId);
 
   if (entry) return <EntryView key={entry.id} entry={entry} isInitiallyEditing={isEditing} />;
   return (
     <Screen title={t('log.title')} onBack={navigation.goBack}>
-      {entry === undefined && (hasFailed ? <LoadFailure onRetry={retry} /> : <Loading />)}
+      {entry === undefined && (isError ? <LoadFailure onRetry={() => void refetch()} /> : <Loading />)}
       {entry === null && (
         <ScreenContent>
           <Message icon="trash-can-outline" title={t('entry.goneTitle')}>

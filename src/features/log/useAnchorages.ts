@@ -1,15 +1,16 @@
-import type { LogService } from '../../services/log/logService';
+import { useMemo } from 'react';
+
+import type { EntrySummary } from '../../lib/log/types';
 import type { ChartAnchorage } from '../chart/chartScene';
-import { useLogQuery } from './useLogQuery';
+import { useEntriesQuery } from './logQueries';
 
-const NO_ANCHORAGES: readonly ChartAnchorage[] = [];
-
-async function readAnchorages(log: LogService): Promise<readonly ChartAnchorage[]> {
-  const entries = await log.listEntries();
-  return entries.filter((entry) => entry.endedAtMs !== null).map(({ id, circle }) => ({ id, position: circle.centre }));
+/** Each `id` is that of the log entry. */
+export function toAnchorage({ id, circle }: EntrySummary): ChartAnchorage {
+  return { id, position: circle.centre };
 }
 
-/** The final centres of earlier watches, newest first. Each `id` is that of the log entry. */
+/** The final centres of earlier watches, newest first. */
 export function useAnchorages(): readonly ChartAnchorage[] {
-  return useLogQuery(readAnchorages).data ?? NO_ANCHORAGES;
+  const { data } = useEntriesQuery('');
+  return useMemo(() => (data ?? []).filter((entry) => entry.endedAtMs !== null).map(toAnchorage), [data]);
 }

@@ -1,50 +1,60 @@
 import { normaliseText } from '../log/entryText';
 import { createSearchText, listSearchTerms } from '../log/searchText';
-import type { EntryRecord, EntrySetup, EntrySummary, EntryText, LoggedAlarm, LoggedChange } from '../log/types';
-import type { AlarmKind, Circle } from '../watch/types';
-import type { SqlExecutor } from './connection';
+import type { AlarmSummary, EntryGround, EntryRecord, EntrySetup, EntrySummary, EntryText } from '../log/types';
+import type { SqlExecutor, SqlValue } from './connection';
+import { readChanges } from './logChanges';
 import { readPhotos } from './photoRepository';
 
-interface CircleRow {
+interface SummaryRow extends Omit<EntrySummary, 'startPosition' | 'circle' | 'audibleAlarms'> {
+  readonly startLat: number;
+  readonly startLon: number;
   readonly centreLat: number;
   readonly centreLon: number;
   readonly radiusM: number;
-}
-
-interface SummaryRow extends CircleRow, Omit<EntrySummary, 'startPosition' | 'circle' | 'alarmKinds'> {
-  readonly startLat: number;
-  readonly startLon: number;
-  readonly alarmKindsJson: string;
+  readonly audibleAlarmsJson: string;
 }
 
 const SUMMARY_COLUMNS = `
-  LogEntry.id, Watch.id AS watchId, coalesce(placeName, '') AS placeName, startLat, startLon,
+  LogEntry.id, Watch.id AS watchId, coalesce(placeName, '') AS placeName, seabed, holding, startLat, startLon,
   centreLat, centreLon, radiusM, startedAt AS startedAtMs, endedAt AS endedAtMs,
-  (SELECT json_group_array(kind) FROM AlarmEvent WHERE watchId = Watch.id AND kind <> 'approach') AS alarmKindsJson,
+  (SELECT json_group_array(json_object('kind', kind, 'sound', sound, 'cause', cause))
+   FROM AlarmEvent WHERE watchId = Watch.id AND sound <> 'none') AS audibleAlarmsJson,
   (SELECT uri FROM Photo WHERE logEntryId = LogEntry.id ORDER BY takenAt, rowid LIMIT 1) AS firstPhotoPath`;
 const VISIBLE_ENTRIES = 'LogEntry JOIN Watch ON Watch.logEntryId = LogEntry.id AND NOT isDeleted';
 
-function toCircle({ centreLat, centreLon, radiusM }: CircleRow): Circle {
-  return { centre: { lat: centreLat, lon: centreLon }, radiusM };
-}
-
 function toSummary(row: SummaryRow): EntrySummary {
-  const { id, watchId, placeName, startedAtMs, endedAtMs, firstPhotoPath } = row;
-  const startPosition = { lat: row.startLat, lon: row.startLon };
-  const circle = toCircle(row);
-  const alarmKinds = JSON.parse(row.alarmKindsJson) as AlarmKind[];
-  return { id, watchId, placeName, startPosition, circle, startedAtMs, endedAtMs, alarmKinds, firstPhotoPath };
+  return {
+    id: row.id,
+    watchId: row.watchId,
+    placeName: row.placeName,
+    seabed: row.seabed,
+    holding: row.holding,
+    startPosition: { lat: row.startLat, lon: row.startLon },
+    circle: { centre: { lat: row.centreLat, lon: row.centreLon }, radiusM: row.radiusM },
+    startedAtMs: row.startedAtMs,
+    endedAtMs: row.endedAtMs,
+    audibleAlarms: JSON.parse(row.audibleAlarmsJson) as AlarmSummary[],
+    firstPhotoPath: row.firstPhotoPath,
+  };
 }
 
-/** Newest first. An empty `searchText` matches every entry. Unlike LIKE, `instr` has no wildcards. */
-export async function readSummaries(sql: SqlExecutor, searchText: string): Promise<EntrySummary[]> {
+/** Newest first. `condition` is SQL from source code, never user input. */
+export async function readSummariesWhere(
+  sql: SqlExecutor,
+  condition: string,
+  parameters: readonly SqlValue[],
+): Promise<EntrySummary[]> {
   const rows = await sql.query<SummaryRow>(
-    `SELECT ${SUMMARY_COLUMNS} FROM ${VISIBLE_ENTRIES} 
-     WHERE ?1 = '[]' OR NOT EXISTS (SELECT 1 FROM json_each(?1) WHERE instr(searchText, value) = 0)
-     ORDER BY startedAt DESC, LogEntry.rowid DESC`,
-    [JSON.stringify(listSearchTerms(searchText))],
+    `SELECT ${SUMMARY_COLUMNS} FROM ${VISIBLE_ENTRIES} WHERE ${condition} ORDER BY startedAt DESC, LogEntry.rowid DESC`,
+    parameters,
   );
   return rows.map(toSummary);
+}
+
+/** Newest first. An empty `query` matches every entry. Unlike LIKE, `instr` has no wildcards. */
+export function readSummaries(sql: SqlExecutor, query: string): Promise<EntrySummary[]> {
+  const condition = "?1 = '[]' OR NOT EXISTS (SELECT 1 FROM json_each(?1) WHERE instr(searchText, value) = 0)";
+  return readSummariesWhere(sql, condition, [JSON.stringify(listSearchTerms(query))]);
 }
 
 /** Resolves to null if the entry does not exist or is being deleted. */
@@ -56,32 +66,22 @@ export async function readEntryRecord(sql: SqlExecutor, logEntryId: string): Pro
   );
   if (!row) return null;
   const { watchId, notes, manoeuvre, mode, boatLengthM, bearingDeg, chainM, depthM } = row;
+  const summary = toSummary(row);
+  const setup = { mode, boatLengthM, bearingDeg, chainM, depthM };
   return {
-    ...toSummary(row),
+    ...summary,
     notes,
     manoeuvre,
-    setup: { mode, boatLengthM, bearingDeg, chainM, depthM },
-    alarms: await readAlarms(sql, watchId),
-    changes: await readChanges(sql, watchId),
+    setup,
+    alarms: await sql.query(
+      `SELECT kind, sound, cause, zoneName, t AS timeMs, lat, lon, distanceM, acknowledgedAt AS acknowledgedAtMs
+       FROM AlarmEvent WHERE watchId = ? AND sound <> 'none' ORDER BY t`,
+      [watchId],
+    ),
+    changes: await readChanges(sql, summary, setup),
     drops: await sql.query('SELECT t AS timeMs, lat, lon FROM AnchorDrop WHERE watchId = ? ORDER BY t', [watchId]),
     photos: await readPhotos(sql, logEntryId),
   };
-}
-
-function readAlarms(sql: SqlExecutor, watchId: string): Promise<LoggedAlarm[]> {
-  return sql.query(
-    `SELECT kind, t AS timeMs, lat, lon, distanceM, acknowledgedAt AS acknowledgedAtMs
-     FROM AlarmEvent WHERE watchId = ? ORDER BY t`,
-    [watchId],
-  );
-}
-
-async function readChanges(sql: SqlExecutor, watchId: string): Promise<LoggedChange[]> {
-  const rows = await sql.query<CircleRow & Omit<LoggedChange, 'circle'>>(
-    'SELECT kind, t AS timeMs, centreLat, centreLon, radiusM FROM WatchChange WHERE watchId = ? ORDER BY t, id',
-    [watchId],
-  );
-  return rows.map((row) => ({ kind: row.kind, timeMs: row.timeMs, circle: toCircle(row) }));
 }
 
 /** An edit is later than the one before it, also if the device clock was set back between them. */
@@ -94,4 +94,14 @@ export function writeEntryText(sql: SqlExecutor, logEntryId: string, text: Entry
      WHERE id = ?`,
     [...values, createSearchText(text), nowMs, logEntryId],
   );
+}
+
+export function writeEntryGround(
+  sql: SqlExecutor,
+  logEntryId: string,
+  { seabed, holding }: EntryGround,
+  nowMs: number,
+): Promise<void> {
+  const parameters = [seabed, holding, nowMs, logEntryId];
+  return sql.run(`UPDATE LogEntry SET seabed = ?, holding = ?, ${SET_EDITED_AT} WHERE id = ?`, parameters);
 }

@@ -1,39 +1,44 @@
-import { computeMaxDistanceM } from '../log/replay';
-import type { EntryRecord, LogEntry } from '../log/types';
-import { HOUR_MS } from '../time';
-import { createDisplayTrack } from '../track/displayTrack';
-import type { TimedPosition } from '../watch/fix';
+import { computeDistanceM, type LatLon } from '../geo/geodesy';
+import { listMarkedAlarms } from '../log/alarmLogPolicy';
+import { splitPeriods } from '../log/trackWindows';
+import type { LogEntry } from '../log/types';
 import type { SqlExecutor } from './connection';
 import { readEntryRecord } from './logRepository';
-import {
-  readDropTrack,
-  readFarthestPerMinute,
-  readLastPointTimeMs,
-  readMeanAccuracyM,
-  readTrack,
-} from './trackQueries';
+import { readTrackOverview } from './trackOverview';
+import { readAnchoredPeriods, readFirstPoints, readMeanAccuracyM, readTrack } from './trackQueries';
 
-/** A longer track is reduced in SQL: transferring its rows would take most of the time, and few of them are drawn. */
-const MAX_UNREDUCED_DURATION_MS = 18 * HOUR_MS;
-
-async function readWatchPoints(sql: SqlExecutor, record: EntryRecord): Promise<TimedPosition[]> {
-  const { watchId, startedAtMs, circle } = record;
-  const lastTimeMs = (await readLastPointTimeMs(sql, watchId)) ?? startedAtMs;
-  return lastTimeMs - startedAtMs > MAX_UNREDUCED_DURATION_MS
-    ? readFarthestPerMinute(sql, watchId, circle.centre, { min: startedAtMs, max: lastTimeMs })
-    : readTrack(sql, watchId, startedAtMs);
-}
+const THUMBNAIL_POINT_COUNT = 180;
 
 /** Resolves to null if the entry does not exist or is being deleted. */
 export async function readLogEntry(sql: SqlExecutor, logEntryId: string): Promise<LogEntry | null> {
   const record = await readEntryRecord(sql, logEntryId);
   if (!record) return null;
-  const points = await readWatchPoints(sql, record);
+  const { watchId, startedAtMs, alarms } = record;
+  const alarmTimesMs = listMarkedAlarms(alarms).map(({ timeMs }) => timeMs);
+  const { track, maxDistanceM } = await readTrackOverview(
+    sql,
+    watchId,
+    await readAnchoredPeriods(sql, record),
+    alarmTimesMs,
+  );
   return {
     ...record,
-    track: createDisplayTrack(points),
-    maxDistanceM: computeMaxDistanceM(record, points),
-    dropTrack: await readDropTrack(sql, record.watchId, record.startedAtMs),
-    meanAccuracyM: await readMeanAccuracyM(sql, record.watchId),
+    track,
+    maxDistanceM: Math.max(maxDistanceM, computeDistanceM(record.changes[0].circle.centre, record.startPosition)),
+    dropTrack: await readTrack(sql, watchId, 0, startedAtMs),
+    meanAccuracyM: await readMeanAccuracyM(sql, watchId),
   };
+}
+
+/** Reads the boat at anchor at even times and at each marked alarm. The cost is the same for any duration. */
+export async function readThumbnailTrack(sql: SqlExecutor, logEntryId: string): Promise<LatLon[]> {
+  const record = await readEntryRecord(sql, logEntryId);
+  if (!record) return [];
+  const periods = await readAnchoredPeriods(sql, record);
+  const alarmRanges = listMarkedAlarms(record.alarms).flatMap(({ timeMs }) =>
+    periods
+      .filter(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs)
+      .map(({ endMs }) => ({ startMs: timeMs, endMs })),
+  );
+  return readFirstPoints(sql, record.watchId, [...splitPeriods(periods, THUMBNAIL_POINT_COUNT), ...alarmRanges], 1);
 }

@@ -1,52 +1,47 @@
-import { ALARM_WINDOW_MS, getIntervalStartMs, selectSurplusPoints, THINNING_AGE_MS } from '../log/thinning';
+import { listMarkedAlarms } from '../log/alarmLogPolicy';
+import { getChangeAt } from '../log/replay';
+import { getIntervalStartMs, selectSurplusPoints } from '../log/thinning';
+import type { EntryRecord } from '../log/types';
 import { HOUR_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 import type { Database } from './database';
+import { readEntryRecord } from './logRepository';
 
 /** 720 points per transaction. It is a multiple of the thinned interval, so no interval is split between batches. */
 const BATCH_DURATION_MS = HOUR_MS;
 
-interface DueWatch {
-  readonly id: string;
-  readonly centreLat: number;
-  readonly centreLon: number;
-  readonly startedAtMs: number;
-  readonly fromTimeMs: number;
-  readonly untilTimeMs: number;
-}
-
-/** Thins what has become 24 hours old since the last call, in the running watch too. */
-export async function thinTracks(database: Database, nowMs: number): Promise<void> {
-  const cutoffMs = getIntervalStartMs(nowMs - THINNING_AGE_MS);
-  const watches = await database.query<DueWatch>(
-    `SELECT id, centreLat, centreLon, startedAt AS startedAtMs, coalesce(thinnedUntil, startedAt) AS fromTimeMs,
-       min(coalesce(endedAt, ?1), ?1) AS untilTimeMs
-     FROM Watch WHERE fromTimeMs < untilTimeMs`,
+/**
+ * Thins the points before `cutoffMs`, in the running watch too. An ended watch waits until its end is that old, because
+ * it may have ended on a clock that was set ahead.
+ */
+export async function thinTracks(database: Database, cutoffMs: number): Promise<void> {
+  const watches = await database.query<{ logEntryId: string; fromTimeMs: number; untilTimeMs: number }>(
+    `SELECT logEntryId, coalesce(thinnedUntil, startedAt) AS fromTimeMs, coalesce(endedAt, ?1) AS untilTimeMs
+     FROM Watch WHERE fromTimeMs < untilTimeMs AND untilTimeMs <= ?1`,
     [cutoffMs],
   );
-  for (const watch of watches) {
-    for (let fromMs = getIntervalStartMs(watch.fromTimeMs); fromMs < watch.untilTimeMs; fromMs += BATCH_DURATION_MS) {
+  for (const { logEntryId, fromTimeMs, untilTimeMs } of watches) {
+    const entry = await readEntryRecord(database, logEntryId);
+    if (!entry) continue;
+    for (let fromMs = getIntervalStartMs(fromTimeMs); fromMs < untilTimeMs; fromMs += BATCH_DURATION_MS) {
       const untilMs = Math.min(fromMs + BATCH_DURATION_MS, cutoffMs);
-      await database.runTransaction((sql) => thinBatch(sql, watch, fromMs, untilMs));
+      await database.runTransaction((sql) => thinBatch(sql, entry, fromMs, untilMs));
     }
   }
 }
 
-async function thinBatch(sql: SqlExecutor, watch: DueWatch, fromMs: number, untilMs: number): Promise<void> {
-  // The fall-back and the start point are never thinned.
+async function thinBatch(sql: SqlExecutor, entry: EntryRecord, fromMs: number, untilMs: number): Promise<void> {
+  // The drop track and the start point are never thinned.
   const points = await sql.query<TimedPosition & { id: number }>(
-    'SELECT id, t AS timeMs, lat, lon FROM TrackPoint WHERE watchId = ? AND t >= ? AND t < ?',
-    [watch.id, Math.max(fromMs, watch.startedAtMs + 1), untilMs],
+    'SELECT id, t AS timeMs, lat, lon FROM TrackPoint WHERE watchId = ? AND t >= ? AND t < ? ORDER BY t',
+    [entry.watchId, Math.max(fromMs, entry.startedAtMs + 1), untilMs],
   );
-  const alarms = await sql.query<{ t: number }>(
-    "SELECT t FROM AlarmEvent WHERE watchId = ? AND kind <> 'approach' AND t BETWEEN ? AND ?",
-    [watch.id, fromMs - ALARM_WINDOW_MS, untilMs + ALARM_WINDOW_MS],
-  );
-  const centre = { lat: watch.centreLat, lon: watch.centreLon };
-  const alarmTimesMs = alarms.map((alarm) => alarm.t);
-  const surplusIds = selectSurplusPoints(points, centre, alarmTimesMs).map((point) => point.id);
+  const alarmTimesMs = listMarkedAlarms(entry.alarms).map(({ timeMs }) => timeMs);
+  const surplusPoints = selectSurplusPoints(points, (timeMs) => getChangeAt(entry, timeMs).circle.centre, alarmTimesMs);
 
-  await sql.run('DELETE FROM TrackPoint WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(surplusIds)]);
-  await sql.run('UPDATE Watch SET thinnedUntil = ? WHERE id = ?', [untilMs, watch.id]);
+  await sql.run('DELETE FROM TrackPoint WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(surplusPoints.map(({ id }) => id)),
+  ]);
+  await sql.run('UPDATE Watch SET thinnedUntil = ? WHERE id = ?', [untilMs, entry.watchId]);
 }

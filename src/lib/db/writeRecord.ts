@@ -2,6 +2,7 @@ import { formatPosition } from '../geo/formatPosition';
 import type { ClockCorrection, WatchRecord } from '../watch/types';
 import type { SqlExecutor } from './connection';
 import { insertRow } from './insertRow';
+import { inheritPlaceName } from './placeRepository';
 import { endStoredWatch } from './watchRepository';
 
 type RecordOfType<Type> = Extract<WatchRecord, { type: Type }>;
@@ -83,6 +84,7 @@ async function insertWatch(sql: SqlExecutor, id: string, record: RecordOfType<'w
     state: 'active',
     startedAt: fix.timeMs,
   });
+  await inheritPlaceName(sql, logEntryId, setup.circle.centre);
 }
 
 function insertChange(sql: SqlExecutor, watchId: string, change: RecordOfType<'change'>): Promise<void> {

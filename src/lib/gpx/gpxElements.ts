@@ -14,8 +14,14 @@ const builder = new XmlBuilder({ ignoreAttributes: false, suppressEmptyNode: fal
 export interface Waypoint extends TimedPosition {
   readonly name: string;
   readonly description: string;
-  readonly symbol: 'Anchor' | 'Danger Area';
+  readonly symbol: 'Anchor' | 'Waypoint' | 'Danger Area';
   readonly type: string;
+}
+
+export interface Area {
+  readonly name: string;
+  readonly description: string;
+  readonly corners: readonly LatLon[];
 }
 
 /** An element whose remaining children are written between its two parts. */
@@ -63,6 +69,18 @@ export function buildWaypoints(waypoints: readonly Waypoint[]): string {
       desc: toXmlText(waypoint.description),
       sym: waypoint.symbol,
       type: waypoint.type,
+    })),
+  });
+}
+
+/** GPX has no polygon, so an area is a route that returns to its first corner. */
+export function buildAreaRoutes(areas: readonly Area[]): string {
+  return builder.build({
+    rte: areas.map(({ name, description, corners }) => ({
+      name: toXmlText(name),
+      desc: toXmlText(description),
+      type: 'keep-out area',
+      rtept: [...corners, ...corners.slice(0, 1)].map(toAttributes),
     })),
   });
 }

@@ -1,21 +1,27 @@
+import { groups } from 'd3-array';
+
+import { DAY_MS } from '../time';
+import { findTimeZone, formatIsoDate } from './timeZone';
 import type { EntrySummary } from './types';
 
 export interface MonthGroup {
+  /** The year and month, as `2026-07`. */
   readonly key: string;
-  /** Any time in the month. */
+  /** The middle of the month, which lies in that month in every time zone. */
   readonly timeMs: number;
   readonly data: EntrySummary[];
 }
 
-/** Groups by the local month in which each watch started, and keeps the order of `entries`. */
+function getMonthKey({ startedAtMs, startPosition }: EntrySummary): string {
+  // Formatting in a time zone is slow in Hermes, and matters only within a day of the month's end.
+  const isMidMonth = new Date(startedAtMs - DAY_MS).getUTCMonth() === new Date(startedAtMs + DAY_MS).getUTCMonth();
+  const date = isMidMonth
+    ? new Date(startedAtMs).toISOString()
+    : formatIsoDate(startedAtMs, findTimeZone(startPosition));
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** Groups by the month in which each watch started at its anchorage, and keeps the order of `entries`. */
 export function groupByMonth(entries: readonly EntrySummary[]): MonthGroup[] {
-  const groups = new Map<string, MonthGroup>();
-  for (const entry of entries) {
-    const date = new Date(entry.startedAtMs);
-    const key = `${date.getFullYear()}-${date.getMonth() + 1}`;
-    const group = groups.get(key) ?? { key, timeMs: entry.startedAtMs, data: [] };
-    group.data.push(entry);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  return groups(entries, getMonthKey).map(([key, data]) => ({ key, timeMs: Date.parse(`${key}-15`), data }));
 }

@@ -1,19 +1,19 @@
 import { ALARM_KINDS, type AlarmKind } from '../watch/alarmPolicy';
+import { isDisturbance } from './alarmLogPolicy';
 import { countNights } from './totals';
 import type { EntrySummary } from './types';
 
-export interface Outcome {
-  readonly kind: 'running' | 'noAlarmsOvernight' | 'noAlarms' | Exclude<AlarmKind, 'approach' | 'rearmed'>;
-  /** The number of alarms of `kind`. */
-  readonly count: number;
-}
+export type Outcome =
+  | { readonly type: 'running' | 'noAlarmsOvernight' | 'noAlarms' }
+  | { readonly type: 'alarms'; readonly kind: AlarmKind; readonly count: number };
 
-/** The most severe kind of alarm decides. Approach warnings belong to a normal night. */
+/** The most severe kind of alarm that disturbed the crew decides. */
 export function getOutcome(entry: EntrySummary): Outcome {
-  if (entry.endedAtMs === null) return { kind: 'running', count: 0 };
+  if (entry.endedAtMs === null) return { type: 'running' };
+  const disturbances = entry.audibleAlarms.filter(isDisturbance);
   for (const kind of ALARM_KINDS) {
-    const count = entry.alarmKinds.filter((alarmKind) => alarmKind === kind).length;
-    if (kind !== 'approach' && kind !== 'rearmed' && count > 0) return { kind, count };
+    const count = disturbances.filter((alarm) => alarm.kind === kind).length;
+    if (count > 0) return { type: 'alarms', kind, count };
   }
-  return { kind: countNights(entry, entry.endedAtMs) > 0 ? 'noAlarmsOvernight' : 'noAlarms', count: 0 };
+  return { type: countNights(entry, entry.endedAtMs) > 0 ? 'noAlarmsOvernight' : 'noAlarms' };
 }

@@ -1,11 +1,13 @@
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
 import { DAY_MS, MINUTE_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
+import type { WatchState } from '../watch/types';
+import { removeSpikes } from './removeSpikes';
 
-export const THINNING_AGE_MS = DAY_MS;
+const THINNING_AGE_MS = DAY_MS;
 export const THINNED_INTERVAL_MS = 30_000;
 /** Every fix this close to an alarm is kept, before it and after it. */
-export const ALARM_WINDOW_MS = 5 * MINUTE_MS;
+const ALARM_WINDOW_MS = 5 * MINUTE_MS;
 
 /** Returns the start of the 30 s interval that contains `timeMs`. */
 export function getIntervalStartMs(timeMs: number): number {
@@ -13,18 +15,29 @@ export function getIntervalStartMs(timeMs: number): number {
 }
 
 /**
- * Returns the points to delete. Each interval keeps its point farthest from `centre`, so that the extent of the swing
- * survives. `points` must consist of whole intervals.
+ * Points before the result are old enough to be thinned. A gap in the events of the running `watch` may be a clock that
+ * was set ahead, so it ages nothing until a day after its end.
+ */
+export function computeThinningCutoffMs(deviceTimeMs: number, watch: WatchState | null): number {
+  const nowMs = Math.min(deviceTimeMs, watch?.nowMs ?? Infinity);
+  const gap = watch?.clock.gap;
+  const isGapRecent = gap && nowMs - (gap.startMs + gap.durationMs) < THINNING_AGE_MS;
+  return getIntervalStartMs(nowMs - (isGapRecent ? gap.durationMs : 0) - THINNING_AGE_MS);
+}
+
+/**
+ * Returns the points to delete. Each interval keeps its point farthest from the centre, so that the extent of the swing
+ * survives, but no spike, which could not be recognised afterwards. `points` must consist of whole intervals.
  */
 export function selectSurplusPoints<Point extends TimedPosition>(
   points: readonly Point[],
-  centre: LatLon,
+  getCentre: (timeMs: number) => LatLon,
   alarmTimesMs: readonly number[],
 ): Point[] {
   const farthestByInterval = new Map<number, { point: Point; distanceM: number }>();
-  for (const point of points) {
+  for (const point of removeSpikes(points)) {
     const intervalStartMs = getIntervalStartMs(point.timeMs);
-    const distanceM = computeDistanceM(centre, point);
+    const distanceM = computeDistanceM(getCentre(point.timeMs), point);
     const farthestDistanceM = farthestByInterval.get(intervalStartMs)?.distanceM ?? -1;
     if (distanceM > farthestDistanceM) farthestByInterval.set(intervalStartMs, { point, distanceM });
   }

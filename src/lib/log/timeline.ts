@@ -1,54 +1,51 @@
 import { computeDistanceM } from '../geo/geodesy';
-import type { Circle, WatchChangeKind } from '../watch/types';
-import type { LogEntry, LoggedAlarm } from './types';
+import { isDisturbance, isGroupedAlarm } from './alarmLogPolicy';
+import { getChangeAt } from './replay';
+import type { LogEntry, LoggedAlarm, LoggedChange } from './types';
 
 export type TimelineEvent = { readonly timeMs: number } & (
-  | { readonly type: 'drop'; readonly distanceM: number; readonly durationMs: number }
   | {
-      readonly type: 'change';
-      readonly kind: WatchChangeKind;
-      readonly previousCircle: Circle;
-      readonly circle: Circle;
+      readonly type: 'drop';
+      /** From the drop to the start of the watch. Null for the drop of a re-anchoring. */
+      readonly dropTrack: { readonly distanceM: number; readonly durationMs: number } | null;
     }
-  | { readonly type: 'alarm'; readonly alarm: LoggedAlarm }
+  | { readonly type: 'change'; readonly change: LoggedChange; readonly previousChange: LoggedChange }
+  | { readonly type: 'alarm'; readonly alarm: LoggedAlarm; readonly isCentreAnchor: boolean }
   | { readonly type: 'approaches'; readonly count: number; readonly lastTimeMs: number }
 );
 
 type TimelineSource = Pick<LogEntry, 'changes' | 'drops' | 'alarms' | 'startPosition' | 'startedAtMs'>;
 
 function listChangeEvents({ changes }: TimelineSource): TimelineEvent[] {
-  return changes.map(({ kind, timeMs, circle }, index) => {
-    return { type: 'change', kind, timeMs, circle, previousCircle: changes[index - 1]?.circle ?? circle };
+  return changes.map((change, index) => {
+    return { type: 'change', timeMs: change.timeMs, change, previousChange: changes[index - 1] ?? change };
   });
 }
 
 function listDropEvents({ drops, startPosition, startedAtMs }: TimelineSource): TimelineEvent[] {
-  return drops
-    .filter(({ timeMs }) => timeMs <= startedAtMs)
-    .map((drop) => {
-      const distanceM = computeDistanceM(drop, startPosition);
-      return { type: 'drop', timeMs: drop.timeMs, distanceM, durationMs: startedAtMs - drop.timeMs };
-    });
+  return drops.map((drop) => {
+    const dropTrack = { distanceM: computeDistanceM(drop, startPosition), durationMs: startedAtMs - drop.timeMs };
+    return { type: 'drop', timeMs: drop.timeMs, dropTrack: drop.timeMs <= startedAtMs ? dropTrack : null };
+  });
 }
 
 /** All approach warnings become one event, at the time of the first. */
-function listApproachEvents(alarms: readonly LoggedAlarm[]): TimelineEvent[] {
-  const timesMs = alarms.filter(({ kind }) => kind === 'approach').map(({ timeMs }) => timeMs);
+function listAlarmEvents(entry: TimelineSource): TimelineEvent[] {
+  const alarms = entry.alarms.filter(isDisturbance);
+  const events = alarms
+    .filter((alarm) => !isGroupedAlarm(alarm))
+    .map((alarm): TimelineEvent => {
+      const { isCentreAnchor } = getChangeAt(entry, alarm.timeMs - 1);
+      return { type: 'alarm', timeMs: alarm.timeMs, alarm, isCentreAnchor };
+    });
+  const timesMs = alarms.filter(isGroupedAlarm).map(({ timeMs }) => timeMs);
   const [timeMs] = timesMs;
-  if (timeMs === undefined) return [];
-  return [{ type: 'approaches', timeMs, count: timesMs.length, lastTimeMs: timesMs.at(-1) ?? timeMs }];
+  if (timeMs === undefined) return events;
+  return [{ type: 'approaches', timeMs, count: timesMs.length, lastTimeMs: timesMs.at(-1) ?? timeMs }, ...events];
 }
 
-/** In order of time. An alarm precedes a change with the same time, which can only be the answer to it. */
+/** In order of time, without silent banners and notices. An alarm precedes a change with the same time. */
 export function buildTimeline(entry: TimelineSource): TimelineEvent[] {
-  // A suspension is stored both as an alarm and as a change.
-  const alarmEvents = entry.alarms
-    .filter(({ kind }) => kind !== 'approach' && kind !== 'suspended')
-    .map((alarm): TimelineEvent => ({ type: 'alarm', timeMs: alarm.timeMs, alarm }));
-  return [
-    ...listDropEvents(entry),
-    ...listApproachEvents(entry.alarms),
-    ...alarmEvents,
-    ...listChangeEvents(entry),
-  ].sort((a, b) => a.timeMs - b.timeMs);
+  const events = [...listDropEvents(entry), ...listAlarmEvents(entry), ...listChangeEvents(entry)];
+  return events.sort((first, second) => first.timeMs - second.timeMs);
 }

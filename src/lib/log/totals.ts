@@ -1,13 +1,17 @@
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { sum } from 'd3-array';
+
+import { DAY_MS, HOUR_MS } from '../time';
 import type { EntrySummary } from './types';
 
-/** A stay includes a night if it includes this hour of local time, so a watch set after midnight counts too. */
-const NIGHT_HOUR = 3;
+/** In mean solar time at the anchorage, which needs only its longitude. */
+const NIGHT_START_MS = 22 * HOUR_MS;
+const NIGHT_DURATION_MS = 8 * HOUR_MS;
+/** A night counts if the watch ran for this much of it. */
+const MIN_NIGHT_OVERLAP_MS = 3 * HOUR_MS;
 
 export interface LogTotals {
   readonly nightCount: number;
   readonly durationMs: number;
-  readonly placeCount: number;
 }
 
 /** The running watch lasts until `nowMs`. */
@@ -15,24 +19,19 @@ export function getDurationMs({ startedAtMs, endedAtMs }: EntrySummary, nowMs: n
   return Math.max(0, (endedAtMs ?? nowMs) - startedAtMs);
 }
 
-function getNightIndex(timeMs: number): number {
-  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
-  return Math.floor((localTimeMs / HOUR_MS - NIGHT_HOUR) / 24);
-}
-
 export function countNights(entry: EntrySummary, nowMs: number): number {
-  return getNightIndex(entry.startedAtMs + getDurationMs(entry, nowMs)) - getNightIndex(entry.startedAtMs);
-}
-
-/** Entries are at one place if they share a name or, unnamed, a cell of 0.01°. */
-function getPlaceKey({ placeName, startPosition: { lat, lon } }: EntrySummary): string {
-  return placeName.toUpperCase() || `${lat.toFixed(2)},${lon.toFixed(2)}`;
+  const durationMs = getDurationMs(entry, nowMs);
+  if (durationMs < MIN_NIGHT_OVERLAP_MS) return 0;
+  // On this time axis, night N starts at N days.
+  const startMs = entry.startedAtMs + (entry.startPosition.lon / 360) * DAY_MS - NIGHT_START_MS;
+  const firstNightIndex = Math.ceil((startMs + MIN_NIGHT_OVERLAP_MS - NIGHT_DURATION_MS) / DAY_MS);
+  const lastNightIndex = Math.floor((startMs + durationMs - MIN_NIGHT_OVERLAP_MS) / DAY_MS);
+  return lastNightIndex - firstNightIndex + 1;
 }
 
 export function computeTotals(entries: readonly EntrySummary[], nowMs: number): LogTotals {
   return {
-    nightCount: entries.reduce((sum, entry) => sum + countNights(entry, nowMs), 0),
-    durationMs: entries.reduce((sum, entry) => sum + getDurationMs(entry, nowMs), 0),
-    placeCount: new Set(entries.map(getPlaceKey)).size,
+    nightCount: sum(entries, (entry) => countNights(entry, nowMs)),
+    durationMs: sum(entries, (entry) => getDurationMs(entry, nowMs)),
   };
 }

@@ -1,7 +1,24 @@
 import type { LatLon } from '../geo/geodesy';
 import type { DisplayTrack } from '../track/displayTrack';
 import type { TimedPosition } from '../watch/fix';
-import type { AlarmKind, Circle, WatchChangeKind, WatchSetup } from '../watch/types';
+import type { Alarm, AlarmKind, Circle, WatchChangeKind, WatchSetup } from '../watch/types';
+import type { Zone } from '../watch/zone';
+
+export const SEABEDS = ['sand', 'mud', 'weed', 'gravel', 'rock', 'coral'] as const;
+export const HOLDINGS = ['good', 'fair', 'dragged'] as const;
+
+/** What the user says about the bottom. Null means that nothing is chosen. */
+export interface EntryGround {
+  readonly seabed: (typeof SEABEDS)[number] | null;
+  readonly holding: (typeof HOLDINGS)[number] | null;
+}
+
+export interface AlarmSummary {
+  readonly kind: AlarmKind;
+  /** The loudest of the episode. */
+  readonly sound: Alarm['sound'];
+  readonly cause: NonNullable<Alarm['cause']> | null;
+}
 
 /** What the user types. An empty string means that nothing is typed. */
 export interface EntryText {
@@ -11,7 +28,7 @@ export interface EntryText {
 }
 
 /** One row of the log. Reading it touches no track point. */
-export interface EntrySummary {
+export interface EntrySummary extends EntryGround {
   readonly id: string;
   readonly watchId: string;
   readonly placeName: string;
@@ -21,22 +38,33 @@ export interface EntrySummary {
   readonly startedAtMs: number;
   /** Null while the watch runs. */
   readonly endedAtMs: number | null;
-  /** One element per alarm event, without the approach warnings. */
-  readonly alarmKinds: readonly AlarmKind[];
+  /** One element per alarm event that made a sound. */
+  readonly audibleAlarms: readonly AlarmSummary[];
   readonly firstPhotoPath: string | null;
 }
 
-export interface LoggedAlarm extends TimedPosition {
-  readonly kind: AlarmKind;
+export interface LoggedAlarm extends AlarmSummary, TimedPosition {
+  readonly zoneName: string | null;
   readonly distanceM: number;
   readonly acknowledgedAtMs: number | null;
 }
 
+/** The values are those after the change. */
 export interface LoggedChange {
   readonly kind: WatchChangeKind;
   readonly timeMs: number;
-  /** The circle as it is after the change. */
   readonly circle: Circle;
+  readonly isCentreAnchor: boolean;
+  readonly chainM: number | null;
+  readonly boatLengthM: number;
+  readonly zones: readonly Zone[];
+}
+
+/** A part of a watch, from `startMs` to before `endMs`, in which the centre does not move. */
+export interface TrackPeriod {
+  readonly startMs: number;
+  readonly endMs: number;
+  readonly centre: LatLon;
 }
 
 export interface Photo {
@@ -52,14 +80,15 @@ export interface EntrySetup extends Omit<WatchSetup, 'circle' | 'centreSource' |
 /** An entry without its track. Lists are in order of time. */
 export interface EntryRecord extends EntrySummary, EntryText {
   readonly setup: EntrySetup;
+  /** Without silent banners. */
   readonly alarms: readonly LoggedAlarm[];
-  readonly changes: readonly LoggedChange[];
+  readonly changes: readonly [LoggedChange, ...LoggedChange[]];
   readonly drops: readonly TimedPosition[];
   readonly photos: readonly Photo[];
 }
 
 export interface LogEntry extends EntryRecord {
-  /** From the start of the watch. */
+  /** The boat at anchor, from the start of the watch. */
   readonly track: DisplayTrack;
   /** From the anchor drop to the start of the watch. Empty if no drop was marked. */
   readonly dropTrack: readonly TimedPosition[];

@@ -2,6 +2,7 @@ import { readEntryRecord, readSummaries } from '../../lib/db/logRepository';
 import { buildDocument, GPX_FILE_TYPE } from '../../lib/gpx/gpxElements';
 import { createGpxFileName } from '../../lib/gpx/gpxFileName';
 import { getEntryName } from '../../lib/log/entryText';
+import { findTimeZone } from '../../lib/log/timeZone';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { writeGpx } from './writeGpx';
 
@@ -12,12 +13,12 @@ export interface GpxExport {
 }
 
 export function createGpxExport({ devices, database, settings }: ServiceDependencies): GpxExport {
-  function shareGpx(name: string, fileTimeMs: number, logEntryIds: readonly string[]): Promise<void> {
+  function shareGpx(name: string, fileName: string, logEntryIds: readonly string[]): Promise<void> {
     const translator = settings.getTranslator();
     const document = buildDocument(name, devices.clock.getTimeMs());
     return devices.fileSharer.shareFile({
       ...GPX_FILE_TYPE,
-      name: createGpxFileName(name, fileTimeMs),
+      name: fileName,
       writeContent: (appendText) => writeGpx({ database, translator, appendText }, document, logEntryIds),
     });
   }
@@ -26,11 +27,13 @@ export function createGpxExport({ devices, database, settings }: ServiceDependen
     async shareEntry(logEntryId) {
       const entry = await readEntryRecord(database, logEntryId);
       if (!entry) throw new Error(`log entry ${logEntryId} does not exist`);
-      await shareGpx(getEntryName(entry), entry.startedAtMs, [logEntryId]);
+      const name = getEntryName(entry);
+      await shareGpx(name, createGpxFileName(name, entry.startedAtMs, findTimeZone(entry.startPosition)), [logEntryId]);
     },
     async shareLog() {
       const logEntryIds = (await readSummaries(database, '')).map((entry) => entry.id).reverse();
-      await shareGpx(settings.getTranslator().t('log.title'), devices.clock.getTimeMs(), logEntryIds);
+      const name = settings.getTranslator().t('log.title');
+      await shareGpx(name, createGpxFileName(name, devices.clock.getTimeMs()), logEntryIds);
     },
   };
 }

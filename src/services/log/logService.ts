@@ -1,16 +1,21 @@
 // The only entry point to the anchor log. It never enters the watch's queue, and each of its database calls is short.
 import { Mutex } from 'async-mutex';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion';
-import { readSummaries } from '../../lib/db/logRepository';
-import { readLogEntry } from '../../lib/db/readLogEntry';
+import { readSummaries, writeEntryGround } from '../../lib/db/logRepository';
+import { readPlaceNear } from '../../lib/db/placeRepository';
+import { readLogEntry, readThumbnailTrack } from '../../lib/db/readLogEntry';
 import { thinTracks } from '../../lib/db/thinTracks';
-import { readTrackSample } from '../../lib/db/trackQueries';
 import type { LatLon } from '../../lib/geo/geodesy';
-import type { EntrySummary, LogEntry } from '../../lib/log/types';
+import type { Place } from '../../lib/log/places';
+import { computeThinningCutoffMs } from '../../lib/log/thinning';
+import type { EntryGround, EntrySummary, LogEntry } from '../../lib/log/types';
 import { MINUTE_MS } from '../../lib/time';
+import { hasCurrentFix } from '../../lib/watch/selectors';
+import type { Unsubscribe } from '../devices';
+import type { PositionService } from '../positionService';
 import type { ServiceDependencies } from '../serviceDependencies';
+import type { WatchService } from '../watch/watchService';
 import { createEntryTextWriter, type EntryTextWriter } from './entryTextWriter';
 import { createGpxExport, type GpxExport } from './gpxExport';
 import { createPhotoLibrary, type PhotoLibrary } from './photoLibrary';
@@ -23,13 +28,18 @@ export interface LogService
     GpxExport,
     Pick<PhotoLibrary, 'pickPhotos' | 'importPhotos' | 'removePhoto'>,
     Pick<EntryTextWriter, 'saveText' | 'getUnsavedText'> {
-  /** `revision` changes when a photo is added or removed, or an entry is deleted. Typing leaves it unchanged. */
-  readonly store: StoreApi<{ readonly revision: number }>;
-  /** Newest first. `searchText` is literal, and case and accents are ignored. */
+  /** Reports added and removed photos and entries, and a change of `getUnsavedText`. Saved edits are not reported. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
+  /** Call it after writing the log's tables without this service. */
+  publishChange(): void;
+  /** Newest first. An entry must contain every word of `searchText`; case and accents are ignored. */
   listEntries(searchText?: string): Promise<EntrySummary[]>;
   /** Resolves to null if the entry has been deleted. */
   readEntry(logEntryId: string): Promise<LogEntry | null>;
-  readThumbnailTrack(watchId: string): Promise<LatLon[]>;
+  readThumbnailTrack(logEntryId: string): Promise<LatLon[]>;
+  /** Resolves to null if no ended stay lies near `position`. */
+  readPlaceNear(position: LatLon): Promise<Place | null>;
+  saveGround(logEntryId: string, ground: EntryGround): Promise<void>;
   /** Rejects, with the entry intact, if its watch is running or the database cannot be written. */
   deleteEntry(logEntryId: string): Promise<void>;
   /** Finishes interrupted work and thins old tracks. Never rejects. */
@@ -38,14 +48,26 @@ export interface LogService
   runMaintenanceIfDue(): void;
 }
 
-export function createLogService(dependencies: ServiceDependencies): LogService {
+interface LogParts {
+  readonly watch: WatchService;
+  readonly position: PositionService;
+}
+
+export function createLogService(dependencies: ServiceDependencies, parts?: LogParts): LogService {
   const { database, devices } = dependencies;
-  const store = createStore(() => ({ revision: 0 }));
-  const publishChange = (): void => store.setState(({ revision }) => ({ revision: revision + 1 }));
-  const photos = createPhotoLibrary(dependencies, publishChange);
-  const texts = createEntryTextWriter(dependencies);
+  const listeners = new Set<() => void>();
+  const publishChange = (): void => listeners.forEach((listener) => listener());
+  const photos = createPhotoLibrary(dependencies, getCurrentPosition, publishChange);
+  const texts = createEntryTextWriter(dependencies, publishChange);
   const maintenanceQueue = new Mutex();
   let lastMaintenanceTimeMs = devices.clock.getTimeMs();
+
+  function getCurrentPosition(): LatLon | null {
+    const state = parts?.watch.getState();
+    if (state && (state.away || !hasCurrentFix(state))) return null;
+    const fix = state?.fix ?? parts?.position.getCurrentFix() ?? null;
+    return fix && { lat: fix.lat, lon: fix.lon };
+  }
 
   async function removeDeletedData(): Promise<void> {
     await runBestEffort(() => purgeDeletedEntries(database));
@@ -58,13 +80,18 @@ export function createLogService(dependencies: ServiceDependencies): LogService 
       await runBestEffort(photos.recoverPendingPhotos);
       await removeDeletedData();
       await runBestEffort(texts.retryUnsavedTexts);
-      await runBestEffort(() => thinTracks(database, devices.clock.getTimeMs()));
+      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), parts?.watch.getState() ?? null);
+      await runBestEffort(() => thinTracks(database, cutoffMs));
     });
   }
 
   return {
     ...createGpxExport(dependencies),
-    store,
+    publishChange,
+    subscribeToChanges(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
     pickPhotos: photos.pickPhotos,
     importPhotos: photos.importPhotos,
     removePhoto: photos.removePhoto,
@@ -72,7 +99,9 @@ export function createLogService(dependencies: ServiceDependencies): LogService 
     getUnsavedText: texts.getUnsavedText,
     listEntries: (searchText = '') => readSummaries(database, searchText),
     readEntry: (logEntryId) => readLogEntry(database, logEntryId),
-    readThumbnailTrack: (watchId) => readTrackSample(database, watchId),
+    readThumbnailTrack: (logEntryId) => readThumbnailTrack(database, logEntryId),
+    readPlaceNear: (nearPosition) => readPlaceNear(database, nearPosition),
+    saveGround: (logEntryId, ground) => writeEntryGround(database, logEntryId, ground, devices.clock.getTimeMs()),
     async deleteEntry(logEntryId) {
       await markEntryDeleted(database, logEntryId);
       await removeDeletedData();

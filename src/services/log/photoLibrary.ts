@@ -7,8 +7,6 @@ import { z } from 'zod';
 import { defineAppValue } from '../../lib/db/appValues';
 import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';
 import { latLonSchema, type LatLon } from '../../lib/geo/geodesy';
-import { isFixCurrent } from '../../lib/watch/fix';
-import { hasCurrentFix } from '../../lib/watch/selectors';
 import type { PhotoSource } from '../fileDevices';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { runBestEffort } from './runBestEffort';
@@ -25,8 +23,11 @@ const PICK_TARGET = defineAppValue(
 );
 
 export interface PhotoLibrary {
-  /** Opens the camera or the gallery. Rejects at the first photo that cannot be stored; earlier ones stay. */
-  pickPhotos(logEntryId: string, source: PhotoSource): Promise<'added' | 'cancelled' | 'refused'>;
+  /**
+   * Opens the camera or the gallery. Resolves to `unreadable` if a file was no image; the others are added. Rejects at
+   * the first photo that cannot be stored; earlier ones stay.
+   */
+  pickPhotos(logEntryId: string, source: PhotoSource): Promise<'added' | 'cancelled' | 'refused' | 'unreadable'>;
   importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<void>;
   removePhoto(photoId: string): Promise<void>;
   recoverPendingPhotos(): Promise<void>;
@@ -34,20 +35,13 @@ export interface PhotoLibrary {
 }
 
 export function createPhotoLibrary(
-  { devices, database, stores }: ServiceDependencies,
+  { devices, database }: ServiceDependencies,
+  getCurrentPosition: () => LatLon | null,
   onChange: () => void,
 ): PhotoLibrary {
   const { clock, photoPicker, photoStorage } = devices;
   // Without it, a file that is copied but not yet inserted would count as orphaned.
   const fileLock = new Mutex();
-
-  function getCurrentPosition(): LatLon | null {
-    const { watch } = stores.watch.getState();
-    const fix = watch?.fix ?? stores.device.getState().fix;
-    if (!fix) return null;
-    const isCurrent = watch ? hasCurrentFix(watch) : isFixCurrent(fix.timeMs, clock.getTimeMs());
-    return isCurrent ? { lat: fix.lat, lon: fix.lon } : null;
-  }
 
   function removeOrphanedFiles(): Promise<void> {
     return fileLock.runExclusive(async () => {
@@ -75,6 +69,16 @@ export function createPhotoLibrary(
     }
   }
 
+  async function importReadablePhotos(
+    target: PhotoTarget,
+    sourceUris: readonly string[],
+  ): Promise<'added' | 'unreadable'> {
+    const readableUris: string[] = [];
+    for (const uri of sourceUris) if (await photoPicker.isReadableImage(uri)) readableUris.push(uri);
+    await importPhotos(target, readableUris);
+    return readableUris.length === sourceUris.length ? 'added' : 'unreadable';
+  }
+
   return {
     importPhotos,
     removeOrphanedFiles,
@@ -84,8 +88,7 @@ export function createPhotoLibrary(
       const sourceUris = await photoPicker.pickPhotos(source);
       if (sourceUris === 'refused') return 'refused';
       if (sourceUris.length === 0) return 'cancelled';
-      await importPhotos(target, sourceUris);
-      return 'added';
+      return importReadablePhotos(target, sourceUris);
     },
     async removePhoto(photoId) {
       await deletePhoto(database, photoId);
@@ -96,7 +99,7 @@ export function createPhotoLibrary(
       const target = await PICK_TARGET.read(database);
       if (!target) return;
       const sourceUris = await photoPicker.takePendingPhotos();
-      if (sourceUris.length > 0) await importPhotos(target, sourceUris);
+      if (sourceUris.length > 0) await importReadablePhotos(target, sourceUris);
     },
   };
 }

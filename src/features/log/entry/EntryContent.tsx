@@ -1,20 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
+import { getEntryTitle } from '../../../lib/log/entryText';
+import { getChangeAt } from '../../../lib/log/replay';
 import type { EntryText, LogEntry } from '../../../lib/log/types';
 import { SPACING } from '../../../theme/tokens';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { ScreenContent } from '../../../ui/Screen';
-import { StatusPill } from '../../../ui/StatusPill';
 import { Text } from '../../../ui/Text';
 import { PositionButton } from '../../position/PositionButton';
-import { describeOutcome } from '../describeOutcome';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { EntryFigures } from './EntryFigures';
+import { EntryHeading } from './EntryHeading';
+import { GroundChips } from './GroundChips';
 import { SetupSection } from './SetupSection';
 import { Timeline } from './Timeline';
-import { TrackReplay } from './TrackReplay';
+import { TitledBlock } from './TitledBlock';
+import { TrackReplay, type ReplayPosition } from './TrackReplay';
+import type { GroundChoice } from './useEntryGround';
 
 export type EntryOverlay =
   { readonly name: 'chart' | 'addPhoto' | 'delete' } | { readonly name: 'photo'; readonly index: number };
@@ -22,13 +26,14 @@ export type EntryOverlay =
 interface Props {
   readonly entry: LogEntry;
   readonly text: EntryText;
+  readonly groundChoice: GroundChoice;
+  readonly replayPosition: ReplayPosition;
   readonly onEditNotes: () => void;
   readonly onOpen: (overlay: EntryOverlay) => void;
 }
 
-export function EntryContent({ entry, text, onEditNotes, onOpen }: Props): ReactElement {
-  const translator = useTranslator();
-  const { t, formatDate } = translator;
+export function EntryContent({ entry, text, groundChoice, replayPosition, onEditNotes, onOpen }: Props): ReactElement {
+  const { t } = useTranslator();
   const notes = text.notes.trim();
   const manoeuvre = text.manoeuvre.trim();
   const isRunning = entry.endedAtMs === null;
@@ -36,16 +41,10 @@ export function EntryContent({ entry, text, onEditNotes, onOpen }: Props): React
   return (
     <ScreenContent>
       <View style={styles.block}>
-        <View style={styles.dateRow}>
-          <Text variant="strong" isSecondary>
-            {formatDate(entry.startedAtMs, 'date')}
-          </Text>
-          <StatusPill {...describeOutcome(entry, translator)} isCompact />
-        </View>
-        <TrackReplay entry={entry} onEnlarge={() => onOpen({ name: 'chart' })} />
+        <EntryHeading entry={entry} name={getEntryTitle({ ...entry, ...text })} />
+        <TrackReplay entry={entry} position={replayPosition} onEnlarge={() => onOpen({ name: 'chart' })} />
         <EntryFigures entry={entry} />
       </View>
-      <Timeline entry={entry} />
       {notes !== '' && (
         <TitledBlock title={t('entry.notes')}>
           <Text selectable>{notes}</Text>
@@ -65,7 +64,12 @@ export function EntryContent({ entry, text, onEditNotes, onOpen }: Props): React
         {notes === '' && <Button label={t('entry.addNotes')} icon="note-edit-outline" onPress={onEditNotes} />}
         <Button label={t('photo.add')} icon="camera-outline" onPress={() => onOpen({ name: 'addPhoto' })} />
       </ButtonRow>
-      <PositionButton label={t('entry.anchorPosition')} position={entry.circle.centre} />
+      <GroundChips {...groundChoice} />
+      <Timeline entry={entry} />
+      <PositionButton
+        label={t(getChangeAt(entry, Infinity).isCentreAnchor ? 'entry.anchorPosition' : 'entry.centrePosition')}
+        position={entry.circle.centre}
+      />
       <SetupSection entry={entry} />
       <View style={styles.block}>
         <Button
@@ -85,24 +89,6 @@ export function EntryContent({ entry, text, onEditNotes, onOpen }: Props): React
   );
 }
 
-function TitledBlock({ title, children }: { readonly title: string; readonly children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.block}>
-      <Text variant="label" role="heading">
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   block: { gap: SPACING.sm },
-  dateRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
 });

@@ -10,8 +10,8 @@ import { Text } from '../../../ui/Text';
 import { ThemedTextInput } from '../../../ui/ThemedTextInput';
 import type { EntryDraft } from './useEntryDraft';
 
-/** From this share of the limit on, the counter is in the warning colour. */
-const WARNING_RATIO = 0.9;
+/** From this share of the limit on, the counter is shown. */
+const COUNTER_RATIO = 0.9;
 
 interface Props {
   readonly field: keyof EntryText;
@@ -43,11 +43,13 @@ export function EntryTextField({ field, draft, autoFocus }: Props): ReactElement
         <Text variant="label" aria-hidden>
           {label}
         </Text>
-        <Text
-          variant="caption"
-          color={length >= WARNING_RATIO * maxLength ? palette.warning : palette.secondaryText}
-          style={styles.counter}
-        >{`${formatNumber(length)} / ${formatNumber(maxLength)}`}</Text>
+        {length >= COUNTER_RATIO * maxLength && (
+          <Text
+            variant="caption"
+            color={palette.warning}
+            style={styles.counter}
+          >{`${formatNumber(length)} / ${formatNumber(maxLength)}`}</Text>
+        )}
       </View>
       {/* Above the input, where the keyboard cannot cover it. */}
       {isRefused && (

@@ -17,6 +17,7 @@ import { EntryEditor } from './EntryEditor';
 import { TrackReplay } from './TrackReplay';
 import { UnsavedBanner } from './UnsavedBanner';
 import { useEntryDraft } from './useEntryDraft';
+import { useEntryGround } from './useEntryGround';
 
 interface Props {
   readonly entry: LogEntry;
@@ -32,12 +33,14 @@ export function EntryView({ entry, isInitiallyEditing }: Props): ReactElement {
   const [editedField, setEditedField] = useState<keyof EntryText | null>(isInitiallyEditing ? 'placeName' : null);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   const closeOverlay = useCallback(() => setOverlay(null), []);
-  const name = getEntryTitle({ ...entry, ...draft.text });
+  const groundChoice = useEntryGround(entry);
+  const [selectedTimeMs, onSelectTime] = useState<number | null>(null);
+  const replayPosition = { selectedTimeMs, onSelectTime };
 
   if (editedField) return <EntryEditor draft={draft} focusedField={editedField} onClose={() => setEditedField(null)} />;
   return (
     <Screen
-      title={name}
+      title={t('entry.title')}
       onBack={navigation.goBack}
       actions={
         <>
@@ -52,10 +55,17 @@ export function EntryView({ entry, isInitiallyEditing }: Props): ReactElement {
       }
     >
       <UnsavedBanner draft={draft} />
-      <EntryContent entry={entry} text={draft.text} onEditNotes={() => setEditedField('notes')} onOpen={setOverlay} />
+      <EntryContent
+        entry={entry}
+        text={draft.text}
+        groundChoice={groundChoice}
+        replayPosition={replayPosition}
+        onEditNotes={() => setEditedField('notes')}
+        onOpen={setOverlay}
+      />
       {overlay?.name === 'chart' && (
-        <FullScreenOverlay title={name} onClose={closeOverlay}>
-          <TrackReplay entry={entry} />
+        <FullScreenOverlay title={getEntryTitle({ ...entry, ...draft.text })} onClose={closeOverlay}>
+          <TrackReplay entry={entry} position={replayPosition} />
         </FullScreenOverlay>
       )}
       {overlay?.name === 'photo' && (

@@ -12,23 +12,25 @@ import { Section } from '../../../ui/Card';
 import { LinkButton } from '../../../ui/LinkButton';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
+import { useTimeZone } from '../useTimeZone';
 import { describeEvent } from './describeEvent';
 
-/** A longer timeline is cut short until the user asks for it, so that the notes stay within reach. */
+/** A longer timeline is truncated until the user expands it. */
 const MAX_COLLAPSED_COUNT = 12;
-/** Beyond it, a time alone is ambiguous. */
 
 export function Timeline({ entry }: { readonly entry: LogEntry }): ReactElement {
   const { t } = useTranslator();
   const [isExpanded, setExpanded] = useState(false);
   const events = useMemo(() => buildTimeline(entry), [entry]);
   const shownEvents = isExpanded ? events : events.slice(0, MAX_COLLAPSED_COUNT);
-  const showsDay = getLastTimeMs(entry) - entry.startedAtMs > DAY_MS;
+  const timeZone = useTimeZone(entry);
+  // Over more than a day, a time alone is ambiguous.
+  const isDayShown = getLastTimeMs(entry) - entry.startedAtMs > DAY_MS;
 
   return (
     <Section title={t('timeline.title')}>
       {shownEvents.map((event, index) => (
-        <EventRow key={index} event={event} showsDay={showsDay} />
+        <EventRow key={index} event={event} isDayShown={isDayShown} timeZone={timeZone} />
       ))}
       {shownEvents.length < events.length && (
         <LinkButton label={t('timeline.showAll')} onPress={() => setExpanded(true)} />
@@ -37,12 +39,18 @@ export function Timeline({ entry }: { readonly entry: LogEntry }): ReactElement 
   );
 }
 
-function EventRow({ event, showsDay }: { readonly event: TimelineEvent; readonly showsDay: boolean }): ReactElement {
+interface RowProps {
+  readonly event: TimelineEvent;
+  readonly isDayShown: boolean;
+  readonly timeZone: string | undefined;
+}
+
+function EventRow({ event, isDayShown, timeZone }: RowProps): ReactElement {
   const translator = useTranslator();
   const palette = usePalette();
-  const { icon, tone, lines } = describeEvent(event, translator);
+  const { icon, tone, lines } = describeEvent(event, translator, timeZone);
   const [title = '', ...details] = lines;
-  const time = translator.formatDate(event.timeMs, 'time');
+  const time = translator.formatDate(event.timeMs, 'time', timeZone);
   return (
     <ListRow
       icon={icon}
@@ -51,7 +59,7 @@ function EventRow({ event, showsDay }: { readonly event: TimelineEvent; readonly
       detail={details.join('\n') || undefined}
     >
       <Text variant="caption" isSecondary style={styles.time}>
-        {showsDay ? `${time}\n${translator.formatDate(event.timeMs, 'day')}` : time}
+        {isDayShown ? `${time}\n${translator.formatDate(event.timeMs, 'day', timeZone)}` : time}
       </Text>
     </ListRow>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import type { EntryRecord, EntryText } from '../../../lib/log/types';
 import { useServices } from '../../../store/ServicesContext';
@@ -14,17 +14,13 @@ export interface EntryDraft {
 export function useEntryDraft({ id, placeName, manoeuvre, notes }: EntryRecord): EntryDraft {
   const { log } = useServices();
   const [text, setText] = useState(log.getUnsavedText(id) ?? { placeName, manoeuvre, notes });
-  const [hasSaveFailed, setSaveFailed] = useState(log.getUnsavedText(id) !== undefined);
+  const hasSaveFailed = useSyncExternalStore(log.subscribeToChanges, () => log.getUnsavedText(id) !== undefined);
 
   function updateText(nextText: EntryText): void {
     setText(nextText);
-    log.saveText(id, nextText).then(
-      () => setSaveFailed(false),
-      (error: unknown) => {
-        console.error(`saving the text of log entry ${id} failed`, error);
-        setSaveFailed(true);
-      },
-    );
+    log
+      .saveText(id, nextText)
+      .catch((error: unknown) => console.error(`saving the text of log entry ${id} failed`, error));
   }
 
   return { text, hasSaveFailed, updateText };

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 
-import { findOutermostPosition, getCircleAt, listMarkedAlarms } from '../../../lib/log/replay';
+import { listMarkedAlarms } from '../../../lib/log/alarmLogPolicy';
+import { findOutermostPosition, getChangeAt, listFailedPositions } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
 import { sliceDisplayTrack } from '../../../lib/track/displayTrack';
 import { computeAlarmRadiusM } from '../../../lib/watch/boundary';
+import type { TimedPosition } from '../../../lib/watch/fix';
 import type { ChartScene } from '../../chart/chartScene';
 
 /** The entry as it stood at `timeMs`. */
@@ -13,15 +15,19 @@ export function useReplayScene(entry: LogEntry, timeMs: number): ChartScene {
   return useMemo(() => {
     const track = sliceDisplayTrack(entry.track, timeMs);
     const position = track.recent.at(-1) ?? entry.startPosition;
-    const circle = getCircleAt(entry, timeMs);
+    const { circle, isCentreAnchor, boatLengthM, zones } = getChangeAt(entry, timeMs);
+    const isPast = (event: TimedPosition): boolean => event.timeMs <= timeMs;
     return {
-      boat: { position, accuracyM: null, lengthM: entry.setup.boatLengthM, isStale: false },
+      boat: { position, accuracyM: null, lengthM: boatLengthM, isStale: false },
       circle,
-      alarmRadiusM: computeAlarmRadiusM(circle.radiusM, entry.setup.boatLengthM, entry.meanAccuracyM),
+      isCentreAnchor,
+      alarmRadiusM: computeAlarmRadiusM(circle.radiusM, boatLengthM, entry.meanAccuracyM),
+      zones,
       startPosition: entry.startPosition,
       track,
       dropTrack: entry.dropTrack.length > 0 ? [...entry.dropTrack, entry.startPosition] : undefined,
-      alarmPositions: listMarkedAlarms(entry).filter((alarm) => alarm.timeMs <= timeMs),
+      alarmPositions: listMarkedAlarms(entry.alarms).filter(isPast),
+      failedPositions: listFailedPositions(entry).filter(isPast),
       outermostPosition,
     };
   }, [entry, timeMs, outermostPosition]);

@@ -15,6 +15,7 @@ import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { describeOutcome } from '../describeOutcome';
 import { useMinuteClock } from '../useMinuteClock';
+import { useTimeZone } from '../useTimeZone';
 import { EntryThumbnail } from './EntryThumbnail';
 
 export const EntryCard = memo(function EntryCard({ entry }: { readonly entry: EntrySummary }): ReactElement {
@@ -22,7 +23,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { readonly entry: En
   const palette = usePalette();
   const navigation = useNavigation();
   const name = getEntryTitle(entry);
-  const date = translator.formatDate(entry.startedAtMs, 'day');
+  const date = translator.formatDate(entry.startedAtMs, 'day', useTimeZone(entry));
   const duration = translator.formatDuration(getDurationMs(entry, useMinuteClock()));
   const outcome = describeOutcome(entry, translator);
 

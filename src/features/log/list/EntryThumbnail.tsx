@@ -1,13 +1,12 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LatLon } from '../../../lib/geo/geodesy';
 import type { EntrySummary } from '../../../lib/log/types';
-import type { LogService } from '../../../services/log/logService';
 import { RADII } from '../../../theme/tokens';
 import { TrackThumbnail } from '../../chart/TrackThumbnail';
+import { useThumbnailQuery } from '../logQueries';
 import { PhotoImage } from '../photos/PhotoImage';
-import { useLogQuery } from '../useLogQuery';
 
 const SIZE = 76;
 const NO_POINTS: readonly LatLon[] = [];
@@ -23,9 +22,9 @@ export function EntryThumbnail({ entry }: Props): ReactElement {
   return <PhotoImage path={entry.firstPhotoPath} fallback={track} style={styles.photo} />;
 }
 
-function SampledTrack({ entry: { watchId, circle } }: Props): ReactElement {
-  const { data } = useLogQuery(useCallback((log: LogService) => log.readThumbnailTrack(watchId), [watchId]));
-  return <TrackThumbnail circle={circle} points={data ?? NO_POINTS} size={SIZE} />;
+function SampledTrack({ entry }: Props): ReactElement {
+  const { data } = useThumbnailQuery(entry);
+  return <TrackThumbnail circle={entry.circle} points={data ?? NO_POINTS} size={SIZE} />;
 }
 
 const styles = StyleSheet.create({

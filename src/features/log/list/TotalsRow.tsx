@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
+import { countPlaces } from '../../../lib/log/places';
 import { computeTotals } from '../../../lib/log/totals';
 import type { EntrySummary } from '../../../lib/log/types';
 import { HOUR_MS } from '../../../lib/time';
@@ -10,7 +11,8 @@ import { useMinuteClock } from '../useMinuteClock';
 export function TotalsRow({ entries }: { readonly entries: readonly EntrySummary[] }): ReactElement {
   const { t, formatNumber } = useTranslator();
   const nowMs = useMinuteClock();
-  const { nightCount, durationMs, placeCount } = useMemo(() => computeTotals(entries, nowMs), [entries, nowMs]);
+  const { nightCount, durationMs } = useMemo(() => computeTotals(entries, nowMs), [entries, nowMs]);
+  const placeCount = useMemo(() => countPlaces(entries), [entries]);
   const hourCount = Math.round(durationMs / HOUR_MS);
   return (
     <StatRow>

@@ -31,7 +31,7 @@ export function AddPhotoSheet({ logEntryId, onClose }: Props): ReactElement {
     setBusySource(source);
     const result = await log.pickPhotos(logEntryId, source).finally(() => setBusySource(null));
     if (result === 'refused') return setCameraRefused(true);
-    if (result === 'cancelled') showToast(t('photo.cancelled'));
+    if (result !== 'added') showToast(t(`photo.${result}`));
     onClose();
   }
 

@@ -1,9 +1,9 @@
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { StyleProp } from 'react-native';
 
-import { useServices } from '../../../store/ServicesContext';
 import { useThemeName } from '../../../theme/ThemeContext';
+import { usePhotoUriQuery } from '../logQueries';
 
 /** A photo at full brightness would spoil night vision. */
 const NIGHT_OPACITY = 0.35;
@@ -18,20 +18,11 @@ interface Props {
 
 /** Decorative: the control or the heading around it carries the label. */
 export function PhotoImage({ path, fallback, contentFit = 'cover', style }: Props): ReactElement {
-  const { photoStorage } = useServices().devices;
   const opacity = useThemeName() === 'night' ? NIGHT_OPACITY : 1;
-  const [urisByPath, setUrisByPath] = useState<Readonly<Record<string, string | null>>>({});
-  const uri = urisByPath[path];
+  const { data: uri, isError } = usePhotoUriQuery(path);
+  const [unreadablePath, setUnreadablePath] = useState<string | null>(null);
 
-  useEffect(() => {
-    const setUri = (resolvedUri: string | null): void => setUrisByPath((uris) => ({ ...uris, [path]: resolvedUri }));
-    photoStorage.resolveUri(path).then(setUri, (error: unknown) => {
-      console.error(`resolving photo ${path} failed`, error);
-      setUri(null);
-    });
-  }, [photoStorage, path]);
-
-  if (uri === null) return fallback;
+  if (uri === null || isError || unreadablePath === path) return fallback;
   return (
     <Image
       testID="photo"
@@ -39,7 +30,7 @@ export function PhotoImage({ path, fallback, contentFit = 'cover', style }: Prop
       contentFit={contentFit}
       // A disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
-      onError={() => setUrisByPath({ ...urisByPath, [path]: null })}
+      onError={() => setUnreadablePath(path)}
       style={[style, { opacity }]}
     />
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { clampToRange } from '../../../lib/limits';
@@ -10,12 +9,8 @@ import { SPACING } from '../../../theme/tokens';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { FullScreenOverlay } from '../../../ui/FullScreenOverlay';
 import { IconButton } from '../../../ui/IconButton';
-import { Message } from '../../../ui/Message';
-import { ScreenContent } from '../../../ui/Screen';
 import { useRunAction } from '../../../ui/useRunAction';
-import { PhotoImage } from './PhotoImage';
-
-const SWIPE_DISTANCE = 48;
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface Props {
   readonly photos: readonly Photo[];
@@ -34,15 +29,6 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   if (!photo) return null;
 
   const stepIndex = (step: number): void => setIndex(clampToRange(index + step, { min: 0, max: lastIndex }));
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => stepIndex(-Math.sign(translationX)));
-  const missingMessage = (
-    <ScreenContent>
-      <Message icon="image-broken-variant" title={t('photo.missing')} />
-    </ScreenContent>
-  );
 
   return (
     <FullScreenOverlay
@@ -69,11 +55,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
         />
       }
     >
-      <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false} style={styles.fill}>
-          <PhotoImage path={photo.path} contentFit="contain" fallback={missingMessage} style={styles.fill} />
-        </View>
-      </GestureDetector>
+      <ZoomablePhoto key={photo.id} path={photo.path} onSwipe={stepIndex} />
       {photos.length > 1 && (
         <View style={styles.controls}>
           <IconButton
@@ -95,6 +77,5 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.md },
 });

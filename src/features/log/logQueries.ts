@@ -1,0 +1,65 @@
+// A query is disabled while its screen is covered, and reads again when the screen regains the focus.
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import type { LatLon } from '../../lib/geo/geodesy';
+import type { Place } from '../../lib/log/places';
+import type { EntrySummary, LogEntry } from '../../lib/log/types';
+import { useServices } from '../../store/ServicesContext';
+
+/** About 100 m, so that a swinging boat does not start a look-up with every fix. */
+const PLACE_KEY_DECIMALS = 3;
+
+export function getEntryQueryKey(logEntryId: string): QueryKey {
+  return ['entry', logEntryId];
+}
+
+/** The earlier result stays while a new `searchText` is looked up. */
+export function useEntriesQuery(searchText: string): UseQueryResult<EntrySummary[]> {
+  const { log } = useServices();
+  return useQuery({
+    queryKey: ['entries', searchText],
+    queryFn: () => log.listEntries(searchText),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useEntryQuery(logEntryId: string): UseQueryResult<LogEntry | null> {
+  const { log } = useServices();
+  return useQuery({
+    queryKey: getEntryQueryKey(logEntryId),
+    queryFn: () => log.readEntry(logEntryId),
+    enabled: useIsFocused(),
+    // The editor starts from the first result, which must not predate an earlier edit.
+    gcTime: 0,
+  });
+}
+
+export function useThumbnailQuery({ id, endedAtMs }: EntrySummary): UseQueryResult<LatLon[]> {
+  const { log } = useServices();
+  return useQuery({
+    queryKey: ['thumbnail', id],
+    queryFn: () => log.readThumbnailTrack(id),
+    enabled: useIsFocused(),
+    staleTime: endedAtMs === null ? 0 : Infinity,
+  });
+}
+
+/** The data is null if the file is missing. */
+export function usePhotoUriQuery(path: string): UseQueryResult<string | null> {
+  const { photoStorage } = useServices().devices;
+  return useQuery({ queryKey: ['photoUri', path], queryFn: () => photoStorage.resolveUri(path) });
+}
+
+export function usePlaceQuery(position: LatLon | null | undefined): UseQueryResult<Place | null> {
+  const { log } = useServices();
+  return useQuery({
+    queryKey: ['place', position?.lat.toFixed(PLACE_KEY_DECIMALS), position?.lon.toFixed(PLACE_KEY_DECIMALS)],
+    queryFn: position ? () => log.readPlaceNear(position) : skipToken,
+    enabled: useIsFocused(),
+    placeholderData: position ? keepPreviousData : undefined,
+    gcTime: 0,
+  });
+}
