@@ -1,10 +1,10 @@
 // What the boat and the weather do.
 import { projectToLatLon, RADIANS_PER_DEGREE } from '../../src/lib/geo/geodesy';
 import { clampToRange } from '../../src/lib/limits';
-import { wrapAngle } from '../../src/lib/swing/plane';
 import type { Services } from '../../src/services/createServices';
 import { DEMO_ANCHOR } from '../chart/demoBay';
 import { addDemoLog } from '../demoLog/addDemoLog';
+import { wrapAngle } from '../simulator/wrapAngle';
 import { INITIAL_PLACEMENT, WIND_SPEED_KN, type Motion } from './demoBoat';
 import type { Situation, SituationInput } from './situation';
 
