@@ -40,7 +40,7 @@ export function EditCircleScreen(): ReactElement | null {
         <>
           <RadiusControl radiusM={circle.radiusM} onChange={(radiusM) => changeCircle({ radiusM })} />
           <RadiusSummary advice={draft.advice} alarmRadiusM={draft.alarmRadiusM} />
-          <MoreChainButtons onAdded={navigation.goBack} />
+          <MoreChainButtons isDisabled={isChanged} onAdded={navigation.goBack} />
         </>
       }
       actions={

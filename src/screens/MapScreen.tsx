@@ -7,6 +7,7 @@ import { MapActions } from '../features/map/MapActions';
 import { MapChart } from '../features/map/MapChart';
 import { MapDock, type MapSheetName } from '../features/map/MapDock';
 import { usePreset } from '../features/map/usePreset';
+import { AccessMonitor } from '../features/position/AccessMonitor';
 import { GpsPill } from '../features/position/GpsPill';
 import { BoatSheet } from '../features/settings/BoatSheet';
 import { ChainSheet } from '../features/setup/chain/ChainSheet';
@@ -48,6 +49,7 @@ export function MapScreen(): ReactElement {
       {sheetName === 'chain' && (
         <ChainSheet initialInput={preset?.planInput ?? {}} onUse={applyPreset} onClose={closeSheet} />
       )}
+      <AccessMonitor />
     </ChartLayout>
   );
 }

@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { Chart } from '../features/chart/Chart';
 import { ChartLayout } from '../features/layout/ChartLayout';
+import { AccessMonitor } from '../features/position/AccessMonitor';
 import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
-import { usePhoneStatusPolling } from '../features/readiness/usePhoneStatusPolling';
 import { BoatSheet } from '../features/settings/BoatSheet';
 import { ChainSheet } from '../features/setup/chain/ChainSheet';
 import { HeadingSheet } from '../features/setup/HeadingSheet';
@@ -35,7 +35,6 @@ export function SetWatchScreen(): ReactElement {
   const [sheetName, setSheetName] = useState<SetupSheetName | null>(null);
   const [zoneEditorCircle, setZoneEditorCircle] = useState<Circle | null>(null);
   const closeSheet = (): void => setSheetName(null);
-  usePhoneStatusPolling();
 
   const { classic } = form;
   const { circle } = scene;
@@ -83,6 +82,7 @@ export function SetWatchScreen(): ReactElement {
       {sheetName === 'chain' && (
         <ChainSheet initialInput={form.planInput} onUse={form.applyPreset} onClose={closeSheet} />
       )}
+      <AccessMonitor />
       <StartSheets flow={startFlow} />
     </ChartLayout>
   );

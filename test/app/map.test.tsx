@@ -41,6 +41,13 @@ describe('location access', () => {
   });
 });
 
+test('names location that is switched off while the Map is open', async () => {
+  const phone = await openApp();
+  act(() => phone.state.setState({ access: { ...FULL_ACCESS, isServiceEnabled: false } }));
+  await waitSeconds(phone, 17);
+  expect(screen.getByRole('heading', { name: 'Location is switched off' })).toBeOnTheScreen();
+});
+
 test('shows the offline banner when the network disconnects', async () => {
   const phone = await openApp();
   act(() => phone.state.setState({ isOnline: false }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Zone } from '../../lib/watch/zone';
@@ -50,24 +50,16 @@ export function SetupHeader({ form, earlierZones, onEditBoat }: Props): ReactEle
 
   const action = getAction();
   return (
-    <View style={styles.header}>
-      <BackHeader hint={action ? undefined : getHint()} onBack={navigation.goBack} />
+    <BackHeader hint={action ? undefined : getHint()} onBack={navigation.goBack}>
       {action && (
         <Card style={styles.action}>
           <LinkButton {...action} isCompact />
         </Card>
       )}
-    </View>
+    </BackHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
   action: { flexShrink: 1, paddingVertical: 0, paddingHorizontal: SPACING.md, borderRadius: RADII.control },
 });
