@@ -1,7 +1,7 @@
 // Creep in steady wind, where there is no arc to fit: the boat moves outwards along its rode.
 import { RADIANS_PER_DEGREE } from '../geo/geodesy';
 import { computePlaneDistanceM, offsetPoint, projectOntoDirection, subtractPoints } from './plane';
-import { estimateRode, measureRode } from './rode';
+import { MIN_SIGNIFICANCE, estimateRode, measureRode } from './rode';
 import { computeStandardDeviation } from './statistics';
 import { BLOCK_DURATION_MS, computeMeanPoint, type TrackBlock } from './track';
 import type { CreepDetection, KnownAnchor, TimedPoint } from './types';
@@ -17,7 +17,6 @@ const MIN_DISPLACEMENT_SCATTERS = 2.5;
 const MAX_SCATTER_M = 3;
 const MIN_ALONG_ACROSS_RATIO = 1.25;
 const MAX_AXIS_TURN_RAD = 30 * RADIANS_PER_DEGREE;
-const MIN_SIGNIFICANCE = 2;
 const MAX_YAW_GROWTH_RATIO = 1.6;
 /** Two hours. */
 const EARLIER_LOAD_BLOCK_COUNT = 24;

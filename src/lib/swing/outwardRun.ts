@@ -27,6 +27,8 @@ const MIN_RADIUS_BOAT_LENGTHS = 2;
 const MAX_STATIONARY_DISTANCE_M = 25;
 /** After a swing, a lighter load leaves a bend in the chain. */
 const MIN_STRAIGHTENING_YAW_M = 1.5;
+/** A weak yaw can be swell, so it needs more evidence. */
+const MIN_WEAK_YAW_SIGNIFICANCE = 2.5;
 /** Half an hour. */
 const ADVANCE_BLOCK_COUNT = 6;
 const ADVANCE_FACTOR = 1.5;
@@ -39,9 +41,10 @@ const MIN_FILTERED_RUN_M = 10;
 const MAX_RUN_SPEED_MPS = 2.5;
 
 function isChainStraight(rode: Rode, blocks: readonly TrackBlock[], latest: TrackBlock, boatLengthM: number): boolean {
+  if (rode.radiusM < MIN_RADIUS_BOAT_LENGTHS * boatLengthM) return false;
+  if (rode.yawStrengthM >= MIN_STRAIGHTENING_YAW_M) return true;
   const hasSwung = blocks.some((block) => computePlaneDistanceM(block, latest) > MAX_STATIONARY_DISTANCE_M);
-  const isLoaded = rode.yawStrengthM >= MIN_STRAIGHTENING_YAW_M;
-  return rode.radiusM >= MIN_RADIUS_BOAT_LENGTHS * boatLengthM && (isLoaded || !hasSwung);
+  return !hasSwung && rode.significance >= MIN_WEAK_YAW_SIGNIFICANCE;
 }
 
 /** A boat that has advanced in the last half hour may be straightening its chain, and is allowed to advance further. */

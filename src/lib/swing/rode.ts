@@ -25,7 +25,7 @@ const MAX_RADIUS_M = 250;
 /** From 15 minutes to 4 hours: a strong yaw shows its curvature in a short window, a weak one in a long window. */
 const WINDOW_BLOCK_COUNTS = [3, 6, 12, 24, 48] as const;
 const CONCLUSIVE_SIGNIFICANCE = 3.5;
-const MIN_SIGNIFICANCE = 2.5;
+export const MIN_SIGNIFICANCE = 2;
 
 /** Returns the covariance of a block's steps along the unit vectors `first` and `second`. */
 function projectCovariance({ steps }: TrackBlock, first: PlanePoint, second: PlanePoint): number {
