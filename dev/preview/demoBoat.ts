@@ -9,7 +9,7 @@ import { createTurbulence } from '../simulator/weather';
 
 const SEED = 7;
 export const WIND_SPEED_KN = 15;
-const BOAT = { boatLengthM: 10, depthM: 6, chainM: 22, phoneOffsetM: 4, yawAmplitudeRad: 0.25, yawPeriodS: 160 };
+const BOAT = { boatLengthM: 10, depthM: 6, chainM: 22, phoneOffsetM: 4, yawAmplitudeRad: 0.35, yawPeriodS: 160 };
 /** At this rate the boat takes about a minute to fall back on its chain, or to motor up to the anchor. */
 const RODE_FRACTION_PER_S = 0.015;
 const MOTORING_SPEED_MPS = 2;
