@@ -33,11 +33,9 @@ export interface VolumeLevels {
   readonly media: number;
   /** Null on iOS, which has no alarm stream. */
   readonly alarm: number | null;
-  /** Present only where alarm notifications may play at this level. */
-  readonly notification?: number;
 }
 
-export const FULL_VOLUME: VolumeLevels = { media: 1, alarm: 1, notification: 1 };
+export const FULL_VOLUME: VolumeLevels = { media: 1, alarm: 1 };
 
 /** A field is null if the phone failed to report it. */
 export interface PhoneStatus {
