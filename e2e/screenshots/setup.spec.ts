@@ -53,6 +53,6 @@ defineScreenshotTest('setup from a mark', ALL_VARIANTS, async ({ preview, t, pre
   await captureScreenshot('setup-mark-moved');
   await press('setup.backToMark');
   await press('setup.start');
-  await press('watch.radius');
+  await press('watch.editRadius');
   await captureScreenshot('radius');
 });

@@ -36,7 +36,7 @@ export function MapScreen(): ReactElement {
       menuButton={
         <IconButton icon="cog-outline" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
       }
-      dock={<MapDock preset={preset} onOpenSheet={setSheetName} />}
+      dock={<MapDock preset={preset} onUsePreset={applyPreset} onOpenSheet={setSheetName} />}
       actions={
         <MapActions
           onSetWatch={() => navigation.navigate('SetWatch', { preset })}

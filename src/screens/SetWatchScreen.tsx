@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Chart } from '../features/chart/Chart';
 import { ChartLayout } from '../features/layout/ChartLayout';
+import { usePlaceNear } from '../features/log/place/usePlaceNear';
 import { AccessMonitor } from '../features/position/AccessMonitor';
 import { NoPositionBadge } from '../features/position/NoPositionBadge';
 import { useLivePosition } from '../features/position/useLivePosition';
@@ -30,7 +31,8 @@ export function SetWatchScreen(): ReactElement {
   const { boatLengthM } = useSettings();
   const { fix } = useLivePosition();
   const form = useSetupForm(fix, params?.preset ?? null);
-  const scene = useSetupScene(form);
+  const place = usePlaceNear(fix);
+  const scene = { ...useSetupScene(form), earlierAnchors: place?.earlierAnchors };
   const startFlow = useStartFlow(form, fix);
   const [sheetName, setSheetName] = useState<SetupSheetName | null>(null);
   const [zoneEditorCircle, setZoneEditorCircle] = useState<Circle | null>(null);
@@ -72,9 +74,9 @@ export function SetWatchScreen(): ReactElement {
           {!fix && !circle && !form.drop && <NoPositionBadge />}
         </>
       )}
-      header={<SetupHeader form={form} earlierZones={[]} onEditBoat={() => setSheetName('boat')} />}
+      header={<SetupHeader form={form} earlierZones={place?.zones ?? []} onEditBoat={() => setSheetName('boat')} />}
       toolButton={<ZonesButton isDisabled={!circle} onPress={() => setZoneEditorCircle(circle ?? null)} />}
-      dock={<SetupDock form={form} alarmRadiusM={scene.alarmRadiusM} onOpenSheet={setSheetName} />}
+      dock={<SetupDock form={form} place={place} alarmRadiusM={scene.alarmRadiusM} onOpenSheet={setSheetName} />}
       actions={<StartButton isBusy={startFlow.isBusy} onPress={submitForm} />}
     >
       {sheetName === 'boat' && <BoatSheet fieldNames={['boatLengthM', 'bowOffsetM']} onClose={closeSheet} />}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { SetupPreset } from '../../lib/setup/preset';
+import { createStayPreset, type SetupPreset } from '../../lib/setup/preset';
 import { useSettings, useWatchModel } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { Banner } from '../../ui/Banner';
 import { LinkButton } from '../../ui/LinkButton';
 import { Text } from '../../ui/Text';
+import { PlaceCard } from '../log/place/PlaceCard';
+import { usePlaceNear } from '../log/place/usePlaceNear';
 import { PositionButton } from '../position/PositionButton';
 import { useLivePosition } from '../position/useLivePosition';
 import { useMissingPositionAccess } from '../position/useMissingPositionAccess';
@@ -18,14 +20,16 @@ export type MapSheetName = 'clearDrop' | 'chain' | 'bowOffset';
 
 interface Props {
   readonly preset: SetupPreset | null;
+  readonly onUsePreset: (preset: SetupPreset) => void;
   readonly onOpenSheet: (name: MapSheetName) => void;
 }
 
-export function MapDock({ preset, onOpenSheet }: Props): ReactElement {
+export function MapDock({ preset, onUsePreset, onOpenSheet }: Props): ReactElement {
   const { t, formatDate, formatLength } = useTranslator();
   const { bowOffsetM } = useSettings();
   const missingAccess = useMissingPositionAccess();
   const nearbyDrop = useNearbyDrop();
+  const place = usePlaceNear(useLivePosition().fix);
   const unusedDrop = useWatchModel(({ drop }) => (nearbyDrop ? null : drop));
 
   if (missingAccess)
@@ -38,6 +42,7 @@ export function MapDock({ preset, onOpenSheet }: Props): ReactElement {
           <LinkButton label={t('drop.clear')} isCompact onPress={() => onOpenSheet('clearDrop')} />
         </Banner>
       )}
+      {place && !nearbyDrop && <PlaceCard place={place} onUse={() => onUsePreset(createStayPreset(place.setup))} />}
       {nearbyDrop ? <DropDock drop={nearbyDrop} /> : <CurrentPosition />}
       <LinkRow>
         <LinkButton label={chainLabel} icon="link-variant" isCompact onPress={() => onOpenSheet('chain')} />

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import type { Place } from '../../lib/log/places';
+import { createStayPreset } from '../../lib/setup/preset';
 import { useSettings } from '../../store/hooks';
 import { LinkButton } from '../../ui/LinkButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { PlaceCard } from '../log/place/PlaceCard';
 import { ClassicFields } from './ClassicFields';
 import { LinkRow } from './LinkRow';
 import { RadiusControl } from './RadiusControl';
@@ -16,16 +19,18 @@ export type SetupSheetName = 'boat' | 'heading' | 'chain';
 
 interface Props {
   readonly form: SetupForm;
+  readonly place: Place | null;
   /** Undefined without a circle or a position. */
   readonly alarmRadiusM: number | undefined;
   readonly onOpenSheet: (name: SetupSheetName) => void;
 }
 
-export function SetupDock({ form, alarmRadiusM, onOpenSheet }: Props): ReactElement {
+export function SetupDock({ form, place, alarmRadiusM, onOpenSheet }: Props): ReactElement {
   const { t, formatExactLength } = useTranslator();
   const { boatLengthM } = useSettings();
   return (
     <>
+      {place && <PlaceCard place={place} onUse={() => form.applyPreset(createStayPreset(place.setup))} />}
       <SegmentedControl
         label={t('setup.mode')}
         choices={MODES.map((value) => ({ value, label: t(`setup.${value}`) }))}

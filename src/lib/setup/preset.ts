@@ -1,4 +1,5 @@
 import { clampToRange, LIMITS } from '../limits';
+import type { StaySetup } from '../log/places';
 import type { ChainPlanInput } from './chainPlan';
 import { createRode, type Rode } from './rode';
 
@@ -14,16 +15,11 @@ export interface SetupPreset {
   readonly planInput: ChainPlanInput | null;
 }
 
-interface EarlierSetup extends Pick<SetupPreset, 'chainM' | 'depthM'> {
-  readonly radiusM: number;
-  readonly isAnchorCentred: boolean;
-}
-
 export function createPlanPreset(planInput: ChainPlanInput, chainM: number): SetupPreset {
   return { chainM, depthM: planInput.depthM, boatRadiusM: null, anchorRadiusM: null, planInput };
 }
 
-export function createStayPreset({ chainM, depthM, radiusM, isAnchorCentred }: EarlierSetup): SetupPreset {
+export function createStayPreset({ chainM, depthM, radiusM, isAnchorCentred }: StaySetup): SetupPreset {
   const rodeValues = { chainM, depthM, planInput: null };
   if (!isAnchorCentred) return { ...rodeValues, boatRadiusM: radiusM, anchorRadiusM: null };
   // Around the boat, the same swing needs its diameter. A known chain length gives that value directly.
