@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
 import {
+  HATCH_COLORS,
   HATCH_PATH,
   HATCH_SIZE_PX,
   HATCH_STROKE_WIDTH_PX,
@@ -14,7 +15,6 @@ import {
   ICON_SIZE_PX,
   ICON_STROKE_WIDTH_PX,
 } from '../src/features/chart/overlay/icons';
-import { PALETTES, THEME_NAMES } from '../src/theme/palettes';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../assets/chart');
 /** The map's shader expects this alpha at the outline, changing by 1/8 per density-independent pixel. */
@@ -49,4 +49,4 @@ function writeImage(name: string, svg: string): void {
 }
 
 for (const [name, path] of Object.entries(ICON_PATHS)) writeImage(name, createFieldSvg(path));
-for (const themeName of THEME_NAMES) writeImage(`hatch-${themeName}`, createHatchSvg(PALETTES[themeName].danger));
+for (const [name, color] of Object.entries(HATCH_COLORS)) writeImage(name, createHatchSvg(color));

@@ -32,7 +32,10 @@ export function MapLibreChartView(props: ChartViewProps): ReactElement {
   useEffect(() => {
     const newMap = createMap(containerRef.current!, getTargetCamera());
     newMap.on('click', (event) => reportPress(event));
-    newMap.on('move', ({ originalEvent }) => reportCamera(newMap, originalEvent !== undefined));
+    // The frames of a wheel zoom have no original event.
+    newMap.on('move', ({ originalEvent }) =>
+      reportCamera(newMap, originalEvent !== undefined || newMap.scrollZoom.isZooming()),
+    );
 
     let isRemoved = false;
     Promise.all([loadMapImages(), newMap.once('style.load')]).then(([images]) => {

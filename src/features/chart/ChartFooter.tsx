@@ -21,17 +21,17 @@ interface Props {
 }
 
 export function ChartFooter({ camera, hasAttribution, isOverImagery }: Props): ReactElement {
-  const { formatNumber, lengthUnit, units } = useTranslator();
+  const { t, formatNumber, lengthUnit, units } = useTranslator();
   const palette = usePalette();
   const color = isOverImagery ? palette.text : palette.secondaryText;
   const backing = isOverImagery && [styles.backing, { backgroundColor: `${palette.water}b3` }];
-  const { value, widthPx } = computeScaleBar(computeMetresPerPixel(camera), units);
+  const { value, widthPx, isNautical } = computeScaleBar(computeMetresPerPixel(camera), units);
   return (
     <View style={styles.footer}>
       {camera.zoom >= MIN_SCALE_ZOOM && (
         <View testID="chart-scale" style={backing}>
           <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.scaleText, { color }]}>
-            {`${formatNumber(value)} ${lengthUnit}`}
+            {`${formatNumber(value)} ${isNautical ? t('chart.nauticalMiles') : lengthUnit}`}
           </Text>
           <View style={[styles.bar, { width: widthPx, borderColor: color }]} />
         </View>

@@ -81,7 +81,7 @@ export interface ChartScene {
 }
 
 /** Returns the position of the anchor marker, or undefined if the scene has no known anchor. */
-export function getAnchorPosition(scene: ChartScene): LatLon | undefined {
+export function getAnchorMarkerPosition(scene: ChartScene): LatLon | undefined {
   const { offeredCircle, circle, isCentreAnchor, dropPosition } = scene;
   return offeredCircle?.centre ?? (isCentreAnchor ? circle?.centre : undefined) ?? dropPosition;
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -20,6 +20,8 @@ import { NoticeBanners } from './NoticeBanners';
 
 export type ChartFrameProps = Pick<ChartProps, 'topInset' | 'cornerInset' | 'onCameraChange'>;
 
+/** The chart keeps this fraction of the screen's height below the status bar. */
+const MIN_CHART_RATIO = 0.36;
 const BUTTON_PITCH = MIN_TARGET_SIZE + SPACING.sm;
 
 interface Props {
@@ -50,6 +52,7 @@ export function ChartLayout({
 }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCovered = useIsCovered();
   const { t } = useTranslator();
@@ -64,13 +67,13 @@ export function ChartLayout({
     toolButton === undefined && insets.top + (fixedButtonCount + 1) * BUTTON_PITCH + FOOTER_HEIGHT <= chartHeight;
   const buttonsHeight = insets.top + (fixedButtonCount + (hasNightButton ? 1 : 0)) * BUTTON_PITCH;
   const cornerInset = useMemo(() => ({ width: BUTTON_PITCH + SPACING.md, height: buttonsHeight }), [buttonsHeight]);
-  const topInset = insets.top + Math.max(MIN_TARGET_SIZE, headerHeight);
+  const topInset = insets.top + SPACING.sm + Math.max(MIN_TARGET_SIZE, headerHeight);
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.water }]}>
       <KeyboardAvoidingView behavior="padding" aria-hidden={isCovered} style={styles.fill}>
         <View
-          style={[styles.chart, isKeyboardVisible && { minHeight: insets.top }]}
+          style={[styles.chart, { minHeight: insets.top + (isKeyboardVisible ? 0 : MIN_CHART_RATIO * frame.height) }]}
           onLayout={({ nativeEvent }) => setChartHeight(nativeEvent.layout.height)}
         >
           {renderChart({ topInset, cornerInset, onCameraChange })}
@@ -111,7 +114,7 @@ export function ChartLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  chart: { flex: 1, minHeight: '36%', overflow: 'hidden' },
+  chart: { flex: 1, overflow: 'hidden' },
   overlay: {
     position: 'absolute',
     left: SPACING.md,

@@ -1,13 +1,14 @@
 import { extent, greatest, pairs, sort } from 'd3-array';
 
 import type { LatLon } from '../../../lib/geo/geodesy';
+import { clampToRange } from '../../../lib/limits';
 import { clampZoom, projectToOffset, unprojectOffset, type Camera, type PixelOffset, type Size } from './mercator';
 
 const WORLD_CAMERA: Camera = { centre: { lat: 30, lon: 0 }, zoom: 1 };
 const MAX_FIT_ZOOM = 20.5;
-/** The padding is this fraction of the free area's shorter side, up to the maximum. */
+/** The padding is this fraction of the free area's shorter side, within a range that leaves room for a label. */
 const PADDING_RATIO = 0.07;
-const MAX_PADDING_PX = 32;
+const PADDING_RANGE_PX = { min: 10, max: 32 };
 const MIN_FREE_HEIGHT_PX = 48;
 /** With the padding, this keeps the alarm ring and its label clear of the attribution. */
 export const BOTTOM_INSET_PX = 26;
@@ -57,7 +58,7 @@ function fitIntoArea(positions: readonly LatLon[], area: Bounds): Camera {
 
   const width = area.right - area.left;
   const height = area.bottom - area.top;
-  const padding = Math.min(MAX_PADDING_PX, PADDING_RATIO * Math.min(width, height));
+  const padding = clampToRange(PADDING_RATIO * Math.min(width, height), PADDING_RANGE_PX);
   const scale = Math.min((width - 2 * padding) / (right - left), (height - 2 * padding) / (bottom - top));
   const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
 

@@ -23,12 +23,13 @@ interface Props {
 export function ChartLabels({ scene, footprints, camera, viewport }: Props): ReactElement {
   const palette = usePalette();
   const translator = useTranslator();
-  const { width, height, cornerInset } = viewport;
+  const { width, height, topInset, cornerInset } = viewport;
   const obstacles = footprints.map<Box>(({ position, radiusPx }) => ({
     ...projectToOffset(camera, position),
     width: 2 * radiusPx,
     height: 2 * radiusPx,
   }));
+  obstacles.push({ x: 0, y: (topInset - height) / 2, width, height: topInset });
   if (cornerInset) {
     obstacles.push({ ...cornerInset, x: (width - cornerInset.width) / 2, y: (cornerInset.height - height) / 2 });
   }

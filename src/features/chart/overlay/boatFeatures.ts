@@ -6,7 +6,7 @@ import {
   type LatLon,
 } from '../../../lib/geo/geodesy';
 import { computeMetresPerPixel } from '../camera/mercator';
-import { getAnchorPosition, type ChartScene } from '../chartScene';
+import { getAnchorMarkerPosition, type ChartScene } from '../chartScene';
 import { buildArrowFeatures } from './arrowFeatures';
 import { createCircle, createLine, createPoint, createPolygon, type Drawing } from './features';
 import { MARKER_RADII_PX } from './markerFeatures';
@@ -59,7 +59,7 @@ export function buildBoat(scene: ChartScene, zoom: number): Drawing {
   const { boat, driftBearingDeg, away } = scene;
   if (!boat) return { features: [], footprints: [] };
   const { position, accuracyM } = boat;
-  const anchor = getAnchorPosition(scene);
+  const anchor = getAnchorMarkerPosition(scene);
   const metresPerPixel = computeMetresPerPixel({ centre: position, zoom });
   const lengthM = Math.max(boat.lengthM, MIN_HULL_LENGTH_PX * metresPerPixel);
   const minAnchorDistanceM = Math.max(boat.lengthM, lengthM / 2 + MARKER_RADII_PX.anchor * metresPerPixel);

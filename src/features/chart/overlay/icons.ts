@@ -1,4 +1,4 @@
-import type { ThemeName } from '../../../theme/palettes';
+import { PALETTES, type ThemeName } from '../../../theme/palettes';
 
 export const ICON_SIZE_PX = 24;
 export const ICON_STROKE_WIDTH_PX = 2.2;
@@ -27,3 +27,10 @@ export const HATCH_STROKE_WIDTH_PX = 1.25;
 
 /** A map cannot tint a fill pattern, so each theme has an image in its danger colour. */
 export type HatchImageName = `hatch-${ThemeName}`;
+
+export const HATCH_COLORS: Readonly<Record<HatchImageName, string>> = {
+  'hatch-light': PALETTES.light.danger,
+  'hatch-dark': PALETTES.dark.danger,
+  'hatch-night': PALETTES.night.danger,
+  'hatch-contrast': PALETTES.contrast.danger,
+};

@@ -1,6 +1,6 @@
 import type { FeatureRole, SourceId } from './features';
 import { ICON_SIZE_PX, type HatchImageName, type MarkerIconName } from './icons';
-import type { ChartLayer, CircleLayer, LayerBase, LineLayer } from './layerTypes';
+import type { OverlayLayer, CircleLayer, LayerBase, LineLayer } from './layerTypes';
 import { MARKER_RADII_PX, type MarkerRole } from './markerFeatures';
 
 const SOURCE_BY_ROLE: Partial<Record<FeatureRole, SourceId>> = {
@@ -23,11 +23,11 @@ function createBase(role: FeatureRole, suffix: string): LayerBase {
   return { id: `${role}-${suffix}`, source: SOURCE_BY_ROLE[role] ?? 'scene', filter: ['==', ['get', 'role'], role] };
 }
 
-export function createFill(role: FeatureRole, color: string, opacity: number): ChartLayer {
+export function createFill(role: FeatureRole, color: string, opacity: number): OverlayLayer {
   return { ...createBase(role, 'fill'), type: 'fill', paint: { 'fill-color': color, 'fill-opacity': opacity } };
 }
 
-export function createHatch(role: FeatureRole, image: HatchImageName, opacity: number): ChartLayer {
+export function createHatch(role: FeatureRole, image: HatchImageName, opacity: number): OverlayLayer {
   return { ...createBase(role, 'hatch'), type: 'fill', paint: { 'fill-pattern': image, 'fill-opacity': opacity } };
 }
 
@@ -55,7 +55,7 @@ export function createDisc(
   color: string,
   radius: number,
   paint?: Partial<CircleLayer['paint']>,
-): ChartLayer {
+): OverlayLayer {
   return {
     ...createBase(role, 'disc'),
     type: 'circle',
@@ -67,7 +67,7 @@ export function createOutline(color: string, width: number): Partial<CircleLayer
   return { 'circle-stroke-color': color, 'circle-stroke-width': width };
 }
 
-export function createMarker(role: MarkerRole, icon: MarkerIconName, colors: MarkerColors): ChartLayer[] {
+export function createMarker(role: MarkerRole, icon: MarkerIconName, colors: MarkerColors): OverlayLayer[] {
   const radius = MARKER_RADII_PX[role];
   return [
     createDisc(role, colors.disc, radius, createOutline(colors.outline, 1.5)),

@@ -49,8 +49,8 @@ export interface SymbolLayer extends LayerBase {
   readonly paint: { 'icon-color': string };
 }
 
-export type ChartLayer = FillLayer | LineLayer | CircleLayer | SymbolLayer;
+export type OverlayLayer = FillLayer | LineLayer | CircleLayer | SymbolLayer;
 
-export function getLayerRole(layer: ChartLayer): FeatureRole {
+export function getLayerRole(layer: OverlayLayer): FeatureRole {
   return layer.filter[2];
 }

@@ -9,7 +9,7 @@ import {
   createOutline,
   createStroke,
 } from './layerFactories';
-import type { ChartLayer, LineLayer } from './layerTypes';
+import type { OverlayLayer, LineLayer } from './layerTypes';
 import { MARKER_RADII_PX } from './markerFeatures';
 
 const STALE_GREY = '#868b90';
@@ -46,7 +46,7 @@ function selectColors(themeName: ThemeName, state: LayerState): OverlayColors {
   };
 }
 
-function buildAreaLayers(themeName: ThemeName, colors: OverlayColors, isOverImagery: boolean): ChartLayer[] {
+function buildAreaLayers(themeName: ThemeName, colors: OverlayColors, isOverImagery: boolean): OverlayLayer[] {
   return [
     createFill('circle', colors.circle, isOverImagery ? 0.04 : 0.09),
     createFill('offeredCircle', colors.success, 0.1),
@@ -57,7 +57,7 @@ function buildAreaLayers(themeName: ThemeName, colors: OverlayColors, isOverImag
   ];
 }
 
-function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): ChartLayer[] {
+function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): OverlayLayer[] {
   const { water, secondaryText, danger, success, warning } = colors;
   // Shallow water in imagery has the hue of the track colour.
   const track = isOverImagery ? colors.text : colors.track;
@@ -89,7 +89,7 @@ function buildLineLayers(colors: OverlayColors, isOverImagery: boolean): ChartLa
   ];
 }
 
-function buildMarkerLayers(colors: OverlayColors): ChartLayer[] {
+function buildMarkerLayers(colors: OverlayColors): OverlayLayer[] {
   const { primary, onPrimary, danger, success, surface, secondaryText, text, water, anchor, circle } = colors;
   return [
     createDisc('halo', anchor, HALO_RADIUS_PX, { 'circle-opacity': 0.2 }),
@@ -108,7 +108,7 @@ function buildMarkerLayers(colors: OverlayColors): ChartLayer[] {
   ];
 }
 
-function buildBoatLayers({ boat, surface, water, warning, danger }: OverlayColors): ChartLayer[] {
+function buildBoatLayers({ boat, surface, water, warning, danger }: OverlayColors): OverlayLayer[] {
   return [
     createDisc('boatDot', boat, BOAT_DOT_RADIUS_PX, createOutline(surface, BOAT_DOT_OUTLINE_PX)),
     createFill('hull', boat, 1),
@@ -120,7 +120,7 @@ function buildBoatLayers({ boat, surface, water, warning, danger }: OverlayColor
   ];
 }
 
-function buildHandleLayers({ surface, danger, onPrimary }: OverlayColors): ChartLayer[] {
+function buildHandleLayers({ surface, danger, onPrimary }: OverlayColors): OverlayLayer[] {
   return [
     ...createMarker('add', 'plus', { disc: surface, icon: danger, outline: danger }),
     ...createMarker('move', 'move', { disc: danger, icon: onPrimary, outline: surface }),
@@ -130,7 +130,7 @@ function buildHandleLayers({ surface, danger, onPrimary }: OverlayColors): Chart
 }
 
 /** Returns the same layers in the same order for every argument; only their paint values differ. */
-export function buildChartLayers(themeName: ThemeName, state: LayerState): ChartLayer[] {
+export function buildChartLayers(themeName: ThemeName, state: LayerState): OverlayLayer[] {
   const colors = selectColors(themeName, state);
   return [
     ...buildAreaLayers(themeName, colors, state.isOverImagery),

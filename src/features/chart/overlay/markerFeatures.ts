@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../lib/geo/geodesy';
-import { getAnchorPosition, type ChartScene } from '../chartScene';
+import { getAnchorMarkerPosition, type ChartScene } from '../chartScene';
 import { createLine, createPoint, type ChartFeature, type Drawing } from './features';
 import { findFreePosition, type Footprint } from './placeMarkers';
 
@@ -32,7 +32,7 @@ interface Marker {
 function listMovableMarkers(scene: ChartScene): Marker[] {
   const { startPosition, alarmPositions = [], failedPositions = [], earlierAnchors = [], away } = scene;
   const markers: { role: MarkerRole; position: LatLon | null | undefined }[] = [
-    { role: 'anchor', position: getAnchorPosition(scene) },
+    { role: 'anchor', position: getAnchorMarkerPosition(scene) },
     { role: 'walker', position: away?.walkerPosition },
     { role: 'start', position: away ? null : startPosition },
     ...failedPositions.map((position) => ({ role: 'failedAnchor' as const, position })),

@@ -6,7 +6,7 @@ import type { ChartAnchorage, ChartScene } from '../chartScene';
 import { selectDrawnAnchorages } from './anchorages';
 import { createCollection, createPoint, type ChartSources } from './features';
 import { buildChartLayers } from './layers';
-import type { ChartLayer } from './layerTypes';
+import type { OverlayLayer } from './layerTypes';
 import type { Footprint } from './placeMarkers';
 import { buildScene, buildZoneFeatures } from './sceneFeatures';
 import { buildOlderTrackFeatures } from './trackFeatures';
@@ -24,12 +24,12 @@ interface OverlayInput {
 
 interface ChartOverlay {
   readonly sources: ChartSources;
-  readonly layers: readonly ChartLayer[];
+  readonly layers: readonly OverlayLayer[];
   readonly drawnAnchorages: readonly ChartAnchorage[];
   readonly footprints: readonly Footprint[];
 }
 
-function useChartLayers({ scene, themeName, isOverImagery }: OverlayInput): ChartLayer[] {
+function useChartLayers({ scene, themeName, isOverImagery }: OverlayInput): OverlayLayer[] {
   const isAlarming = scene.isAlarming ?? false;
   const isBoatStale = scene.boat?.isStale ?? false;
   const isWalkerStale = scene.away?.isStale ?? false;

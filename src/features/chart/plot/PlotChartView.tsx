@@ -6,7 +6,6 @@ import Svg, { G } from 'react-native-svg';
 import { projectToOffset } from '../camera/mercator';
 import type { ChartViewProps } from '../ChartViewContext';
 import { PlotGrid } from './PlotGrid';
-import { PlotHatches } from './PlotHatches';
 import { PlotLayer } from './PlotLayer';
 import { usePlotCamera } from './usePlotCamera';
 
@@ -29,7 +28,6 @@ export function PlotChartView(props: ChartViewProps): ReactElement {
     <GestureDetector gesture={gesture}>
       <View testID="chart-plot" collapsable={false} style={StyleSheet.absoluteFill}>
         <Svg width={size.width} height={size.height}>
-          <PlotHatches />
           <PlotGrid camera={camera} size={size} />
           <G transform={`translate(${size.width / 2 + x} ${size.height / 2 + y})`}>
             {layers.map((layer) => (

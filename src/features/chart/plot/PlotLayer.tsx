@@ -5,11 +5,12 @@ import { Circle, G, Path } from 'react-native-svg';
 import { projectToOffset, type Camera, type PixelOffset } from '../camera/mercator';
 import { toLatLon, type ChartCollection, type ChartFeature } from '../overlay/features';
 import { ICON_PATHS, ICON_SIZE_PX, ICON_STROKE_WIDTH_PX } from '../overlay/icons';
-import { getLayerRole, type ChartLayer } from '../overlay/layerTypes';
+import { getLayerRole, type OverlayLayer } from '../overlay/layerTypes';
+import { HatchedPath } from './HatchedPath';
 import { formatPolyline } from './svgPath';
 
 interface Props {
-  readonly layer: ChartLayer;
+  readonly layer: OverlayLayer;
   readonly collection: ChartCollection;
   /** The origin of the drawing's coordinates. */
   readonly camera: Camera;
@@ -22,13 +23,16 @@ function listCoordinates({ geometry }: ChartFeature): Position[] {
   return geometry.type === 'Polygon' ? geometry.coordinates.flat() : geometry.coordinates;
 }
 
-function renderFeature(layer: ChartLayer, feature: ChartFeature, offsets: PixelOffset[], key: number): ReactElement {
+function renderFeature(layer: OverlayLayer, feature: ChartFeature, offsets: PixelOffset[], key: number): ReactElement {
   const { x, y } = offsets[0]!;
   switch (layer.type) {
     case 'fill': {
       const { paint } = layer;
-      const fill = 'fill-color' in paint ? paint['fill-color'] : `url(#${paint['fill-pattern']})`;
-      return <Path key={key} d={formatPolyline(offsets)} fill={fill} opacity={paint['fill-opacity']} />;
+      const path = formatPolyline(offsets);
+      const opacity = paint['fill-opacity'];
+      if ('fill-pattern' in paint)
+        return <HatchedPath key={key} path={path} image={paint['fill-pattern']} opacity={opacity} />;
+      return <Path key={key} d={path} fill={paint['fill-color']} opacity={opacity} />;
     }
     case 'line': {
       const { 'line-width': width, 'line-opacity': opacity, 'line-dasharray': dashes } = layer.paint;

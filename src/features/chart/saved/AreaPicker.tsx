@@ -69,7 +69,8 @@ export function AreaPicker({ service, onClose }: Props): ReactElement {
 
   const area = bounds && { bounds, hasImagery };
   const refusal = area && !isSaving ? findRefusal(area, charts, freeBytes) : null;
-  const problem = isOnline ? refusal : 'noNetwork';
+  const areaProblem = refusal === 'tooLarge' && hasImagery ? 'tooLargeWithImagery' : refusal;
+  const problem = isOnline ? areaProblem : 'noNetwork';
 
   function saveArea(): void {
     if (!area) return;

@@ -6,7 +6,7 @@ import { FOOTER_HEIGHT } from '../ChartFooter';
 
 /** Distances of the frame from the edges of the chart. */
 export function getFrameInsets(topInset: number): { top: number; bottom: number; left: number; right: number } {
-  return { top: topInset + SPACING.lg, bottom: FOOTER_HEIGHT + SPACING.xs, left: SPACING.lg, right: SPACING.lg };
+  return { top: topInset + SPACING.sm, bottom: FOOTER_HEIGHT + SPACING.xs, left: SPACING.lg, right: SPACING.lg };
 }
 
 /** Returns the area that lies inside the frame. */
