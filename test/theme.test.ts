@@ -22,6 +22,7 @@ const TEXT_PAIRS = [
   ...listColourPairs(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
   ...listColourPairs(['onPrimary'], ['primary', 'danger']),
   ...listColourPairs(['secondaryText'], ['water', 'land']),
+  ...listColourPairs(['primary', 'success', 'danger'], ['water']),
   ['success', 'successTint'],
   ['warning', 'warningTint'],
   ['danger', 'dangerTint'],
@@ -30,7 +31,7 @@ const TEXT_PAIRS = [
 ];
 const GRAPHIC_PAIRS = [
   ...listColourPairs(['outline'], ['background', 'surface']),
-  ...listColourPairs(['primary', 'danger', 'track'], ['water']),
+  ...listColourPairs(['track'], ['water']),
 ];
 
 describe.each(THEME_NAMES)('the %s theme', (themeName) => {

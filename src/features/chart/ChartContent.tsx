@@ -40,7 +40,7 @@ function useHandles({ handles, scene: { circle }, onMoveCentre }: ChartProps): r
 
 /** The part of a chart that needs its measured size. */
 export function ChartContent(props: ChartProps & { readonly viewport: Viewport }): ReactElement {
-  const { viewport, onPressAnchorage, fitRequestCount = 0, isInteractive = true } = props;
+  const { viewport, onPressAnchorage, isInteractive = true } = props;
   const alarmRadiusM = useSteadyAlarmRadius(props.scene);
   const scene = useMemo(() => ({ ...props.scene, alarmRadiusM }), [props.scene, alarmRadiusM]);
 
@@ -58,7 +58,7 @@ export function ChartContent(props: ChartProps & { readonly viewport: Viewport }
   // A handle that is removed during a drag reports no release.
   if (grabbedId !== null && !handles.some(({ id }) => id === grabbedId)) setGrabbedId(null);
 
-  const chartCamera = useChartCamera({ scene, viewport, fitRequestCount }, grabbedId !== null);
+  const chartCamera = useChartCamera({ scene, viewport }, grabbedId !== null);
   const { camera } = chartCamera;
   const reportCamera = useEffectEvent(() => props.onCameraChange?.(camera, viewport));
   useEffect(() => {

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.md,
-    bottom: SPACING.md,
+    bottom: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: SPACING.sm,

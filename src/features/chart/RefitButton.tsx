@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
+import { FOOTER_HEIGHT } from './ChartFooter';
 
-/** Shown after a pan or zoom. The corners of the chart belong to the map's logo, its credits and the screen's buttons. */
+/** Shown after a pan or zoom. It is centred because the logo, the credits and other buttons occupy the corners. */
 export function RefitButton({ onPress }: { readonly onPress: () => void }): ReactElement {
   const { t } = useTranslator();
   return (
@@ -16,5 +17,5 @@ export function RefitButton({ onPress }: { readonly onPress: () => void }): Reac
 }
 
 const styles = StyleSheet.create({
-  placement: { position: 'absolute', alignSelf: 'center', bottom: SPACING.xl + SPACING.sm },
+  placement: { position: 'absolute', alignSelf: 'center', bottom: FOOTER_HEIGHT + SPACING.md },
 });

@@ -32,8 +32,6 @@ export interface ChartProps {
   readonly onPressAnchorage?: (id: string) => void;
   /** Called with the first camera, and on every frame of a camera move. */
   readonly onCameraChange?: (camera: Camera, viewport: Viewport) => void;
-  /** Each change fits the camera to the scene again, also after a pan or zoom. */
-  readonly fitRequestCount?: number;
   /** False passes all touches to the parent, such as a scroll view. */
   readonly isInteractive?: boolean;
   /** Height of the strip at the top that controls cover. */

@@ -6,10 +6,9 @@ import { computeMetresPerPixel } from '../../../src/features/chart/camera/mercat
 import { TrackThumbnail } from '../../../src/features/chart/TrackThumbnail';
 import { computeDistanceM } from '../../../src/lib/geo/geodesy';
 import { appendToDisplayTrack, createDisplayTrack } from '../../../src/lib/track/displayTrack';
-import { TAP_GUARD_DURATION_MS } from '../../../src/theme/tokens';
 import { silenceConsole } from '../../support/silenceConsole';
 import { CENTRE } from '../../support/watchConstants';
-import { createBoat, getPosition, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
+import { createBoat, getPosition, pressRefitButton, renderChart, VIEWPORT, WATCH_SCENE } from './fixtures';
 
 function createRecordingView() {
   const view = jest.fn(() => null);
@@ -75,8 +74,7 @@ describe('Chart', () => {
     renderChart({ view });
     const { targetCamera, onCameraChange } = getProps();
     await act(async () => onCameraChange({ centre: getPosition(500, 0), zoom: 17 }, true));
-    act(() => jest.advanceTimersByTime(TAP_GUARD_DURATION_MS));
-    fireEvent.press(screen.getByRole('button', { name: 'Centre the chart' }));
+    pressRefitButton();
     expect(getProps().targetCamera).not.toBe(targetCamera);
     expect(getProps().targetCamera).toEqual(targetCamera);
   });

@@ -43,3 +43,8 @@ export function renderChart(initialProps = {}) {
   act(() => jest.advanceTimersByTime(TAP_GUARD_DURATION_MS));
   return (props) => screen.rerender(createTree({ ...initialProps, ...props }));
 }
+
+export function pressRefitButton() {
+  act(() => jest.advanceTimersByTime(TAP_GUARD_DURATION_MS));
+  fireEvent.press(screen.getByRole('button', { name: 'Centre the chart' }));
+}

@@ -11,7 +11,7 @@ const PADDING_RATIO = 0.07;
 const PADDING_RANGE_PX = { min: 10, max: 32 };
 const MIN_FREE_HEIGHT_PX = 48;
 /** With the padding, this keeps the alarm ring and its label clear of the attribution. */
-export const BOTTOM_INSET_PX = 26;
+export const BOTTOM_INSET_PX = 28;
 
 export interface Viewport extends Size {
   /** Height of the strip at the top that controls cover. */

@@ -10,14 +10,17 @@ const DROP_RADIUS_M = 50;
 const RIM_STEP_DEG = 22.5;
 /** The room for the drift arrow, as a fraction of the extent of the ring and the boat. */
 const DRIFT_ARROW_RATIO = 0.2;
+/** The room for the markers around the boat, as a fraction of the walker's distance. */
+const AWAY_MARGIN_RATIO = 0.12;
 
 function listRimPositions({ centre, radiusM }: Circle): LatLon[] {
   return range(0, 360, RIM_STEP_DEG).map((bearingDeg) => computeDestination(centre, radiusM, bearingDeg));
 }
 
 function listWatchPositions(scene: ChartScene, circle: Circle): LatLon[] {
-  const { boat, driftBearingDeg } = scene;
-  const radiusM = Math.max(circle.radiusM, scene.alarmRadiusM ?? 0);
+  const { boat, driftBearingDeg, away } = scene;
+  const walkerDistanceM = away?.walkerPosition ? computeDistanceM(circle.centre, away.walkerPosition) : 0;
+  const radiusM = Math.max(circle.radiusM, scene.alarmRadiusM ?? 0, AWAY_MARGIN_RATIO * walkerDistanceM);
   const positions = listRimPositions({ centre: circle.centre, radiusM });
   if (!boat) return positions;
 

@@ -13,7 +13,6 @@ const SUBJECT_FIELDS = ['circle', 'dropPosition', 'offeredCircle', 'creep', 'isA
 export interface FitInput {
   readonly scene: ChartScene;
   readonly viewport: Viewport;
-  readonly fitRequestCount: number;
 }
 
 /** A fitted camera, and what it was fitted to. */
@@ -21,22 +20,20 @@ export interface CameraFit {
   readonly camera: Camera;
   readonly subjectKey: string;
   readonly viewport: Viewport;
-  /** True after a pan or zoom. Only a new subject or a fit request then moves the camera. */
+  /** True after a pan or zoom. Only a new subject or the refit button then moves the camera. */
   readonly isOverridden: boolean;
 }
 
-function getSubjectKey({ scene, fitRequestCount }: FitInput): string {
+function getSubjectKey(scene: ChartScene): string {
   return JSON.stringify({
-    fitRequestCount,
     hasPosition: scene.circle !== undefined || scene.boat !== undefined,
     presentFields: SUBJECT_FIELDS.filter((field) => scene[field]),
   });
 }
 
 /** Returns `current` itself unless the camera has to move. */
-export function updateCameraFit(current: CameraFit | null, input: FitInput): CameraFit {
-  const { scene, viewport } = input;
-  const subjectKey = getSubjectKey(input);
+export function updateCameraFit(current: CameraFit | null, { scene, viewport }: FitInput): CameraFit {
+  const subjectKey = getSubjectKey(scene);
   if (current?.isOverridden && current.subjectKey === subjectKey) return current;
 
   const positions = listFitPositions(scene);

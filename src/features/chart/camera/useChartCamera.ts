@@ -14,13 +14,13 @@ interface ChartCamera {
   readonly refit: () => void;
 }
 
-export function useChartCamera({ scene, viewport, fitRequestCount }: FitInput, isFrozen: boolean): ChartCamera {
-  const [fit, setFit] = useState(() => updateCameraFit(null, { scene, viewport, fitRequestCount }));
+export function useChartCamera({ scene, viewport }: FitInput, isFrozen: boolean): ChartCamera {
+  const [fit, setFit] = useState(() => updateCameraFit(null, { scene, viewport }));
   const [camera, setCamera] = useState(fit.camera);
 
   const nextFit = useMemo(
-    () => (isFrozen ? fit : updateCameraFit(fit, { scene, viewport, fitRequestCount })),
-    [isFrozen, fit, scene, viewport, fitRequestCount],
+    () => (isFrozen ? fit : updateCameraFit(fit, { scene, viewport })),
+    [isFrozen, fit, scene, viewport],
   );
   if (nextFit !== fit) setFit(nextFit);
 
@@ -29,7 +29,7 @@ export function useChartCamera({ scene, viewport, fitRequestCount }: FitInput, i
     if (isGesture) setFit((current) => (current.isOverridden ? current : { ...current, isOverridden: true }));
   }, []);
 
-  const refit = (): void => setFit(updateCameraFit(null, { scene, viewport, fitRequestCount }));
+  const refit = (): void => setFit(updateCameraFit(null, { scene, viewport }));
 
   return { targetCamera: nextFit.camera, camera, onCameraChange, isOverridden: nextFit.isOverridden, refit };
 }

@@ -69,7 +69,8 @@ export function AreaPicker({ service, onClose }: Props): ReactElement {
 
   const area = bounds && { bounds, hasImagery };
   const refusal = area && !isSaving ? findRefusal(area, charts, freeBytes) : null;
-  const areaProblem = refusal === 'tooLarge' && hasImagery ? 'tooLargeWithImagery' : refusal;
+  const fitsWithoutImagery = bounds && findRefusal({ bounds, hasImagery: false }, charts, freeBytes) === null;
+  const areaProblem = refusal === 'tooLarge' && fitsWithoutImagery ? 'tooLargeWithImagery' : refusal;
   const problem = isOnline ? areaProblem : 'noNetwork';
 
   function saveArea(): void {

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { MAX_CHART_NAME_LENGTH } from '../../../lib/savedCharts/savedChart';
+import { SPACING } from '../../../theme/tokens';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
@@ -36,7 +38,7 @@ export function RenameChartSheet({ name, onRename, onClose }: Props): ReactEleme
         </ButtonRow>
       }
     >
-      <Text variant="label">{t('savedCharts.name')}</Text>
+      <View style={styles.field}><Text variant="label">{t('savedCharts.name')}</Text>
       <ThemedTextInput
         aria-label={t('savedCharts.name')}
         value={text}
@@ -45,7 +47,11 @@ export function RenameChartSheet({ name, onRename, onClose }: Props): ReactEleme
         returnKeyType="done"
         onChangeText={setText}
         onSubmitEditing={saveName}
-      />
+      /></View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs, paddingTop: SPACING.sm },
+});

@@ -8,7 +8,7 @@ import type { SavedChartStatus } from '../../../services/savedCharts/savedChartS
 import { useDeviceModel } from '../../../store/hooks';
 import { getToneColors, type Tone } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeContext';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../../../theme/tokens';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Icon, type IconName } from '../../../ui/Icon';
@@ -97,7 +97,7 @@ export function SavedChartCard({ chart, onRename, onResume, onCancel, onDelete }
       </View>
       <View style={[styles.row, styles.status]}>
         <Icon name={icon} size={18} color={color} />
-        <Text variant="badge" color={color} style={styles.text}>
+        <Text variant="badge" color={color} style={styles.statusText}>
           {text}
         </Text>
         {state.kind === 'saved' && (
@@ -131,9 +131,10 @@ export function SavedChartCard({ chart, onRename, onResume, onCancel, onDelete }
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md, paddingLeft: SPACING.md, paddingRight: 0, paddingBottom: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  status: { minHeight: 44, gap: SPACING.sm, paddingVertical: 2 },
+  status: { minHeight: MIN_TARGET_SIZE, gap: SPACING.sm },
   picture: { width: PICTURE_SIZE, borderRadius: RADII.thumbnail, overflow: 'hidden' },
   text: { flex: 1 },
+  statusText: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   actions: { gap: SPACING.md, paddingRight: SPACING.md, paddingBottom: SPACING.md },
   track: { height: 6, borderRadius: RADII.pill },
 });
