@@ -22,7 +22,7 @@ const TEXT_PAIRS = [
   ...listColourPairs(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
   ...listColourPairs(['onPrimary'], ['primary', 'danger']),
   ...listColourPairs(['secondaryText'], ['water', 'land']),
-  ...listColourPairs(['primary', 'success', 'danger'], ['water']),
+  ...listColourPairs(['track', 'success', 'danger'], ['water']),
   ['success', 'successTint'],
   ['warning', 'warningTint'],
   ['danger', 'dangerTint'],
@@ -31,7 +31,7 @@ const TEXT_PAIRS = [
 ];
 const GRAPHIC_PAIRS = [
   ...listColourPairs(['outline'], ['background', 'surface']),
-  ...listColourPairs(['track'], ['water']),
+  ...listColourPairs(['primary'], ['water']),
 ];
 
 describe.each(THEME_NAMES)('the %s theme', (themeName) => {

@@ -147,7 +147,11 @@ describe('the camera', () => {
     await renderMap();
     const { defaultSettings } = getProps(Camera);
     await panAndRefit();
-    expect(mockCommands.setCamera).toHaveBeenLastCalledWith({ ...defaultSettings, animationMode: 'easeTo', animationDuration: 300 });
+    expect(mockCommands.setCamera).toHaveBeenLastCalledWith({
+      ...defaultSettings,
+      animationMode: 'easeTo',
+      animationDuration: 300,
+    });
   });
 
   test('does not animate with reduced motion', async () => {

@@ -43,7 +43,7 @@ function listRingLabels(scene: ChartScene, camera: Camera, { t, formatLength }: 
   const radiusLabel: ChartLabel = {
     id: 'radius',
     text: formatLength(circle.radiusM),
-    color: isAlarming ? 'danger' : 'primary',
+    color: isAlarming ? 'danger' : 'track',
     candidates: RING_BEARINGS_DEG.map((bearingDeg) => projectRingPoint(camera, circle, bearingDeg, -outsetPx)),
   };
   const alarmLabel: ChartLabel = {
@@ -56,7 +56,9 @@ function listRingLabels(scene: ChartScene, camera: Camera, { t, formatLength }: 
     id: 'north',
     text: t('compass.n'),
     color: 'secondaryText',
-    candidates: [0, LABEL_HEIGHT_PX, -LABEL_HEIGHT_PX / 2].map((distancePx) => projectRingPoint(camera, outerRing, 0, distancePx)),
+    candidates: [0, LABEL_HEIGHT_PX, -LABEL_HEIGHT_PX / 2].map((distancePx) =>
+      projectRingPoint(camera, outerRing, 0, distancePx),
+    ),
   };
   return alarmRadiusM === undefined ? [northLabel, radiusLabel] : [northLabel, radiusLabel, alarmLabel];
 }

@@ -38,16 +38,18 @@ export function RenameChartSheet({ name, onRename, onClose }: Props): ReactEleme
         </ButtonRow>
       }
     >
-      <View style={styles.field}><Text variant="label">{t('savedCharts.name')}</Text>
-      <ThemedTextInput
-        aria-label={t('savedCharts.name')}
-        value={text}
-        maxLength={MAX_CHART_NAME_LENGTH}
-        selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={setText}
-        onSubmitEditing={saveName}
-      /></View>
+      <View style={styles.field}>
+        <Text variant="label">{t('savedCharts.name')}</Text>
+        <ThemedTextInput
+          aria-label={t('savedCharts.name')}
+          value={text}
+          maxLength={MAX_CHART_NAME_LENGTH}
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={setText}
+          onSubmitEditing={saveName}
+        />
+      </View>
     </Sheet>
   );
 }
