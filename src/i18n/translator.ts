@@ -16,6 +16,7 @@ export type MessageKey = LeafPaths<Messages>;
 
 const DATE_FORMATS = {
   time: { hour: '2-digit', minute: '2-digit' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },

@@ -31,7 +31,9 @@ function describeDetail(
   result: NightCheckResult,
   { t, formatDuration }: Translator,
 ): string {
-  if (check && step === 'fixes' && (check.lockedFixCount > 0 || result === 'failed')) {
+  if (check?.lockedFixCount === 0 && step === 'fixes' && result === 'failed')
+    return t('nightCheck.fixesMissing', { gap: formatDuration(check.longestGapMs) });
+  if (check && step === 'fixes' && check.lockedFixCount > 0) {
     return t('nightCheck.fixesFigures', {
       count: check.lockedFixCount,
       duration: formatDuration(check.lockedDurationMs),
