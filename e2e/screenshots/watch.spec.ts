@@ -1,5 +1,7 @@
 import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
 
+const MAIN_VARIANTS = ALL_VARIANTS.filter(({ name }) => ['phone', 'small', 'dark'].includes(name));
+
 defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await captureScreenshot('map');
   await press('map.setWatch');
@@ -12,7 +14,6 @@ defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, pre
   await captureScreenshot('set-simple');
   await press('setup.start');
 
-  await preview.dismissWarnings(t('alarm.approachTitle'), t('alarm.acknowledge'));
   await preview.selectScenario('Wind shift');
   await preview.setSpeed(600);
   await preview.waitForText(t('offer.accept'));
@@ -25,11 +26,15 @@ defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, pre
   await preview.app.getByText(t('watch.circleChanged')).waitFor({ state: 'hidden' });
   await preview.setSpeed(1);
   await captureScreenshot('watch');
+  await preview.app.getByRole('slider', { name: t('entry.replay') }).click();
+  await captureScreenshot('watch-replay');
+  await press('watch.backToNow');
 
-  await preview.page.removeLocatorHandler(preview.app.getByRole('heading', { name: t('alarm.approachTitle') }));
   await preview.selectScenario('Drag');
   await preview.setSpeed(10);
   await preview.waitForText(t('alarm.dragTitle'));
+  await preview.waitForText(t('alarm.outside'));
+  await preview.setSpeed(1);
   await captureScreenshot('alarm-drag');
   await press('alarm.acknowledge');
   await captureScreenshot('watch-silenced');
@@ -37,6 +42,12 @@ defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, pre
   await captureScreenshot('stop');
   await press('stop.weigh');
   await captureScreenshot('weigh-anchor');
+  await press('stop.keep');
+  await press('watch.stop');
+  await press('reanchor.title');
+  await captureScreenshot('reanchor');
+  await press('map.anchorDown');
+  await captureScreenshot('reanchor-circle');
 });
 
 defineScreenshotTest('changing a watch', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {
@@ -57,13 +68,14 @@ defineScreenshotTest('changing a watch', [DEFAULT_VARIANT], async ({ preview, t,
   await captureScreenshot('watch-menu');
   await preview.closeSheet();
   await press('watch.pause');
+  await preview.press(/^Pause for/);
   await captureScreenshot('watch-paused');
   await press('watch.resume');
   await press('watch.editRadius');
   await preview.app
     .getByTestId('chart')
     .last()
-    .click({ position: { x: 60, y: 200 } });
+    .click({ position: { x: 12, y: 330 } });
   await captureScreenshot('edit-circle');
   await press('edit.apply');
   await captureScreenshot('edit-boat-outside');
@@ -77,7 +89,7 @@ defineScreenshotTest('changing a watch', [DEFAULT_VARIANT], async ({ preview, t,
 defineScreenshotTest('the other alarms', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {
   await press('map.setWatch');
   await press('setup.start');
-  await preview.waitForText(t('watch.noEstimate'));
+  await preview.waitForText(t('verdict.tooEarly'));
 
   await preview.selectScenario('GPS loss');
   await preview.setSpeed(10);
@@ -96,30 +108,55 @@ defineScreenshotTest('the other alarms', [DEFAULT_VARIANT], async ({ preview, t,
   await preview.waitForText(t('alarm.batteryTitle'));
   await captureScreenshot('alarm-battery');
   await press('alarm.acknowledge');
+});
+
+defineScreenshotTest('going ashore', MAIN_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
+  await preview.startWatch();
+  await press('watch.pause');
+  await captureScreenshot('pause');
+  await press('stop.keep');
 
   await preview.selectScenario('Carried phone');
   await preview.setSpeed(10);
   await preview.waitForText(t('alarm.suspendedBody'));
   await captureScreenshot('alarm-suspended');
-  await press('alarm.acknowledge');
-  await captureScreenshot('watch-suspended');
+  await preview.toggleCondition('Low battery');
+  await preview.waitForText(/Also: Phone is outside/);
+  await captureScreenshot('alarm-two-kinds');
+  await preview.toggleCondition('Low battery');
+  await preview.waitForText(t('alarm.carriedQuestion'));
+  await preview.setSpeed(1);
+  await captureScreenshot('alarm-carried');
+  await press('alarm.goingAshore');
+  await captureScreenshot('go-ashore');
+  await press('away.confirm');
+  await captureScreenshot('ashore');
+  await preview.setSpeed(600);
+  await preview.waitForText(t('alarm.overdueTitle'));
+  await preview.setSpeed(1);
+  await captureScreenshot('alarm-overdue');
+});
+
+defineScreenshotTest('a keep-out area', MAIN_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
+  await preview.startWatch();
+  await preview.selectScenario('Rocks');
+  await captureScreenshot('watch-rocks');
   await preview.setSpeed(60);
-  await preview.waitForText(t('alarm.recentreTitle'));
-  await captureScreenshot('alarm-recentre');
+  await preview.waitForText(t('alarm.zoneTouched'));
+  await preview.setSpeed(1);
+  await captureScreenshot('alarm-zone');
+  await press('alarm.acknowledge');
+  await captureScreenshot('watch-zone-silenced');
 });
 
 defineScreenshotTest('a slowly moving anchor', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {
   await press('map.setWatch');
   await press('setup.start');
-  await preview.waitForText(t('watch.noEstimate'));
+  await preview.waitForText(t('verdict.tooEarly'));
   await preview.selectScenario('Creep');
   await preview.setSpeed(600);
   await preview.waitForText(t('alarm.creepTitle'));
   await captureScreenshot('alarm-creep');
   await press('alarm.acknowledge');
-
-  await preview.selectScenario('Drag');
-  await preview.setSpeed(1);
-  await preview.waitForText(t('alarm.approachTitle'));
-  await captureScreenshot('alarm-approach');
+  await captureScreenshot('watch-crept');
 });
