@@ -7,7 +7,7 @@ import { CENTRE } from '../support/watchConstants';
 import { openDragAlarm, openWatch, queryHeading, restartApp } from '../support/watchScreens';
 
 const CLASSIC_SETUP = { centreSource: 'classic', chainM: 30, depthM: 10 };
-const DROP_M = 100;
+const DROP_M = 90;
 const getCentreOffsetM = (phone) => computeDistanceM(phone.getWatch().circle.centre, CENTRE);
 
 async function silenceDragAlarm(setup = CLASSIC_SETUP, options = {}) {
@@ -52,7 +52,7 @@ describe('more chain', () => {
 });
 
 describe('re-anchoring', () => {
-  /** Drops the anchor 100 m east of the old centre, and falls back by `fallBackM`. */
+  /** Drops the anchor 90 m east of the old centre, and falls back by `fallBackM`. */
   async function dropAnchor(phone, fallBackM) {
     await pressControl('Re-anchor');
     await feedFixes(phone, 1, DROP_M);

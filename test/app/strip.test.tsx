@@ -10,6 +10,7 @@ const layOutStrip = () => fireEvent(getStrip(), 'layout', { nativeEvent: { layou
 
 async function dragStripTo(fraction) {
   layOutStrip();
+  await flushUpdates();
   const x = fraction * STRIP_WIDTH;
   act(() => fireGestureHandler(getByGestureTestId('strip-pan'), [{ x }, { x }, { x }]));
   await flushUpdates();
@@ -23,6 +24,14 @@ async function openShortWatch(options = {}) {
   return phone;
 }
 
+/** The drag alarm is over, and so is its silence. */
+async function openWatchAfterAlarm() {
+  const phone = await openDragAlarm();
+  await pressControl("I'm on it");
+  await feedFixes(phone, 25, 10);
+  return phone;
+}
+
 test('a drag states the distance at that time', async () => {
   await openShortWatch();
   await dragStripTo(0.25);
@@ -33,10 +42,10 @@ test('a drag replays the track on the chart', async () => {
   const chartView = jest.fn(() => null);
   await openShortWatch({ chartView });
   await layOutChart();
-  const getRecentTrack = () => JSON.stringify(chartView.mock.lastCall[0].sources.recentTrack);
-  const wholeTrack = getRecentTrack();
+  const getSourcesText = () => JSON.stringify(chartView.mock.lastCall[0].sources);
+  const liveSourcesText = getSourcesText();
   await dragStripTo(0.25);
-  expect(getRecentTrack().length).toBeLessThan(wholeTrack.length);
+  expect(getSourcesText().length).toBeLessThan(liveSourcesText.length);
 });
 
 test('a replay ends with "Back to now"', async () => {
@@ -69,16 +78,13 @@ test('a time in a pause gives no distance', async () => {
 });
 
 test('an alarm is marked', async () => {
-  await openDragAlarm();
-  await pressControl("I'm on it");
+  await openWatchAfterAlarm();
   layOutStrip();
   expect(screen.getAllByTestId('strip-danger-mark')).toHaveLength(1);
 });
 
 test('an alarm is still marked after a restart', async () => {
-  const phone = await openDragAlarm();
-  await pressControl("I'm on it");
-  await restartApp(phone);
+  await restartApp(await openWatchAfterAlarm());
   layOutStrip();
   expect(screen.getAllByTestId('strip-danger-mark')).toHaveLength(1);
 });

@@ -20,7 +20,10 @@ function listArcPositions({ anchor, radiusM, startDeg, sweepDeg, fixCount }) {
 /** A 120° swing of 18 m radius round `ANCHOR`, over 35 minutes. */
 async function openOffer() {
   const phone = await openWatch();
-  await feedPositions(phone, listArcPositions({ anchor: ANCHOR, radiusM: 18, startDeg: 75, sweepDeg: 120, fixCount: 420 }));
+  await feedPositions(
+    phone,
+    listArcPositions({ anchor: ANCHOR, radiusM: 18, startDeg: 75, sweepDeg: 120, fixCount: 420 }),
+  );
   return phone;
 }
 

@@ -12,7 +12,11 @@ test.each([HOUR_MS, 7 * DAY_MS, 70 * DAY_MS])('a watch of %i ms has a bounded nu
 });
 
 test('a bin holds the least and the greatest distance', () => {
-  const [bin] = computeDistanceBins([createVertex(0, 20), createVertex(5, 35), createVertex(10, 12)], [START], MINUTE_MS);
+  const [bin] = computeDistanceBins(
+    [createVertex(0, 20), createVertex(5, 35), createVertex(10, 12)],
+    [START],
+    MINUTE_MS,
+  );
   expect(bin.minDistanceM).toBeCloseTo(12);
   expect(bin.maxDistanceM).toBeCloseTo(35);
 });
@@ -26,7 +30,11 @@ test('a distance is measured from the centre that was armed at the time', () => 
 
 describe('a pause', () => {
   const changes = [START, createChange('paused', 10), createChange('resumed', 20)];
-  const bins = computeDistanceBins([createVertex(5, 20), createVertex(15, 300), createVertex(25, 20)], changes, MINUTE_MS);
+  const bins = computeDistanceBins(
+    [createVertex(5, 20), createVertex(15, 300), createVertex(25, 20)],
+    changes,
+    MINUTE_MS,
+  );
 
   test('contributes no distance', () => {
     expect(Math.max(...bins.map((bin) => bin.maxDistanceM))).toBeCloseTo(20);
