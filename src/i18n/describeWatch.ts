@@ -7,8 +7,6 @@ import { formatWatchTime } from './describeTime';
 import { getZoneLabel } from './describeZoneName';
 import type { MessageKey, Translator } from './translator';
 
-export { describeAlarm, joinAlarmText } from './describeAlarm';
-
 const PAUSE_STATUS_KEYS: Readonly<Record<PauseReason, MessageKey>> = {
   pause: 'status.paused',
   weighAnchor: 'status.weighing',

@@ -1,12 +1,7 @@
 import { readWatchHistory } from '../../lib/db/readWatchHistory';
-import { readTrackPage } from '../../lib/db/trackQueries';
+import { readRunningTrack } from '../../lib/db/trackOverview';
 import { appendToHistory, type WatchHistory } from '../../lib/history/watchHistory';
-import {
-  appendToDisplayTrack,
-  createDisplayTrack,
-  createDisplayTrackBuilder,
-  type DisplayTrack,
-} from '../../lib/track/displayTrack';
+import { appendToDisplayTrack, createDisplayTrack, type DisplayTrack } from '../../lib/track/displayTrack';
 import type { WatchRecord, WatchState, WatchTransition } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
 
@@ -44,23 +39,11 @@ export function createLiveTrack({ database, stores, faults }: ServiceDependencie
     stores.watch.setState(recording ?? { track: null, history: null });
   }
 
-  /** Holds one page of points at a time. */
-  async function readDisplayTrack({ id, startedAtMs }: WatchState): Promise<DisplayTrack> {
-    const builder = createDisplayTrackBuilder();
-    let afterTimeMs: number | undefined = startedAtMs - 1;
-    while (afterTimeMs !== undefined) {
-      const page = await readTrackPage(database, id, afterTimeMs);
-      builder.addPoints(page);
-      afterTimeMs = page.at(-1)?.timeMs;
-    }
-    return builder.getTrack();
-  }
-
   async function loadTrack(state: WatchState): Promise<void> {
     if (recording) return;
     const newRecords: WatchRecord[] = [];
     arrivedRecords = newRecords;
-    const track = await readDisplayTrack(state);
+    const track = await readRunningTrack(database, state);
     const history = await readWatchHistory(database, state.id);
     if (arrivedRecords === newRecords) setRecording(appendRecords({ track, history }, newRecords));
   }
