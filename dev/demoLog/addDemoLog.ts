@@ -25,8 +25,9 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
     // The track is generated at the thinned density.
     await database.run('UPDATE Watch SET thinnedUntil = endedAt WHERE id = ?', [id]);
 
-    const { placeName = '', manoeuvre = '', notes = '', skies = [] } = stay;
+    const { placeName = '', manoeuvre = '', notes = '', seabed = null, holding = null, skies = [] } = stay;
     await log.saveText(id, { placeName, manoeuvre, notes });
+    await log.saveGround(id, { seabed, holding });
     // The phone's photo storage copies files, and a drawn picture is a data URI.
     if (Platform.OS === 'web') await log.importPhotos({ logEntryId: id, position: null }, skies.map(drawPicture));
   }

@@ -25,6 +25,8 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
   const { id, setup, finalCircle, fixes, dropTrack, records } = watch;
   const [fix] = fixes;
   const endedAtMs = (fixes.at(-1) ?? fix).timeMs;
+  const finalZones =
+    records.flatMap((record) => (record.type === 'change' && record.zones ? [record.zones] : [])).at(-1) ?? [];
   const settings = selectWatchSettings(DEFAULT_SETTINGS);
   const { state } = createWatch({ id, logEntryId: id, setup, settings, fix, nowMs: fix.timeMs });
   const { circle, zones: _zones, centreSource: _centreSource, ...setupColumns } = setup;
@@ -50,7 +52,7 @@ export function insertEndedWatch(database: Database, watch: EndedWatch): Promise
       endedAt: endedAtMs,
     });
     for (const record of records) await writeRecord(sql, id, record);
-    await writeWatchState(sql, null, { ...state, circle: finalCircle, endedAtMs });
+    await writeWatchState(sql, null, { ...state, circle: finalCircle, zones: finalZones, endedAtMs });
     await sql.run(
       `INSERT INTO TrackPoint (watchId, t, lat, lon, accuracyM, speedMs)
        SELECT ?, value ->> 'timeMs', value ->> 'lat', value ->> 'lon', value ->> 'accuracyM', value ->> 'speedMps'

@@ -1,14 +1,16 @@
 import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
 
-defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, press, captureScreenshot }) => {
+defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await preview.selectScenario('Demo log');
+  await captureScreenshot('map-known-bay');
   await press('map.log');
   await captureScreenshot('log');
-  await preview.app
-    .getByRole('button', { name: /^Demo Bay/ })
-    .first()
-    .click();
+  await preview.tap(preview.app.getByRole('button', { name: /^Demo Bay/ }).first());
   await captureScreenshot('log-entry');
+  await preview.app
+    .getByRole('heading', { name: t('timeline.title') })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await captureScreenshot('log-entry-middle');
   await preview.scrollToEnd();
   await captureScreenshot('log-entry-end');
   await press('entry.edit');
@@ -25,23 +27,27 @@ defineScreenshotTest('states of the log', [DEFAULT_VARIANT], async ({ preview, t
   await preview.app.getByRole('searchbox').fill('reef');
   await captureScreenshot('log-no-match');
   await press('log.clearSearch');
+  await press('log.enlargeMap');
+  await captureScreenshot('log-map');
+  await press('common.back');
 
   await preview.press(/^Heron Sound.*drag/);
   await captureScreenshot('log-entry-drag');
   await press('entry.enlargeChart');
-  await preview.app
-    .getByRole('slider')
-    .last()
-    .click({ position: { x: 90, y: 24 } });
+  await preview.tap(preview.app.getByRole('slider').last());
   await captureScreenshot('log-replay');
   await press('common.back');
+  await preview.app
+    .getByText('Anchored again', { exact: true })
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreenshot('log-events');
   await press('entry.delete');
   await captureScreenshot('log-delete');
   await press('common.cancel');
   await press('common.back');
 
   await preview.press(/^Lantern Cove.*1.d/);
-  await preview.scrollToEnd();
+  await preview.getButton('Add photo').scrollIntoViewIfNeeded();
   await captureScreenshot('log-photos');
   await preview.press('Photo 1 of 3');
   await captureScreenshot('photo-viewer');

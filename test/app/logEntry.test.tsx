@@ -1,17 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { computeDestination } from '../../src/lib/geo/geodesy';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/time';
-import { createAlarmRecord } from '../support/logFixtures';
+import { createAlarmRecord, createChangeRecord, createZone } from '../support/logFixtures';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { countRows } from '../support/phoneQueries';
 import {
   feedFixes,
+  flushUpdates,
   layOutChart,
   openApp,
   openAppWithWatch,
   pressControl,
-  setSliderValue,
   typeText,
 } from '../support/renderApp';
 import { CENTRE, OUTSIDE_M, START_TIME_MS } from '../support/watchConstants';
@@ -19,6 +19,13 @@ import { CENTRE, OUTSIDE_M, START_TIME_MS } from '../support/watchConstants';
 const HIDDEN = { includeHiddenElements: true };
 const STARTED_AT_MS = START_TIME_MS - 2 * HOUR_MS;
 const queryLayers = (pattern) => screen.queryAllByTestId(pattern, HIDDEN);
+const getStrip = () => screen.getAllByRole('adjustable', { name: 'Replay the track' }).at(-1);
+
+/** In an entry of one minute, one step reaches the start. */
+async function rewindReplay() {
+  fireEvent(getStrip(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  await flushUpdates();
+}
 
 test('acceptance check 10: deleting an entry with 2 photos removes it, its photos and their files', async () => {
   const phone = await openEntry({ photoCount: 2 });
@@ -31,7 +38,7 @@ test('acceptance check 10: deleting an entry with 2 photos removes it, its photo
   expect(screen.getByText(/^No anchorages yet/)).toBeOnTheScreen();
   expect(screen.queryByText('Heron Sound', HIDDEN)).toBeNull();
   expect(screen.queryByTestId('photo', HIDDEN)).toBeNull();
-  expect(['LogEntry', 'Watch', 'TrackPoint', 'Photo'].map((table) => countRows(phone, table))).toEqual([0, 0, 0, 0]);
+  for (const table of ['LogEntry', 'Watch', 'TrackPoint', 'Photo']) expect(countRows(phone, table)).toBe(0);
   expect(phone.files.storedPhotos.size).toBe(0);
 });
 
@@ -66,7 +73,7 @@ test('draws the start marker, the circle and the alarm position', async () => {
 test('replays the night: before an alarm, its marker is absent', async () => {
   await openEntry({ records: [createAlarmRecord('drag', STARTED_AT_MS + 30_000)] });
   await layOutChart();
-  await setSliderValue('Replay the track', 250);
+  await rewindReplay();
   expect(queryLayers(/^chart-alarmPosition/)).toHaveLength(0);
 });
 
@@ -100,7 +107,7 @@ test('lists the alarms, the changes and the pauses of a watch in order', async (
 
 test('states the old and the new radius of an edit', async () => {
   const circle = { centre: CENTRE, radiusM: 55 };
-  await openEntry({ records: [{ type: 'change', kind: 'circleEdited', timeMs: STARTED_AT_MS + MINUTE_MS, circle }] });
+  await openEntry({ records: [createChangeRecord('circleEdited', STARTED_AT_MS + MINUTE_MS, { circle })] });
   expect(screen.getByText('Radius changed from 40 m to 55 m')).toBeOnTheScreen();
 });
 
@@ -113,7 +120,7 @@ test('shows the rest of a long timeline on request', async () => {
   expect(screen.getByText('Watch ended')).toBeOnTheScreen();
 });
 
-test('shows the anchor drop and the fall-back', async () => {
+test('shows the anchor drop and the drop track', async () => {
   const phone = await openApp();
   await pressControl('Anchor down');
   for (const distanceM of [10, 20, 28]) await feedFixes(phone, 4, distanceM);
@@ -148,4 +155,73 @@ test('shares the entry under its name', async () => {
   const phone = await openEntry();
   await pressControl('Share as GPX');
   expect(phone.files.sharedFiles).toMatchObject([{ name: expect.stringMatching(/ Heron Sound\.gpx$/) }]);
+});
+
+test('keeps the replay position when the chart is enlarged', async () => {
+  await openEntry();
+  await rewindReplay();
+  const expectedText = getStrip().props['aria-valuetext'];
+  await pressControl('Enlarge the chart');
+  expect(getStrip().props['aria-valuetext']).toBe(expectedText);
+});
+
+test('draws an area only from the time at which it was added', async () => {
+  const zones = [createZone('Rocks')];
+  await openEntry({ records: [createChangeRecord('zonesEdited', STARTED_AT_MS + 30_000, { zones })] });
+  await layOutChart();
+  expect(queryLayers(/^chart-zone/)).not.toHaveLength(0);
+  await rewindReplay();
+  expect(queryLayers(/^chart-zone/)).toHaveLength(0);
+});
+
+test('names areas, more chain, the time ashore and a re-anchoring in the timeline', async () => {
+  const circle = { centre: computeDestination(CENTRE, 80, 0), radiusM: 40 };
+  const getTimeMs = (minute) => STARTED_AT_MS + minute * MINUTE_MS;
+  await openEntry({
+    durationMs: 10 * MINUTE_MS,
+    setup: { chainM: 30 },
+    records: [
+      createChangeRecord('zonesEdited', getTimeMs(1), { zones: [createZone('Rocks')], chainM: 30 }),
+      createAlarmRecord('zone', getTimeMs(2), { zone: { id: 'Rocks', name: 'Rocks' } }),
+      createChangeRecord('chainAdded', getTimeMs(3), { chainM: 40 }),
+      createChangeRecord('wentAshore', getTimeMs(4), { chainM: 40 }),
+      createChangeRecord('resumed', getTimeMs(7), { chainM: 40 }),
+      createChangeRecord('reanchored', getTimeMs(8), { circle }),
+    ],
+  });
+  const expectedTexts = [
+    'Area added: Rocks',
+    'Keep-out area: Rocks',
+    'Chain from 30 m to 40 m',
+    'Boat not watched for 3 min',
+    '80 m N of the earlier spot',
+  ];
+  for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('lists a changed boat length as an event, and keeps the first one in the setup', async () => {
+  const phone = await openAppWithWatch();
+  await act(() => phone.getServices().settings.updateSettings({ boatLengthM: 14 }));
+  await openRunningEntry();
+  expect(screen.getByText('Boat length changed from 10 m to 14 m')).toBeOnTheScreen();
+  expect(screen.getByText('10 m')).toBeOnTheScreen();
+});
+
+test('does not call a centre on the boat the anchor', async () => {
+  await openEntry({ setup: { centreSource: 'boat' }, records: [createAlarmRecord('drag', STARTED_AT_MS + 5_000)] });
+  expect(screen.getByText('60 m from the centre')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Anchor position/ })).toBeNull();
+});
+
+test('shows the times of the anchorage', async () => {
+  await openEntry({ centre: { lat: -17.52, lon: -149.57 }, startedAtMs: Date.parse('2026-07-18T19:20-10:00') });
+  expect(screen.getByText(/^Sat,? 18 Jul 2026$/)).toBeOnTheScreen();
+  expect(screen.getByText('19:21')).toBeOnTheScreen();
+});
+
+test('updates the open entry of a running watch', async () => {
+  const phone = await openAppWithWatch();
+  await openRunningEntry();
+  await feedFixes(phone, 13, 25);
+  expect(screen.getByLabelText('Farthest 25 m')).toBeOnTheScreen();
 });

@@ -1,8 +1,17 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS } from '../../src/lib/time';
 import { addEntry, createAlarmRecord, failStatements, SPECIAL_CHARACTER_NAME } from '../support/logFixtures';
-import { flushUpdates, layOutChart, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
+import {
+  flushUpdates,
+  layOutChart,
+  openApp,
+  openAppWithWatch,
+  pressControl,
+  typeText,
+  waitForTapGuard,
+} from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { CENTRE, START_TIME_MS } from '../support/watchConstants';
 
@@ -30,16 +39,20 @@ test('groups the entries by month, newest first', async () => {
 });
 
 test('shows the position, the date, the duration and the outcome of an unnamed entry', async () => {
-  const startedAtMs = new Date(2026, 6, 18, 18).getTime();
+  const startedAtMs = Date.parse('2026-07-18T18:00+02:00');
   await openLog({
-    a: { startedAtMs, durationMs: 13 * HOUR_MS, records: [createAlarmRecord('approach', startedAtMs)] },
+    a: {
+      startedAtMs,
+      durationMs: 13 * HOUR_MS,
+      records: [createAlarmRecord('approach', startedAtMs, { sound: 'none' })],
+    },
   });
-  const name = /^54° 28.2′ N 011° 58.8′ E, Sat,? 18 Jul, 13\sh 0\smin, Quiet night$/;
+  const name = /^54° 28.2′ N 011° 58.8′ E, Sat,? 18 Jul, 13\sh, Quiet night$/;
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('totals the nights, the hours and the places', async () => {
-  const createNight = (day) => ({ startedAtMs: new Date(2026, 6, day, 22).getTime(), durationMs: 6 * HOUR_MS });
+  const createNight = (day) => ({ startedAtMs: Date.parse(`2026-07-${day}T22:00+02:00`), durationMs: 6 * HOUR_MS });
   await openLog({ a: createNight(10), b: createNight(12) });
   for (const label of ['Nights 2', 'At anchor 12 h', 'Places 1'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -112,6 +125,7 @@ test('opens an entry from its anchorage on the Map', async () => {
   const phone = await openApp({ chartView: (props) => ((chartProps = props), null) });
   await act(() => addEntry(phone, 'a', { text: { placeName: 'Heron Sound' } }));
   await layOutChart();
+  await waitForTapGuard();
 
   act(() => chartProps.onPress(CENTRE));
   await flushUpdates();
@@ -126,4 +140,25 @@ test('shows an anchorage on the Map as soon as its watch ends', async () => {
   await pressControl('Stop watch');
   await layOutChart();
   expect(chartProps.sources.anchorages.features).toHaveLength(1);
+});
+
+test('opens an entry from the enlarged map of the log', async () => {
+  let chartProps;
+  const phone = await openApp({ chartView: (props) => ((chartProps = props), null) });
+  await act(() => addEntry(phone, 'a', { text: { placeName: 'Heron Sound' } }));
+  await pressControl('Log');
+  await pressControl('Enlarge the map');
+  await layOutChart();
+  await waitForTapGuard();
+
+  act(() => chartProps.onPress(CENTRE));
+  await flushUpdates();
+
+  expect(screen.getByRole('heading', { name: 'Heron Sound' })).toBeOnTheScreen();
+});
+
+test('reads the log without a network', async () => {
+  onlineManager.setOnline(false);
+  await openLog({ a: { text: { placeName: 'Heron Sound' } } }).finally(() => onlineManager.setOnline(true));
+  expect(screen.getByText('Heron Sound')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { countRows } from '../support/phoneQueries';
@@ -38,7 +39,26 @@ test('explains a full disk, and keeps the earlier photos', async () => {
   phone.state.setState({ storageFault: 'write' });
   await addPhoto(phone, 'Take a photo');
   expect(screen.getByText(/^A photo could not be added/)).toBeOnTheScreen();
-  expect([countRows(phone, 'Photo'), phone.files.storedPhotos.size]).toEqual([1, 1]);
+  expect(countRows(phone, 'Photo')).toBe(1);
+  expect(phone.files.storedPhotos.size).toBe(1);
+});
+
+test('refuses a file that is no image, and adds the other photos of the pick', async () => {
+  const phone = await openEntry();
+  phone.files.pickableUris.push('file:///cache/broken.jpg');
+  phone.files.unreadableUris.push('file:///cache/broken.jpg');
+  await addPhoto(phone, 'Choose from the gallery');
+  expect(screen.getByText('A file could not be read as a photo and was not added.')).toBeOnTheScreen();
+  expect([...phone.files.storedPhotos.values()]).toEqual(['file:///cache/picked.jpg']);
+});
+
+test('enlarges the viewed photo with a pinch', async () => {
+  await openEntry({ photoCount: 1 });
+  await pressControl('Photo 1 of 1');
+  act(() => fireGestureHandler(getByGestureTestId('photo-pinch'), [{ scale: 1 }, { scale: 1 }, { scale: 2 }]));
+  expect(screen.getByTestId('photo-zoom')).toHaveStyle({
+    transform: [{ translateX: 0 }, { translateY: 0 }, { scale: 2 }],
+  });
 });
 
 test('explains a missing file in the viewer', async () => {

@@ -27,7 +27,7 @@ test.each([
   ['camera', 60_000, null],
   ['gallery', 0, null],
 ])('gives a %s photo a position only if it is taken at a fresh fix (age %i ms)', async (source, ageMs, lat) => {
-  phone.getServices().stores.device.setState({ fix: phone.createFix(0) });
+  phone.getServices().position.handleFix(phone.createFix(0));
   phone.advanceTime(ageMs);
   await log.pickPhotos('a', source);
   expect(readPhotoRows()).toMatchObject([{ lat }]);

@@ -1,0 +1,142 @@
+import { readRunningTrack } from '../../../src/lib/db/trackOverview';
+import { computeDestination, computeDistanceM } from '../../../src/lib/geo/geodesy';
+import { getOutcome } from '../../../src/lib/log/outcome';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { listTrackPoints } from '../../../src/lib/track/displayTrack';
+import { addEntry, createChangeRecord } from '../../support/logFixtures';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
+
+let phone;
+let log;
+const sendCommand = (command) => phone.getServices().watch.sendCommand(command);
+const readLatestEntry = async () => log.readEntry((await log.listEntries())[0].id);
+const getOutermostM = (points, centre = CENTRE) => Math.max(...points.map((point) => computeDistanceM(centre, point)));
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  log = phone.getServices().log;
+});
+
+describe('after motoring off under Weigh anchor', () => {
+  beforeEach(async () => {
+    await phone.startWatch();
+    await phone.feedFixes(4, 20);
+    await sendCommand({ type: 'pause', reason: 'weighAnchor' });
+    for (let distanceM = 40; distanceM <= 300; distanceM += 20) await phone.feedFixes(1, distanceM, { speedMps: 4 });
+    await sendCommand({ type: 'stop' });
+  });
+
+  test('the greatest distance is that of the night', async () => {
+    expect((await readLatestEntry()).maxDistanceM).toBeCloseTo(20);
+  });
+
+  test('the track ends at the anchorage', async () => {
+    expect(getOutermostM(listTrackPoints((await readLatestEntry()).track))).toBeCloseTo(20);
+  });
+
+  test('the thumbnail ends at the anchorage', async () => {
+    expect(getOutermostM(await log.readThumbnailTrack((await readLatestEntry()).id))).toBeCloseTo(20);
+  });
+});
+
+describe('the greatest distance', () => {
+  test('ignores a spike', async () => {
+    await addEntry(phone, 'a', { getDistanceM: (index) => ({ 3: 90, 4: 91, 8: 25, 9: 25 })[index] ?? 20 });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(25);
+  });
+
+  test('is measured from the centre that was armed at the time', async () => {
+    await phone.startWatch();
+    await phone.feedFixes(3, 30);
+    await sendCommand({ type: 'resetCentre' });
+    await phone.feedFixes(3, 55);
+    expect((await readLatestEntry()).maxDistanceM).toBeCloseTo(30);
+  });
+
+  test('ignores a jump that lasts longer than the engine rejects it', async () => {
+    await phone.startWatch();
+    await phone.feedFixes(3, 20);
+    await phone.feedFixes(30, 3_000);
+    await phone.feedFixes(30, 24);
+    expect((await readLatestEntry()).maxDistanceM).toBeCloseTo(24);
+  });
+
+  test('includes the track after a pause', async () => {
+    await phone.startWatch();
+    await sendCommand({ type: 'pause', reason: 'pause' });
+    await phone.feedFixes(6, 45);
+    await sendCommand({ type: 'resume' });
+    await phone.feedFixes(3, 28);
+    expect((await readLatestEntry()).maxDistanceM).toBeCloseTo(28);
+  });
+});
+
+describe('a track that is too long to read whole', () => {
+  const durationMs = 30 * HOUR_MS;
+  const startedAtMs = START_TIME_MS - 2 * DAY_MS;
+  // The boat runs out to 120 m at 1 m/s, lies there for one more fix, and returns.
+  const getDistanceM = (index) => Math.max(20, 122.5 - 5 * Math.abs(index - 9_005.5));
+
+  test.each([11.98, 179.9999])('has the true greatest distance at longitude %d', async (lon) => {
+    await addEntry(phone, 'a', { centre: { ...CENTRE, lon }, startedAtMs, durationMs, getDistanceM });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
+  });
+
+  test('is drawn as one line to its end, through its outermost position', async () => {
+    await addEntry(phone, 'a', { startedAtMs, durationMs, getDistanceM });
+    const track = await readRunningTrack(phone.getServices().database, { ...(await log.readEntry('a')), id: 'a' });
+    expect(track.recent.at(-1)).toMatchObject({ segmentIndex: 0, timeMs: startedAtMs + durationMs });
+    expect(getOutermostM(listTrackPoints(track))).toBeCloseTo(120);
+  });
+});
+
+test('the line is broken at a pause of one minute', async () => {
+  const startedAtMs = START_TIME_MS - HOUR_MS;
+  const records = [
+    createChangeRecord('paused', startedAtMs + MINUTE_MS),
+    createChangeRecord('resumed', startedAtMs + 2 * MINUTE_MS),
+  ];
+  await addEntry(phone, 'a', { startedAtMs, durationMs: 3 * MINUTE_MS, records });
+  expect((await log.readEntry('a')).track.recent.at(-1).segmentIndex).toBe(1);
+});
+
+test('the drop track is separate from the track', async () => {
+  const dropTrack = [phone.createFix(0, { timeMs: START_TIME_MS - 3 * HOUR_MS })];
+  await addEntry(phone, 'a', { dropTrack });
+  const entry = await log.readEntry('a');
+  expect(entry.dropTrack).toHaveLength(1);
+  expect(listTrackPoints(entry.track)[0].timeMs).toBe(entry.startedAtMs);
+});
+
+test('three repeating early warnings are the outcome of the night', async () => {
+  await phone.getServices().foreground.openApp();
+  await phone.getServices().settings.updateSettings({ isApproachRepeated: true });
+  await phone.startWatch();
+  for (let count = 0; count < 3; count += 1) {
+    await phone.feedFixes(6, 37);
+    await phone.pressAcknowledge();
+    await phone.feedFixes(6, 10);
+  }
+  await sendCommand({ type: 'stop' });
+  expect(getOutcome(await readLatestEntry())).toEqual({ type: 'alarms', kind: 'approach', count: 3 });
+});
+
+test('a clock that is set two days ahead and back adds nothing to the duration', async () => {
+  await phone.startWatch();
+  await phone.feedFixes(12, 10);
+  phone.clock.stepClock(2 * DAY_MS);
+  await phone.feedFixes(12, 10);
+  phone.clock.stepClock(-2 * DAY_MS);
+  await phone.feedFixes(12, 10);
+  await sendCommand({ type: 'stop' });
+  const { startedAtMs, endedAtMs } = await readLatestEntry();
+  expect(endedAtMs - startedAtMs).toBe(3 * MINUTE_MS);
+});
+
+test('a centre that the user moved is the anchor from then on', async () => {
+  await phone.startWatch();
+  await phone.feedFixes(1, 10);
+  await sendCommand({ type: 'editCircle', circle: { centre: computeDestination(CENTRE, 15, 0), radiusM: 40 } });
+  expect((await readLatestEntry()).changes.map((change) => change.isCentreAnchor)).toEqual([false, true]);
+});
