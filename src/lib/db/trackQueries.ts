@@ -1,14 +1,13 @@
 import { computeDistanceM } from '../geo/geodesy';
 import { listAnchoredPeriods } from '../log/anchoredPeriods';
-import type { EntryRecord, TrackPeriod } from '../log/types';
+import { getChangeAt } from '../log/replay';
+import type { EntryRecord, TimeRange, TrackPeriod } from '../log/types';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 
 const PAGE_SIZE = 1_000;
 /** Between an alarm's position and the point of the same time. They differ only if the engine had rejected that point. */
 const MIN_JUMP_M = 100;
-
-export type TimeRange = Pick<TrackPeriod, 'startMs' | 'endMs'>;
 
 export function readTrackPage(
   sql: SqlExecutor,
@@ -87,6 +86,21 @@ export async function clipPeriods(
     .map((period) => ({ ...period, endMs: Math.min(period.endMs, endMs) }));
 }
 
+/** The time of the first point from `fromMs` on that lies inside the circle, or Infinity. */
+async function readReturnTimeMs(sql: SqlExecutor, entry: EntryRecord, fromMs: number): Promise<number> {
+  function isInside(point: TimedPosition): boolean {
+    const { centre, radiusM } = getChangeAt(entry, point.timeMs).circle;
+    return computeDistanceM(centre, point) <= radiusM;
+  }
+  for (let afterTimeMs: number | undefined = fromMs - 1; afterTimeMs !== undefined;) {
+    const points: TimedPosition[] = await readTrackPage(sql, entry.watchId, afterTimeMs);
+    const point = points.find(isInside);
+    if (point) return point.timeMs;
+    afterTimeMs = points[PAGE_SIZE - 1]?.timeMs;
+  }
+  return Infinity;
+}
+
 export async function readAnchoredPeriods(sql: SqlExecutor, entry: EntryRecord): Promise<TrackPeriod[]> {
   // A jump that lasts is recorded from the moment of its alarm, whose own position is the one before the jump.
   const rows = await sql.query<TimedPosition & { alarmLat: number; alarmLon: number }>(
@@ -94,6 +108,10 @@ export async function readAnchoredPeriods(sql: SqlExecutor, entry: EntryRecord):
      FROM AlarmEvent CROSS JOIN TrackPoint USING (watchId, t) WHERE watchId = ? AND sound <> 'none' ORDER BY t`,
     [entry.watchId],
   );
-  const jumps = rows.filter((row) => computeDistanceM({ lat: row.alarmLat, lon: row.alarmLon }, row) > MIN_JUMP_M);
-  return clipPeriods(sql, entry.watchId, listAnchoredPeriods(entry, jumps));
+  const jumpRanges: TimeRange[] = [];
+  for (const row of rows) {
+    if (computeDistanceM({ lat: row.alarmLat, lon: row.alarmLon }, row) <= MIN_JUMP_M) continue;
+    jumpRanges.push({ startMs: row.timeMs, endMs: await readReturnTimeMs(sql, entry, row.timeMs) });
+  }
+  return clipPeriods(sql, entry.watchId, listAnchoredPeriods(entry, jumpRanges));
 }

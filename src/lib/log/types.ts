@@ -60,10 +60,14 @@ export interface LoggedChange {
   readonly zones: readonly Zone[];
 }
 
-/** A part of a watch, from `startMs` to before `endMs`, in which the centre does not move. */
-export interface TrackPeriod {
+/** From `startMs` to before `endMs`. */
+export interface TimeRange {
   readonly startMs: number;
   readonly endMs: number;
+}
+
+/** A part of a watch in which the centre does not move. */
+export interface TrackPeriod extends TimeRange {
   readonly centre: LatLon;
 }
 

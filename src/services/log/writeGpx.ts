@@ -2,7 +2,7 @@ import { getAlarmTitle, describeAlarmDistance } from '../../i18n/logWording';
 import type { Translator } from '../../i18n/translator';
 import type { SqlExecutor } from '../../lib/db/connection';
 import { readEntryRecord } from '../../lib/db/logRepository';
-import { readAnchoredPeriods, readTrackPages, type TimeRange } from '../../lib/db/trackQueries';
+import { readAnchoredPeriods, readTrackPages } from '../../lib/db/trackQueries';
 import {
   buildAreaRoutes,
   buildTrack,
@@ -16,7 +16,7 @@ import {
 import { listMarkedAlarms } from '../../lib/log/alarmLogPolicy';
 import { getEntryName } from '../../lib/log/entryText';
 import { getChangeAt, listFailedPositions } from '../../lib/log/replay';
-import type { EntryRecord } from '../../lib/log/types';
+import type { EntryRecord, TimeRange } from '../../lib/log/types';
 import { MAX_JOINED_INTERVAL_MS } from '../../lib/track/displayTrack';
 
 export interface GpxOutput {

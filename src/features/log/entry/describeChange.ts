@@ -1,3 +1,4 @@
+import { getZoneLabel } from '../../../i18n/describeZoneName';
 import type { MessageKey, Translator } from '../../../i18n/translator';
 import { computeBearingDeg, computeDistanceM } from '../../../lib/geo/geodesy';
 import type { LoggedChange } from '../../../lib/log/types';
@@ -5,7 +6,6 @@ import type { WatchChangeKind } from '../../../lib/watch/types';
 import type { Zone } from '../../../lib/watch/zone';
 import type { Tone } from '../../../theme/palettes';
 import type { IconName } from '../../../ui/Icon';
-import { getZoneLabel } from '../../zones/describeZone';
 
 /** A smaller move would be shown as 0 m. */
 const MIN_CENTRE_MOVE_M = 0.5;

@@ -20,7 +20,7 @@ export function usePlaceNear(position: LatLon | null | undefined): NearbyPlace |
   return useMemo(() => {
     if (!place) return null;
     const earlierAnchors = place.anchors.map(({ centre, radiusM, hasDragged, startedAtMs }, index) => {
-      const date = formatDate(startedAtMs, 'day', findTimeZone(centre));
+      const date = formatDate(startedAtMs, 'dayAndMonth', findTimeZone(centre));
       const label = t(hasDragged ? 'place.draggedOn' : 'place.heldOn', { date });
       // Overlapping rings would hide the new circle.
       return { position: centre, hasDragged, label, radiusM: index === 0 ? radiusM : undefined };
