@@ -53,7 +53,7 @@ interface LogParts {
   readonly position: PositionService;
 }
 
-export function createLogService(dependencies: ServiceDependencies, { watch, position }: LogParts): LogService {
+export function createLogService(dependencies: ServiceDependencies, parts?: LogParts): LogService {
   const { database, devices } = dependencies;
   const listeners = new Set<() => void>();
   const publishChange = (): void => listeners.forEach((listener) => listener());
@@ -63,9 +63,9 @@ export function createLogService(dependencies: ServiceDependencies, { watch, pos
   let lastMaintenanceTimeMs = devices.clock.getTimeMs();
 
   function getCurrentPosition(): LatLon | null {
-    const state = watch.getState();
+    const state = parts?.watch.getState();
     if (state && (state.away || !hasCurrentFix(state))) return null;
-    const fix = state?.fix ?? position.getCurrentFix();
+    const fix = state?.fix ?? parts?.position.getCurrentFix() ?? null;
     return fix && { lat: fix.lat, lon: fix.lon };
   }
 
@@ -80,7 +80,7 @@ export function createLogService(dependencies: ServiceDependencies, { watch, pos
       await runBestEffort(photos.recoverPendingPhotos);
       await removeDeletedData();
       await runBestEffort(texts.retryUnsavedTexts);
-      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), watch.getState());
+      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), parts?.watch.getState() ?? null);
       await runBestEffort(() => thinTracks(database, cutoffMs));
     });
   }
