@@ -16,6 +16,8 @@ const MAX_ALONG_M = 8;
 const MAX_ACROSS_M = 20;
 /** A boat that has moved since the start must stay for longer than a creep of 8 m/h takes to cover `MAX_ALONG_M`. */
 const MIN_STAY_DURATION_MS = 90 * MINUTE_MS;
+/** A position this far out lies on the swing circle of a located anchor. One further in may precede a drag. */
+const MIN_SWING_REACH_FRACTION = 0.6;
 
 function isSamePosition(first: TimedPoint, second: TimedPoint, { axisRad, strengthM }: Yaw): boolean {
   const offset = subtractPoints(second, first);
@@ -24,13 +26,15 @@ function isSamePosition(first: TimedPoint, second: TimedPoint, { axisRad, streng
   return Math.hypot(alongFraction, projectOntoDirection(offset, axisRad) / maxAcrossM) <= 1;
 }
 
-function isWithinReach(point: TimedPoint, anchor: KnownAnchor | null): boolean {
-  return anchor !== null && computePlaneDistanceM(anchor.position, point) <= (anchor.reachM ?? -Infinity);
+/** Returns the distance from the anchor divided by its reach, or Infinity if either is unknown. */
+function computeReachFraction(point: TimedPoint, anchor: KnownAnchor | null): number {
+  return anchor?.reachM ? computePlaneDistanceM(anchor.position, point) / anchor.reachM : Infinity;
 }
 
 /**
- * A dragged boat does not come back, so the anchor has held since the boat first lay where it lies now, or since the
- * start of the history if the boat is within reach of a known anchor. Returns null if the track shows neither.
+ * A dragged boat does not come back, so the anchor has held since the boat first lay where it lies now, or on the circle
+ * on which it now swings. Within reach of the position that the user gave, it has held since the start of the history.
+ * Returns null if the track shows none of these.
  * `earlierStartMs` is the previous result, which can be older than the blocks that the history still holds.
  */
 export function findHoldingStartMs(
@@ -44,14 +48,19 @@ export function findHoldingStartMs(
   const [oldest] = earlierMeans;
   const latest = means.at(-1);
   if (!oldest || !latest || recentBlocks.length < MEAN_BLOCK_COUNT) return null;
-  if (isWithinReach(latest, anchor)) return startTimeMs;
+  const isWithinReach = computeReachFraction(latest, anchor) <= 1;
+  if (isWithinReach && !anchor?.isLocated) return startTimeMs;
 
   const yaw = measureYaw(recentBlocks);
-  const first = earlierMeans.find((mean) => isSamePosition(mean, latest, yaw));
+  const first = earlierMeans.find(
+    (mean) =>
+      isSamePosition(mean, latest, yaw) ||
+      (isWithinReach && computeReachFraction(mean, anchor) >= MIN_SWING_REACH_FRACTION),
+  );
   if (!first) return null;
   const isOldest = first.timeMs - oldest.timeMs <= START_TOLERANCE_MS;
   const hasWholeTrack = oldest.timeMs - startTimeMs <= START_TOLERANCE_MS;
   if (isOldest && hasWholeTrack) return startTimeMs;
-  if (latest.timeMs - first.timeMs < MIN_STAY_DURATION_MS) return null;
+  if (!isWithinReach && latest.timeMs - first.timeMs < MIN_STAY_DURATION_MS) return null;
   return isOldest ? Math.min(first.timeMs, earlierStartMs ?? Infinity) : first.timeMs;
 }

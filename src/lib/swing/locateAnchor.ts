@@ -111,7 +111,10 @@ export function yawsAlongCircle({ centre }: SwingCircle, blocks: readonly TrackB
     return { strengthM, radialM: Math.sqrt(Math.max(0, computeRadialStepVariance(block, centre) - noiseM ** 2)) };
   });
   if (yaws.length < MIN_YAWING_BLOCK_COUNT) return true;
-  return sum(yaws, ({ radialM }) => radialM) <= sum(yaws, ({ strengthM }) => strengthM) * Math.sin(maxErrorDeg * RADIANS_PER_DEGREE);
+  return (
+    sum(yaws, ({ radialM }) => radialM) <=
+    sum(yaws, ({ strengthM }) => strengthM) * Math.sin(maxErrorDeg * RADIANS_PER_DEGREE)
+  );
 }
 
 export function isOfferableFit(fit: CircleFit, blocks: readonly TrackBlock[], context: SwingContext): boolean {

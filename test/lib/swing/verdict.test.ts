@@ -33,6 +33,12 @@ describe('the verdict', () => {
     expect(verdict).toEqual({ kind: 'holding', sinceMs: START_TIME_MS, sweepDeg: expect.closeTo(140, -1) });
   });
 
+  test('does not reach back past an undetected drag to a position inside the located circle', () => {
+    const getAngleDeg = (minute) => 170 * computeRamp(minute, 50, 50);
+    const watch = startWatch({ getAngleDeg, getAnchor: createSlip(30, 40, 2) });
+    expect(watch.getMinute(getVerdictAt(watch, 120).sinceMs)).toBeGreaterThan(40);
+  });
+
   describe('after a reversal that located nothing', () => {
     const getRadiusM = (minute) => 35 - 70 * computeRamp(minute, 40, 4);
 
