@@ -13,11 +13,6 @@ export function offsetPoint(origin: PlanePoint, directionRad: number, distanceM:
   return { x: origin.x + distanceM * Math.cos(directionRad), y: origin.y + distanceM * Math.sin(directionRad) };
 }
 
-/** Returns the equivalent angle in [-π, π]. */
-export function wrapAngle(angleRad: number): number {
-  return Math.atan2(Math.sin(angleRad), Math.cos(angleRad));
-}
-
 /** Returns the component of `vector` along `directionRad`. */
 export function projectOntoDirection(vector: PlanePoint, directionRad: number): number {
   return vector.x * Math.cos(directionRad) + vector.y * Math.sin(directionRad);

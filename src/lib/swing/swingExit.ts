@@ -8,6 +8,7 @@ import type { MeanPoint, TrackBlock } from './track';
 import type { SwingCircle, SwingContext, TimedPoint } from './types';
 
 const MIN_SWEEP_DEG = 60;
+const MIN_VISITED_SWEEP_FRACTION = 0.9;
 const MIN_RADIUS_RESIDUALS = 8;
 /** The longest rode that is assumed when the chain is unknown. */
 const MAX_RADIUS_BOAT_LENGTHS = 8;
@@ -23,6 +24,11 @@ function hasPlausibleRadius(fit: CircleFit, context: SwingContext): boolean {
 
 export function isBeyondCircle(boat: PlanePoint, { centre, fitRadiusM }: SwingCircle): boolean {
   return computePlaneDistanceM(centre, boat) > fitRadiusM + MAX_OVERSHOOT_M;
+}
+
+/** A circle also passes through a short arc and one distant position. */
+function isTravelled({ centre, sweepDeg }: CircleFit, arc: readonly FitPoint[]): boolean {
+  return listVisitedSectors(arc, centre).length * SECTOR_WIDTH_DEG >= MIN_VISITED_SWEEP_FRACTION * sweepDeg;
 }
 
 /** A fast drag leaves too few points to raise the residual, so each point is checked. */
@@ -46,7 +52,7 @@ export function fitSwingExit(
     const isCleanArc =
       fit !== null &&
       fit.sweepDeg >= MIN_SWEEP_DEG &&
-      listVisitedSectors(arc, fit.centre).length >= MIN_SWEEP_DEG / SECTOR_WIDTH_DEG &&
+      isTravelled(fit, arc) &&
       fit.uncertaintyM <= MAX_UNCERTAINTY_M &&
       followsCircle(fit, arc) &&
       hasPlausibleRadius(fit, context) &&

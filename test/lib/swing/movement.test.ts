@@ -169,6 +169,14 @@ describe('an exit from a small circle', () => {
     expect(watch.runUntil(95).state.alarms.drag).toMatchObject({ id, isAcknowledged: false });
   });
 
+  test.each([0, 90, 180, 270])('in a step to %i° from a located anchor has the cause outside', (angleDeg) => {
+    const track = createTrack({
+      getAngleDeg: (minute) => (minute <= 35 ? createSweep(120, 35)(minute) : angleDeg),
+      getRadiusM: (minute) => (minute <= 35 ? 18 : 75),
+    });
+    expect(createTrackWatch(track, { radiusM: 40 }).runUntilAlarm(40).state.alarms.drag.cause).toBe('outside');
+  });
+
   test('in a drag during a wind shift does not have the cause swing', () => {
     const getAnchor = (minute) => ({ x: 0, y: 60 * computeRamp(minute, 33, 2) });
     expect(runToExit({ getAngleDeg: getWindShiftAngleDeg, getAnchor }).state.alarms.drag.cause).not.toBe('swing');

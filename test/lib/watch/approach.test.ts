@@ -1,6 +1,6 @@
 import { getDisplayedAlarm } from '../../../src/lib/watch/selectors';
 import { createTestWatch } from '../../support/testWatch';
-import { INSIDE_M } from '../../support/watchConstants';
+import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 import {
   computeRamp,
   createSlip,
@@ -104,6 +104,12 @@ test('turns a silent warning into a chime when the boat goes on outwards', () =>
   feedApproaches(watch, [33, 33]);
   watch.feedFixes(3, 37);
   expect(listSounds(watch)).toEqual(['chime', 'none', 'chime']);
+});
+
+test('ends when the drag alarm sounds', () => {
+  const watch = createTestWatch();
+  watch.feedFixes(5, OUTSIDE_M);
+  expect(Object.keys(watch.state.alarms)).toEqual(['drag']);
 });
 
 test('does not let a spike raise the distance of the next chime', () => {

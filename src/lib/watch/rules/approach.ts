@@ -52,6 +52,8 @@ export function handleApproachThresholdChange(draft: WatchDraft): void {
 }
 
 export function evaluateApproach(draft: WatchDraft): void {
+  // A drag alarm supersedes the warning.
+  if (draft.alarms.drag) return restartApproach(draft);
   const distanceM = getCentreDistanceM(draft);
   const thresholdM = getApproachDistanceM(draft);
   if (distanceM < thresholdM - (draft.circle.radiusM * REARM_HYSTERESIS_PCT) / 100) restartApproach(draft);

@@ -40,7 +40,8 @@ function raiseDragAlarm(draft: WatchDraft, cause: Alarm['cause']): void {
 }
 
 function raiseExitAlarm(draft: WatchDraft): void {
-  const fit = fitExitArc(draft);
+  const { estimate } = draft.swing;
+  const fit = estimate && isBoatBeyondEstimate(draft, estimate) ? null : fitExitArc(draft);
   raiseDragAlarm(draft, fit ? 'swing' : 'outside');
   if (fit) applyEstimate(draft, { ...fit, isOfferable: true }, true);
   else discardEstimate(draft);

@@ -15,8 +15,6 @@ import type { WatchDraft, WatchState } from '../types';
 import { applyEstimate, discardRefutedEstimate } from './offer';
 import { addAnchorMovement, getSwingContext, listUnanalysedSamples } from './swingState';
 
-export { MIN_OFFER_OFFSET_M } from './offer';
-
 export const ANALYSIS_INTERVAL_MS = 5 * MINUTE_MS;
 /** After a pause, a boat this far from its recent track may lie to another anchor or on more chain. */
 const MIN_RESTART_DISTANCE_M = 6;
