@@ -90,8 +90,9 @@ export function createWatchdog({ devices: { notifier }, settings, faults }: Serv
   return {
     resetWatchdog,
     updateWatchdog(state, shouldPostpone) {
-      // While the app sounds an alarm itself, the watchdog is needed only once its events stop.
-      const isRedundant = isAlarmSounding(state) && getScheduleAgeMs(state) >= FIX_INTERVAL_MS;
+      // While the app sounds an alarm itself, the watchdog is needed only once its events stop. A runtime that
+      // has never postponed it does not qualify: if writes fail, the next runtime would not know of the alarm.
+      const isRedundant = lastSchedule !== null && isAlarmSounding(state) && getScheduleAgeMs(state) >= FIX_INTERVAL_MS;
       return executePlan(state, shouldPostpone || isRedundant ? 'postpone' : 'keep');
     },
     ensureWatchdog: (state) => executePlan(state, lastSchedule?.contentKey === getContentKey() ? 'keep' : 'replace'),
