@@ -7,6 +7,7 @@ import type { Translator } from '../../i18n/translator';
 import { getMovementAlarm } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import type { FaultKind } from '../../store/stores';
+import { findStorageFault } from './storageFault';
 
 export interface StatusText {
   /** Null if the margin to the nearest limit is the title. */
@@ -18,7 +19,7 @@ export interface StatusText {
 /** Everything but the margin, which changes with every fix. */
 export function describeStatus(state: WatchState, faults: readonly FaultKind[], translator: Translator): StatusText {
   const text = describeState(state, translator);
-  const storageFault = faults.find((kind) => kind === 'storage' || kind === 'storageFull');
+  const storageFault = findStorageFault(faults);
   return storageFault ? { ...text, lines: [...text.lines, translator.t(getFaultKey(storageFault, true))] } : text;
 }
 

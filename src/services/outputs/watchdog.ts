@@ -14,6 +14,7 @@ import {
   type WatchdogMode,
 } from './planWatchdog';
 import { isAlarmSounding } from './soundingAlarm';
+import { findStorageFault } from './storageFault';
 
 export interface Watchdog {
   /** Idempotent unless `shouldPostpone` is set or an alarm sounds, either of which restarts the 60 s timeout. */
@@ -90,9 +91,10 @@ export function createWatchdog({ devices: { notifier }, settings, faults }: Serv
   return {
     resetWatchdog,
     updateWatchdog(state, shouldPostpone) {
-      // While the app sounds an alarm itself, the watchdog is needed only once its events stop. A runtime that
-      // has never postponed it does not qualify: if writes fail, the next runtime would not know of the alarm.
-      const isRedundant = lastSchedule !== null && isAlarmSounding(state) && getScheduleAgeMs(state) >= FIX_INTERVAL_MS;
+      // While the app sounds an alarm itself, the watchdog is needed only once its events stop. That does not hold if
+      // writes fail, because the next runtime would not know of the alarm.
+      const isRedundant =
+        isAlarmSounding(state) && !findStorageFault(faults.listFaults()) && getScheduleAgeMs(state) >= FIX_INTERVAL_MS;
       return executePlan(state, shouldPostpone || isRedundant ? 'postpone' : 'keep');
     },
     ensureWatchdog: (state) => executePlan(state, lastSchedule?.contentKey === getContentKey() ? 'keep' : 'replace'),

@@ -1,0 +1,5 @@
+import type { FaultKind } from '../../store/stores';
+
+export function findStorageFault(faults: readonly FaultKind[]): FaultKind | undefined {
+  return faults.find((kind) => kind === 'storage' || kind === 'storageFull');
+}
