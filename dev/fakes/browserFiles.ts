@@ -1,4 +1,6 @@
-import type { FileSharer, PhotoStorage } from '../../src/services/fileDevices';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FilePicker, FileSharer, PhotoStorage } from '../../src/services/fileDevices';
 
 const CACHE_NAME = 'simulated-photos';
 
@@ -21,6 +23,14 @@ export function createBrowserPhotoStorage(): PhotoStorage {
       objectUrls.set(path, objectUrl);
       return objectUrl;
     },
+    async readFile(path) {
+      const response = await (await openCache()).match(`/${path}`);
+      return response ? new Uint8Array(await response.arrayBuffer()) : null;
+    },
+    async writeFile(name, bytes) {
+      await (await openCache()).put(`/photos/${name}`, new Response(bytes.slice()));
+      return `photos/${name}`;
+    },
     async removeFile(path) {
       await (await openCache()).delete(`/${path}`);
     },
@@ -35,13 +45,27 @@ export function createBrowserPhotoStorage(): PhotoStorage {
 export function createBrowserFileSharer(): FileSharer {
   return {
     async shareFile({ name, mimeType, writeContent }) {
-      const chunks: string[] = [];
-      await writeContent((text) => chunks.push(text));
+      const chunks: BlobPart[] = [];
+      await writeContent((chunk) => chunks.push(chunk.slice()));
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
       link.download = name;
       link.click();
       URL.revokeObjectURL(link.href);
+    },
+  };
+}
+
+export function createBrowserFilePicker(): FilePicker {
+  return {
+    async pickFile() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      if (!file) return null;
+      return {
+        sizeBytes: file.size,
+        readBytes: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+        close: () => undefined,
+      };
     },
   };
 }

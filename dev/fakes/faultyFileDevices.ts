@@ -3,13 +3,14 @@ import type { PhoneStore } from './phoneState';
 
 /** Wraps working devices, and fails as the phone's `storageFault` and `promptAnswer` say. */
 export function createFaultyFileDevices(phone: PhoneStore, devices: FileDevices): FileDevices {
-  const { photoPicker, photoStorage, fileSharer } = devices;
+  const { filePicker, photoPicker, photoStorage, fileSharer } = devices;
 
   function assertFreeSpace(): void {
     if (phone.getState().storageFault === 'write') throw new Error('ENOSPC: no space left on device');
   }
 
   return {
+    filePicker,
     photoPicker: {
       ...photoPicker,
       pickPhotos: async (source) =>
@@ -17,6 +18,10 @@ export function createFaultyFileDevices(phone: PhoneStore, devices: FileDevices)
     },
     photoStorage: {
       ...photoStorage,
+      async writeFile(name, bytes) {
+        assertFreeSpace();
+        return photoStorage.writeFile(name, bytes);
+      },
       async importFile(sourceUri, id) {
         assertFreeSpace();
         return photoStorage.importFile(sourceUri, id);

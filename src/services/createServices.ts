@@ -3,6 +3,7 @@ import { createTranslator } from '../i18n/translator';
 import { createDatabase } from '../lib/db/database';
 import { DEFAULT_SETTINGS } from '../lib/settings';
 import { createStores } from '../store/stores';
+import { createBackupService, type BackupService } from './backup/backupService';
 import type { Devices } from './devices';
 import { createDropService, type DropService } from './dropService';
 import { createFaultService } from './faultService';
@@ -29,6 +30,7 @@ export interface Services extends ServiceDependencies {
   readonly nightCheck: NightCheckService;
   readonly phoneStatus: PhoneStatusService;
   readonly log: LogService;
+  readonly backup: BackupService;
   readonly foreground: ForegroundService;
 }
 
@@ -54,7 +56,8 @@ export function createServices(devices: Devices): Services {
   const start = createStartService(dependencies, { session, outputs, idleTasks, position, drop });
   const watch = createWatchService(dependencies, { session, outputs, idleTasks });
   const phoneStatus = createPhoneStatusService(dependencies, watch);
-  const log = createLogService(dependencies);
+  const log = createLogService(dependencies, { watch, position });
+  const backup = createBackupService(dependencies, { log, watch, start });
   const foreground = createForegroundService(dependencies, { watch, start, drop, position, phoneStatus, log });
 
   // A failure here leaves the watchdog unpostponed, so it sounds.
@@ -75,5 +78,5 @@ export function createServices(devices: Devices): Services {
     getAcknowledgeTitle: () => settings.getTranslator().t('alarm.acknowledge'),
   });
 
-  return { ...dependencies, watch, start, drop, position, testAlarm, nightCheck, phoneStatus, log, foreground };
+  return { ...dependencies, watch, start, drop, position, testAlarm, nightCheck, phoneStatus, log, backup, foreground };
 }

@@ -1,4 +1,5 @@
 // The part of `Devices` that picks, stores and shares files.
+import type { ByteSource } from '../lib/backup/archive';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -17,6 +18,10 @@ export interface PhotoStorage {
   importFile(sourceUri: string, id: string): Promise<string>;
   /** Resolves to a URI that an image can load, or to null if the file is missing. */
   resolveUri(path: string): Promise<string | null>;
+  /** Resolves to null if the file is missing. */
+  readFile(path: string): Promise<Uint8Array | null>;
+  /** Creates or replaces the file `name`, and resolves to its path. */
+  writeFile(name: string, bytes: Uint8Array): Promise<string>;
   /** A missing file is no error. */
   removeFile(path: string): Promise<void>;
   listPaths(): Promise<string[]>;
@@ -28,7 +33,7 @@ export interface SharedFile {
   /** The uniform type identifier, for iOS. */
   readonly uti: string;
   /** Produces the content in chunks, so that it is never in memory as a whole. */
-  writeContent(appendText: (text: string) => void): Promise<void>;
+  writeContent(appendChunk: (chunk: string | Uint8Array) => void): Promise<void>;
 }
 
 export interface FileSharer {
@@ -36,7 +41,18 @@ export interface FileSharer {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+export interface PickedFile extends ByteSource {
+  /** Also removes the app's temporary copy. */
+  close(): void;
+}
+
+export interface FilePicker {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
 export interface FileDevices {
+  readonly filePicker: FilePicker;
   readonly photoPicker: PhotoPicker;
   readonly photoStorage: PhotoStorage;
   readonly fileSharer: FileSharer;

@@ -8,6 +8,7 @@ import type { ServiceDependencies } from './serviceDependencies';
 
 export interface SettingsService {
   getSettings(): Settings;
+  getLanguagePreference(): LanguagePreference;
   getTranslator(): Translator;
   /** Rejects if the database cannot be read. */
   loadSettings(): Promise<void>;
@@ -44,6 +45,7 @@ export function createSettingsService(
 
   return {
     getSettings: () => settings,
+    getLanguagePreference: () => languagePreference,
     getTranslator() {
       // The network can change the time zone of a locked phone, whose notifications show times.
       if (Math.abs(devices.clock.getTimeMs() - localeReadAtMs) >= LOCALE_MAX_AGE_MS) publishSettings();

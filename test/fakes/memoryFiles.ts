@@ -9,9 +9,11 @@ export interface MemoryFiles {
   readonly pendingUris: string[];
   /** The picked files that are no images. */
   readonly unreadableUris: string[];
-  /** The source URI of each stored photo, by path. */
+  /** What the document picker returns next. With none, the pick is cancelled. */
+  readonly pickableFiles: Uint8Array<ArrayBuffer>[];
+  /** The content of each stored photo, by path, as Latin-1 text. That of an imported photo is its source URI. */
   readonly storedPhotos: Map<string, string>;
-  readonly sharedFiles: { readonly name: string; readonly chunks: readonly string[] }[];
+  readonly sharedFiles: { readonly name: string; readonly chunks: readonly (string | Uint8Array)[] }[];
 }
 
 export function createMemoryFiles(): MemoryFiles {
@@ -19,6 +21,7 @@ export function createMemoryFiles(): MemoryFiles {
     pickableUris: [],
     pendingUris: [],
     unreadableUris: [],
+    pickableFiles: [],
     storedPhotos: new Map(),
     sharedFiles: [],
     devices: {
@@ -34,13 +37,32 @@ export function createMemoryFiles(): MemoryFiles {
           return path;
         },
         resolveUri: async (path) => (files.storedPhotos.has(path) ? `file:///documents/${path}` : null),
+        async readFile(path) {
+          const content = files.storedPhotos.get(path);
+          return content === undefined ? null : Uint8Array.from(Buffer.from(content, 'latin1'));
+        },
+        async writeFile(name, bytes) {
+          files.storedPhotos.set(`photos/${name}`, Buffer.from(bytes).toString('latin1'));
+          return `photos/${name}`;
+        },
         removeFile: async (path) => void files.storedPhotos.delete(path),
         listPaths: async () => [...files.storedPhotos.keys()],
       },
+      filePicker: {
+        async pickFile() {
+          const bytes = files.pickableFiles.shift();
+          if (!bytes) return null;
+          return {
+            sizeBytes: bytes.length,
+            readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+            close: () => undefined,
+          };
+        },
+      },
       fileSharer: {
         async shareFile({ name, writeContent }) {
-          const chunks: string[] = [];
-          await writeContent((text) => chunks.push(text));
+          const chunks: (string | Uint8Array)[] = [];
+          await writeContent((chunk) => chunks.push(chunk));
           files.sharedFiles.push({ name, chunks });
         },
       },

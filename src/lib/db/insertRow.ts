@@ -1,8 +1,18 @@
 import type { SqlExecutor, SqlValue } from './connection';
 
-/** `table` and the keys of `row` are identifiers from source code, never user input. */
-export function insertRow(sql: SqlExecutor, table: string, row: Readonly<Record<string, SqlValue>>): Promise<void> {
-  const columns = Object.keys(row);
-  const placeholders = columns.map(() => '?');
-  return sql.run(`INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`, Object.values(row));
+type Row = Readonly<Record<string, SqlValue>>;
+
+/** One statement. `table` and the keys of the first row are identifiers from source code, never user input. */
+export async function insertRows(sql: SqlExecutor, table: string, rows: readonly Row[]): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  await sql.run(
+    `INSERT INTO ${table} (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`,
+    rows.flatMap((row) => columns.map((column) => row[column] ?? null)),
+  );
+}
+
+export function insertRow(sql: SqlExecutor, table: string, row: Row): Promise<void> {
+  return insertRows(sql, table, [row]);
 }

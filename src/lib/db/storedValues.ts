@@ -10,5 +10,5 @@ export const LAST_SETUP = defineAppValue('lastSetup', lastSetupSchema);
 /** Stored, because the process that raised the volume may be dead by the time the alarm is acknowledged. */
 export const VOLUME_BEFORE_ALARM = defineAppValue(
   'volumeBeforeAlarm',
-  z.object({ media: z.number(), alarm: z.number().nullable(), notification: z.number().optional() }),
+  z.object({ media: z.number(), alarm: z.number().nullable() }),
 );

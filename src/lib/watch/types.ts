@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { LatLon } from '../geo/geodesy';
 import type { SwingHistory } from '../swing/analyseSwing';
 import type { alarmSchema } from './alarms';
+import type { CIRCLE_CHANGE_KINDS, INTERRUPTION_KINDS, WATCH_CHANGE_KINDS } from './changeKinds';
 import type { centreSourceSchema, circleSchema } from './circle';
 import type { Fix } from './fix';
 import type { engineStateSchema } from './state';
@@ -52,21 +53,9 @@ export interface ClockCorrection {
   readonly shiftMs: number;
 }
 
-export type CircleChangeKind =
-  'circleEdited' | 'centreReset' | 'offerAccepted' | 'chainAdded' | 'reanchored' | 'changeUndone';
-
-/** From such a change until the next `resumed` or `ended`, the track is not that of a boat at anchor. */
-export type InterruptionKind = 'paused' | 'weighingStarted' | 'reanchoringStarted' | 'suspended' | 'wentAshore';
-
-export type WatchChangeKind =
-  | 'started'
-  | CircleChangeKind
-  | 'zonesEdited'
-  | 'boatLengthChanged'
-  | InterruptionKind
-  | 'resumed'
-  | 'stateRebuilt'
-  | 'ended';
+export type CircleChangeKind = (typeof CIRCLE_CHANGE_KINDS)[number];
+export type InterruptionKind = (typeof INTERRUPTION_KINDS)[number];
+export type WatchChangeKind = (typeof WATCH_CHANGE_KINDS)[number];
 
 /** The values are those after the change. */
 export interface WatchChange {

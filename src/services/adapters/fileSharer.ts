@@ -9,7 +9,7 @@ async function writeFile(file: File, writeContent: SharedFile['writeContent']): 
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   try {
-    await writeContent((text) => handle.writeBytes(encoder.encode(text)));
+    await writeContent((chunk) => handle.writeBytes(typeof chunk === 'string' ? encoder.encode(chunk) : chunk));
   } finally {
     handle.close();
   }

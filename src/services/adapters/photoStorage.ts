@@ -18,6 +18,16 @@ export function createPhotoStorage(directoryName = 'photos'): PhotoStorage {
       const file = getFile(path);
       return file.exists ? file.uri : null;
     },
+    async readFile(path) {
+      const file = getFile(path);
+      return file.exists ? file.bytes() : null;
+    },
+    async writeFile(name, bytes) {
+      const path = `${directoryName}/${name}`;
+      getDirectory().create({ idempotent: true });
+      getFile(path).write(bytes);
+      return path;
+    },
     async removeFile(path) {
       const file = getFile(path);
       if (file.exists) file.delete();

@@ -42,6 +42,8 @@ export interface LogService
   saveGround(logEntryId: string, ground: EntryGround): Promise<void>;
   /** Rejects, with the entry intact, if its watch is running or the database cannot be written. */
   deleteEntry(logEntryId: string): Promise<void>;
+  /** Keeps hidden entries and photo files without a row from being removed during `work`. */
+  runWithoutMaintenance<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Finishes interrupted work and thins old tracks. Never rejects. */
   runMaintenance(): Promise<void>;
   /** Starts the maintenance if its last run was at least `MAINTENANCE_INTERVAL_MS` ago. */
@@ -104,9 +106,10 @@ export function createLogService(dependencies: ServiceDependencies, parts?: LogP
     saveGround: (logEntryId, ground) => writeEntryGround(database, logEntryId, ground, devices.clock.getTimeMs()),
     async deleteEntry(logEntryId) {
       await markEntryDeleted(database, logEntryId);
-      await removeDeletedData();
+      await maintenanceQueue.runExclusive(removeDeletedData);
       publishChange();
     },
+    runWithoutMaintenance: (work) => maintenanceQueue.runExclusive(work),
     runMaintenance,
     runMaintenanceIfDue() {
       // The device clock can step backwards.

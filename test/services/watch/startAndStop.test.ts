@@ -121,7 +121,7 @@ describe('Stop', () => {
   test('removes a status notification that the system presents late', async () => {
     const phone = await createWatchingPhone();
     const schedule = jest.spyOn(phone.notifier, 'schedule');
-    await phone.feedFixes(1, INSIDE_M);
+    await phone.feedFixes(1, 30);
     await sendCommand(phone, 'stop');
     await phone.notifier.schedule(...schedule.mock.calls.findLast(([kind]) => kind === 'status'));
     await phone.getServices().watch.handleTick();

@@ -13,6 +13,7 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Icon, type IconName } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
+import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { LayerPicture } from '../layerMenu/LayerPicture';
 import { formatExtent, formatSize } from './describeArea';
@@ -34,23 +35,6 @@ function describeState(
     return { text: t(`savedCharts.${state.kind}Status`), tone: 'warning', icon: 'alert' };
   const text = t('savedCharts.downloading', { percent: formatPercent(state.progressPct) });
   return { text, tone: 'neutral', icon: 'download' };
-}
-
-function ProgressBar({ label, valuePct }: { readonly label: string; readonly valuePct: number }): ReactElement {
-  const { outline, primary } = usePalette();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={valuePct}
-      style={[styles.track, { backgroundColor: `${outline}40` }]}
-    >
-      <View style={[styles.track, { width: `${valuePct}%`, backgroundColor: primary }]} />
-    </View>
-  );
 }
 
 interface Props {
@@ -136,5 +120,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   statusText: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   actions: { gap: SPACING.md, paddingRight: SPACING.md, paddingBottom: SPACING.md },
-  track: { height: 6, borderRadius: RADII.pill },
 });

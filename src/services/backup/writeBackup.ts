@@ -1,0 +1,86 @@
+import { createArchiveWriter, type ArchiveWriter } from '../../lib/backup/archive';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  SETTINGS_PATH,
+  type BackupEntry,
+  type BackupPhoto,
+  type BackupSettings,
+} from '../../lib/backup/backupFormat';
+import { readEntryIds, readPages, readStoredEntry, type StoredEntry } from '../../lib/db/backupQueries';
+import { LAST_SETUP } from '../../lib/db/storedValues';
+import type { ServiceDependencies } from '../serviceDependencies';
+import type { Checkpoint } from './taskControl';
+
+interface EntryOutput {
+  readonly archive: ArchiveWriter;
+  readonly directory: string;
+  readonly passCheckpoint: () => Promise<void>;
+}
+
+/** A photo whose file is missing is left out. */
+async function writePhotos(
+  { devices }: ServiceDependencies,
+  { archive, directory, passCheckpoint }: EntryOutput,
+  storedPhotos: StoredEntry['photos'],
+): Promise<BackupPhoto[]> {
+  const photos: BackupPhoto[] = [];
+  for (const { uri, ...photo } of storedPhotos) {
+    const bytes = await devices.photoStorage.readFile(uri);
+    if (!bytes) continue;
+    const extension = /\.\w{1,8}$/.exec(uri)?.[0] ?? '';
+    const path = `${directory}/${photo.id}${extension}`;
+    archive.addBytes(path, bytes);
+    photos.push({ ...photo, extension, path });
+    await passCheckpoint();
+  }
+  return photos;
+}
+
+/** Resolves to the path of the entry's member. */
+async function writeEntry(dependencies: ServiceDependencies, output: EntryOutput, entry: StoredEntry): Promise<string> {
+  const { archive, directory, passCheckpoint } = output;
+  const pagePaths: string[] = [];
+  await readPages(dependencies.database, entry.watch.id, (page) => {
+    const path = `${directory}/page-${pagePaths.length + 1}.json.gz`;
+    archive.addJson(path, page);
+    pagePaths.push(path);
+    return passCheckpoint();
+  });
+  const photos = await writePhotos(dependencies, output, entry.photos);
+  const entryPath = `${directory}/entry.json.gz`;
+  archive.addJson(entryPath, { ...entry, photos, pagePaths } satisfies BackupEntry);
+  return entryPath;
+}
+
+export async function writeBackup(
+  dependencies: ServiceDependencies,
+  appendBytes: (bytes: Uint8Array) => void,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const { database, devices, settings } = dependencies;
+  const archive = createArchiveWriter(appendBytes);
+  archive.addJson(SETTINGS_PATH, {
+    settings: settings.getSettings(),
+    lastSetup: await LAST_SETUP.read(database),
+    language: settings.getLanguagePreference(),
+  } satisfies BackupSettings);
+
+  const logEntryIds = await readEntryIds(database);
+  const entryPaths: string[] = [];
+  for (const [index, logEntryId] of logEntryIds.entries()) {
+    const entry = await readStoredEntry(database, logEntryId);
+    const passCheckpoint = (): Promise<void> => checkpoint(index / logEntryIds.length);
+    if (entry)
+      entryPaths.push(
+        await writeEntry(dependencies, { archive, directory: `stays/${index + 1}`, passCheckpoint }, entry),
+      );
+  }
+  await checkpoint(1);
+  archive.finish({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAtMs: devices.clock.getTimeMs(),
+    entryPaths,
+  });
+}
