@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../theme/ThemeContext';
+import { RADII } from '../theme/tokens';
 
 export function ProgressBar({ label, valuePct }: { readonly label: string; readonly valuePct: number }): ReactElement {
   const { outline, primary } = usePalette();

@@ -48,3 +48,8 @@ test('resolves a removed file to null', async () => {
 test('accepts the removal of a missing file', async () => {
   await expect(storage.removeFile(`${directoryName}/missing.jpg`)).resolves.toBeUndefined();
 });
+
+test('reads back the bytes that it wrote', async () => {
+  const path = await storage.writeFile('a.jpg', Uint8Array.of(255, 0, 7));
+  expect([...(await storage.readFile(path))]).toEqual([255, 0, 7]);
+});

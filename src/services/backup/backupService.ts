@@ -95,7 +95,7 @@ export function createBackupService(
   return {
     shareBackup: (control) =>
       devices.fileSharer.shareFile({
-        name: `Swingroom ${formatIsoDate(devices.clock.getTimeMs())}.zip`,
+        name: `Swingroom ${formatIsoDate(devices.clock.getTimeMs(), undefined)}.zip`,
         mimeType: 'application/zip',
         uti: 'public.zip-archive',
         writeContent: (appendChunk) => writeBackup(dependencies, appendChunk, createCheckpoint(control)),

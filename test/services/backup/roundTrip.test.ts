@@ -1,0 +1,71 @@
+import * as fc from 'fast-check';
+
+import { HOLDINGS, SEABEDS } from '../../../src/lib/log/types';
+import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
+import { createBackupFile, createRestoredPhone, dumpLog } from '../../support/backupFiles';
+import { addEntry, createAlarmRecord, createChangeRecord, createZone } from '../../support/logFixtures';
+import { createTestPhone } from '../../support/testPhone';
+import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
+
+const textArbitrary = fc.string({ unit: 'grapheme', maxLength: 30 });
+const entryArbitrary = fc.record({
+  text: fc.record({ placeName: textArbitrary, manoeuvre: textArbitrary, notes: textArbitrary }),
+  ground: fc.record({ seabed: fc.constantFrom(null, ...SEABEDS), holding: fc.constantFrom(null, ...HOLDINGS) }),
+  // The longest has two pages of track.
+  durationMs: fc.constantFrom(0, MINUTE_MS, 85 * MINUTE_MS),
+  photoCount: fc.nat(2),
+  zoneNames: fc.uniqueArray(textArbitrary, { maxLength: 2 }),
+  alarmKinds: fc.subarray(['drag', 'zone', 'blind', 'approach']),
+});
+
+async function createPhoneWithLog(entries) {
+  const phone = await createTestPhone();
+  for (const [index, { ground, zoneNames, alarmKinds, ...options }] of entries.entries()) {
+    const startedAtMs = START_TIME_MS - (index + 1) * 2 * HOUR_MS;
+    const estimate = { id: `estimate${index}`, timeMs: startedAtMs, position: CENTRE, fitRadiusM: 9, sweepDeg: 99, residualM: 1 };
+    const records = [
+      { type: 'anchorDrop', timeMs: startedAtMs - 1, position: CENTRE },
+      { type: 'estimate', estimate, isOffered: true },
+      createChangeRecord('chainAdded', startedAtMs, { chainM: 30 }),
+      ...alarmKinds.map((kind) => createAlarmRecord(kind, startedAtMs)),
+    ];
+    const setup = { zones: zoneNames.map((name) => createZone(name)) };
+    await addEntry(phone, `entry${index}`, { ...options, startedAtMs, records, setup });
+    await phone.getServices().log.saveGround(`entry${index}`, ground);
+  }
+  return phone;
+}
+
+test('a backup restored into an empty app equals the original', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(entryArbitrary, { maxLength: 3 }), async (entries) => {
+      const phone = await createPhoneWithLog(entries);
+      expect(dumpLog(await createRestoredPhone(await createBackupFile(phone)))).toEqual(dumpLog(phone));
+    }),
+    { seed: 20270110, numRuns: 15 },
+  ));
+
+test('a photo that contains ZIP signatures comes back whole', async () => {
+  const phone = await createTestPhone();
+  await addEntry(phone, 'entry', { photoCount: 1 });
+  const [path] = phone.files.storedPhotos.keys();
+  phone.files.storedPhotos.set(path, '\xff\xd8PK\x07\x08PK\x03\x04PK\x05\x06\xff\xd9');
+  const restoredPhone = await createRestoredPhone(await createBackupFile(phone));
+  expect(restoredPhone.files.storedPhotos).toEqual(phone.files.storedPhotos);
+});
+
+test('a photo whose file is missing is left out', async () => {
+  const phone = await createTestPhone();
+  await addEntry(phone, 'entry', { photoCount: 1 });
+  phone.files.storedPhotos.clear();
+  expect(dumpLog(await createRestoredPhone(await createBackupFile(phone))).Photo).toEqual([]);
+});
+
+test('the settings and the language come back', async () => {
+  const phone = await createTestPhone();
+  await phone.getServices().settings.updateSettings({ units: 'feet', draughtM: 1.8 });
+  await phone.getServices().settings.setLanguage('fi');
+  const { settings } = (await createRestoredPhone(await createBackupFile(phone))).getServices();
+  expect(settings.getSettings()).toEqual(phone.getServices().settings.getSettings());
+  expect(settings.getLanguagePreference()).toBe('fi');
+});
