@@ -42,11 +42,11 @@ describe('a replayed watch', () => {
 
   test('reports a blind alarm between fixes at its deadline', () => {
     const events = replayInput({ fixes: [...createFixes(2, 1, 0), ...createFixes(300, 1, 0)] });
-    expect(events).toEqual([{ timeS: 62, kind: 'blind' }]);
+    expect(events).toEqual([{ timeS: 62, kind: 'blind', sound: 'repeating' }]);
   });
 
   test('runs on to endTimeS', () => {
-    expect(replayInput({ fixes: [], endTimeS: 60 })).toEqual([{ timeS: 60, kind: 'blind' }]);
+    expect(replayInput({ fixes: [], endTimeS: 60 })).toEqual([{ timeS: 60, kind: 'blind', sound: 'repeating' }]);
   });
 
   test('ignores fixes after endTimeS', () => {
@@ -60,7 +60,27 @@ describe('a replayed watch', () => {
 
   test('suspends on steps', () => {
     const steps = [5, 10, 15, 20].map((timeS) => ({ timeS, count: 5 }));
-    expect(replayInput({ fixes: createFixes(0, 6, 0), steps })).toEqual([{ timeS: 15, kind: 'suspended' }]);
+    expect(replayInput({ fixes: createFixes(0, 6, 0), steps })).toEqual([
+      { timeS: 15, kind: 'suspended', sound: 'chime' },
+    ]);
+  });
+
+  test('prints a second line for an episode that gets louder', () => {
+    const steps = [{ timeS: 0, count: 20 }];
+    expect(replayInput({ fixes: DRAG_FIXES, steps }).map(({ sound }) => sound)).toEqual(['chime', 'repeating']);
+  });
+
+  test('gives a drag its cause', () => {
+    expect(replayInput({ fixes: DRAG_FIXES }).at(-1)).toMatchObject({ kind: 'drag', cause: 'outside' });
+  });
+
+  test('uses the default radius without radiusM', () => {
+    expect(replayInput({ setup: { ...SETUP, radiusM: undefined }, fixes: DRAG_FIXES })).toEqual([]);
+  });
+
+  test('raises the zone alarm in setup.zones', () => {
+    const zones = [[0, 90, 180].map((bearingDeg) => computeDestination(CENTRE, 30, bearingDeg))];
+    expect(listTimesS(replayInput({ setup: { ...SETUP, zones }, fixes: createFixes(0, 5, 10) }), 'zone')).toEqual([20]);
   });
 
   test('does not suspend on steps that are reported late in one jump', () => {
@@ -115,7 +135,9 @@ describe('the replay command', () => {
   test('prints one JSON line per event of each file and nothing else', () => {
     const text = JSON.stringify({ setup: SETUP, fixes: [], endTimeS: 90 });
     const filePaths = [writeInput('first.json', text), writeInput('second.json', text)];
-    const expectedLines = filePaths.map((file) => `${JSON.stringify({ file, timeS: 60, kind: 'blind' })}\n`);
+    const expectedLines = filePaths.map(
+      (file) => `${JSON.stringify({ file, timeS: 60, kind: 'blind', sound: 'repeating' })}\n`,
+    );
     expect(runCommand(filePaths)).toMatchObject({ status: 0, stdout: expectedLines.join('') });
   });
 

@@ -19,7 +19,7 @@ function foldText(text: string): string {
 
 /** The value of `LogEntry.searchText`. */
 export function createSearchText({ placeName, manoeuvre, notes }: EntryText): string {
-  return foldText([placeName, manoeuvre, notes].map(normaliseText).join('\n'));
+  return foldText([placeName, manoeuvre, notes].map(normaliseText).filter(Boolean).join('\n'));
 }
 
 /** An entry matches `query` if its search text contains every term. */

@@ -30,7 +30,10 @@ const readNotes = async (phone) => (await phone.getServices().log.readEntry('fir
 function createCancellingControl(reportCount) {
   const controller = new AbortController();
   let remainingCount = reportCount;
-  return createControl({ signal: controller.signal, onProgress: () => (remainingCount -= 1) === 0 && controller.abort() });
+  return createControl({
+    signal: controller.signal,
+    onProgress: () => (remainingCount -= 1) === 0 && controller.abort(),
+  });
 }
 
 test('the preview counts what the file holds and what is new', async () => {

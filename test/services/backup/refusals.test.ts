@@ -65,7 +65,9 @@ describe.each([
 test('a file past the size limit is refused before it is read', async () => {
   const phone = await createTestPhone();
   const readBytes = jest.fn();
-  jest.spyOn(phone.filePicker, 'pickFile').mockResolvedValue({ sizeBytes: MAX_ARCHIVE_BYTES + 1, readBytes, close: jest.fn() });
+  jest
+    .spyOn(phone.filePicker, 'pickFile')
+    .mockResolvedValue({ sizeBytes: MAX_ARCHIVE_BYTES + 1, readBytes, close: jest.fn() });
   await expect(phone.getServices().backup.pickBackup(createControl())).rejects.toMatchObject({ problem: 'tooLarge' });
   expect(readBytes).not.toHaveBeenCalled();
 });

@@ -22,7 +22,14 @@ async function createPhoneWithLog(entries) {
   const phone = await createTestPhone();
   for (const [index, { ground, zoneNames, alarmKinds, ...options }] of entries.entries()) {
     const startedAtMs = START_TIME_MS - (index + 1) * 2 * HOUR_MS;
-    const estimate = { id: `estimate${index}`, timeMs: startedAtMs, position: CENTRE, fitRadiusM: 9, sweepDeg: 99, residualM: 1 };
+    const estimate = {
+      id: `estimate${index}`,
+      timeMs: startedAtMs,
+      position: CENTRE,
+      fitRadiusM: 9,
+      sweepDeg: 99,
+      residualM: 1,
+    };
     const records = [
       { type: 'anchorDrop', timeMs: startedAtMs - 1, position: CENTRE },
       { type: 'estimate', estimate, isOffered: true },
