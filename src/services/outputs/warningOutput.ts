@@ -4,10 +4,11 @@ import type { Alarm, WatchState } from '../../lib/watch/types';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { HANDOVER_DELAY_MS } from './planWatchdog';
 import { isAlarmSounding } from './soundingAlarm';
+import { findStorageFault } from './storageFault';
 
 /** A warning has a notification while it is pending, and chimes once when its sound becomes `chime`. Never rejects. */
 export async function applyWarningOutput(
-  { devices: { notifier, soundPlayer }, settings, faults: { runAndReportFault } }: ServiceDependencies,
+  { devices: { notifier, soundPlayer }, settings, faults: { runAndReportFault, listFaults } }: ServiceDependencies,
   previousState: WatchState,
   state: WatchState,
 ): Promise<void> {
@@ -21,10 +22,13 @@ export async function applyWarningOutput(
   const chimingWarning = subtractWarnings(warnings, listWarnings(previousState)).find(
     (warning) => !hasScheduledChimeFired(warning, state),
   );
+  // While writes fail, each new runtime raises the warning again. Android's cooldown would answer those notification
+  // sounds by muting the watchdog, so only the audio player chimes.
+  const isNotificationSilent = findStorageFault(listFaults()) !== undefined;
   for (const warning of subtractWarnings(warnings, previousWarnings)) {
     const { kind } = warning;
     const description = describeAlarm(kind, state, settings.getTranslator());
-    const sound = warning === chimingWarning ? 'chime' : null;
+    const sound = warning === chimingWarning && !isNotificationSilent ? 'chime' : null;
     const options = { id: kind, title: description.title, sound, alarmKinds: [kind], trigger: null } as const;
     await runAndReportFault('notification', () => notifier.schedule(kind, joinAlarmText(description), options));
   }

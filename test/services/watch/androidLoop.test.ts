@@ -45,6 +45,14 @@ describe('the alarm notification', () => {
     }
   });
 
+  test('is not restarted at a lowered volume for an approach warning', async () => {
+    const phone = await createHeadlessPhone();
+    phone.state.setState({ battery: { levelPct: 9, isCharging: false } });
+    await phone.feedFixes(1, INSIDE_M);
+    await phone.feedFixes(6, 35);
+    expect(listSoundTimesS(phone, 'battery')).toEqual([5]);
+  });
+
   test('stops when the alarm is acknowledged in the app', async () => {
     const phone = await createHeadlessPhone();
     await phone.feedFixes(5, OUTSIDE_M);

@@ -51,6 +51,11 @@ export interface LoopNotifier extends Pick<AlarmNotifier, 'cancel' | 'dismiss' |
   setListener(listener: LoopListener): void;
 }
 
+/** An early replacement plays at a lowered volume, which a change of the text or an approach warning does not justify. */
+function getAlarmKey({ kind, sound, alarmKinds }: LoopRequest): string {
+  return [kind, sound, ...alarmKinds.filter((alarmKind) => alarmKind !== 'approach')].join();
+}
+
 export function withLoopingAlarms(notifier: AlarmNotifier, loopNotifier: LoopNotifier, clock: Clock): AlarmNotifier {
   /** A delivery is handled outside the watch's queue, and must not undo a concurrent postponement or cancellation. */
   const mutex = new Mutex();
@@ -95,7 +100,7 @@ export function withLoopingAlarms(notifier: AlarmNotifier, loopNotifier: LoopNot
     const presented = await findPresentedLoop(request.id);
     if (presented) {
       const ageMs = clock.getTimeMs() - presented.presentedAtMs;
-      const isSameAlarm = presented.request.title === request.title && presented.request.sound === request.sound;
+      const isSameAlarm = getAlarmKey(presented.request) === getAlarmKey(request);
       if (ageMs >= 0 && ageMs < (isSameAlarm ? REPEAT_PERIOD_S * 1000 : MIN_REPLACEMENT_INTERVAL_MS)) return;
     }
     await loopNotifier.schedule(request);
