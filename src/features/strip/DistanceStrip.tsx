@@ -97,7 +97,8 @@ export function DistanceStrip({
         accessibilityHint={t('strip.hint')}
         accessibilityActions={ADJUSTMENT_ACTIONS}
         onAccessibilityAction={adjustSelection}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A covered route reports a width of 0, and keeps its plot.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         collapsable={false}
       >
         <View style={styles.plot}>
