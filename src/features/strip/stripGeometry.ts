@@ -4,7 +4,7 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveStepAfter, line } from 'd3-shape';
 
 import type { DistanceBin } from '../../lib/history/distanceBins';
-import { listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
+import { isMarkedAlarm, listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
 import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
 import type { WatchChangeKind } from '../../lib/watch/types';
 import type { Tone } from '../../theme/palettes';
@@ -53,7 +53,7 @@ export interface StripGeometry {
 }
 
 function listMarks({ changes, alarms }: WatchHistory, toX: (timeMs: number) => number): StripMark[] {
-  const markedAlarms = alarms.filter(({ kind }) => kind !== 'approach');
+  const markedAlarms = alarms.filter(isMarkedAlarm);
   const createMarks = (events: readonly { readonly timeMs: number }[], tone: Tone): StripMark[] =>
     [...new Set(events.map(({ timeMs }) => Math.round(toX(timeMs))))].map((x) => ({ x, tone }));
   const circleChanges = changes.filter(({ kind }) => MARKED_CHANGE_KINDS.includes(kind));

@@ -65,6 +65,11 @@ export function isInterruptedAt(interruptions: readonly Interruption[], timeMs: 
   return interruptions.some(({ startMs, endMs }) => timeMs > startMs && timeMs < endMs);
 }
 
+/** A normal swing raises many approach warnings a night, so they get no mark. */
+export function isMarkedAlarm({ kind }: { readonly kind: AlarmKind }): boolean {
+  return kind !== 'approach';
+}
+
 /** Keeps `events` in order of time. Returns `events` itself if it already holds `event`. */
 function insertEvent<Event extends HistoryChange | HistoryAlarm>(
   events: readonly Event[],
@@ -75,10 +80,10 @@ function insertEvent<Event extends HistoryChange | HistoryAlarm>(
   return [...events.slice(0, index), event, ...events.slice(index)];
 }
 
-/** Returns `history` itself if `record` is neither a change nor an alarm. */
+/** Returns `history` itself if `record` is neither a change nor a marked alarm. */
 export function appendToHistory(history: WatchHistory, record: WatchRecord): WatchHistory {
   if (record.type === 'change') return { ...history, changes: insertEvent(history.changes, record) };
-  if (record.type !== 'alarmRaised') return history;
+  if (record.type !== 'alarmRaised' || !isMarkedAlarm(record.alarm)) return history;
   const { kind, raisedAtMs } = record.alarm;
   return { ...history, alarms: insertEvent(history.alarms, { kind, timeMs: raisedAtMs, ...record.position }) };
 }
