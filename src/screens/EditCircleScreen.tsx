@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chart } from '../features/chart/Chart';
 import { BackHeader } from '../features/layout/BackHeader';
@@ -13,6 +14,7 @@ import { MoreChainButtons } from '../features/watch/MoreChainButtons';
 import { useCircleConfirmation } from '../features/watch/useCircleConfirmation';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { useTranslator } from '../i18n/TranslatorContext';
+import { SPACING } from '../theme/tokens';
 import { Button, ButtonRow } from '../ui/Button';
 
 export function EditCircleScreen(): ReactElement | null {
@@ -40,7 +42,9 @@ export function EditCircleScreen(): ReactElement | null {
         <>
           <RadiusControl radiusM={circle.radiusM} onChange={(radiusM) => changeCircle({ radiusM })} />
           <RadiusSummary advice={draft.advice} alarmRadiusM={draft.alarmRadiusM} />
-          <MoreChainButtons isDisabled={isChanged} onAdded={navigation.goBack} />
+          <View style={styles.moreChain}>
+            <MoreChainButtons isDisabled={isChanged} onAdded={navigation.goBack} />
+          </View>
         </>
       }
       actions={
@@ -59,3 +63,7 @@ export function EditCircleScreen(): ReactElement | null {
     </ChartLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  moreChain: { paddingTop: SPACING.sm },
+});

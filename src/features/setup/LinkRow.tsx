@@ -18,5 +18,5 @@ export function LinkRow({ children }: { readonly children: ReactNode }): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md, marginVertical: -SPACING.sm },
   firstLink: { flexShrink: 1 },
-  lastLink: { maxWidth: '55%' },
+  lastLink: { maxWidth: '60%' },
 });
