@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { AnchorDrop } from '../../lib/anchorDrop';
 import { computeDistanceM } from '../../lib/geo/geodesy';
+import { useIsCompact } from '../../theme/CompactContext';
 import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
@@ -15,6 +16,7 @@ import { useLivePosition } from '../position/useLivePosition';
 /** States that no alarm is set, because the mark and the drop track resemble a running watch. */
 export function DropDock({ drop }: { readonly drop: AnchorDrop }): ReactElement {
   const { t, formatDate, formatLengthValue, lengthUnit } = useTranslator();
+  const isCompact = useIsCompact();
   const palette = usePalette();
   const { fix, currentFix } = useLivePosition();
   const color = currentFix ? undefined : palette.secondaryText;
@@ -37,7 +39,7 @@ export function DropDock({ drop }: { readonly drop: AnchorDrop }): ReactElement 
           </Text>
         </View>
       </View>
-      {fix && <PositionButton position={fix} color={color} />}
+      {fix && !isCompact && <PositionButton position={fix} color={color} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Place } from '../../lib/log/places';
 import { createStayPreset } from '../../lib/setup/preset';
 import { useSettings } from '../../store/hooks';
+import { useIsCompact } from '../../theme/CompactContext';
 import { LinkButton } from '../../ui/LinkButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { PlaceCard } from '../log/place/PlaceCard';
@@ -28,9 +29,11 @@ interface Props {
 export function SetupDock({ form, place, alarmRadiusM, onOpenSheet }: Props): ReactElement {
   const { t, formatExactLength } = useTranslator();
   const { boatLengthM } = useSettings();
+  const isCompact = useIsCompact();
+  const placeCard = place && <PlaceCard place={place} onUse={() => form.applyPreset(createStayPreset(place.setup))} />;
   return (
     <>
-      {place && <PlaceCard place={place} onUse={() => form.applyPreset(createStayPreset(place.setup))} />}
+      {!isCompact && placeCard}
       <SegmentedControl
         label={t('setup.mode')}
         choices={MODES.map((value) => ({ value, label: t(`setup.${value}`) }))}
@@ -52,6 +55,8 @@ export function SetupDock({ form, place, alarmRadiusM, onOpenSheet }: Props): Re
           onPress={() => onOpenSheet('boat')}
         />
       </LinkRow>
+      {/* On a small phone the dock scrolls, and the radius and its warning must stay visible. */}
+      {isCompact && placeCard}
     </>
   );
 }
