@@ -11,9 +11,9 @@ test('saves an area despite a lost network, and uses it offline after a reload',
   await preview.press('Save this area');
   await preview.waitForText(/^Saving/);
 
-  await preview.selectScenario('Offline');
+  await preview.toggleCondition('Offline');
   await expect(preview.getButton('Resume')).toBeDisabled();
-  await preview.selectScenario('Holding');
+  await preview.toggleCondition('Offline');
   await preview.press('Resume');
   await preview.waitForText(/^Ready offline · \d+\sMB$/);
 
@@ -23,6 +23,6 @@ test('saves an area despite a lost network, and uses it offline after a reload',
   await preview.waitForText('Demo Bay');
 
   await preview.open();
-  await preview.selectScenario('Offline');
+  await preview.toggleCondition('Offline');
   await preview.waitForText('Offline – saved chart “Demo Bay”');
 });

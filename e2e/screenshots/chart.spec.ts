@@ -11,8 +11,13 @@ defineScreenshotTest('chart layers', VARIANTS, async ({ preview, t, press, captu
   await preview.selectRadio(t('chart.satellite'));
   await captureScreenshot('chart-layers');
   await press('common.done');
-  await preview.selectScenario('Offline');
+  await preview.toggleCondition('Offline');
   await captureScreenshot('chart-satellite-offline');
+  await press('setup.start');
+  await preview.setSpeed(60);
+  await preview.waitForSimulatedSeconds(600);
+  await preview.setSpeed(1);
+  await captureScreenshot('chart-satellite-watch');
 });
 
 defineScreenshotTest('saved charts', VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
@@ -35,7 +40,7 @@ defineScreenshotTest('saved charts', VARIANTS, async ({ preview, t, press, captu
   await press('chart.locate');
   await press('savedCharts.save');
   await captureScreenshot('saved-progress');
-  await preview.selectScenario('Offline');
+  await preview.toggleCondition('Offline');
   await captureScreenshot('saved-stopped');
   await preview.press(
     t('savedCharts.renameLabel').replace('%{name}', t('savedCharts.defaultName').replace('%{number}', '2')),
