@@ -53,13 +53,14 @@ export function MapLibreChartView(props: ChartViewProps): ReactElement {
   }, []);
 
   const themeName = useThemeName();
+  const hasImagery = baseMap.chartLayer === 'satellite';
+  const markThemeName = hasImagery && themeName !== 'night' ? 'dark' : themeName;
   useEffect(() => {
-    if (map) setMarkImages(map, themeName);
-  }, [map, themeName]);
+    if (map) setMarkImages(map, markThemeName);
+  }, [map, markThemeName]);
   useEffect(() => {
     if (map) applyLayers(map, [...buildDemoBayLayers(themeName, baseMap), ...layers]);
   }, [map, themeName, baseMap, layers]);
-  const hasImagery = baseMap.chartLayer === 'satellite';
   useEffect(() => (map && hasImagery ? addImagery(map, themeName) : undefined), [map, hasImagery, themeName]);
 
   useSourceData(map, 'anchorages', sources.anchorages);

@@ -7,9 +7,9 @@ import type { PlanePoint } from '../../src/lib/geo/geodesy';
 import { createRandom, type Random } from '../simulator/random';
 import { listCoastPoints, toPosition } from './demoBay';
 
-const IMAGE_SIZE_PX = 1536;
+const IMAGE_SIZE_PX = 1024;
 const SHALLOWS_WIDTH_M = 420;
-const SHALLOWS_STEP_M = 14;
+const SHALLOWS_STEP_M = 21;
 const DEEP_WATER_COLOR = '#0b3550';
 
 type Context = CanvasRenderingContext2D;
@@ -24,6 +24,10 @@ interface Speckles {
 
 function drawSpeckles(context: Context, random: Random, centre: PlanePoint, speckles: Speckles): void {
   context.fillStyle = speckles.color;
+  const pixelsPerMetre = context.getTransform().a;
+  const isInView =
+    Math.max(Math.abs(centre.x), Math.abs(centre.y)) - 2 * speckles.spreadM < IMAGE_SIZE_PX / 2 / pixelsPerMetre;
+  if (!isInView || speckles.maxRadiusM * pixelsPerMetre < 1) return;
   for (let index = 0; index < speckles.count; index++) {
     const x = centre.x + speckles.spreadM * random.sampleNormal();
     const y = centre.y + 0.7 * speckles.spreadM * random.sampleNormal();
@@ -38,7 +42,7 @@ function paintBay(context: Context): void {
   const coastPoints = listCoastPoints();
   const coast = new Path2D(`M${coastPoints.map(({ x, y }) => `${x} ${y}`).join('L')}z`);
   const strokeCoast = (strokeStyle: string, lineWidth: number): void => {
-    Object.assign(context, { strokeStyle, lineWidth, lineJoin: 'round' });
+    Object.assign(context, { strokeStyle, lineWidth, lineJoin: 'bevel' });
     context.stroke(coast);
   };
   const sampleNearCoast = (point: PlanePoint, spreadM: number): PlanePoint => ({
@@ -46,8 +50,8 @@ function paintBay(context: Context): void {
     y: point.y + spreadM * random.sampleNormal(),
   });
 
-  for (const widthM of range(SHALLOWS_WIDTH_M, 0, -SHALLOWS_STEP_M)) strokeCoast('#35a9ad12', widthM);
-  for (const widthM of range(80, 0, -5)) strokeCoast('#b5e3cd14', widthM);
+  for (const widthM of range(SHALLOWS_WIDTH_M, 0, -SHALLOWS_STEP_M)) strokeCoast('#35a9ad1a', widthM);
+  for (const widthM of range(80, 0, -10)) strokeCoast('#b5e3cd26', widthM);
   for (const point of coastPoints) {
     const weed = { color: '#0c33351c', count: 70, spreadM: random.sampleUniform(4, 13), maxRadiusM: 5 };
     drawSpeckles(context, random, sampleNearCoast(point, 80), weed);

@@ -9,6 +9,8 @@ import { computeScaleBar } from './scaleBar';
 
 /** A view puts its own logo and attribution button above this strip. */
 export const FOOTER_HEIGHT = 36;
+/** The height up to the top of that button, which no other control may cover. */
+export const CREDITS_HEIGHT = FOOTER_HEIGHT + 28;
 /** Below this zoom the scale differs too much across the view for one bar to describe it. */
 const MIN_SCALE_ZOOM = 5;
 const ATTRIBUTION = '© OpenSeaMap, OpenStreetMap';

@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { useIsCovered } from '../../ui/ModalLayer';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import type { Camera } from '../chart/camera/mercator';
-import { FOOTER_HEIGHT } from '../chart/ChartFooter';
+import { CREDITS_HEIGHT } from '../chart/ChartFooter';
 import type { ChartProps } from '../chart/chartProps';
 import { LayersSheet } from '../chart/layerMenu/LayersSheet';
 import { OfflineBanner } from '../chart/saved/OfflineBanner';
@@ -64,7 +64,7 @@ export function ChartLayout({
 
   const fixedButtonCount = 1 + [menuButton, toolButton].filter(Boolean).length;
   const hasNightButton =
-    toolButton === undefined && insets.top + (fixedButtonCount + 1) * BUTTON_PITCH + FOOTER_HEIGHT <= chartHeight;
+    toolButton === undefined && insets.top + (fixedButtonCount + 1) * BUTTON_PITCH + CREDITS_HEIGHT <= chartHeight;
   const buttonsHeight = insets.top + (fixedButtonCount + (hasNightButton ? 1 : 0)) * BUTTON_PITCH;
   const cornerInset = useMemo(() => ({ width: BUTTON_PITCH + SPACING.md, height: buttonsHeight }), [buttonsHeight]);
   const topInset = insets.top + SPACING.sm + Math.max(MIN_TARGET_SIZE, headerHeight);
