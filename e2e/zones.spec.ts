@@ -31,7 +31,7 @@ test('a drawn area sounds when the boat swings into it, and both are in the log 
 
   await preview.open();
   await preview.press('Log');
-  await preview.press(/1 alarm/);
+  await preview.press(/1 keep-out alarm/);
   await expect(preview.app.getByTestId('chart').last().getByText('Black Rock')).toBeVisible();
   await preview.waitForText('Keep-out area: Black Rock', 20_000);
 });
