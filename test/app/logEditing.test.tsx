@@ -16,7 +16,7 @@ async function typeOnFullDisk() {
   silenceConsole('error');
   const phone = await openEditor();
   phone.state.setState({ storageFault: 'write' });
-  await typeText('Notes', 'Mud');
+  await typeText('Notes', 'Soft mud');
   return phone;
 }
 
@@ -98,7 +98,7 @@ describe('an entry that is reopened after a failed save', () => {
 
   test('keeps the unsaved text', async () => {
     await reopenUnsavedEntry();
-    expect(screen.getByText('Mud')).toBeOnTheScreen();
+    expect(screen.getByText('Soft mud')).toBeOnTheScreen();
   });
 });
 
@@ -107,7 +107,7 @@ test('saves the text on a retry', async () => {
   phone.state.setState({ storageFault: 'none' });
   await pressControl('Try again');
   expect(screen.queryByText(/^Your text is not saved yet/)).toBeNull();
-  expect(phone.sqlite.selectRows('SELECT notes FROM LogEntry')).toEqual([{ notes: 'Mud' }]);
+  expect(phone.sqlite.selectRows('SELECT notes FROM LogEntry')).toEqual([{ notes: 'Soft mud' }]);
 });
 
 test('withdraws the save error once the maintenance has saved the text', async () => {

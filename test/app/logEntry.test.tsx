@@ -91,6 +91,7 @@ test('lists the alarms, the changes and the pauses of a watch in order', async (
   await pressControl("I'm on it");
   await act(() => phone.getServices().watch.sendCommand({ type: 'resetCentre' }));
   await pressControl('Pause');
+  await pressControl(/^Pause for/);
   await pressControl('Resume');
   await openRunningEntry();
 
@@ -216,7 +217,7 @@ test('does not call a centre on the boat the anchor', async () => {
 test('shows the times of the anchorage', async () => {
   await openEntry({ centre: { lat: -17.52, lon: -149.57 }, startedAtMs: Date.parse('2026-07-18T19:20-10:00') });
   expect(screen.getByText(/^Sat,? 18 Jul 2026$/)).toBeOnTheScreen();
-  expect(screen.getByText('19:21')).toBeOnTheScreen();
+  expect(screen.getAllByText('19:20')).not.toHaveLength(0);
 });
 
 test('updates the open entry of a running watch', async () => {

@@ -9,7 +9,7 @@ const PAGE_SIZE = 1_000;
 /** Between an alarm's position and the point of the same time. They differ only if the engine had rejected that point. */
 const MIN_JUMP_M = 100;
 
-export function readTrackPage(
+function readTrackPage(
   sql: SqlExecutor,
   watchId: string,
   afterTimeMs: number,

@@ -55,7 +55,7 @@ interface LogParts {
   readonly position: PositionService;
 }
 
-export function createLogService(dependencies: ServiceDependencies, parts?: LogParts): LogService {
+export function createLogService(dependencies: ServiceDependencies, { watch, position }: LogParts): LogService {
   const { database, devices } = dependencies;
   const listeners = new Set<() => void>();
   const publishChange = (): void => listeners.forEach((listener) => listener());
@@ -65,9 +65,9 @@ export function createLogService(dependencies: ServiceDependencies, parts?: LogP
   let lastMaintenanceTimeMs = devices.clock.getTimeMs();
 
   function getCurrentPosition(): LatLon | null {
-    const state = parts?.watch.getState();
+    const state = watch.getState();
     if (state && (state.away || !hasCurrentFix(state))) return null;
-    const fix = state?.fix ?? parts?.position.getCurrentFix() ?? null;
+    const fix = state?.fix ?? position.getCurrentFix();
     return fix && { lat: fix.lat, lon: fix.lon };
   }
 
@@ -82,7 +82,7 @@ export function createLogService(dependencies: ServiceDependencies, parts?: LogP
       await runBestEffort(photos.recoverPendingPhotos);
       await removeDeletedData();
       await runBestEffort(texts.retryUnsavedTexts);
-      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), parts?.watch.getState() ?? null);
+      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), watch.getState());
       await runBestEffort(() => thinTracks(database, cutoffMs));
     });
   }
