@@ -10,6 +10,7 @@ import {
   createFakeNotificationCentre,
   type FakeNotificationCentre,
   type NotificationLibrary,
+  type PresentedNotification,
   type ScheduledNotification,
 } from './fakeNotificationCentre';
 import type { PhoneStore } from './phoneState';
@@ -51,7 +52,7 @@ function createRemovalMethods(centre: FakeNotificationCentre, library: Notificat
 export function createFakeNotifier(clock: FakeClock, phone: PhoneStore, system: SystemServices): FakeNotifier {
   const audio = createFakeNotificationAudio(clock, phone, system);
   const centre = createFakeNotificationCentre(clock, phone, audio);
-  const listPresented = () => centre.tray.getState().notifications;
+  const listPresented = (): readonly PresentedNotification[] => centre.tray.getState().notifications;
   let labels: NotificationLabels | null = null;
   let standardListener: NotifierListener | undefined;
   let loopListener: LoopListener | undefined;
