@@ -39,7 +39,7 @@ describe('the centre offer', () => {
   test('can be reopened after it was declined', async () => {
     await openOffer();
     await pressControl('Keep current');
-    await pressControl(/^The swing puts the anchor 12\sm NW/);
+    await pressControl('Fit the circle');
     expect(queryHeading('Your anchor seems to lie 12 m away')).toBeOnTheScreen();
   });
 

@@ -4,7 +4,6 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Alarm } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { Button, ButtonRow } from '../../ui/Button';
-import { LinkButton } from '../../ui/LinkButton';
 import type { WatchSheetName } from '../watch/WatchSheet';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { AlarmAnswers } from './AlarmAnswers';
@@ -27,7 +26,7 @@ export function AlarmFooter({ alarms, colors, onOpenSheet }: Props): ReactElemen
   const isResetRemedy = alarms.some(
     ({ kind, sound }) => ALARM_PRESENTATIONS[kind].isEndedByReset && sound === 'repeating',
   );
-  const resetProps = { label: t('alarm.reset'), onPress: () => onOpenSheet('resetCentre') };
+  const resetVariant = isResetRemedy ? colors.outline : { ...colors.outline, border: colors.background };
 
   return (
     <>
@@ -39,12 +38,9 @@ export function AlarmFooter({ alarms, colors, onOpenSheet }: Props): ReactElemen
       ))}
       <AcknowledgeButton alarms={alarms} colors={colors} />
       <ButtonRow>
-        {canReset &&
-          (isResetRemedy ? (
-            <Button {...resetProps} variant={colors.outline} />
-          ) : (
-            <LinkButton {...resetProps} color={colors.foreground} isCompact />
-          ))}
+        {canReset && (
+          <Button label={t('alarm.reset')} variant={resetVariant} onPress={() => onOpenSheet('resetCentre')} />
+        )}
         <Button label={t('stop.confirm')} variant={colors.outline} onPress={() => onOpenSheet('stop')} />
       </ButtonRow>
     </>

@@ -6,7 +6,7 @@ import { area, curveStepAfter, line } from 'd3-shape';
 import type { DistanceBin } from '../../lib/history/distanceBins';
 import { isMarkedAlarm, listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
 import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
-import type { WatchChangeKind } from '../../lib/watch/types';
+import { CIRCLE_CHANGE_KINDS } from '../../lib/watch/changeKinds';
 import type { Tone } from '../../theme/palettes';
 
 export const PLOT_HEIGHT = 50;
@@ -14,15 +14,6 @@ export const PLOT_HEIGHT = 50;
 export const LABEL_HEIGHT = 15;
 export const MARK_RADIUS = 3.5;
 export const BASELINE_Y = PLOT_HEIGHT - MARK_RADIUS - 1;
-
-const MARKED_CHANGE_KINDS: readonly WatchChangeKind[] = [
-  'circleEdited',
-  'centreReset',
-  'offerAccepted',
-  'chainAdded',
-  'reanchored',
-  'changeUndone',
-];
 
 export interface TimeAxis {
   readonly startTimeMs: number;
@@ -56,7 +47,7 @@ function listMarks({ changes, alarms }: WatchHistory, toX: (timeMs: number) => n
   const markedAlarms = alarms.filter(isMarkedAlarm);
   const createMarks = (events: readonly { readonly timeMs: number }[], tone: Tone): StripMark[] =>
     [...new Set(events.map(({ timeMs }) => Math.round(toX(timeMs))))].map((x) => ({ x, tone }));
-  const circleChanges = changes.filter(({ kind }) => MARKED_CHANGE_KINDS.includes(kind));
+  const circleChanges = changes.filter(({ kind }) => CIRCLE_CHANGE_KINDS.some((circleKind) => circleKind === kind));
   const movementAlarms = markedAlarms.filter(({ kind }) => ALARM_POLICIES[kind].isMovement);
   const otherAlarms = markedAlarms.filter(({ kind }) => !ALARM_POLICIES[kind].isMovement);
   return [

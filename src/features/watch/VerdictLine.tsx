@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeVerdict } from '../../i18n/describeWatch';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { computeBearingDeg, computeDistanceM } from '../../lib/geo/geodesy';
 import { getReopenableEstimate } from '../../lib/watch/rules/offer';
 import { hasCurrentFix } from '../../lib/watch/selectors';
 import { getHoldingVerdict, type HoldingVerdict } from '../../lib/watch/verdict';
@@ -26,7 +25,7 @@ const VERDICT_STYLES: Readonly<Record<HoldingVerdict['kind'], { tone: Tone; icon
 /** States whether the anchor has moved. Beside it is the swept angle, or a link to a declined offer. */
 export function VerdictLine(): ReactElement | null {
   const translator = useTranslator();
-  const { t, formatDirection, formatLength } = translator;
+  const { t } = translator;
   const palette = usePalette();
   const sendCommand = useSendCommand();
   const verdict = useWatch((watch) => {
@@ -40,15 +39,8 @@ export function VerdictLine(): ReactElement | null {
       sweepDeg: result.kind === 'holding' ? result.sweepDeg : null,
     };
   });
-  const offset = useWatch((watch) => {
-    const position = getReopenableEstimate(watch)?.position;
-    if (!position) return null;
-    return {
-      distance: formatLength(computeDistanceM(watch.circle.centre, position)),
-      direction: formatDirection(computeBearingDeg(watch.circle.centre, position)),
-    };
-  });
-  if (!verdict && !offset) return null;
+  const canReopenOffer = useWatch((watch) => getReopenableEstimate(watch) !== null);
+  if (!verdict && !canReopenOffer) return null;
 
   const color = getToneColors(palette, verdict?.tone ?? 'neutral').foreground;
   return (
@@ -61,15 +53,10 @@ export function VerdictLine(): ReactElement | null {
           </Text>
         </View>
       )}
-      {offset && (
-        <LinkButton
-          label={t('watch.estimateLink', offset)}
-          accessibilityLabel={t('watch.estimateDiffers', offset)}
-          isCompact
-          onPress={() => sendCommand({ type: 'reopenOffer' })}
-        />
+      {canReopenOffer && (
+        <LinkButton label={t('watch.reopenOffer')} isCompact onPress={() => sendCommand({ type: 'reopenOffer' })} />
       )}
-      {!offset && verdict && verdict.sweepDeg !== null && (
+      {!canReopenOffer && verdict && verdict.sweepDeg !== null && (
         <Text variant="caption" isSecondary>
           {t('watch.swung', { angle: Math.round(verdict.sweepDeg) })}
         </Text>

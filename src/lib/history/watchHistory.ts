@@ -1,8 +1,9 @@
 // The past of one watch, running or logged, without its track.
 import { bisector } from 'd3-array';
 
+import { INTERRUPTION_KINDS } from '../watch/changeKinds';
 import type { TimedPosition } from '../watch/fix';
-import type { AlarmKind, Circle, InterruptionKind, WatchChangeKind, WatchRecord } from '../watch/types';
+import type { AlarmKind, Circle, WatchChangeKind, WatchRecord } from '../watch/types';
 
 export interface HistoryChange {
   readonly kind: WatchChangeKind;
@@ -27,14 +28,6 @@ export interface Interruption {
   readonly endMs: number;
 }
 
-const INTERRUPTION_KINDS: Readonly<Record<InterruptionKind, true>> = {
-  paused: true,
-  weighingStarted: true,
-  reanchoringStarted: true,
-  suspended: true,
-  wentAshore: true,
-};
-
 /** A state is rebuilt without its pause. */
 const INTERRUPTION_END_KINDS: readonly WatchChangeKind[] = ['resumed', 'stateRebuilt', 'ended'];
 
@@ -52,7 +45,7 @@ export function listInterruptions(changes: readonly HistoryChange[]): Interrupti
   const interruptions: Interruption[] = [];
   let startMs: number | null = null;
   for (const { kind, timeMs } of changes) {
-    if (kind in INTERRUPTION_KINDS) startMs ??= timeMs;
+    if (INTERRUPTION_KINDS.some((interruptionKind) => interruptionKind === kind)) startMs ??= timeMs;
     else if (startMs !== null && INTERRUPTION_END_KINDS.includes(kind)) {
       interruptions.push({ startMs, endMs: timeMs });
       startMs = null;
