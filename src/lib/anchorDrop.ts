@@ -6,7 +6,7 @@ import { computeDistanceM, type LatLon } from './geo/geodesy';
 import { LIMITS } from './limits';
 import { locateDropAnchor, type BoatGeometry } from './setup/anchorPosition';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
-import { FIX_INTERVAL_MS, fixSchema, type Fix } from './watch/fix';
+import { FIX_INTERVAL_MS, fixSchema, isJump, type Fix } from './watch/fix';
 import type { WatchRecord } from './watch/types';
 
 export const DROP_REMINDER_DELAY_MS = 10 * MINUTE_MS;
@@ -42,11 +42,11 @@ export function selectNearbyDrop(drop: AnchorDrop | null, fix: Fix | null): Anch
   return distanceM <= computeMaxDropDistanceM(drop, null) + SWING_TOLERANCE_M ? drop : null;
 }
 
-/** Returns `drop` itself if `fix` is too early to be recorded. */
+/** Returns `drop` itself if `fix` is too early to be recorded, or a jump. */
 export function appendDropFix(drop: AnchorDrop, fix: Fix): AnchorDrop {
   const lastFix = drop.fixes.at(-1) ?? drop.dropFix;
   if (fix.timeMs - lastFix.timeMs < FIX_INTERVAL_MS / 2 || !isDropRecording(drop, fix.timeMs)) return drop;
-  return { ...drop, fixes: [...drop.fixes, fix] };
+  return isJump(lastFix, fix) ? drop : { ...drop, fixes: [...drop.fixes, fix] };
 }
 
 /** The greatest distance from the mark, over the drop track and `currentFix`. */

@@ -8,7 +8,7 @@ const MIN_LEVEL_CHANGE_PCT = 2;
 const STEADY_DURATION_MS = 30 * MINUTE_MS;
 
 export const chargeTrendSchema = z.object({
-  isLosingGround: z.boolean(),
+  isLevelFalling: z.boolean(),
   /** The lowest level while the charger loses ground, and otherwise the highest. */
   extremeLevelPct: z.number(),
   extremeAtMs: z.number(),
@@ -28,15 +28,15 @@ export function updateChargeTrend(
   nowMs: number,
 ): ChargeTrend | null {
   if (!reading.isCharging) return null;
-  const createTrend = (isLosingGround: boolean): ChargeTrend => ({
-    isLosingGround,
+  const createTrend = (isLevelFalling: boolean): ChargeTrend => ({
+    isLevelFalling,
     extremeLevelPct: reading.levelPct,
     extremeAtMs: nowMs,
   });
   if (!trend) return createTrend(false);
 
   const changePct = reading.levelPct - trend.extremeLevelPct;
-  if (!trend.isLosingGround) {
+  if (!trend.isLevelFalling) {
     if (changePct <= -MIN_LEVEL_CHANGE_PCT) return createTrend(true);
     return changePct > 0 ? createTrend(false) : trend;
   }

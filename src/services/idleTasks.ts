@@ -36,8 +36,7 @@ export function combineIdleTasks(tasks: readonly IdleTask[], session: WatchSessi
     for (const task of tasks) if (await task.isActive()) activeTasks.push(task);
 
     if (activeTasks.length === 0) {
-      await outputs.stopAllOutputs();
-      await session.restoreMarkers();
+      await outputs.stopAllOutputs(session.listMarkers());
     } else if (!activeTasks.some((task) => task.usesWatchdog)) {
       await outputs.stopWatchOutputs();
     }

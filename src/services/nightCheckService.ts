@@ -21,7 +21,7 @@ import type { ServiceDependencies } from './serviceDependencies';
 import type { WatchSession } from './watch/watchSession';
 
 const NIGHT_CHECK = defineAppValue('nightCheck', nightCheckSchema);
-const WATCHDOG_ID = 'nightCheck';
+const CHECK_WATCHDOG_ID = 'nightCheck';
 
 export interface NightCheckService {
   /** Rejects, and leaves nothing running, if a watch or a drop uses the location task, or a device or the database fails. */
@@ -67,7 +67,7 @@ export function createNightCheckService(
   function postponeWatchdog(): Promise<void> {
     const { t } = settings.getTranslator();
     return notifier.schedule('watchdog', t('nightCheck.alarmBody'), {
-      id: WATCHDOG_ID,
+      id: CHECK_WATCHDOG_ID,
       title: t('nightCheck.alarmTitle'),
       sound: settings.getSettings().soundId,
       trigger: { delayS: NO_FIX_TIMEOUT_MS / 1000, repeats: true },
@@ -75,7 +75,7 @@ export function createNightCheckService(
   }
 
   async function cancelWatchdog(): Promise<void> {
-    await runAndReportFault('notification', () => notifier.cancel(WATCHDOG_ID));
+    await runAndReportFault('notification', () => notifier.cancel(CHECK_WATCHDOG_ID));
   }
 
   async function releaseDevices(): Promise<void> {
@@ -85,7 +85,7 @@ export function createNightCheckService(
 
   async function observeWatchdog(check: NightCheck, nowMs: number): Promise<NightCheck> {
     if (!isWatchdogDue(check, nowMs) || check.hasWatchdogFired) return check;
-    if ((await notifier.listPresentedIds()).includes(WATCHDOG_ID)) return { ...check, hasWatchdogFired: true };
+    if ((await notifier.listPresentedIds()).includes(CHECK_WATCHDOG_ID)) return { ...check, hasWatchdogFired: true };
     // A tap on the notification opens the app and removes it, so its absence then proves nothing.
     return system.isAppActive() ? check : recordWatchdogAbsence(check, nowMs);
   }

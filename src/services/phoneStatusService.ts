@@ -48,7 +48,7 @@ export function createPhoneStatusService(
     lastCharge = { trend, readAtMs: nowMs };
     // A running watch has also read the battery while the phone was locked.
     const trends = [trend, watch.getState()?.battery.trend];
-    return { levelPct, isCharging, isDraining: trends.some((candidate) => candidate?.isLosingGround) };
+    return { levelPct, isCharging, isDraining: trends.some((candidate) => candidate?.isLevelFalling) };
   }
 
   async function readUserVolume(): Promise<VolumeLevels> {

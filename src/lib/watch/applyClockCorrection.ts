@@ -1,11 +1,15 @@
+import { createSwingHistory } from '../swing/analyseSwing';
 import { correctTimeMs } from './clock';
 import { updateGroup } from './draft';
 import { createIntake } from './intake';
 import { INITIAL_CARRYING } from './rules/suspension';
-import { restartSwing } from './rules/swing';
+import { createSwing } from './rules/swing';
 import type { ClockCorrection, WatchDraft } from './types';
 
-/** Moves every deadline back with the clock. Short-lived observations start again. */
+/**
+ * Moves every time after the gap back with the clock. A deadline from before the gap moves too, because the gap may have
+ * been real, and a clock step must never extend it. Short-lived observations start again.
+ */
 export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrection): void {
   const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
   const { alarms, silencedUntilMs, pause, suspension, away, blind, breaches } = draft;
@@ -54,5 +58,18 @@ export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrect
     zone: breaches.zone.map((sample) => ({ ...sample, timeMs: correct(sample.timeMs) })),
     countStartTimeMs: correct(breaches.countStartTimeMs),
   });
-  restartSwing(draft);
+  restartSwingAnalysis(draft, correction);
+}
+
+/** What the analysis has found stands, with its alarm. */
+function restartSwingAnalysis(draft: WatchDraft, correction: ClockCorrection): void {
+  const { estimate, creep, movement, lastOfferPosition } = draft.swing;
+  draft.swingHistory = createSwingHistory(draft.nowMs);
+  draft.swing = {
+    ...createSwing(draft.nowMs),
+    creep,
+    lastOfferPosition,
+    estimate: estimate && { ...estimate, timeMs: correctTimeMs(estimate.timeMs, correction) },
+    movement: movement && { ...movement, timeMs: correctTimeMs(movement.timeMs, correction) },
+  };
 }

@@ -7,7 +7,7 @@ import { trackPhoneAway } from './rules/away';
 import { handleUnusableFix, handleUsableFix } from './rules/blind';
 import { addBreachSamples } from './rules/breach';
 import { evaluateDrag } from './rules/drag';
-import { screenJump } from './rules/jump';
+import { acceptFixUnlessJump } from './rules/jump';
 import { expirePause } from './rules/pause';
 import { evaluateSuspendedFix, trackWalkingSpeed } from './rules/suspension';
 import { addSwingSample } from './rules/swing';
@@ -19,7 +19,7 @@ export function evaluateFixes(draft: WatchDraft, batch: readonly RawFix[]): void
   const newestUsableFix = rawFixes.findLast(toUsableFix);
   for (const rawFix of rawFixes) {
     const fix = toUsableFix(rawFix);
-    if (fix && screenJump(draft, fix)) evaluateUsableFix(draft, fix, rawFix === newestUsableFix);
+    if (fix && acceptFixUnlessJump(draft, fix)) evaluateUsableFix(draft, fix, rawFix === newestUsableFix);
     else handleUnusableFix(draft);
   }
 }

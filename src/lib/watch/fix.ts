@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { latLonSchema, type LatLon } from '../geo/geodesy';
+import { computeDistanceM, latLonSchema, type LatLon } from '../geo/geodesy';
 
 export const FIX_INTERVAL_MS = 5_000;
 const MAX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 15_000;
+export const MIN_JUMP_M = 100;
+const MAX_BOAT_SPEED_MPS = 10;
 
 /** A position as the receiver reports it. Any value can be implausible. */
 export interface RawFix extends LatLon {
@@ -43,4 +45,12 @@ export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMps }: RawFix): 
 
 export function isFixCurrent(fixTimeMs: number, nowMs: number): boolean {
   return nowMs - fixTimeMs <= MAX_FIX_AGE_MS;
+}
+
+/** `fix` is too far from `previousFix` for a boat, and the receiver's own speed does not explain the distance. */
+export function isJump(previousFix: Fix, fix: Fix): boolean {
+  const distanceM = computeDistanceM(previousFix, fix);
+  const impliedSpeedMps = distanceM / Math.max(0, (fix.timeMs - previousFix.timeMs) / 1000);
+  const isSpeedSupported = fix.speedMps !== null && fix.speedMps >= impliedSpeedMps / 2;
+  return distanceM > MIN_JUMP_M && impliedSpeedMps > MAX_BOAT_SPEED_MPS && !isSpeedSupported;
 }

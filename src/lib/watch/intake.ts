@@ -23,7 +23,10 @@ export const intakeSchema = z.object({
   receiverLagMs: z.number(),
   /** The previous delivery, if its newest usable fix looked old. */
   oldDelivery: z.object({ rawTimeMs: z.number(), deliveredAtMs: z.number() }).nullable(),
-  jump: z.object({ sinceMs: z.number(), position: latLonSchema }).nullable(),
+  /** The latest positions that were no jump. */
+  acceptedPositions: z.array(latLonSchema),
+  /** `excessFixCount` is the number of rejected fixes since `sinceMs`, less the accepted ones. */
+  jump: z.object({ sinceMs: z.number(), position: latLonSchema, excessFixCount: z.int() }).nullable(),
 });
 
 export function createIntake(nowMs: number): WatchState['intake'] {
@@ -37,6 +40,7 @@ export function createIntake(nowMs: number): WatchState['intake'] {
     nextSampleTimeMs: nowMs,
     receiverLagMs: 0,
     oldDelivery: null,
+    acceptedPositions: [],
     jump: null,
   };
 }

@@ -8,9 +8,9 @@ import { acknowledgeAlarms, expireSilences } from './rules/acknowledgement';
 import {
   addChain,
   answerOffer,
+  completeReanchoring,
   editCircle,
   markAnchorDrop,
-  reanchor,
   resetCentre,
   undoCircleChange,
 } from './rules/anchoring';
@@ -145,7 +145,7 @@ function applyEvent(draft: WatchDraft, event: WatchEvent): void {
     case 'markAnchorDrop':
       return markAnchorDrop(draft, event.position);
     case 'reanchor':
-      return reanchor(draft, event.circle);
+      return completeReanchoring(draft, event.circle);
     case 'resetCentre':
       return resetCentre(draft);
     case 'undoCircleChange':

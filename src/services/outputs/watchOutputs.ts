@@ -1,4 +1,5 @@
 import type { WatchState } from '../../lib/watch/types';
+import type { AlarmNotifier } from '../devices';
 import type { ServiceDependencies } from '../serviceDependencies';
 import { createAlarmOutput } from './alarmOutput';
 import { describeSoundingAlarm, describeTestAlarm } from './soundingAlarm';
@@ -19,7 +20,13 @@ export interface WatchOutputs {
   /** Removes what would claim that a watch runs, and keeps the location task and the reminder of an anchor drop. */
   stopWatchOutputs(): Promise<void>;
   /** Leaves no sound, notification, location task or sensor running. */
-  stopAllOutputs(): Promise<void>;
+  stopAllOutputs(keptNotificationIds: readonly string[]): Promise<void>;
+}
+
+async function cancelNotifications(notifier: AlarmNotifier, keptIds: readonly string[]): Promise<void> {
+  if (keptIds.length === 0) return notifier.cancelAll();
+  const ids = [...(await notifier.listScheduledIds()), ...(await notifier.listPresentedIds())];
+  for (const id of ids) if (!keptIds.includes(id)) await notifier.cancel(id);
 }
 
 export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutputs {
@@ -61,10 +68,10 @@ export function createWatchOutputs(dependencies: ServiceDependencies): WatchOutp
       await runAndReportFault('notification', () => watchdog.cancelWatchdog());
       await runAndReportFault('notification', () => status.removeStatus());
     },
-    async stopAllOutputs() {
+    async stopAllOutputs(keptNotificationIds) {
       await applySound(null);
       await runAndReportFault('location', () => devices.fixSource.stopBackgroundUpdates());
-      await runAndReportFault('notification', () => devices.notifier.cancelAll());
+      await runAndReportFault('notification', () => cancelNotifications(devices.notifier, keptNotificationIds));
       await runAndReportFault('sensor', async () => devices.stepSource.stop());
       watchdog.resetWatchdog();
       status.resetStatus();

@@ -7,7 +7,7 @@ import type { ServiceDependencies } from '../serviceDependencies';
 const PERIOD_S = (7 * DAY_MS) / 1000;
 const ID_PREFIX = 'unsaved_';
 
-/** A watch runs that the database does not hold. */
+/** A watch runs that the database does not hold, or holds with an older boundary or as unarmed. */
 export const UNSAVED_WATCH_MARKER = `${ID_PREFIX}watch`;
 
 /** The database holds `watchId` as running, but the user has stopped it. */
@@ -21,8 +21,7 @@ export interface UnsavedMarkers {
   loadMarkers(): Promise<readonly string[]>;
   /** Makes `markers` the only ones. It calls the operating system only for a difference. */
   setMarkers(markers: readonly string[]): Promise<void>;
-  /** Call it after all notifications were cancelled. */
-  forgetMarkers(): void;
+  listMarkers(): readonly string[];
 }
 
 export function createUnsavedMarkers({ devices: { notifier }, settings, faults }: ServiceDependencies): UnsavedMarkers {
@@ -48,8 +47,6 @@ export function createUnsavedMarkers({ devices: { notifier }, settings, faults }
         scheduledMarkers = markers;
       });
     },
-    forgetMarkers() {
-      scheduledMarkers = [];
-    },
+    listMarkers: () => scheduledMarkers,
   };
 }

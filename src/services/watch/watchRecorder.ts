@@ -14,11 +14,19 @@ const BATCH_RECORD_COUNT = 200;
 /** Saves the transitions of one watch. Records that fail to save wait in a backlog for the next attempt. */
 export interface WatchRecorder {
   addTransition(transition: WatchTransition): void;
-  /** Writes the latest state and a bounded part of the backlog. Never rejects. */
+  /** Writes the latest state and the backlog, or a bounded part of a backlog from failed writes. Never rejects. */
   save(): Promise<void>;
   /** True if the latest attempt to write the state succeeded. */
   isStateSaved(): boolean;
+  /** True if the stored state would let the boat go where the latest one does not. */
+  isStoredStateUnsafe(): boolean;
   hasBacklog(): boolean;
+}
+
+function isLessStrict(savedState: WatchState, state: WatchState): boolean {
+  const hasLimitChanged = savedState.circle !== state.circle || savedState.zones !== state.zones;
+  const hasPauseEnded = savedState.pause !== null && savedState.pause !== state.pause;
+  return hasLimitChanged || hasPauseEnded || (savedState.away !== null && state.away === null);
 }
 
 function thinBacklog(records: readonly WatchRecord[]): WatchRecord[] {
@@ -39,6 +47,8 @@ export function createWatchRecorder(
   let state = initialState;
   let savedState = isStored ? initialState : null;
   let isStateSaved = isStored;
+  /** The backlog stems from failed writes. */
+  let isRecovering = false;
   let backlog: WatchRecord[] = [];
 
   /** A record that can never be written is dropped, or it would block every later one. */
@@ -64,6 +74,7 @@ export function createWatchRecorder(
 
   return {
     isStateSaved: () => isStateSaved,
+    isStoredStateUnsafe: () => savedState === null || isLessStrict(savedState, state),
     hasBacklog: () => backlog.length > 0 || !isStateSaved,
     addTransition(transition) {
       state = transition.state;
@@ -71,15 +82,15 @@ export function createWatchRecorder(
       if (backlog.length > MAX_BACKLOG_RECORD_COUNT) backlog = thinBacklog(backlog);
     },
     async save() {
-      const hadFailed = !isStateSaved;
       isStateSaved = await writeBatch(FIRST_BATCH_RECORD_COUNT);
-      if (!isStateSaved) return;
-      if (hadFailed) faults.dismissFault('storageFull');
-      while (backlog.length > 0) {
+      if (!isStateSaved) isRecovering = true;
+      else if (isRecovering) faults.dismissFault('storageFull');
+      while (isStateSaved && backlog.length > 0) {
         const isWritten = await writeBatch(BATCH_RECORD_COUNT);
         // A running watch writes the rest with its next events, so that no alarm waits for it.
-        if (!isWritten || state.endedAtMs === null) return;
+        if (!isWritten || (isRecovering && state.endedAtMs === null)) return;
       }
+      if (isStateSaved) isRecovering = false;
     },
   };
 }

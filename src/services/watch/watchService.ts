@@ -125,6 +125,6 @@ export function createWatchService(
         const runner = session.getRunner();
         if (runner) await pollLocationAccess(dependencies, runner);
       }),
-    stopAllOutputs: () => session.runQueuedWithoutRestore(outputs.stopAllOutputs),
+    stopAllOutputs: () => session.runQueuedWithoutRestore(() => outputs.stopAllOutputs([])),
   };
 }

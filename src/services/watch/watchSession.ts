@@ -26,8 +26,8 @@ export interface WatchSession {
   discardLostWatch(): Promise<void>;
   /** Tries again to save what stopped watches could not. */
   saveBacklog(): Promise<void>;
-  /** Call it after all notifications were cancelled. */
-  restoreMarkers(): Promise<void>;
+  /** The identifiers of the notifications that a clean-up must keep. */
+  listMarkers(): readonly string[];
   loadTrack(): Promise<void>;
 }
 
@@ -103,7 +103,7 @@ export function createWatchSession(dependencies: ServiceDependencies, outputs: W
     async saveBacklog() {
       if (storage.hasBacklog()) await storage.save();
     },
-    restoreMarkers: () => storage.restoreMarkers(),
+    listMarkers: storage.listMarkers,
     async loadTrack() {
       const state = getRunner()?.getState();
       if (state) await liveTrack.loadTrack(state);

@@ -21,8 +21,8 @@ export interface WatchStorage {
   save(): Promise<boolean>;
   hasBacklog(): boolean;
   discardLostWatch(): Promise<void>;
-  /** Call it after all notifications were cancelled. */
-  restoreMarkers(): Promise<void>;
+  /** The identifiers of the notifications that a clean-up must keep. */
+  listMarkers(): readonly string[];
 }
 
 export function createWatchStorage(dependencies: ServiceDependencies): WatchStorage {
@@ -41,7 +41,8 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
 
   function updateMarkers(): Promise<void> {
     const isStopUnsaved = storedWatchId !== runningWatchId && !isWatchLost;
-    const isWatchUnsaved = isWatchLost || (runningWatchId !== null && runningWatchId !== storedWatchId);
+    const isWatchUnsaved =
+      isWatchLost || (runningWatchId !== null && recorders.get(runningWatchId)?.isStoredStateUnsafe());
     return markers.setMarkers([
       ...(storedWatchId !== null && isStopUnsaved ? [getUnsavedStopMarker(storedWatchId)] : []),
       ...(isWatchUnsaved ? [UNSAVED_WATCH_MARKER] : []),
@@ -87,11 +88,12 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
       const storedMarkers = await markers.loadMarkers();
       storedWatchId = watch?.id ?? null;
       const unstoppedWatch = watch && !storedMarkers.includes(getUnsavedStopMarker(watch.id)) ? watch : null;
-      if (unstoppedWatch && unstoppedWatch.condition !== 'unreadable') {
+      const hasUnsavedWatch = storedMarkers.includes(UNSAVED_WATCH_MARKER);
+      if (unstoppedWatch && unstoppedWatch.condition !== 'unreadable' && !hasUnsavedWatch) {
         if (unstoppedWatch.condition === 'intact') addRecorder(unstoppedWatch.state, true);
         return unstoppedWatch;
       }
-      isWatchLost = unstoppedWatch !== null || storedMarkers.includes(UNSAVED_WATCH_MARKER);
+      isWatchLost = unstoppedWatch !== null || hasUnsavedWatch;
       if (isWatchLost) return { condition: 'lost' };
       if (watch) await save();
       return null;
@@ -105,9 +107,6 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
       isWatchLost = false;
       await save();
     },
-    restoreMarkers() {
-      markers.forgetMarkers();
-      return updateMarkers();
-    },
+    listMarkers: markers.listMarkers,
   };
 }

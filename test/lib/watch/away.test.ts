@@ -133,3 +133,17 @@ test('the centre cannot be reset to the shore', () => {
   watch.sendEvent('resetCentre');
   expect(watch.state.circle).toBe(circle);
 });
+
+test('a phone that has already left without steps leaves the boat at the centre', () => {
+  const watch = createTestWatch();
+  watch.feedFixes(5, SHORE_M);
+  watch.sendEvent('goAshore', { durationMs: HOUR_MS });
+  expect(getCentreDistanceM(watch.state)).toBe(0);
+});
+
+test("an old fix from the shore does not become the boat's on return", () => {
+  const watch = createWatchAshore();
+  watch.moveClock(20 * MINUTE_MS);
+  watch.sendEvent('resume');
+  expect(getCentreDistanceM(watch.state)).toBeCloseTo(INSIDE_M);
+});

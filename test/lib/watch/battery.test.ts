@@ -93,3 +93,11 @@ test('holds an acknowledgement on a charger that loses ground', () => {
   reportLevels(watch, [9, 8], true);
   expect(watch.listSoundingKinds()).toEqual([]);
 });
+
+test('warns again after the phone has charged while it was off', () => {
+  const watch = createTestWatch();
+  reportLevels(watch, [1]);
+  watch.acknowledge();
+  reportLevels(watch, [70, 20, 10]);
+  expect(listSounds(watch)).toEqual(['repeating', 'chime', 'repeating']);
+});

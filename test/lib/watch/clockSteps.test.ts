@@ -139,6 +139,14 @@ describe('after a forward step that is reversed', () => {
     expect(watch.getStatus()).toBe('active');
   });
 
+  test('a creep alarm sounds on', () => {
+    const watch = createCorrectedWatch((steppedWatch) => {
+      const creep = { id: 'creep', kind: 'creep', raisedAtMs: 0, sound: 'repeating', isAcknowledged: false };
+      steppedWatch.state = { ...steppedWatch.state, alarms: { creep } };
+    });
+    expect(watch.listSoundingKinds()).toEqual(['creep']);
+  });
+
   test('the blind alarm comes within 60 s', () => {
     const watch = createCorrectedWatch();
     watch.tickAfter(MINUTE_MS);

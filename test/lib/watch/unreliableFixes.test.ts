@@ -23,6 +23,24 @@ describe('stray and sparse fixes', () => {
     expect(getFirstDragTimeS(watch)).toBe(200);
   });
 
+  test.each([0, 1, 2, 3, 4])(
+    'sound for a drag past 100 m with a cached fix at each index %i of five',
+    (cachedIndex) => {
+      const watch = createTestWatch({ radiusM: 90 });
+      for (let index = 0; index < 60; index += 1) watch.feedFixes(1, index % 5 === cachedIndex ? 0 : 2.5 * index);
+      expect(watch.listSoundingKinds()).toContain('drag');
+    },
+  );
+
+  test('sound when runs of cached fixes make the true position look like a jump', () => {
+    const watch = createTestWatch({ radiusM: 90 });
+    for (let index = 0; index < 3; index += 1) {
+      watch.feedFixes(4, 0);
+      watch.feedFixes(10, 150);
+    }
+    expect(watch.listSoundingKinds()).toContain('blind');
+  });
+
   test('do not sound when the outside fixes are a minority', () => {
     const watch = createTestWatch();
     for (let index = 0; index < 20; index += 1) {
@@ -64,6 +82,14 @@ describe('a position jump', () => {
     const watch = createTestWatch({ radiusM: 300 });
     watch.feedFixesFor(4 * MINUTE_MS, 150);
     expect(watch.listSoundingKinds()).toEqual(['blind']);
+  });
+
+  test('of one fix after an outage does not prolong the blind alarm', () => {
+    const watch = createTestWatch();
+    watch.tickAfter(61_000);
+    watch.feedFixes(1, 2000);
+    watch.feedFixes(1, INSIDE_M);
+    expect(watch.listSoundingKinds()).toEqual([]);
   });
 
   test('is no jump if the receiver reports the speed', () => {

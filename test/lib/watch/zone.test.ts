@@ -114,6 +114,15 @@ test('entering an area during a suspension sounds the suspended alarm', () => {
   expect(watch.listSoundingKinds()).toEqual(['suspended']);
 });
 
+test('entering an area ends the silence of a suspended alarm from the ring', () => {
+  const watch = createWatchWithRocks();
+  watch.sendEvent('steps', { recentStepCount: 20 });
+  watch.feedFixes(5, -55);
+  watch.acknowledge();
+  watch.feedFixes(5, TOUCHING_M);
+  expect(watch.listSoundingKinds()).toEqual(['suspended']);
+});
+
 test('areas stay where they are when the centre moves', () => {
   const watch = createWatchWithRocks();
   watch.feedFixes(1, -20);

@@ -123,3 +123,10 @@ test('keeps the reminder and the recording, and no watchdog, when Start fails', 
   await expect(phone.startWatch()).rejects.toThrow('startBackgroundUpdates');
   expect(getOutputs(phone)).toMatchObject({ scheduledKinds: ['reminder'], isLocating: true });
 });
+
+test('leaves a fix at 0°, 0° out of the drop track', async () => {
+  const phone = await createPhoneWithDrop();
+  const expectedCount = await countDropFixes(phone);
+  await phone.feedFixes(1, 0, { lat: 0, lon: 0 });
+  expect(await countDropFixes(phone)).toBe(expectedCount);
+});

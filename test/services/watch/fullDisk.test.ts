@@ -1,6 +1,6 @@
 import { getFaultKey } from '../../../src/i18n/describeFault';
 import { createWatchRecorder, MAX_BACKLOG_RECORD_COUNT } from '../../../src/services/watch/watchRecorder';
-import { reopenApp, sendCommand } from '../../support/phoneFaults';
+import { reopenApp, sendCommand, startKillableProcess } from '../../support/phoneFaults';
 import { countRows, getOutputs, listFaults, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
 import { createTestPhone, createWatchingPhone } from '../../support/testPhone';
@@ -109,6 +109,30 @@ describe('a watch that starts on a full disk', () => {
   });
 });
 
+describe('after a kill, the watchdog sounds for an unsaved', () => {
+  async function expectWatchdogAfterKill(phone, type, fields) {
+    fillDisk(phone);
+    await sendCommand(phone, type, fields);
+    phone.killProcess();
+    await phone.feedFixes(12, INSIDE_M);
+    expect(listSoundTimesS(phone, 'watchdog')).toHaveLength(1);
+  }
+
+  test.each([
+    ['pause', { reason: 'pause' }],
+    ['goAshore', { durationMs: 3_600_000 }],
+  ])('end of %s', async (type, fields) => {
+    const phone = await createWatchingPhone();
+    await sendCommand(phone, type, fields);
+    await expectWatchdogAfterKill(phone, 'resume');
+  });
+
+  test('change of the circle', async () => {
+    const phone = await createWatchingPhone();
+    await expectWatchdogAfterKill(phone, 'editCircle', { circle: { ...phone.getWatch().circle, radiusM: 20 } });
+  });
+});
+
 describe('a Stop that could not be saved', () => {
   test('holds after two restarts on a disk that is still full', async () => {
     const phone = await createPhoneStoppedOnFullDisk();
@@ -116,6 +140,16 @@ describe('a Stop that could not be saved', () => {
     await reopenApp(phone);
     expect(phone.getWatch()).toBeNull();
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
+  });
+
+  test('holds after a kill at any point of the next start of the app', async () => {
+    for (let callCount = 0; ; callCount += 1) {
+      const phone = await createPhoneStoppedOnFullDisk();
+      const { services, runUntilKilled } = startKillableProcess(phone);
+      if (!(await runUntilKilled(callCount, () => services.watch.resumeWatch()))) return;
+      await reopenApp(phone);
+      expect(phone.getWatch()).toBeNull();
+    }
   });
 
   test('is saved by a later process', async () => {

@@ -97,7 +97,7 @@ test('five usable outside fixes in an active, unsilenced watch always sound', ()
     OPTIONS,
   ));
 
-test('a running watch always has a watchdog scheduled, due within 60 s unless paused or silenced', () =>
+test('a running watch always has a watchdog scheduled, due within 3 minutes unless paused or silenced', () =>
   fc.assert(
     fc.asyncProperty(actionsArbitrary, async (actions) => {
       const phone = await createWatchingPhone();
@@ -105,8 +105,8 @@ test('a running watch always has a watchdog scheduled, due within 60 s unless pa
         await applyAction(phone, action);
         const { pause, silencedUntilMs } = phone.getWatch();
         const dueTimesMs = phone.notifier.listScheduled().map(({ dueAtElapsedMs }) => dueAtElapsedMs);
-        // An unanswered series runs out after 20 minutes, and the repeating notification behind it has a long period.
-        const maxDelayS = pause ? 51 * 60 : silencedUntilMs.blind ? 22 * 60 : 60;
+        // Once the looping watchdog has fired with no JavaScript running, its backstop has a period of 3 minutes.
+        const maxDelayS = pause ? 31 * 60 : silencedUntilMs.blind ? 240 : 180;
         expect(Math.min(...dueTimesMs) - phone.clock.getElapsedMs()).toBeLessThanOrEqual(maxDelayS * 1000);
       }
     }),

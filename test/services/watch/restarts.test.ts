@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../../src/lib/time';
 import { rebootPhone, reopenApp, sendCommand } from '../../support/phoneFaults';
-import { getOutputs, getStoredStatus, listSoundTimesS } from '../../support/phoneQueries';
+import { countRows, getOutputs, getStoredStatus, listSoundTimesS } from '../../support/phoneQueries';
 import { createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
@@ -155,4 +155,15 @@ test('opening the app after a force-stop restores the location task and the watc
   await phone.notifier.cancelAll();
   await reopenApp(phone);
   expect(getOutputs(phone)).toMatchObject({ isLocating: true, scheduledKinds: ['watchdog'] });
+});
+
+test('a long late batch is saved whole by one short-lived runtime', async () => {
+  const phone = await createWatchingPhone();
+  const fixes = Array.from({ length: 600 }, () => {
+    phone.clock.advanceTime(5000);
+    return phone.createFix(INSIDE_M);
+  });
+  phone.enterHeadlessMode();
+  await phone.deliverFixes(fixes);
+  expect(countRows(phone, 'TrackPoint')).toBe(601);
 });

@@ -101,7 +101,7 @@ export function markAnchorDrop(draft: WatchDraft, { lat, lon }: LatLon): void {
 }
 
 /** Ends the re-anchoring pause with a new circle. It also applies if that pause has expired meanwhile. */
-export function reanchor(draft: WatchDraft, circle: Circle): void {
+export function completeReanchoring(draft: WatchDraft, circle: Circle): void {
   const drop = draft.anchoring.pendingDrop;
   if (!drop && isSamePosition(circle.centre, draft.circle.centre)) return endPause(draft, draft.nowMs);
   if (drop) draft.records.push({ type: 'anchorDrop', ...drop });

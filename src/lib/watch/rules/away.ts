@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { clearAlarm, raiseAlarm, resetAlarm } from '../alarms';
+import { isBoatOutside } from '../boundary';
 import { updateGroup } from '../draft';
 import { fixSchema, isFixCurrent, type Fix } from '../fix';
 import type { Away, WatchDraft } from '../types';
@@ -38,14 +39,16 @@ export function getAutomaticReturnMs({ hasLeft, startedAtMs }: Away): number {
 
 export function goAshore(draft: WatchDraft, durationMs: number): void {
   if (draft.away) return;
-  const { fix, suspension, nowMs } = draft;
+  const { fix, suspension, pause, nowMs } = draft;
   const fixReceivedAtMs = draft.intake.receivedAtMs;
-  const hasLeft = suspension !== null && isLimitBreached(draft, 'ring');
-  // During a suspension the phone may already be far from the boat.
+  const hasLeft = isLimitBreached(draft, 'ring') || (pause !== null && isBoatOutside(draft));
+  // The phone may already be far from the boat. Without a position from before it left, the centre stands for hers.
   if (suspension) {
     draft.fix = suspension.boatFix;
     updateGroup(draft, 'intake', { receivedAtMs: suspension.startedAtMs });
   }
+  if (hasLeft && pause) draft.fix = { ...fix, ...pause.boatPosition };
+  if (hasLeft && isBoatOutside(draft)) draft.fix = { ...draft.fix, ...draft.circle.centre };
   disarmWatch(draft, 'wentAshore');
   const returnByMs = nowMs + Math.min(durationMs, MAX_AWAY_MS);
   draft.away = { startedAtMs: nowMs, returnByMs, fix, fixReceivedAtMs, hasLeft, insideSinceMs: null };
@@ -89,9 +92,12 @@ function rearmAutomatically(draft: WatchDraft, away: Away, timeMs: number): void
 /** The phone is aboard again, so its recent fixes are the boat's: if they lie beyond a limit, that alarm sounds now. */
 export function endAway(draft: WatchDraft, away: Away, timeMs: number): void {
   draft.away = null;
-  draft.fix = away.fix;
-  updateGroup(draft, 'intake', { receivedAtMs: away.fixReceivedAtMs });
-  if (!isFixCurrent(away.fixReceivedAtMs, draft.nowMs)) draft.breaches = createBreaches(timeMs);
+  if (isFixCurrent(away.fixReceivedAtMs, draft.nowMs)) {
+    draft.fix = away.fix;
+    updateGroup(draft, 'intake', { receivedAtMs: away.fixReceivedAtMs });
+  } else {
+    draft.breaches = createBreaches(timeMs);
+  }
   resetAlarm(draft, 'overdue');
   // Climbing aboard takes steps.
   blockSuspension(draft);

@@ -37,15 +37,21 @@ export function evaluateBattery(draft: WatchDraft, reading: BatteryReading): voi
   const { levelPct } = reading;
   const trend = updateChargeTrend(draft.battery.trend, reading, draft.nowMs);
   updateGroup(draft, 'battery', { levelPct, trend, readAtMs: draft.nowMs });
-  // A loose cable must not chime at each contact, so the chime re-arms only above its level.
-  if (trend && levelPct > BATTERY_CHIME_LEVEL_PCT) updateGroup(draft, 'battery', { hasChimed: false });
-  if (trend && !trend.isLosingGround) {
+  // The phone can have charged while it was off. A loose cable must not chime at each contact, so the chime re-arms
+  // only well above its level.
+  if (levelPct >= BATTERY_CHIME_LEVEL_PCT + REPEAT_DROP_PCT) updateGroup(draft, 'battery', { hasChimed: false });
+  const alarmLevelPct = Math.min(
+    BATTERY_ALARM_LEVEL_PCT,
+    Math.max(draft.battery.alarmLevelPct, levelPct - REPEAT_DROP_PCT),
+  );
+  updateGroup(draft, 'battery', { alarmLevelPct });
+  if (trend && !trend.isLevelFalling) {
     updateGroup(draft, 'battery', { alarmLevelPct: BATTERY_ALARM_LEVEL_PCT });
     return clearAlarm(draft, 'battery');
   }
   if (draft.pause) return;
 
-  const isAlarmDue = levelPct <= draft.battery.alarmLevelPct;
+  const isAlarmDue = levelPct <= alarmLevelPct;
   const isChimeDue = levelPct <= BATTERY_CHIME_LEVEL_PCT && !draft.battery.hasChimed;
   if (!isAlarmDue && !isChimeDue) return;
   updateGroup(draft, 'battery', { hasChimed: true });

@@ -40,7 +40,7 @@ export function handleUnusableFix(draft: WatchDraft): void {
   updateGroup(draft, 'blind', {
     noFixDeadlineMs: draft.nowMs + NO_FIX_TIMEOUT_MS,
     unusableDeadlineMs: unusableDeadlineMs ?? draft.nowMs + UNUSABLE_FIX_TIMEOUT_MS,
-    cause: cause === 'noFix' ? getUnusableCause(draft) : cause,
+    cause: cause === 'noFix' ? 'poorAccuracy' : cause,
   });
 }
 

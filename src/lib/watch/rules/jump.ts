@@ -1,33 +1,42 @@
 import { computeDistanceM } from '../../geo/geodesy';
 import { updateGroup } from '../draft';
-import type { Fix } from '../fix';
-import type { WatchDraft } from '../types';
+import { isJump, MIN_JUMP_M, type Fix } from '../fix';
+import type { WatchDraft, WatchState } from '../types';
 import { raiseBlindAlarm, UNUSABLE_FIX_TIMEOUT_MS } from './blind';
 
-const MIN_JUMP_M = 100;
-const MAX_BOAT_SPEED_MPS = 10;
+/** The previous fix alone is no reference, because it can be a cached position far from the boat. */
+const REFERENCE_POSITION_COUNT = 3;
 
-export function isJump(previousFix: Fix, fix: Fix): boolean {
-  const distanceM = computeDistanceM(previousFix, fix);
-  const impliedSpeedMps = distanceM / Math.max(0, (fix.timeMs - previousFix.timeMs) / 1000);
-  const isSpeedSupported = fix.speedMps !== null && fix.speedMps >= impliedSpeedMps / 2;
-  return distanceM > MIN_JUMP_M && impliedSpeedMps > MAX_BOAT_SPEED_MPS && !isSpeedSupported;
+function isPartOfJump({ intake: { jump, acceptedPositions }, away, fix: boatFix }: WatchState, fix: Fix): boolean {
+  const previousFix = away?.fix ?? boatFix;
+  const distanceM = Math.min(...[previousFix, ...acceptedPositions].map((position) => computeDistanceM(position, fix)));
+  if (distanceM <= MIN_JUMP_M) return false;
+  return isJump(previousFix, fix) || (jump !== null && computeDistanceM(jump.position, fix) <= MIN_JUMP_M);
+}
+
+/** A jump ends when as many fixes were accepted as rejected, so that stray cached fixes cannot restart its timeout. */
+function acceptFix(draft: WatchDraft, { lat, lon }: Fix, jump: WatchState['intake']['jump']): void {
+  updateGroup(draft, 'intake', {
+    acceptedPositions: [...draft.intake.acceptedPositions, { lat, lon }].slice(-REFERENCE_POSITION_COUNT),
+    jump: jump && jump.excessFixCount > 1 ? { ...jump, excessFixCount: jump.excessFixCount - 1 } : null,
+  });
 }
 
 /** Returns false for a jump and for the fixes that stay near it. After 2 minutes the blind alarm sounds, and they count. */
-export function screenJump(draft: WatchDraft, fix: Fix): boolean {
+export function acceptFixUnlessJump(draft: WatchDraft, fix: Fix): boolean {
   const { jump } = draft.intake;
-  const previousFix = draft.away?.fix ?? draft.fix;
-  const staysNearJump =
-    jump !== null && computeDistanceM(jump.position, fix) <= Math.min(MIN_JUMP_M, computeDistanceM(previousFix, fix));
-  if (!staysNearJump && !isJump(previousFix, fix)) {
-    updateGroup(draft, 'intake', { jump: null });
+  if (!isPartOfJump(draft, fix)) {
+    acceptFix(draft, fix, jump);
     return true;
   }
 
   const sinceMs = jump?.sinceMs ?? fix.timeMs;
-  const hasTimedOut = fix.timeMs - sinceMs >= UNUSABLE_FIX_TIMEOUT_MS;
-  updateGroup(draft, 'intake', { jump: hasTimedOut ? null : { sinceMs, position: { lat: fix.lat, lon: fix.lon } } });
-  if (hasTimedOut) raiseBlindAlarm(draft, 'jump', fix.timeMs);
-  return hasTimedOut;
+  if (fix.timeMs - sinceMs >= UNUSABLE_FIX_TIMEOUT_MS) {
+    raiseBlindAlarm(draft, 'jump', fix.timeMs);
+    acceptFix(draft, fix, null);
+    return true;
+  }
+  const excessFixCount = (jump?.excessFixCount ?? 0) + 1;
+  updateGroup(draft, 'intake', { jump: { sinceMs, position: { lat: fix.lat, lon: fix.lon }, excessFixCount } });
+  return false;
 }

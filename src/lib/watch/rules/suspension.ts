@@ -3,17 +3,19 @@ import { z } from 'zod';
 
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { ALARM_POLICIES } from '../alarmPolicy';
-import { raiseAlarm, resetAlarm } from '../alarms';
+import { endSilence, raiseAlarm, resetAlarm } from '../alarms';
 import { recordChange, updateGroup } from '../draft';
 import { FIX_INTERVAL_MS, fixSchema, isFixCurrent, type Fix } from '../fix';
 import { listAlarms } from '../selectors';
 import type { Suspension, WatchDraft, WatchState } from '../types';
 import { restartApproach } from './approach';
 import { countFixesBeyond, isBackWithinLimit, isLimitBreached } from './breach';
-import { raiseZoneAlarm } from './zone';
+import { raiseZoneAlarm, registerZoneBreach } from './zone';
 
 export const STEP_WINDOW_MS = 20_000;
 const MIN_STEP_COUNT = 15;
+/** Fewer steps in the window are strays, which must not keep the swing analysis suspended. */
+const MIN_WALKING_STEP_COUNT = 3;
 const MIN_WALKING_SPEED_MPS = 0.7;
 const MAX_WALKING_SPEED_MPS = 2.5;
 const MIN_WALKING_DURATION_MS = 30_000;
@@ -23,6 +25,8 @@ const RESUME_DELAY_MS = 2 * MINUTE_MS;
 const MAX_SUSPENSION_MS = 30 * MINUTE_MS;
 const MIN_CHIME_INTERVAL_MS = HOUR_MS;
 const BLOCK_DURATION_MS = 5 * MINUTE_MS;
+/** Steps that lasted a whole suspension are the swell's. */
+const SWELL_BLOCK_DURATION_MS = 6 * HOUR_MS;
 
 export const suspensionSchema = z.object({
   startedAtMs: z.number(),
@@ -59,8 +63,9 @@ export function trackWalkingSpeed(draft: WatchDraft, { speedMps, timeMs }: Fix):
 }
 
 /** For the next minutes, steps are those of a skipper on deck. */
-export function blockSuspension(draft: WatchDraft): void {
-  updateGroup(draft, 'carrying', { blockedUntilMs: draft.nowMs + BLOCK_DURATION_MS });
+export function blockSuspension(draft: WatchDraft, durationMs = BLOCK_DURATION_MS): void {
+  const blockedUntilMs = Math.max(draft.carrying.blockedUntilMs ?? 0, draft.nowMs + durationMs);
+  updateGroup(draft, 'carrying', { blockedUntilMs });
 }
 
 function canSuspend(state: WatchState): boolean {
@@ -75,11 +80,11 @@ function canSuspend(state: WatchState): boolean {
 export function evaluateSteps(draft: WatchDraft, recentStepCount: number): void {
   if (recentStepCount <= 0) return;
   const { fix, nowMs } = draft;
-  // The window is polled once per fix, so the last poll that sees a step has it in its oldest fix interval.
-  updateGroup(draft, 'carrying', { lastStepTimeMs: nowMs - STEP_WINDOW_MS + FIX_INTERVAL_MS });
-
   const walkingDurationMs = fix.timeMs - (draft.carrying.walkingSpeedSinceMs ?? fix.timeMs);
   const isCarried = recentStepCount >= MIN_STEP_COUNT || walkingDurationMs >= MIN_WALKING_DURATION_MS;
+  if (!isCarried && recentStepCount < MIN_WALKING_STEP_COUNT) return;
+  // The window is polled once per fix, so the last poll that sees a step has it in its oldest fix interval.
+  updateGroup(draft, 'carrying', { lastStepTimeMs: nowMs - STEP_WINDOW_MS + FIX_INTERVAL_MS });
   if (!isCarried || !canSuspend(draft)) return;
 
   draft.suspension = { startedAtMs: nowMs, boatFix: fix, lastOutsideAtMs: nowMs };
@@ -94,8 +99,9 @@ export function evaluateSuspendedFix(draft: WatchDraft, suspension: Suspension):
   if (countFixesBeyond(draft, 'ring') + countFixesBeyond(draft, 'zone') > 0) {
     draft.suspension = { ...suspension, lastOutsideAtMs: draft.fix.timeMs };
   }
-  if (isLimitBreached(draft, 'ring') || isLimitBreached(draft, 'zone'))
-    raiseAlarm(draft, 'suspended', draft.fix.timeMs);
+  const isZoneBreached = isLimitBreached(draft, 'zone');
+  if (isZoneBreached && registerZoneBreach(draft)) endSilence(draft, 'suspended');
+  if (isZoneBreached || isLimitBreached(draft, 'ring')) raiseAlarm(draft, 'suspended', draft.fix.timeMs);
 }
 
 export function evaluateSuspension(draft: WatchDraft): void {
@@ -106,6 +112,7 @@ export function evaluateSuspension(draft: WatchDraft): void {
 
   const hasStoppedWalking = nowMs - (draft.carrying.lastStepTimeMs ?? suspension.startedAtMs) >= RESUME_DELAY_MS;
   const hasTimedOut = nowMs - suspension.startedAtMs >= MAX_SUSPENSION_MS;
+  if (hasTimedOut && !hasStoppedWalking) blockSuspension(draft, SWELL_BLOCK_DURATION_MS);
   // Steps aboard must not keep the repeating alarm sounding.
   if (hasStoppedWalking || hasTimedOut || isSuspensionBreached(draft)) endSuspension(draft);
 }

@@ -11,14 +11,17 @@ export function evaluateZone(draft: WatchDraft): void {
 }
 
 export function raiseZoneAlarm(draft: WatchDraft): void {
-  const limit = getNearestZoneLimit(draft);
-  if (!limit) return;
-  // Another area is another danger, so it starts its own episode and sounds at once.
-  if (!isTouchingAlarmedZone(draft)) {
-    resetAlarm(draft, 'zone');
-    updateGroup(draft, 'breaches', { alarmedZoneId: limit.zone.id });
-  }
-  raiseAlarm(draft, 'zone', draft.fix.timeMs, 'repeating', { zone: { id: limit.zone.id, name: limit.zone.name } });
+  const zone = getNearestZoneLimit(draft)?.zone;
+  if (!zone) return;
+  if (registerZoneBreach(draft)) resetAlarm(draft, 'zone');
+  raiseAlarm(draft, 'zone', draft.fix.timeMs, 'repeating', { zone: { id: zone.id, name: zone.name } });
+}
+
+/** Returns true if the boat has reached another area. That is another danger, to which no earlier silence applies. */
+export function registerZoneBreach(draft: WatchDraft): boolean {
+  if (isTouchingAlarmedZone(draft)) return false;
+  updateGroup(draft, 'breaches', { alarmedZoneId: getNearestZoneLimit(draft)?.zone.id ?? null });
+  return true;
 }
 
 function isTouchingAlarmedZone({ zones, breaches, fix, settings }: WatchDraft): boolean {

@@ -135,6 +135,7 @@ function upgradeState(state: State, centreSource: string): object {
       nextSampleTimeMs: state.nextSampleTimeMs,
       receiverLagMs: 0,
       oldDelivery: null,
+      acceptedPositions: [],
       jump: null,
     },
   };
