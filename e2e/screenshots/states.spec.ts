@@ -90,7 +90,7 @@ defineScreenshotTest('obstacles to a watch', [DEFAULT_VARIANT], async ({ preview
   await press('setup.startAnyway');
   await captureScreenshot('watch-not-ready');
   await preview.selectScenario('Full disk');
-  await preview.waitForText(t('fault.storage'));
+  await preview.waitForText(t('fault.storageFullWatching'));
   await captureScreenshot('watch-storage-fault');
   await preview.selectScenario('Database failure');
   await captureScreenshot('database-failure');
