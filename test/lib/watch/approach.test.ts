@@ -158,6 +158,12 @@ describe('with a known reach', () => {
     expect(listSounds(createTrackWatch(track, { radiusM: 40, ...setup }).runUntil(60))).toEqual(['none']);
   });
 
+  test('is silent through a spike of 20 s', () => {
+    const getAnchor = (minute) => ({ x: minute > 30 && minute < 30.35 ? 30 : 0, y: 0 });
+    const track = createTrack({ getAngleDeg: getYawAngleDeg, getRadiusM, getAnchor });
+    expect(listSounds(createTrackWatch(track, { radiusM: 40, chainM: 36 }).runUntil(35))).toEqual(['none']);
+  });
+
   test('chimes before the drag alarm when the anchor drags', () => {
     const track = createTrack({ getAngleDeg: getYawAngleDeg, getRadiusM, getAnchor: createSlip(40, 30, 5) });
     const watch = createTrackWatch(track, { radiusM: 42, chainM: 36 }).runUntilAlarm(40);

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { projectToPlane } from '../../geo/geodesy';
-import { computeOvershootM } from '../../swing/outwardRun';
+import { computeAdvanceM, computeOvershootM } from '../../swing/outwardRun';
 import { computePlaneDistanceM } from '../../swing/plane';
 import { computeFilteredPosition, computeSustainedValue } from '../../swing/recentTrack';
 import type { KnownAnchor } from '../../swing/types';
@@ -105,12 +105,13 @@ function isOnlySwinging(state: WatchState): boolean {
   const reachM = anchor && getReachM(state, anchor);
   if (!anchor || reachM === null) return false;
 
-  const { samples, outwardLimit } = state.swing;
-  const excessM = computeSustainedValue(
-    samples,
-    (sample) => computePlaneDistanceM(anchor.position, sample) - sample.accuracyM - reachM,
-  );
+  // The filtered position decides, because a multipath spike can last for three fixes.
+  const samples = listRecentSamples(state);
+  const excessM =
+    computePlaneDistanceM(anchor.position, computeFilteredPosition(samples)) - state.fix.accuracyM - reachM;
+  const { outwardLimit } = state.swing;
   if (!outwardLimit) return excessM <= 0;
+  const overshootM = Math.min(computeOvershootM(outwardLimit, samples), computeAdvanceM(outwardLimit, samples));
   // A centre that was measured from the phone's position, and not the bow's, is off by up to a boat length.
-  return excessM <= boatLengthM && computeOvershootM(outwardLimit, samples) <= MAX_SWING_OVERSHOOT_M;
+  return excessM <= boatLengthM && overshootM <= MAX_SWING_OVERSHOOT_M;
 }
