@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { COMPACT_PANEL_HEIGHT } from '../../dev/preview/panel/panelSize';
 import { test, type Preview } from '../support/preview';
@@ -30,16 +30,9 @@ interface ScreenshotSession {
   captureScreenshot(name: string): Promise<void>;
 }
 
-/** Draft messages take precedence over the locale's, as in the app. */
 function createMessageLookup(language: string) {
-  const draftPaths = readdirSync('src/i18n/drafts')
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => `src/i18n/drafts/${fileName}`);
-  const catalogues = [...draftPaths, `src/i18n/locales/${language}.json`].map((path) =>
-    JSON.parse(readFileSync(path, 'utf8')),
-  );
-  return (key: string): string =>
-    catalogues.map((catalogue) => key.split('.').reduce((tree, part) => tree?.[part], catalogue)).find(Boolean);
+  const messages = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+  return (key: string): string => key.split('.').reduce((tree, part) => tree[part], messages);
 }
 
 /** Defines one test that runs `runSteps` for each variant. The pictures go to `screenshots/<variant>/`. */

@@ -1,6 +1,5 @@
 import * as cardinals from 'make-plural/cardinals';
 
-import type { DraftMessages } from './drafts';
 import da from './locales/da.json';
 import de from './locales/de.json';
 import el from './locales/el.json';
@@ -20,7 +19,7 @@ import tr from './locales/tr.json';
 import zh from './locales/zh.json';
 import zhHant from './locales/zh-Hant.json';
 
-export type Messages = typeof en & DraftMessages;
+export type Messages = typeof en;
 
 /** `name` is the language's own name. Plural rules come from make-plural, because Hermes has no `Intl.PluralRules`. */
 export const LANGUAGES = {

@@ -3,7 +3,6 @@ import { I18n } from 'i18n-js';
 import { getCompassPoint } from '../lib/geo/compass';
 import { normaliseBearing } from '../lib/geo/geodesy';
 import { convertFromMetres, type Units } from '../lib/units';
-import { DRAFTS } from './drafts';
 import { roundUpCountdownMs, splitDuration } from './duration';
 import { LANGUAGES, type Language, type Messages } from './languages';
 import type { ResolvedLocale } from './resolveLocale';
@@ -54,8 +53,7 @@ export interface Translator {
 export function createTranslator({ language, formatTag, hourCycle }: ResolvedLocale, units: Units): Translator {
   const { messages, pluralizer } = LANGUAGES[language];
   const i18n = new I18n({ [language]: messages }, { locale: language });
-  for (const draft of DRAFTS) i18n.store({ [language]: draft });
-  i18n.pluralization.register(language, (_i18n, count) => [pluralizer(count), 'other']);
+  i18n.pluralization.register(language, (_i18n, count) => [pluralizer(count)]);
   const t: Translator['t'] = (key, values) => i18n.t(key, values);
 
   // Units are appended as text: on iOS the unit style of `Intl.NumberFormat` can convert metres to miles.

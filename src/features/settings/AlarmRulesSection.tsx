@@ -76,7 +76,7 @@ function CarriedDetectionRow(): ReactElement {
   if (permission === 'unavailable') return <ListRow title={title} detail={t('settings.carriedUnavailable')} />;
   return (
     <ListRow title={title} detail={t('settings.carriedRefused')}>
-      <LinkButton label={t('onboarding.allow')} onPress={() => runAction(phoneStatus.applyRemedy('motionRefused'))} />
+      <LinkButton label={t('common.continue')} onPress={() => runAction(phoneStatus.applyRemedy('motionRefused'))} />
     </ListRow>
   );
 }
