@@ -7,10 +7,7 @@ module.exports = {
   // These packages ship only ES modules.
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace(
-      '(?!(',
-      '(?!(make-plural|unzipit|@rnmapbox|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|',
-    ),
+    pattern.replace('(?!(', '(?!(make-plural|@rnmapbox|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
   ),
   // Looking up globals through Jest's sandbox dominates the simulated nights.
   sandboxInjectedGlobals: ['Math'],

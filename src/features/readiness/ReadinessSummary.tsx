@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useFaults } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
 import { LinkButton } from '../../ui/LinkButton';
 import { useReadinessSummary } from './useReadiness';
@@ -13,7 +14,9 @@ interface Props {
 export function ReadinessSummary({ isWatching, onPress }: Props): ReactElement | null {
   const palette = usePalette();
   const summary = useReadinessSummary();
-  if (!summary || (summary.isReady && !isWatching)) return null;
+  // A fault has its own banner, which "ready" would contradict.
+  const hasFault = useFaults().length > 0;
+  if (!summary || (summary.isReady && (!isWatching || hasFault))) return null;
   return (
     <LinkButton
       label={summary.text}

@@ -1,5 +1,6 @@
 // The ZIP container, one member in memory at a time. Members are stored, and JSON is gzipped inside its member. fflate
 // can read a streamed archive only by scanning for signatures, which photos can contain, so unzipit reads by offset.
+// unzipit stays at version 1, because Metro cannot resolve the `node:worker_threads` import of version 2.
 import { buf as computeCrc32 } from 'crc-32';
 import { gunzipSync, gzipSync, strFromU8, strToU8, Zip, ZipPassThrough } from 'fflate';
 import { unzipRaw, type ZipEntry } from 'unzipit';
@@ -12,7 +13,6 @@ export const MAX_ARCHIVE_BYTES = 4_000_000_000;
 const MAX_MEMBER_COUNT = 65_000;
 const MAX_MEMBER_BYTES = 50_000_000;
 const MAX_JSON_BYTES = 16_000_000;
-const STORED_METHOD = 0;
 
 export type BackupProblem = 'foreign' | 'damaged' | 'newer' | 'unsafePath' | 'tooLarge';
 
@@ -129,7 +129,7 @@ async function listMembers(source: ByteSource): Promise<Map<string, ZipEntry>> {
 
 async function readMember(members: ReadonlyMap<string, ZipEntry>, path: string): Promise<Uint8Array> {
   const member = members.get(path);
-  if (member?.compressionMethod !== STORED_METHOD) throw new Error(`member ${path} is missing or compressed`);
+  if (!member || member.size !== member.compressedSize) throw new Error(`member ${path} is missing or compressed`);
   return new Uint8Array(await member.arrayBuffer());
 }
 
