@@ -29,7 +29,8 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
     await log.saveText(id, { placeName, manoeuvre, notes });
     await log.saveGround(id, { seabed, holding });
     // The phone's photo storage copies files, and a drawn picture is a data URI.
-    if (Platform.OS === 'web') await log.importPhotos({ logEntryId: id, position: null }, skies.map(drawPicture));
+    if (Platform.OS === 'web' && skies.length > 0)
+      await log.importPhotos({ logEntryId: id, position: null }, skies.map(drawPicture));
   }
   log.publishChange();
 }

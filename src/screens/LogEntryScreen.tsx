@@ -21,7 +21,7 @@ export function LogEntryScreen({
 
   if (entry) return <EntryView key={entry.id} entry={entry} isInitiallyEditing={isEditing} />;
   return (
-    <Screen title={t('log.title')} onBack={navigation.goBack}>
+    <Screen title={t('entry.title')} onBack={navigation.goBack}>
       {entry === undefined && (isError ? <LoadFailure onRetry={() => void refetch()} /> : <Loading />)}
       {entry === null && (
         <ScreenContent>

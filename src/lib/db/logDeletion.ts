@@ -1,4 +1,4 @@
-// An entry is deleted in two steps, because one cascade over a week of points would hold up the watch's writes.
+// An entry is deleted in two steps, because one cascade over a week of points would delay the watch's writes.
 import type { SqlExecutor } from './connection';
 
 const BATCH_SIZE = 2_000;
