@@ -20,6 +20,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Invalidation alone lets a query's first read finish, with data from before the change. */
+async function reloadQueries(client: QueryClient): Promise<void> {
+  await client.cancelQueries();
+  await client.invalidateQueries();
+}
+
 function hasEntryChanged(previous: WatchState, watch: WatchState): boolean {
   const getRefreshIndex = ({ nowMs }: WatchState): number => Math.floor(nowMs / RUNNING_ENTRY_REFRESH_MS);
   const loggedFields = ['alarms', 'circle', 'zones'] as const;
@@ -34,11 +40,11 @@ export function LogQueryProvider({ children }: { readonly children: ReactNode })
   const { log, stores } = useServices();
   const [client] = useState(createQueryClient);
 
-  useEffect(() => log.subscribeToChanges(() => void client.invalidateQueries()), [client, log]);
+  useEffect(() => log.subscribeToChanges(() => void reloadQueries(client)), [client, log]);
   useEffect(
     () =>
       stores.watch.subscribe(({ watch }, { watch: previous }) => {
-        if (watch?.id !== previous?.id) void client.invalidateQueries();
+        if (watch?.id !== previous?.id) void reloadQueries(client);
         else if (watch && previous && hasEntryChanged(previous, watch)) {
           void client.invalidateQueries({ queryKey: getEntryQueryKey(watch.logEntryId) }, { cancelRefetch: false });
         }

@@ -7,9 +7,6 @@ import type { Place } from '../../lib/log/places';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
 import { useServices } from '../../store/ServicesContext';
 
-/** About 100 m, so that a swinging boat does not start a look-up with every fix. */
-const PLACE_KEY_DECIMALS = 3;
-
 export function getEntryQueryKey(logEntryId: string): QueryKey {
   return ['entry', logEntryId];
 }
@@ -53,10 +50,10 @@ export function usePhotoUriQuery(path: string): UseQueryResult<string | null> {
   return useQuery({ queryKey: ['photoUri', path], queryFn: () => photoStorage.resolveUri(path) });
 }
 
-export function usePlaceQuery(position: LatLon | null | undefined): UseQueryResult<Place | null> {
+export function usePlaceQuery(position: LatLon | null): UseQueryResult<Place | null> {
   const { log } = useServices();
   return useQuery({
-    queryKey: ['place', position?.lat.toFixed(PLACE_KEY_DECIMALS), position?.lon.toFixed(PLACE_KEY_DECIMALS)],
+    queryKey: ['place', position],
     queryFn: position ? () => log.readPlaceNear(position) : skipToken,
     enabled: useIsFocused(),
     placeholderData: position ? keepPreviousData : undefined,
