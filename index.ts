@@ -1,8 +1,7 @@
 // The phone's entry point. It also runs without a user interface, when the system delivers a fix to a dead process.
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 
-import { App } from './App';
 import { createLazyMapProps } from './src/features/chart/mapLibrary';
 import { createPhoneDevices } from './src/services/adapters/phoneDevices';
 import { createServices } from './src/services/createServices';
@@ -15,4 +14,12 @@ const mapProps = mapboxToken
   ? createLazyMapProps(async () => (await import('./src/features/chart/mapbox/loadMapbox')).loadMapbox(mapboxToken))
   : {};
 
-registerRootComponent(() => createElement(App, { services, ...mapProps }));
+// The screens and their libraries load with the first render, which a headless runtime never reaches. `require` is
+// synchronous, so the first screen does not wait for Suspense.
+function Root(): ReactElement {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { App } = require('./App') as typeof import('./App');
+  return createElement(App, { services, ...mapProps });
+}
+
+registerRootComponent(Root);

@@ -5,10 +5,15 @@ import { createTestPhone } from './support/testPhone';
 
 const mockLoadMapbox = jest.fn();
 jest.mock('@rnmapbox/maps', () => mockLoadMapbox());
+const mockLoadApp = jest.fn(() => jest.requireActual('../App'));
+jest.mock('../App', () => mockLoadApp());
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('../src/services/adapters/phoneDevices', () => ({ createPhoneDevices: jest.fn() }));
 
 let setBackgroundListener;
+let hasEntryLoadedApp;
+
+const renderRoot = () => jest.mocked(registerRootComponent).mock.lastCall[0]();
 
 beforeAll(async () => {
   const phone = await createTestPhone();
@@ -16,17 +21,22 @@ beforeAll(async () => {
   jest.mocked(createPhoneDevices).mockReturnValue(phone);
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.token';
   jest.requireActual('../index');
+  hasEntryLoadedApp = mockLoadApp.mock.calls.length > 0;
 });
 
 test('defines the location task while the entry module loads', () => {
   expect(setBackgroundListener).toHaveBeenCalledTimes(1);
 });
 
-test('does not load Mapbox before a chart mounts', () => {
+test('does not load the screens before the first render', () => {
+  expect(hasEntryLoadedApp).toBe(false);
+});
+
+test('does not load Mapbox with the screens', () => {
+  renderRoot();
   expect(mockLoadMapbox).not.toHaveBeenCalled();
 });
 
 test('hands the app a map and its offline packs when a token is set', () => {
-  const [[renderRoot]] = jest.mocked(registerRootComponent).mock.calls;
   expect(renderRoot().props).toMatchObject({ chartView: expect.anything(), loadOfflinePacks: expect.any(Function) });
 });

@@ -38,5 +38,5 @@ test('removes the previous export', async () => {
 
 test('leaves no partial file if writing fails', async () => {
   await expect(shareFile('a.gpx', () => Promise.reject(new Error('ENOSPC')))).rejects.toThrow('ENOSPC');
-  expect(new Directory(Paths.cache, 'exports').exists).toBe(false);
+  expect(new Directory(Paths.cache, 'exports').list()).toEqual([]);
 });

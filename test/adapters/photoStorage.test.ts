@@ -53,3 +53,29 @@ test('reads back the bytes that it wrote', async () => {
   const path = await storage.writeFile('a.jpg', Uint8Array.of(255, 0, 7));
   expect([...(await storage.readFile(path))]).toEqual([255, 0, 7]);
 });
+
+test('replaces a longer file completely', async () => {
+  await storage.writeFile('a.jpg', Uint8Array.of(1, 2, 3));
+  const path = await storage.writeFile('a.jpg', Uint8Array.of(9));
+  expect([...(await storage.readFile(path))]).toEqual([9]);
+});
+
+describe('on a full disk', () => {
+  beforeEach(() => {
+    jest.spyOn(File.prototype, 'open').mockReturnValueOnce({
+      writeBytes() {
+        throw new Error('ENOSPC');
+      },
+      close: jest.fn(),
+    });
+  });
+
+  test('writing rejects', async () => {
+    await expect(storage.writeFile('a.jpg', Uint8Array.of(1))).rejects.toThrow('ENOSPC');
+  });
+
+  test('writing leaves no partial file', async () => {
+    await Promise.allSettled([storage.writeFile('a.jpg', Uint8Array.of(1))]);
+    expect(await storage.listPaths()).toEqual([]);
+  });
+});

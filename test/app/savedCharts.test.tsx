@@ -21,6 +21,7 @@ async function launchWithPacks(phone, packStore) {
   const packs = createFakeOfflinePacks(phone.state, packStore);
   render(<App services={phone.getServices()} chartView={chartView} loadOfflinePacks={async () => packs} />);
   await flushUpdates();
+  return packs;
 }
 
 async function openList() {
@@ -190,5 +191,37 @@ describe('the offline banner', () => {
     await pressControl('Satellite', 'radio');
     await pressControl('Done');
     expect(screen.getByText(/not the satellite view/)).toBeOnTheScreen();
+  });
+});
+
+describe('without a map', () => {
+  test('the screen explains why no chart can be saved', async () => {
+    await openApp();
+    await pressControl('Settings');
+    await pressControl(/^Saved charts/);
+    expect(screen.getByText('No map available')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save an area' })).toBeNull();
+  });
+});
+
+describe("when the map's store cannot be read", () => {
+  async function openFailingList() {
+    silenceConsole('error');
+    const { phone, packStore } = await saveArea();
+    const packs = await launchWithPacks(phone, packStore);
+    jest.spyOn(packs, 'listCompletePacks').mockRejectedValueOnce(new Error('TileStoreError'));
+    await openList();
+  }
+
+  test('the screen reports the failure instead of an empty list', async () => {
+    await openFailingList();
+    expect(screen.getByText('Could not open the saved charts')).toBeOnTheScreen();
+    expect(screen.queryByText('No saved charts yet')).toBeNull();
+  });
+
+  test('a retry shows the saved charts', async () => {
+    await openFailingList();
+    await pressControl('Try again');
+    expect(screen.getByText(/Ready offline/)).toBeOnTheScreen();
   });
 });

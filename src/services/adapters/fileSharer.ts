@@ -1,19 +1,8 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharer, SharedFile } from '../fileDevices';
-
-/** Writes through a handle: on iOS, `File.write` appends with a call that raises a native exception on a full disk. */
-async function writeFile(file: File, writeContent: SharedFile['writeContent']): Promise<void> {
-  const encoder = new TextEncoder();
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    await writeContent((chunk) => handle.writeBytes(typeof chunk === 'string' ? encoder.encode(chunk) : chunk));
-  } finally {
-    handle.close();
-  }
-}
+import type { FileSharer } from '../fileDevices';
+import { writeFileContent } from './writeFileContent';
 
 export function createFileSharer(): FileSharer {
   return {
@@ -25,13 +14,7 @@ export function createFileSharer(): FileSharer {
 
       // On Android the URI goes to `java.net.URI`, which rejects these characters, and `File` does not encode them.
       const file = new File(directory, name.replace(/[[\]^]/g, '_'));
-      try {
-        await writeFile(file, writeContent);
-      } catch (error) {
-        // A partial file could keep the disk full, and the watch needs the space.
-        directory.delete();
-        throw error;
-      }
+      await writeFileContent(file, writeContent);
       await shareAsync(file.uri, { mimeType, UTI: uti });
     },
   };

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PhotoStorage } from '../fileDevices';
+import { writeFileContent } from './writeFileContent';
 
 export function createPhotoStorage(directoryName = 'photos'): PhotoStorage {
   const getDirectory = (): Directory => new Directory(Paths.document, directoryName);
@@ -25,7 +26,7 @@ export function createPhotoStorage(directoryName = 'photos'): PhotoStorage {
     async writeFile(name, bytes) {
       const path = `${directoryName}/${name}`;
       getDirectory().create({ idempotent: true });
-      getFile(path).write(bytes);
+      await writeFileContent(getFile(path), async (appendChunk) => appendChunk(bytes));
       return path;
     },
     async removeFile(path) {

@@ -92,7 +92,7 @@ test('resolves to the size of a complete pack', async () => {
   expect(await result).toEqual({ sizeBytes: 4000 });
 });
 
-test('does not take counts of 0 for completion, and still sees the real one', async () => {
+test('completes with the real size after counts of 0', async () => {
   const { id, result } = await startDownload();
   emitProgress(id, 0, 0);
   emitProgress(id, 4, 4);
@@ -111,6 +111,21 @@ test('rejects with the native error', async () => {
   const { id, result } = await startDownload();
   emitError(id, 'Network is unreachable');
   expect(await result).toEqual({ error: 'Network is unreachable' });
+});
+
+test('rejects with an error that follows counts of 0', async () => {
+  const { id, result } = await startDownload();
+  emitProgress(id, 0, 0);
+  await jest.advanceTimersByTimeAsync(0);
+  emitError(id, 'Network is unreachable');
+  expect(await result).toEqual({ error: 'Network is unreachable' });
+});
+
+test('stops the native download after an error', async () => {
+  const { id, result } = await startDownload();
+  emitError(id, 'Style pack failed');
+  await result;
+  expect(regions.has(id)).toBe(false);
 });
 
 test('rejects if the pack cannot be created', async () => {

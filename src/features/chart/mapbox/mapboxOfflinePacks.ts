@@ -68,6 +68,18 @@ function loadPack(request: PackRequest, onProgress: (fraction: number) => void, 
       if (sizeBytes === null) onProgress(getFraction(status));
       else resolve(sizeBytes);
     }
+    function handleError(_pack: unknown, { message }: { message: string }): void {
+      reject(new Error(message));
+    }
+    function handleProgress(_pack: unknown, status: PackStatus): void {
+      handleStatus(status);
+      // At 0 of 0 the library removes both listeners once this one returns, and would then drop a later error.
+      if (status.requiredResourceCount === 0) {
+        Promise.resolve()
+          .then(() => offlineManager.subscribe(id, handleProgress, handleError))
+          .catch(reject);
+      }
+    }
     const options = {
       name: id,
       ...PACK_SOURCES[content],
@@ -82,11 +94,7 @@ function loadPack(request: PackRequest, onProgress: (fraction: number) => void, 
 
     stopPolling = pollStatus(id, handleStatus, (error) => console.warn(`status of pack ${id} is unavailable`, error));
     offlineManager
-      .createPack(
-        options,
-        (_pack, status) => handleStatus(status),
-        (_pack, { message }) => reject(new Error(message)),
-      )
+      .createPack(options, handleProgress, handleError)
       // The library can delete a pack only after it has been created.
       .then(() => (signal.aborted ? rejectAsAborted() : signal.addEventListener('abort', rejectAsAborted)), reject);
   }).finally(() => {
@@ -103,9 +111,11 @@ export const MAPBOX_OFFLINE_PACKS: OfflinePacks = {
     await offlineManager.deletePack(request.id);
     try {
       return await loadPack(request, onProgress, signal);
-    } finally {
-      // Deleting cancels the native download. `pause` cannot, once `status` has replaced the native record.
-      if (signal.aborted) await offlineManager.deletePack(request.id);
+    } catch (error) {
+      // Deleting cancels the native download, which on iOS outlives an error of the style pack. `pause` cannot cancel
+      // it once `status` has replaced the native record.
+      await offlineManager.deletePack(request.id);
+      throw error;
     }
   },
   deletePack: (packId) => offlineManager.deletePack(packId),

@@ -128,6 +128,10 @@ export function withLoopingAlarms(notifier: AlarmNotifier, loopNotifier: LoopNot
     if (!isPostponed && (await findPresentedLoop(request.id))) await scheduleAlarm(request, REPEAT_PERIOD_S);
   }
 
+  async function handleDelivery(request: LoopRequest): Promise<void> {
+    if (request.dueAtMs !== null) await reportFailure(changeSchedule(() => repeatAlarm(request)));
+  }
+
   /** Resolves to the ids of both libraries. A library that fails contributes none. */
   async function mergeIds(lists: readonly Promise<string[]>[]): Promise<string[]> {
     const results = await Promise.all(lists.map(reportFailure));
@@ -140,12 +144,12 @@ export function withLoopingAlarms(notifier: AlarmNotifier, loopNotifier: LoopNot
     setListener(newListener) {
       listener = newListener;
       notifier.setListener(newListener);
-      loopNotifier.setListener({
-        onAcknowledge: newListener.onAcknowledge,
-        async onDelivery(request) {
-          if (request.dueAtMs !== null) await reportFailure(changeSchedule(() => repeatAlarm(request)));
-        },
-      });
+      try {
+        loopNotifier.setListener({ onAcknowledge: newListener.onAcknowledge, onDelivery: handleDelivery });
+      } catch (error) {
+        // This runs while the entry module loads, where an exception would also disable the standard notifier.
+        newListener.onError(error);
+      }
     },
     schedule(kind, body, options) {
       const { id, title, sound, trigger, alarmKinds = [] } = options;
