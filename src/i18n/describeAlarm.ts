@@ -1,6 +1,7 @@
 // The wording of each alarm, shared by the screens and the notifications.
 import { computeBearingDeg, computeDistanceM } from '../lib/geo/geodesy';
 import { findNearestZoneLimit, getAlarmMarginM, getCentreDistanceM, getNearestLimit } from '../lib/watch/boundary';
+import { isAnchorSource } from '../lib/watch/circle';
 import { getDrift } from '../lib/watch/drift';
 import { isSuspensionBreached } from '../lib/watch/rules/suspension';
 import { hasCurrentFix } from '../lib/watch/selectors';
@@ -35,7 +36,7 @@ function createFigure(lengthM: number, label: string, translator: Translator): A
 
 function describeCentreDistance(watch: WatchState, { t, formatLength }: Translator): string {
   const distance = formatLength(getCentreDistanceM(watch));
-  return t(watch.anchoring.centreSource === 'boat' ? 'alarm.fromCentre' : 'alarm.fromAnchor', { distance });
+  return t(isAnchorSource(watch.anchoring.centreSource) ? 'alarm.fromAnchor' : 'alarm.fromCentre', { distance });
 }
 
 /** A notification outlives its process, so this states a time of day and not an age. */

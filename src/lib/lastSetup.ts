@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isAnchorSource } from './watch/circle';
 import { LIMITS, type Range } from './limits';
 import type { WatchSetup } from './watch/types';
 
@@ -35,7 +36,7 @@ interface FormChoices {
 
 export function updateLastSetup(lastSetup: LastSetup, setup: WatchSetup, choices: FormChoices): LastSetup {
   const { mode, centreSource, chainM, depthM } = setup;
-  const radiusKey = centreSource === 'boat' ? 'boatRadiusM' : 'anchorRadiusM';
+  const radiusKey = isAnchorSource(centreSource) ? 'anchorRadiusM' : 'boatRadiusM';
   return {
     ...lastSetup,
     mode,

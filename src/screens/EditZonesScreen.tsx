@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { useWatchScene } from '../features/watch/useWatchScene';
 import { ZoneEditor } from '../features/zones/ZoneEditor';
+import { isAnchorSource } from '../lib/watch/circle';
 import type { Zone } from '../lib/watch/zone';
 import { useWatch } from '../store/hooks';
 
@@ -15,7 +16,7 @@ export function EditZonesScreen(): ReactElement | null {
   const watch = useWatch(({ circle, zones, anchoring, settings }) => ({
     circle,
     initialZones: zones,
-    isCentreAnchor: anchoring.centreSource !== 'boat',
+    isCentreAnchor: isAnchorSource(anchoring.centreSource),
     boatLengthM: settings.boatLengthM,
   }));
   if (!watch) return null;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
 import { openApp, openAppWithWatch, pressControl, waitSeconds } from '../support/renderApp';
+import { silenceConsole } from '../support/silenceConsole';
 
 const ZERO_VOLUME = { media: 0, alarm: 0 };
 const ROW_TITLE =
@@ -29,6 +30,14 @@ describe('"Ready for the night"', () => {
     const phone = await openAppWithWatch();
     await changePhoneState(phone, phoneState);
     expect(screen.getByText('1 thing to check')).toBeOnTheScreen();
+  });
+
+  test('goes while the watch cannot be saved', async () => {
+    silenceConsole('error');
+    const phone = await openAppWithWatch();
+    await changePhoneState(phone, { storageFault: 'write' });
+    await waitSeconds(phone, 5);
+    expect(screen.queryByText('Ready for the night')).toBeNull();
   });
 
   test('does not poll a locked phone', async () => {

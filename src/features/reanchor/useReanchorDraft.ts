@@ -2,6 +2,7 @@ import { computeDistanceM } from '../../lib/geo/geodesy';
 import { locateDropAnchor } from '../../lib/setup/anchorPosition';
 import { getRadiusAdvice, suggestAnchorRadiusM, type RadiusAdvice } from '../../lib/setup/radius';
 import { computeAlarmRadiusM } from '../../lib/watch/boundary';
+import { isAnchorSource } from '../../lib/watch/circle';
 import { getAnchorPosition } from '../../lib/watch/selectors';
 import type { Circle, WatchState } from '../../lib/watch/types';
 import { useSettings, useWatch } from '../../store/hooks';
@@ -16,7 +17,7 @@ export interface ReanchorDraft {
 
 /** The swing on the earlier anchor. A circle that is centred on the boat has twice that radius. */
 function getEarlierSwingRadiusM({ circle, anchoring }: WatchState): number {
-  return anchoring.centreSource === 'boat' ? Math.round(circle.radiusM / 2) : circle.radiusM;
+  return isAnchorSource(anchoring.centreSource) ? circle.radiusM : Math.round(circle.radiusM / 2);
 }
 
 /**

@@ -4,6 +4,7 @@ import { computeDistanceM } from '../../lib/geo/geodesy';
 import { getRadiusAdvice, type RadiusAdvice } from '../../lib/setup/radius';
 import { createRode } from '../../lib/setup/rode';
 import { computeAlarmRadiusM } from '../../lib/watch/boundary';
+import { isAnchorSource } from '../../lib/watch/circle';
 import type { Circle } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import type { ChartScene } from '../chart/chartScene';
@@ -39,7 +40,7 @@ export function useCircleDraft(): CircleDraft | null {
   if (!watch || !circle || alarmRadiusM === undefined) return null;
 
   const { centreSource, chainM, depthM } = watch.anchoring;
-  const isCentreAnchor = centreSource !== 'boat' || changes?.centre !== undefined;
+  const isCentreAnchor = isAnchorSource(centreSource) || changes?.centre !== undefined;
   const context = {
     boatLengthM: watch.settings.boatLengthM,
     anchorDistanceM: isCentreAnchor ? computeDistanceM(circle.centre, watch.fix) : null,

@@ -1,4 +1,5 @@
 import { computeAlarmRadiusM } from '../../lib/watch/boundary';
+import { isAnchorSource } from '../../lib/watch/circle';
 import { useSettings } from '../../store/hooks';
 import type { ChartScene } from '../chart/chartScene';
 import { useSteadyAlarmRadius } from '../chart/useSteadyAlarmRadius';
@@ -14,7 +15,7 @@ export function useSetupScene({ setup, zones, drop }: SetupForm): ChartScene {
   return {
     boat,
     circle,
-    isCentreAnchor: setup !== null && setup.centreSource !== 'boat',
+    isCentreAnchor: setup !== null && isAnchorSource(setup.centreSource),
     alarmRadiusM: useSteadyAlarmRadius({ boat, circle, alarmRadiusM }),
     zones,
     dropPosition: circle ? undefined : drop?.dropFix,

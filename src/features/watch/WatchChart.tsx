@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { computeDistanceM, type LatLon } from '../../lib/geo/geodesy';
+import { isAnchorSource } from '../../lib/watch/circle';
 import { MIN_OFFER_OFFSET_M } from '../../lib/watch/rules/offer';
 import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
@@ -19,7 +20,7 @@ interface Props extends Omit<ChartProps, 'scene'> {
 function getSeparateAnchorPosition({ swing: { estimate }, anchoring, circle }: WatchState): LatLon | null {
   if (!estimate) return null;
   const isAtCentre = computeDistanceM(circle.centre, estimate.position) <= MIN_OFFER_OFFSET_M;
-  return isAtCentre && anchoring.centreSource !== 'boat' ? null : estimate.position;
+  return isAtCentre && isAnchorSource(anchoring.centreSource) ? null : estimate.position;
 }
 
 export function WatchChart({ overrides, ...chartProps }: Props): ReactElement {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { getAlarmRadiusM } from '../../lib/watch/boundary';
+import { isAnchorSource } from '../../lib/watch/circle';
 import { getDrift } from '../../lib/watch/drift';
 import { getWatchStatus, hasCurrentFix } from '../../lib/watch/selectors';
 import { useWatch, useWatchModel } from '../../store/hooks';
@@ -16,7 +17,7 @@ export function useWatchScene(): ChartScene {
       boatLengthM: watch.settings.boatLengthM,
       isStale: !hasCurrentFix(watch),
       circle: watch.circle,
-      isCentreAnchor: watch.anchoring.centreSource !== 'boat',
+      isCentreAnchor: isAnchorSource(watch.anchoring.centreSource),
       alarmRadiusM: getAlarmRadiusM(watch),
       isAlarming,
       zones: watch.zones,

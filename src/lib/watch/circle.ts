@@ -8,8 +8,13 @@ const DEFAULT_RADIUS_BOAT_LENGTHS = 9;
 
 export const circleSchema = z.object({ centre: latLonSchema, radiusM: z.number().positive() });
 
-/** Where the centre came from. With any source but `boat`, the centre is the anchor. */
+/** Where the centre came from. */
 export const centreSourceSchema = z.enum(['boat', 'classic', 'drop', 'hand', 'estimate']);
+
+/** Only then may the centre be called the anchor. */
+export function isAnchorSource(centreSource: z.infer<typeof centreSourceSchema>): boolean {
+  return centreSource !== 'boat';
+}
 
 /** Horizontal distance that a straight chain spans. */
 export function computeScopeM(chainM: number, depthM: number): number {

@@ -1,3 +1,4 @@
+import { isAnchorSource } from './circle';
 import type { LatLon } from '../geo/geodesy';
 import { ALARM_KINDS, ALARM_POLICIES, type AcknowledgementEffect } from './alarmPolicy';
 import { isFixCurrent } from './fix';
@@ -48,5 +49,5 @@ export function hasCurrentFix(state: WatchState): boolean {
 
 /** The best known position of the anchor, or null if the circle is centred on the boat and no swing has located it. */
 export function getAnchorPosition({ swing, anchoring, circle }: WatchState): LatLon | null {
-  return swing.estimate?.position ?? (anchoring.centreSource === 'boat' ? null : circle.centre);
+  return swing.estimate?.position ?? (isAnchorSource(anchoring.centreSource) ? circle.centre : null);
 }
