@@ -12,6 +12,8 @@ const MIN_VISITED_SWEEP_FRACTION = 0.9;
 const MIN_RADIUS_RESIDUALS = 8;
 /** The longest rode that is assumed when the chain is unknown. */
 const MAX_RADIUS_BOAT_LENGTHS = 8;
+/** The error of a Classic centre: the phone's distance from the bow and a few degrees of bearing. */
+const MAX_ANCHOR_ERROR_BOAT_LENGTHS = 2;
 const MAX_UNCERTAINTY_M = 11;
 const MAX_RADIAL_ERROR_M = 10;
 const MAX_YAW_ERROR_DEG = 15;
@@ -20,6 +22,12 @@ function hasPlausibleRadius(fit: CircleFit, context: SwingContext): boolean {
   const { scopeM, boatLengthM } = context;
   const maxRadiusM = scopeM === null ? MAX_RADIUS_BOAT_LENGTHS * boatLengthM : scopeM + boatLengthM;
   return fit.fitRadiusM <= maxRadiusM && isWiderThanBoatAndNoise(fit, context, MIN_RADIUS_RESIDUALS);
+}
+
+/** An anchor without a reach was placed by eye or has no chain length, and is too inexact to refute a fit. */
+function isNearKnownAnchor({ centre }: CircleFit, { anchor, boatLengthM }: SwingContext): boolean {
+  if (!anchor || anchor.reachM === null) return true;
+  return computePlaneDistanceM(anchor.position, centre) <= MAX_ANCHOR_ERROR_BOAT_LENGTHS * boatLengthM;
 }
 
 export function isBeyondCircle(boat: PlanePoint, { centre, fitRadiusM }: SwingCircle): boolean {
@@ -56,6 +64,7 @@ export function fitSwingExit(
       fit.uncertaintyM <= MAX_UNCERTAINTY_M &&
       followsCircle(fit, arc) &&
       hasPlausibleRadius(fit, context) &&
+      isNearKnownAnchor(fit, context) &&
       endsOnCircle(fit, recentSamples) &&
       containsTrack(fit, blocks) &&
       yawsAlongCircle(fit, blocks, MAX_YAW_ERROR_DEG);

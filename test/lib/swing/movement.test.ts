@@ -177,6 +177,13 @@ describe('an exit from a small circle', () => {
     expect(createTrackWatch(track, { radiusM: 40 }).runUntilAlarm(40).state.alarms.drag.cause).toBe('outside');
   });
 
+  test('on an arc far from the Classic centre has the cause outside', () => {
+    const getAngleDeg = (minute) => 180 - 180 * computeRamp(minute, 1, 8);
+    const track = createTrack({ getAngleDeg, getAnchor: () => ({ x: 40, y: 0 }) });
+    const watch = createTrackWatch(track, { radiusM: 46, chainM: 36 }).runUntilAlarm(10);
+    expect(watch.state.alarms.drag.cause).toBe('outside');
+  });
+
   test('in a drag during a wind shift does not have the cause swing', () => {
     const getAnchor = (minute) => ({ x: 0, y: 60 * computeRamp(minute, 33, 2) });
     expect(runToExit({ getAngleDeg: getWindShiftAngleDeg, getAnchor }).state.alarms.drag.cause).not.toBe('swing');
