@@ -37,7 +37,8 @@ const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64'
 const exportOptions = ['--platform', 'android', '--platform', 'ios', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
 execFileSync('npx', ['expo', 'export', ...exportOptions, ...bytecodeOptions], {
   stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1' },
+  // Without a token the bundler drops Mapbox as dead code.
+  env: { EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.placeholder', ...process.env, EXPO_OFFLINE: '1' },
 });
 
 const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformFiles> }>('metadata.json');
