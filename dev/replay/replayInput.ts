@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { latLonSchema } from '../../src/lib/geo/geodesy';
 import { computeDefaultRadiusM } from '../../src/lib/watch/circle';
@@ -43,5 +43,6 @@ export function parseReplayInput(json: string): ReplayInput {
   const result = replayInputSchema.safeParse(JSON.parse(json));
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new Error(`${z.core.toDotPath(issue?.path ?? []) || 'root'}: ${issue?.message}`);
+  const path = issue?.path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${key}`)).join('');
+  throw new Error(`${path?.slice(1) || 'root'}: ${issue?.message}`);
 }

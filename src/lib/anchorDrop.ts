@@ -1,6 +1,6 @@
 // An anchor drop is the mark that "Anchor down" sets, with the drop track that follows it. No alarm rule applies yet.
 import { median } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { computeDistanceM, type LatLon } from './geo/geodesy';
 import { LIMITS } from './limits';

@@ -1,5 +1,5 @@
 // Tells a charger that loses ground from one that holds or raises the level.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS } from './time';
 

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isAnchorSource } from './watch/circle';
 import { LIMITS, type Range } from './limits';
 import type { WatchSetup } from './watch/types';
 
-function createLengthSchema({ min, max }: Range): z.ZodType<number | null> {
+function createLengthSchema({ min, max }: Range): z.ZodType<number | null, z.ZodTypeDef, unknown> {
   return z.number().min(min).max(max).nullable().catch(null);
 }
 

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LIMITS, type Range } from './limits';
 import { ALARM_SOUND_IDS, DEFAULT_ALARM_SOUND_ID } from './sounds';
 import type { WatchSettings } from './watch/types';
 
-const createIntegerSchema = ({ min, max }: Range): z.ZodInt => z.int().min(min).max(max);
+const createIntegerSchema = ({ min, max }: Range): z.ZodNumber => z.number().int().min(min).max(max);
 /** Null until the user gives it. */
 const boatMeasureSchema = z.number().nonnegative().nullable().catch(null);
 

@@ -2,12 +2,12 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { NewerDatabaseError } from '../lib/db/database';
 import { useServices } from '../store/ServicesContext';
+import { ICON_FONTS } from '../ui/Icon';
 import { Loading } from '../ui/Loading';
 import { DatabaseFailureScreen } from './DatabaseFailureScreen';
 
@@ -16,7 +16,7 @@ const FONTS = {
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,
-  ...MaterialCommunityIcons.font,
+  ...ICON_FONTS,
 };
 
 /** Shows `children` once the stored watch and the fonts are loaded. */

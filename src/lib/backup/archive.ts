@@ -4,7 +4,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { gunzipSync, gzipSync, strFromU8, strToU8, Zip, ZipPassThrough } from 'fflate';
 import { unzipRaw, type ZipEntry } from 'unzipit';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { BACKUP_VERSION, headerSchema, MANIFEST_PATH, manifestSchema, type Manifest } from './backupFormat';
 
@@ -94,7 +94,7 @@ export function createArchiveWriter(appendBytes: (bytes: Uint8Array) => void): A
 export interface ArchiveReader {
   readonly manifest: Manifest;
   readBytes(path: string): Promise<Uint8Array>;
-  readJson<Value>(path: string, schema: z.ZodType<Value>): Promise<Value>;
+  readJson<Value>(path: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>): Promise<Value>;
 }
 
 async function failAs<Result>(problem: BackupProblem, message: string, work: () => Promise<Result>): Promise<Result> {

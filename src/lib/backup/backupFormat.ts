@@ -1,6 +1,6 @@
 // A backup is a ZIP file. `manifest.json` lists its members. Each stay has one member for its entry, pages of table rows
 // and its photos. What a released version wrote must stay readable: a change here needs a new version and an upgrade.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { latLonSchema } from '../geo/geodesy';
 import { HOLDINGS, SEABEDS } from '../log/types';
@@ -23,7 +23,7 @@ const optionalTextSchema = z.string().nullable();
 const circleColumns = { centreLat: lat, centreLon: lon, radiusM: z.number().positive() };
 
 /** It is read alone first, so that a newer file is recognised whatever else has changed. */
-export const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
+export const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().int().positive() });
 
 export const manifestSchema = headerSchema.extend({
   createdAtMs: timeSchema,
@@ -34,8 +34,8 @@ export const manifestSchema = headerSchema.extend({
 
 /** The values are checked by their own schemas, in which each field falls back to its default. */
 export const backupSettingsSchema = z.object({
-  settings: z.looseObject({}),
-  lastSetup: z.looseObject({}).nullable(),
+  settings: z.object({}).passthrough(),
+  lastSetup: z.object({}).passthrough().nullable(),
   language: z.string(),
 });
 
@@ -97,8 +97,8 @@ export const SERIES_ROW_SCHEMAS = {
     fitRadiusM: z.number(),
     sweepDeg: z.number(),
     residualM: z.number(),
-    offered: z.int(),
-    accepted: z.int().nullable(),
+    offered: z.number().int(),
+    accepted: z.number().int().nullable(),
   }),
   AlarmEvent: z.object({
     id: z.string(),

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { SqlExecutor } from './connection';
 import { parseStoredJson } from './parseStoredJson';
@@ -11,7 +11,7 @@ export interface AppValue<Value> {
   remove(sql: SqlExecutor): Promise<void>;
 }
 
-export function defineAppValue<Value>(key: string, schema: z.ZodType<Value>): AppValue<Value> {
+export function defineAppValue<Value>(key: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>): AppValue<Value> {
   return {
     async read(sql) {
       const [row] = await sql.query<{ json: string }>('SELECT json FROM AppValue WHERE key = ?', [key]);

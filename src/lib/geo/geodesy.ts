@@ -1,7 +1,7 @@
 import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const latLonSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
 export type LatLon = Readonly<z.infer<typeof latLonSchema>>;

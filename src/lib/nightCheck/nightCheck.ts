@@ -1,6 +1,6 @@
 // The first-night check. It counts fixes while the phone is locked, then withholds them until the watchdog has fired and
 // its action has arrived. The state holds no position.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS } from '../time';
 import { FIX_INTERVAL_MS, isWellFormedFix, toUsableFix, type RawFix } from '../watch/fix';

@@ -1,5 +1,5 @@
 // Locates the anchor and detects creep from the boat's track. docs/swing-and-creep.md explains the method.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS } from '../time';
 import { createTimedFit, detectCentreShift, timedFitSchema } from './detectCentreShift';

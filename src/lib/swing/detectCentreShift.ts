@@ -1,5 +1,5 @@
 // Creep of a swinging boat: the centre of the fitted circle moves.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS } from '../time';
 import { circleFitSchema, listVisitedSectors, type CircleFit } from './fitCircle';

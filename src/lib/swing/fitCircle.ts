@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { RADIANS_PER_DEGREE, type PlanePoint } from '../geo/geodesy';
 import { computeDirectionRad } from './plane';

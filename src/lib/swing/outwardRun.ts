@@ -1,7 +1,7 @@
 // A drag inside the circle. A boat on a straight rode is already as far from its anchor as it can be in that direction,
 // so no swing or wind reversal takes it across a line at right angles to the rode, just beyond its track.
 import { max, pairs } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { computeDirectionRad, computePlaneDistanceM, projectOntoDirection } from './plane';
 import { computeFilteredPosition, computeSustainedValue } from './recentTrack';

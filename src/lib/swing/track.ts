@@ -1,6 +1,6 @@
 // Reduces samples to the two series that the analysis reads: 20-second points and 5-minute blocks.
 import { median, pairs } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PlanePoint } from '../geo/geodesy';
 import { MINUTE_MS } from '../time';

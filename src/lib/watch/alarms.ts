@@ -1,5 +1,5 @@
 // The lifecycle of an alarm episode, which all rules share.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ALARM_KINDS, ALARM_POLICIES } from './alarmPolicy';
 import { getCentreDistanceM } from './boundary';
@@ -23,8 +23,8 @@ export const alarmSchema = z.object({
   zone: z.object({ id: z.string(), name: z.string() }).optional(),
 });
 
-export const alarmsSchema = z.partialRecord(z.enum(ALARM_KINDS), alarmSchema);
-export const silencesSchema = z.partialRecord(z.enum(ALARM_KINDS), z.number());
+export const alarmsSchema = z.record(z.enum(ALARM_KINDS), alarmSchema);
+export const silencesSchema = z.record(z.enum(ALARM_KINDS), z.number());
 
 /** Starts an episode of `kind`. A running episode continues, and is pending again if `sound` is louder than its own. */
 export function raiseAlarm(

@@ -1,5 +1,5 @@
 // Decides which fixes of a delivery are evaluated, and at which watch time.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { latLonSchema } from '../geo/geodesy';
 import { toWatchTimeMs } from './clock';
@@ -26,7 +26,7 @@ export const intakeSchema = z.object({
   /** The latest positions that were no jump. */
   acceptedPositions: z.array(latLonSchema),
   /** `excessFixCount` is the number of rejected fixes since `sinceMs`, less the accepted ones. */
-  jump: z.object({ sinceMs: z.number(), position: latLonSchema, excessFixCount: z.int() }).nullable(),
+  jump: z.object({ sinceMs: z.number(), position: latLonSchema, excessFixCount: z.number().int() }).nullable(),
 });
 
 export function createIntake(nowMs: number): WatchState['intake'] {

@@ -1,5 +1,5 @@
 // The state of one watch. Each rule declares its own group of fields. Times are watch times (see `clock.ts`).
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { latLonSchema } from '../geo/geodesy';
 import { alarmsSchema, silencesSchema } from './alarms';
@@ -21,7 +21,7 @@ import { swingSchema } from './rules/swingState';
 export const watchSettingsSchema = z.object({
   boatLengthM: z.number().positive(),
   approachPct: z.number().positive(),
-  consecutiveFixes: z.int().positive(),
+  consecutiveFixes: z.number().int().positive(),
   isApproachRepeated: z.boolean(),
 });
 
@@ -35,7 +35,7 @@ export const engineStateSchema = z.object({
   settings: watchSettingsSchema,
   circle: circleSchema,
   /** Source of the identifiers of alarms and estimates. */
-  idCount: z.int(),
+  idCount: z.number().int(),
   nowMs: z.number(),
   /** The boat's latest usable fix. */
   fix: fixSchema,

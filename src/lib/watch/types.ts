@@ -1,5 +1,5 @@
 // The engine's types. Those of stored values are inferred from their schemas.
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { LatLon } from '../geo/geodesy';
 import type { SwingHistory } from '../swing/analyseSwing';

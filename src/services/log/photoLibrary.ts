@@ -2,7 +2,7 @@
 // leave an orphaned file, but never a row without one.
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { defineAppValue } from '../../lib/db/appValues';
 import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';

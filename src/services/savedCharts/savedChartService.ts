@@ -2,7 +2,7 @@
 import { Mutex } from 'async-mutex';
 import { sum } from 'd3-array';
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { defineAppValue } from '../../lib/db/appValues';

@@ -1,5 +1,5 @@
 // Every change of the circle, and what is known about the anchor that it surrounds.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { computeDistanceM, latLonSchema, type LatLon } from '../../geo/geodesy';
 import { LIMITS } from '../../limits';

@@ -1,5 +1,5 @@
 // The early warning. It is a silent banner while a swing explains the boat's position, and one chime otherwise.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { projectToPlane } from '../../geo/geodesy';
 import { computeAdvanceM, computeOvershootM } from '../../swing/outwardRun';
@@ -23,7 +23,7 @@ export const approachSchema = z.object({
   /** Stays true during a silent banner, which can still become a chime. */
   isArmed: z.boolean(),
   hasShownBanner: z.boolean(),
-  fixCount: z.int(),
+  fixCount: z.number().int(),
   lastChimeDistanceM: z.number().nullable(),
 });
 

@@ -1,5 +1,5 @@
 // Going ashore. The phone's fixes are kept apart, so `WatchState.fix` stays where the boat was left.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { clearAlarm, raiseAlarm, resetAlarm } from '../alarms';

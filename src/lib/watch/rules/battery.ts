@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { chargeTrendSchema, updateChargeTrend, type BatteryReading } from '../../chargeTrend';
 import { MINUTE_MS } from '../../time';

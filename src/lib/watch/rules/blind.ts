@@ -1,5 +1,5 @@
 // Both deadlines run on delivery time, not on fix timestamps: an undelivered fix cannot raise a drag alarm.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { raiseAlarm, resetAlarm } from '../alarms';
 import { updateGroup } from '../draft';

@@ -1,5 +1,5 @@
 // Decides when enough fixes lie beyond a limit. The alarm ring and the keep-out areas each have a series of samples.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { computeAlarmMarginM, findNearestZoneLimit } from '../boundary';
 import { updateGroup } from '../draft';

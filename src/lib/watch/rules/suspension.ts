@@ -1,5 +1,5 @@
 // A carried phone. A suspension changes what an exit from the boundary is called, never whether it sounds.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { ALARM_POLICIES } from '../alarmPolicy';

@@ -1,6 +1,6 @@
 // The state that the swing, offer, outward-run and approach rules share. Points on the plane are metres from
 // `startPosition`.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { latLonSchema, projectToPlane, type PlanePoint } from '../../geo/geodesy';
 import { outwardLimitSchema } from '../../swing/outwardRun';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ALARM_KINDS } from '../../../lib/watch/alarmPolicy';
 import type { AlarmKind } from '../../../lib/watch/types';

@@ -4,7 +4,7 @@
 // The sound of any other notification ends a loop. So a scheduled alarm is scheduled again whenever its delivery is
 // reported, which also postpones its backstop: the backstop sounds only once those reports stop.
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ALARM_SOUND_IDS, isAlarmSound } from '../../../lib/sounds';
 import { ALARM_KINDS } from '../../../lib/watch/alarmPolicy';

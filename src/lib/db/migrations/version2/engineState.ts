@@ -1,5 +1,5 @@
 // An update can arrive during a watch. These schemas describe version 1, and so share nothing with today's engine.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { SqlConnection } from '../../connection';
 import { parseStoredJson } from '../../parseStoredJson';
@@ -32,7 +32,7 @@ const stateSchema = swingFieldsSchema.extend({
   lastFixTimeMs: z.number(),
   lastRawFixTimeMs: nullableNumberSchema,
   nextSampleTimeMs: z.number(),
-  alarms: z.record(z.string(), z.looseObject({})),
+  alarms: z.record(z.string(), z.object({}).passthrough()),
   silencedUntilMs: z.record(z.string(), z.number()),
   pause: z.object({ reason: z.string(), untilMs: z.number() }).nullable(),
   countStartTimeMs: z.number(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { projectToPlane } from '../../../geo/geodesy';
 import type { SqlConnection } from '../../connection';
@@ -18,16 +18,16 @@ export const swingFieldsSchema = z.object({
   approachCount: z.number(),
   lastChimeDistanceM: z.number().nullable(),
   nextAnalysisTimeMs: z.number(),
-  swingSamples: z.array(z.looseObject({})),
+  swingSamples: z.array(z.object({}).passthrough()),
   estimate: z.unknown(),
   offer: z.unknown(),
   lastOfferPosition: z.unknown(),
   creep: creepSchema.nullable(),
 });
 
-const historySchema = z.looseObject({
-  blocks: z.array(z.looseObject({ steps: z.looseObject({}) })),
-});
+const historySchema = z
+  .object({ blocks: z.array(z.object({ steps: z.object({}).passthrough() }).passthrough()) })
+  .passthrough();
 
 export function upgradeSwingFields(state: z.infer<typeof swingFieldsSchema>): { approach: object; swing: object } {
   const { isApproachArmed, approachCount, lastChimeDistanceM } = state;
@@ -35,7 +35,11 @@ export function upgradeSwingFields(state: z.infer<typeof swingFieldsSchema>): { 
   return {
     approach: { isArmed: isApproachArmed, hasShownBanner: false, fixCount: approachCount, lastChimeDistanceM },
     swing: {
-      ...{ nextAnalysisTimeMs, estimate, offer, lastOfferPosition, creep },
+      nextAnalysisTimeMs,
+      estimate,
+      offer,
+      lastOfferPosition,
+      creep,
       samples: swingSamples.map((sample) => ({ ...sample, accuracyM: ASSUMED_ACCURACY_M })),
       analysedUntilMs: state.startedAtMs,
       outwardLimit: null,
