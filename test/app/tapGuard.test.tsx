@@ -19,14 +19,14 @@ async function touchButton(name, { pageX, timestamp }) {
 }
 
 describe('the tap guard', () => {
-  it('ignores a tap on a control that just appeared', async () => {
+  test('ignores a tap on a control that just appeared', async () => {
     await openAppWithWatch();
     await pressControl('Stop');
     await pressImmediately('Stop watch');
     expect(queryButton('Keep watching')).toBeOnTheScreen();
   });
 
-  it('ignores a tap on a control that a closing sheet just uncovered', async () => {
+  test('ignores a tap on a control that a closing sheet just uncovered', async () => {
     await openAppWithWatch();
     await pressControl('Stop');
     await pressControl('Keep watching');
@@ -34,7 +34,7 @@ describe('the tap guard', () => {
     expect(queryButton('Stop watch')).toBeNull();
   });
 
-  it('ignores a tap on a control that a closing screen just uncovered', async () => {
+  test('ignores a tap on a control that a closing screen just uncovered', async () => {
     await openAppWithWatch();
     await pressControl('Edit radius');
     await pressControl('Cancel');
@@ -42,7 +42,7 @@ describe('the tap guard', () => {
     expect(queryButton('Stop watch')).toBeNull();
   });
 
-  it('ignores a tap on a button whose label just changed', async () => {
+  test('ignores a tap on a button whose label just changed', async () => {
     await openAppWithWatch();
     await pressControl('Pause');
     await pressControl(/^Pause for/);
@@ -51,14 +51,14 @@ describe('the tap guard', () => {
     expect(queryButton(/^Pause for/)).toBeNull();
   });
 
-  it('ignores a tap on an alarm that just opened', async () => {
+  test('ignores a tap on an alarm that just opened', async () => {
     const phone = await openAppWithWatch();
     await feedFixes(phone, 5, 80);
     await pressImmediately("I'm on it");
     expect(queryButton("I'm on it")).toBeOnTheScreen();
   });
 
-  it('ignores a late-delivered second touch at the same point on another control', async () => {
+  test('ignores a late-delivered second touch at the same point on another control', async () => {
     await openAppWithWatch();
     await waitForTapGuard();
     await touchButton('Stop', { pageX: 300, timestamp: 10_000 });
@@ -67,7 +67,7 @@ describe('the tap guard', () => {
     expect(queryButton('Keep watching')).toBeOnTheScreen();
   });
 
-  it('accepts every rapid touch on a stepper', async () => {
+  test('accepts every rapid touch on a stepper', async () => {
     await openAppWithWatch();
     await pressControl('Edit radius');
     await waitForTapGuard();
@@ -80,13 +80,13 @@ describe('the tap guard', () => {
 describe('TalkBack', () => {
   const getCoveredButton = (name) => screen.getByLabelText(name, { includeHiddenElements: true });
 
-  it('cannot reach a control behind a sheet', async () => {
+  test('cannot reach a control behind a sheet', async () => {
     await openAppWithWatch();
     await pressControl('Stop');
     expect(getCoveredButton('Pause')).toHaveProp('aria-hidden', true);
   });
 
-  it('reaches the control again after the sheet closes', async () => {
+  test('reaches the control again after the sheet closes', async () => {
     await openApp();
     await pressControl('Settings');
     await pressControl(/^Language/);

@@ -37,7 +37,7 @@ async function pressRepeatedly(name, count) {
 }
 
 describe('the keep-out editor', () => {
-  it('arms a named area on Apply', async () => {
+  test('arms a named area on Apply', async () => {
     const phone = await openEditorWithArea();
     await pressControl(/^Rename Area 1/);
     await typeText('Name', "  O'Brien's   礁 ");
@@ -46,7 +46,7 @@ describe('the keep-out editor', () => {
     expect(getZones(phone)).toMatchObject([{ name: "O'Brien's 礁" }]);
   });
 
-  it('keeps a name that is too long in its field, and says why', async () => {
+  test('keeps a name that is too long in its field, and says why', async () => {
     await openEditorWithArea();
     await pressControl(/^Rename Area 1/);
     await typeText('Name', 'x'.repeat(41));
@@ -54,7 +54,7 @@ describe('the keep-out editor', () => {
     expect(screen.getByText('A name can have 40 characters at most.')).toBeOnTheScreen();
   });
 
-  it('refuses an outline that crosses itself', async () => {
+  test('refuses an outline that crosses itself', async () => {
     const phone = await openEditorWithArea();
     await dragHandle('vertex0', 200, 40);
     await pressControl('Apply');
@@ -62,7 +62,7 @@ describe('the keep-out editor', () => {
     expect(getZones(phone)).toEqual([]);
   });
 
-  it('says that an area needs three corners', async () => {
+  test('says that an area needs three corners', async () => {
     await openEditorWithArea();
     await pressControl('Adjust Area 1');
     await pressControl('Next handle');
@@ -70,7 +70,7 @@ describe('the keep-out editor', () => {
     expect(screen.getByText('An area needs at least three corners.')).toBeOnTheScreen();
   });
 
-  it('asks before it arms an area that contains the boat', async () => {
+  test('asks before it arms an area that contains the boat', async () => {
     const phone = await openEditorWithArea();
     await pressControl('Adjust Area 1');
     await pressRepeatedly(/^Move 3\sm east/, 5);
@@ -82,28 +82,28 @@ describe('the keep-out editor', () => {
     expect(getZones(phone)).toHaveLength(1);
   });
 
-  it('restores a removed area on Undo', async () => {
+  test('restores a removed area on Undo', async () => {
     await openEditorWithArea();
     await pressControl('Remove Area 1');
     await pressControl('Undo');
     expect(screen.getByText('Area 1')).toBeOnTheScreen();
   });
 
-  it('asks before it discards a draft', async () => {
+  test('asks before it discards a draft', async () => {
     await openEditorWithArea();
     await pressControl('Cancel');
     await pressControl('Keep editing');
     expect(screen.getByText('Area 1')).toBeOnTheScreen();
   });
 
-  it('keeps the draft while an alarm covers it', async () => {
+  test('keeps the draft while an alarm covers it', async () => {
     const phone = await openEditorWithArea();
     await feedFixes(phone, 5, 80);
     await pressControl("I'm on it");
     expect(screen.getByText('Area 1')).toBeOnTheScreen();
   });
 
-  it('leaves an area armed until its removal is applied', async () => {
+  test('leaves an area armed until its removal is applied', async () => {
     const phone = await openEditorWithArea();
     await pressControl('Apply');
     await openEditor();
@@ -111,7 +111,7 @@ describe('the keep-out editor', () => {
     expect(getZones(phone)).toHaveLength(1);
   });
 
-  it('reopens a sector as a sector after a restart', async () => {
+  test('reopens a sector as a sector after a restart', async () => {
     const phone = await openAppWithWatch();
     await openEditor();
     await pressControl('Add sector');

@@ -8,11 +8,6 @@ import type { Fix } from './fix';
 import type { Circle, WatchState } from './types';
 import type { Zone } from './zone';
 
-export interface Boundary {
-  readonly circle: Circle;
-  readonly zones: readonly Zone[];
-}
-
 export interface Limit {
   /** Negative beyond the limit. */
   readonly marginM: number;
@@ -79,15 +74,11 @@ export function computeAlarmMarginM(circle: Circle, boatLengthM: number, fix: Fi
   return computeAlarmRadiusM(circle.radiusM, boatLengthM, fix.accuracyM) - computeDistanceM(circle.centre, fix);
 }
 
-export function findNearestLimit({ circle, zones }: Boundary, boatLengthM: number, fix: Fix): Limit {
-  const ringLimit = { marginM: computeAlarmMarginM(circle, boatLengthM, fix), zone: null };
-  const zoneLimit = findNearestZoneLimit(zones, boatLengthM, fix);
-  return zoneLimit && zoneLimit.marginM < ringLimit.marginM ? zoneLimit : ringLimit;
-}
-
 /** "Room left", and the limit that it is measured to. */
 export function getNearestLimit(state: WatchState): Limit {
-  return findNearestLimit(state, state.settings.boatLengthM, state.fix);
+  const ringLimit = { marginM: getAlarmMarginM(state), zone: null };
+  const zoneLimit = getNearestZoneLimit(state);
+  return zoneLimit && zoneLimit.marginM < ringLimit.marginM ? zoneLimit : ringLimit;
 }
 
 export function getNearestZoneLimit(state: WatchState): ZoneLimit | null {

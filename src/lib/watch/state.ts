@@ -18,7 +18,7 @@ import { carryingSchema, suspensionSchema } from './rules/suspension';
 import { swingSchema } from './rules/swingState';
 
 /** The settings that the alarm rules read. */
-export const watchSettingsSchema = z.object({
+const watchSettingsSchema = z.object({
   boatLengthM: z.number().positive(),
   approachPct: z.number().positive(),
   consecutiveFixes: z.number().int().positive(),

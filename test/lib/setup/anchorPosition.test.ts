@@ -17,6 +17,10 @@ describe('the Classic anchor', () => {
     expectPosition(locateClassicAnchor(CENTRE, 28, 90, BOAT), 34, 90);
   });
 
+  test('has a valid longitude across the antimeridian', () => {
+    expect(locateClassicAnchor({ lat: -16.8, lon: 179.9999 }, 40, 90, BOAT).lon).toBeCloseTo(-179.9997, 4);
+  });
+
   test('is corrected by at most the boat length', () => {
     expectPosition(locateClassicAnchor(CENTRE, 28, 90, { ...BOAT, bowOffsetM: 15 }), 38, 90);
   });

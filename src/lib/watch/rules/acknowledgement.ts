@@ -7,7 +7,7 @@ import { clearResolvedDragAlarm } from './drag';
 import { blockSuspension } from './suspension';
 import { clearResolvedZoneAlarm } from './zone';
 
-export const SILENCE_DURATION_MS = 120_000;
+const SILENCE_DURATION_MS = 120_000;
 
 /** What a kind's own rule does once its alarm is acknowledged. */
 const RULE_HANDLERS: Readonly<Record<AlarmKind, ((draft: WatchDraft) => void) | null>> = {

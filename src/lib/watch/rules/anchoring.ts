@@ -70,10 +70,7 @@ export function editCircle(draft: WatchDraft, circle: Circle): void {
 }
 
 /** The radius after `lengthM` more chain. Without a known chain and depth, all of it is taken as horizontal. */
-export function computeRadiusWithChainM(
-  { circle, anchoring: { chainM, depthM } }: WatchState,
-  lengthM: number,
-): number {
+function computeRadiusWithChainM({ circle, anchoring: { chainM, depthM } }: WatchState, lengthM: number): number {
   const isKnown = chainM !== null && depthM !== null;
   const growthM = isKnown ? computeScopeM(chainM + lengthM, depthM) - computeScopeM(chainM, depthM) : lengthM;
   return Math.max(circle.radiusM, Math.min(circle.radiusM + growthM, LIMITS.radiusM.max));
