@@ -4,10 +4,10 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpJest.ts'],
-  // These packages ship only ES modules.
+  // These packages ship only ES modules, or a font.
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(make-plural|@rnmapbox|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
+    pattern.replace('(?!(', '(?!(make-plural|@mdi|@rnmapbox|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
   ),
   // Looking up globals through Jest's sandbox dominates the simulated nights.
   sandboxInjectedGlobals: ['Math'],
