@@ -50,7 +50,11 @@ export const logEntryRowSchema = z.object({
   manoeuvre: optionalTextSchema,
   seabed: z.enum(SEABEDS).nullable(),
   holding: z.enum(HOLDINGS).nullable(),
-  editedAt: timeSchema.nullable(),
+  placeNameEditedAt: timeSchema.nullable(),
+  manoeuvreEditedAt: timeSchema.nullable(),
+  notesEditedAt: timeSchema.nullable(),
+  seabedEditedAt: timeSchema.nullable(),
+  holdingEditedAt: timeSchema.nullable(),
 });
 
 export const watchRowSchema = z.object({
@@ -138,5 +142,6 @@ export const pageSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 export type BackupSettings = z.infer<typeof backupSettingsSchema>;
 export type BackupEntry = z.infer<typeof entrySchema>;
+export type LogEntryRow = z.infer<typeof logEntryRowSchema>;
 export type BackupPhoto = z.infer<typeof photoSchema>;
 export type BackupPage = z.infer<typeof pageSchema>;

@@ -7,6 +7,7 @@ import {
   watchRowSchema,
   type BackupEntry,
   type BackupPhoto,
+  type LogEntryRow,
   type SeriesTable,
 } from '../backup/backupFormat';
 import type { SqlExecutor, SqlValue } from './connection';
@@ -26,12 +27,15 @@ export async function readEntryIds(sql: SqlExecutor): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
+/** Resolves to undefined if the entry does not exist or is hidden. */
+export async function readLogEntryRow(sql: SqlExecutor, logEntryId: string): Promise<LogEntryRow | undefined> {
+  const query = `SELECT ${LOG_ENTRY_COLUMNS} FROM LogEntry WHERE id = ? AND NOT isDeleted`;
+  return (await sql.query<LogEntryRow>(query, [logEntryId]))[0];
+}
+
 /** Resolves to null if the entry has been deleted. A running watch appears as ended at its last position. */
 export async function readStoredEntry(sql: SqlExecutor, logEntryId: string): Promise<StoredEntry | null> {
-  const [logEntry] = await sql.query<StoredEntry['logEntry']>(
-    `SELECT ${LOG_ENTRY_COLUMNS} FROM LogEntry WHERE id = ? AND NOT isDeleted`,
-    [logEntryId],
-  );
+  const logEntry = await readLogEntryRow(sql, logEntryId);
   const [watch] = await sql.query<StoredEntry['watch']>(
     `SELECT ${WATCH_COLUMNS.join()},
        coalesce(endedAt, (SELECT max(t) FROM TrackPoint WHERE watchId = Watch.id), startedAt) AS endedAt

@@ -1,6 +1,14 @@
 import { normaliseText } from '../log/entryText';
 import { createSearchText, listSearchTerms } from '../log/searchText';
-import type { AlarmSummary, EntryGround, EntryRecord, EntrySetup, EntrySummary, EntryText } from '../log/types';
+import type {
+  AlarmSummary,
+  EditableField,
+  EntryGround,
+  EntryRecord,
+  EntrySetup,
+  EntrySummary,
+  EntryText,
+} from '../log/types';
 import type { SqlExecutor, SqlValue } from './connection';
 import { readChanges } from './logChanges';
 import { readPhotos } from './photoRepository';
@@ -84,16 +92,24 @@ export async function readEntryRecord(sql: SqlExecutor, logEntryId: string): Pro
   };
 }
 
-/** An edit is later than the one before it, also if the device clock was set back between them. */
-const SET_EDITED_AT = 'editedAt = max(?, coalesce(editedAt, 0) + 1)';
+/**
+ * Returns SQL that sets `field` to the expression `value`, and its edit time to parameter 2 if the value differs. An edit
+ * is later than the one before it, also if the device clock was set back between them.
+ */
+function buildAssignment(field: EditableField, value: string): string {
+  const editedAt = `${field}EditedAt`;
+  return `${field} = ${value}, ${editedAt} = iif(${field} IS ${value}, ${editedAt}, max(?2, coalesce(${editedAt}, 0) + 1))`;
+}
 
 export function writeEntryText(sql: SqlExecutor, logEntryId: string, text: EntryText, nowMs: number): Promise<void> {
+  const assignments = [
+    buildAssignment('placeName', "nullif(?3, '')"),
+    buildAssignment('manoeuvre', "nullif(?4, '')"),
+    buildAssignment('notes', '?5'),
+  ];
   const values = [text.placeName, text.manoeuvre, text.notes].map(normaliseText);
-  return sql.run(
-    `UPDATE LogEntry SET placeName = nullif(?, ''), manoeuvre = nullif(?, ''), notes = ?, searchText = ?, ${SET_EDITED_AT}
-     WHERE id = ?`,
-    [...values, createSearchText(text), nowMs, logEntryId],
-  );
+  const parameters = [logEntryId, nowMs, ...values, createSearchText(text)];
+  return sql.run(`UPDATE LogEntry SET ${assignments.join()}, searchText = ?6 WHERE id = ?1`, parameters);
 }
 
 export function writeEntryGround(
@@ -102,6 +118,6 @@ export function writeEntryGround(
   { seabed, holding }: EntryGround,
   nowMs: number,
 ): Promise<void> {
-  const parameters = [seabed, holding, nowMs, logEntryId];
-  return sql.run(`UPDATE LogEntry SET seabed = ?, holding = ?, ${SET_EDITED_AT} WHERE id = ?`, parameters);
+  const assignments = [buildAssignment('seabed', '?3'), buildAssignment('holding', '?4')];
+  return sql.run(`UPDATE LogEntry SET ${assignments.join()} WHERE id = ?1`, [logEntryId, nowMs, seabed, holding]);
 }

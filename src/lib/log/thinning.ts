@@ -1,10 +1,8 @@
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
-import type { WatchState } from '../watch/types';
 import { removeSpikes } from './removeSpikes';
 
-const THINNING_AGE_MS = DAY_MS;
 export const THINNED_INTERVAL_MS = 30_000;
 /** Every fix this close to an alarm is kept, before it and after it. */
 const ALARM_WINDOW_MS = 5 * MINUTE_MS;
@@ -12,17 +10,6 @@ const ALARM_WINDOW_MS = 5 * MINUTE_MS;
 /** Returns the start of the 30 s interval that contains `timeMs`. */
 export function getIntervalStartMs(timeMs: number): number {
   return Math.floor(timeMs / THINNED_INTERVAL_MS) * THINNED_INTERVAL_MS;
-}
-
-/**
- * Points before the result are old enough to be thinned. A gap in the events of the running `watch` may be a clock that
- * was set ahead, so it ages nothing until a day after its end.
- */
-export function computeThinningCutoffMs(deviceTimeMs: number, watch: WatchState | null): number {
-  const nowMs = Math.min(deviceTimeMs, watch?.nowMs ?? Infinity);
-  const gap = watch?.clock.gap;
-  const isGapRecent = gap && nowMs - (gap.startMs + gap.durationMs) < THINNING_AGE_MS;
-  return getIntervalStartMs(nowMs - (isGapRecent ? gap.durationMs : 0) - THINNING_AGE_MS);
 }
 
 /**

@@ -27,6 +27,10 @@ export interface EntryText {
   readonly notes: string;
 }
 
+/** Each has a column `<field>EditedAt`, by which a restore keeps the newer value. */
+export const EDITABLE_FIELDS = ['placeName', 'manoeuvre', 'notes', 'seabed', 'holding'] as const;
+export type EditableField = (typeof EDITABLE_FIELDS)[number];
+
 /** One row of the log. Reading it touches no track point. */
 export interface EntrySummary extends EntryGround {
   readonly id: string;

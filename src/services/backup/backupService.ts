@@ -98,7 +98,7 @@ export function createBackupService(
         name: `Swingroom ${formatIsoDate(devices.clock.getTimeMs(), undefined)}.zip`,
         mimeType: 'application/zip',
         uti: 'public.zip-archive',
-        writeContent: (appendChunk) => writeBackup(dependencies, appendChunk, createCheckpoint(control)),
+        writeContent: (appendChunk) => writeBackup(dependencies, log, appendChunk, createCheckpoint(control)),
       }),
     async pickBackup(control) {
       const file = await devices.filePicker.pickFile();

@@ -9,6 +9,7 @@ import {
 } from '../../lib/backup/backupFormat';
 import { readEntryIds, readPages, readStoredEntry, type StoredEntry } from '../../lib/db/backupQueries';
 import { LAST_SETUP } from '../../lib/db/storedValues';
+import type { LogService } from '../log/logService';
 import type { ServiceDependencies } from '../serviceDependencies';
 import type { Checkpoint } from './taskControl';
 
@@ -37,8 +38,14 @@ async function writePhotos(
   return photos;
 }
 
-/** Resolves to the path of the entry's member. */
-async function writeEntry(dependencies: ServiceDependencies, output: EntryOutput, entry: StoredEntry): Promise<string> {
+/** Resolves to the path of the entry's member, or to null if the entry has been deleted. */
+async function writeEntry(
+  dependencies: ServiceDependencies,
+  output: EntryOutput,
+  logEntryId: string,
+): Promise<string | null> {
+  const entry = await readStoredEntry(dependencies.database, logEntryId);
+  if (!entry) return null;
   const { archive, directory, passCheckpoint } = output;
   const pagePaths: string[] = [];
   await readPages(dependencies.database, entry.watch.id, (page) => {
@@ -55,6 +62,7 @@ async function writeEntry(dependencies: ServiceDependencies, output: EntryOutput
 
 export async function writeBackup(
   dependencies: ServiceDependencies,
+  log: LogService,
   appendBytes: (bytes: Uint8Array) => void,
   checkpoint: Checkpoint,
 ): Promise<void> {
@@ -69,12 +77,10 @@ export async function writeBackup(
   const logEntryIds = await readEntryIds(database);
   const entryPaths: string[] = [];
   for (const [index, logEntryId] of logEntryIds.entries()) {
-    const entry = await readStoredEntry(database, logEntryId);
     const passCheckpoint = (): Promise<void> => checkpoint(index / logEntryIds.length);
-    if (entry)
-      entryPaths.push(
-        await writeEntry(dependencies, { archive, directory: `stays/${index + 1}`, passCheckpoint }, entry),
-      );
+    const output = { archive, directory: `stays/${index + 1}`, passCheckpoint };
+    const entryPath = await log.runWithoutMaintenance(() => writeEntry(dependencies, output, logEntryId));
+    if (entryPath) entryPaths.push(entryPath);
   }
   await checkpoint(1);
   archive.finish({

@@ -1,6 +1,7 @@
 // The only entry point to the anchor log. It never enters the watch's queue, and each of its database calls is short.
 import { Mutex } from 'async-mutex';
 
+import { defineAppValue } from '../../lib/db/appValues';
 import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion';
 import { readSummaries, writeEntryGround } from '../../lib/db/logRepository';
 import { readPlaceNear } from '../../lib/db/placeRepository';
@@ -8,7 +9,7 @@ import { readLogEntry, readThumbnailTrack } from '../../lib/db/readLogEntry';
 import { thinTracks } from '../../lib/db/thinTracks';
 import type { LatLon } from '../../lib/geo/geodesy';
 import type { Place } from '../../lib/log/places';
-import { computeThinningCutoffMs } from '../../lib/log/thinning';
+import { advanceMaintenanceClock, computeThinningCutoffMs, maintenanceClockSchema } from '../../lib/log/thinningCutoff';
 import type { EntryGround, EntrySummary, LogEntry } from '../../lib/log/types';
 import { MINUTE_MS } from '../../lib/time';
 import { hasCurrentFix } from '../../lib/watch/selectors';
@@ -22,6 +23,7 @@ import { createPhotoLibrary, type PhotoLibrary } from './photoLibrary';
 import { runBestEffort } from './runBestEffort';
 
 const MAINTENANCE_INTERVAL_MS = 15 * MINUTE_MS;
+const MAINTENANCE_CLOCK = defineAppValue('maintenanceClock', maintenanceClockSchema);
 
 export interface LogService
   extends
@@ -42,7 +44,7 @@ export interface LogService
   saveGround(logEntryId: string, ground: EntryGround): Promise<void>;
   /** Rejects, with the entry intact, if its watch is running or the database cannot be written. */
   deleteEntry(logEntryId: string): Promise<void>;
-  /** Keeps hidden entries and photo files without a row from being removed during `work`. */
+  /** No track is thinned, and no hidden entry or photo file is removed, during `work`. */
   runWithoutMaintenance<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Finishes interrupted work and thins old tracks. Never rejects. */
   runMaintenance(): Promise<void>;
@@ -76,14 +78,21 @@ export function createLogService(dependencies: ServiceDependencies, { watch, pos
     await runBestEffort(photos.removeOrphanedFiles);
   }
 
+  async function thinOldTracks(): Promise<void> {
+    const storedClock = await MAINTENANCE_CLOCK.read(database);
+    const clock = advanceMaintenanceClock(storedClock, devices.clock.getTimeMs(), watch.getState());
+    // On a full disk this write can fail, and thinning frees space.
+    await runBestEffort(() => MAINTENANCE_CLOCK.write(database, clock));
+    await thinTracks(database, computeThinningCutoffMs(clock));
+  }
+
   function runMaintenance(): Promise<void> {
     lastMaintenanceTimeMs = devices.clock.getTimeMs();
     return maintenanceQueue.runExclusive(async () => {
       await runBestEffort(photos.recoverPendingPhotos);
       await removeDeletedData();
       await runBestEffort(texts.retryUnsavedTexts);
-      const cutoffMs = computeThinningCutoffMs(devices.clock.getTimeMs(), watch.getState());
-      await runBestEffort(() => thinTracks(database, cutoffMs));
+      await runBestEffort(thinOldTracks);
     });
   }
 
@@ -109,7 +118,7 @@ export function createLogService(dependencies: ServiceDependencies, { watch, pos
       await maintenanceQueue.runExclusive(removeDeletedData);
       publishChange();
     },
-    runWithoutMaintenance: (work) => maintenanceQueue.runExclusive(work),
+    runWithoutMaintenance: (work) => maintenanceQueue.runExclusive(() => photos.runWithFileLock(work)),
     runMaintenance,
     runMaintenanceIfDue() {
       // The device clock can step backwards.

@@ -32,6 +32,8 @@ export interface PhotoLibrary {
   removePhoto(photoId: string): Promise<void>;
   recoverPendingPhotos(): Promise<void>;
   removeOrphanedFiles(): Promise<void>;
+  /** No file is imported or removed during `work`. */
+  runWithFileLock<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
 export function createPhotoLibrary(
@@ -82,6 +84,7 @@ export function createPhotoLibrary(
   return {
     importPhotos,
     removeOrphanedFiles,
+    runWithFileLock: (work) => fileLock.runExclusive(work),
     async pickPhotos(logEntryId, source) {
       const target = { logEntryId, position: source === 'camera' ? getCurrentPosition() : null };
       await PICK_TARGET.write(database, target);

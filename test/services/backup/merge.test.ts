@@ -67,6 +67,54 @@ test('newer text in the backup replaces older text', async () => {
   expect(await readNotes(phone)).toBe('Newer');
 });
 
+describe('after the old phone, and later the new one, edited different fields', () => {
+  let oldPhone;
+
+  beforeEach(async () => {
+    oldPhone = await createPhoneWithEntries();
+    const newPhone = await createRestoredPhone(await createBackupFile(oldPhone));
+    await editNotes(oldPhone, 'Newer');
+    newPhone.advanceTime(2 * MINUTE_MS);
+    await newPhone.getServices().log.saveText('first', { ...NO_TEXT, placeName: 'Bay', notes: 'Original' });
+    await newPhone.getServices().log.saveGround('first', { seabed: 'sand', holding: null });
+    await restoreBackupFile(oldPhone, await createBackupFile(newPhone));
+  });
+
+  test('each field has its newest value', async () => {
+    const entry = await oldPhone.getServices().log.readEntry('first');
+    expect(entry).toMatchObject({ placeName: 'Bay', notes: 'Newer', seabed: 'sand' });
+  });
+
+  test('a search finds the merged text', async () => {
+    expect(await oldPhone.getServices().log.listEntries('bay newer')).toMatchObject([{ id: 'first' }]);
+  });
+});
+
+test('an entry that is deleted while the backup reads it is saved whole', async () => {
+  const phone = await createTestPhone();
+  await addEntry(phone, 'first', { durationMs: 85 * MINUTE_MS, photoCount: 1 });
+  const expectedLog = dumpLog(phone);
+  let deletion;
+  const onProgress = () => (deletion ??= phone.getServices().log.deleteEntry('first'));
+  const file = await createBackupFile(phone, createControl({ onProgress }));
+  await deletion;
+  expect(dumpLog(await createRestoredPhone(file))).toEqual(expectedLog);
+});
+
+test('removing another photo during a restore keeps a restored file that has no row yet', async () => {
+  const file = await createBackupFile(await createPhoneWithEntries());
+  const phone = await createTestPhone();
+  const { writeFile } = phone.photoStorage;
+  jest.spyOn(phone.photoStorage, 'writeFile').mockImplementation(async (name, bytes) => {
+    const path = await writeFile(name, bytes);
+    void phone.getServices().log.removePhoto('other');
+    await new Promise((resolve) => setImmediate(resolve));
+    return path;
+  });
+  await restoreBackupFile(phone, file);
+  expect(phone.files.storedPhotos.size).toBe(2);
+});
+
 test('a watch that was running in the backup is restored as ended', async () => {
   const phone = await createRestoredPhone(await createBackupFile(await createWatchingPhone()));
   expect(countRows(phone, 'Watch WHERE endedAt IS NOT NULL')).toBe(1);
@@ -80,6 +128,16 @@ test('a later backup completes a watch that was running in an earlier one', asyn
   await sendCommand(oldPhone, 'stop');
   await restoreBackupFile(phone, await createBackupFile(oldPhone));
   expect(dumpLog(phone)).toEqual(dumpLog(oldPhone));
+});
+
+test('a later backup adds the acknowledgement of an alarm that was sounding in an earlier one', async () => {
+  const oldPhone = await createWatchingPhone();
+  await oldPhone.feedFixes(6, OUTSIDE_M);
+  const phone = await createRestoredPhone(await createBackupFile(oldPhone));
+  await oldPhone.pressAcknowledge();
+  await oldPhone.feedFixes(1, OUTSIDE_M);
+  await restoreBackupFile(phone, await createBackupFile(oldPhone));
+  expect(countRows(phone, "AlarmEvent WHERE kind = 'drag' AND acknowledgedAt IS NOT NULL")).toBe(1);
 });
 
 describe('during a watch', () => {

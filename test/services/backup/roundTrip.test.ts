@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import * as fc from 'fast-check';
 
 import { HOLDINGS, SEABEDS } from '../../../src/lib/log/types';
@@ -52,11 +55,18 @@ test('a backup restored into an empty app equals the original', () =>
     { seed: 20270110, numRuns: 15 },
   ));
 
+test('a log of format 1 comes back equal', async () => {
+  const phone = await createTestPhone(readFileSync(path.join(__dirname, '../../fixtures/database-v1.sqlite')));
+  await phone.getServices().watch.sendCommand({ type: 'stop' });
+  for (const { uri } of phone.sqlite.selectRows('SELECT uri FROM Photo')) phone.files.storedPhotos.set(uri, uri);
+  expect(dumpLog(await createRestoredPhone(await createBackupFile(phone)))).toEqual(dumpLog(phone));
+});
+
 test('a photo that contains ZIP signatures comes back whole', async () => {
   const phone = await createTestPhone();
   await addEntry(phone, 'entry', { photoCount: 1 });
-  const [path] = phone.files.storedPhotos.keys();
-  phone.files.storedPhotos.set(path, '\xff\xd8PK\x07\x08PK\x03\x04PK\x05\x06\xff\xd9');
+  const [photoPath] = phone.files.storedPhotos.keys();
+  phone.files.storedPhotos.set(photoPath, '\xff\xd8PK\x07\x08PK\x03\x04PK\x05\x06\xff\xd9');
   const restoredPhone = await createRestoredPhone(await createBackupFile(phone));
   expect(restoredPhone.files.storedPhotos).toEqual(phone.files.storedPhotos);
 });

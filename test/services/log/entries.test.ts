@@ -100,7 +100,8 @@ describe('text', () => {
   });
 
   test('gets a later edit time with each edit, also after the clock was set back', async () => {
-    const readEditTimeMs = () => phone.sqlite.selectRows('SELECT editedAt FROM LogEntry')[0].editedAt;
+    const readEditTimeMs = () => phone.sqlite.selectRows('SELECT notesEditedAt FROM LogEntry')[0].notesEditedAt;
+    await log.saveText('a', { ...NO_TEXT, notes: 'Sand' });
     const firstEditTimeMs = readEditTimeMs();
     phone.clock.stepClock(-DAY_MS);
     await log.saveText('a', { ...NO_TEXT, notes: 'Mud' });

@@ -112,6 +112,32 @@ describe('a running watch of ten minutes', () => {
   });
 });
 
+describe('a fresh track, after the clock was set two days ahead while no watch ran', () => {
+  beforeEach(async () => {
+    await addOldEntry({ startedAtMs: START_TIME_MS - HOUR_MS, durationMs: HOUR_MS });
+    await runMaintenance();
+    phone.clock.stepClock(2 * DAY_MS);
+    phone.killProcess();
+    await runMaintenance();
+  });
+
+  test('is not thinned', () => {
+    expect(countPoints(START_TIME_MS - HOUR_MS, START_TIME_MS)).toBe(720);
+  });
+
+  test('is not thinned during a new watch', async () => {
+    await phone.startWatch();
+    await runMaintenance();
+    expect(countPoints(START_TIME_MS - HOUR_MS, START_TIME_MS)).toBe(720);
+  });
+
+  test.each([1, 7])('is thinned %i days later', async (dayCount) => {
+    phone.clock.advanceTime(dayCount * DAY_MS);
+    await runMaintenance();
+    expect(countPoints(START_TIME_MS - HOUR_MS + 1, START_TIME_MS)).toBe(120);
+  });
+});
+
 test('lets a queued write run between two batches', async () => {
   await addOldEntry();
   const { database } = phone.getServices();

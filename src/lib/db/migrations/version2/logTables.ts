@@ -7,9 +7,16 @@ const PAGE_SIZE = 100;
 const SCRIPT = `
   ALTER TABLE LogEntry ADD COLUMN seabed TEXT;
   ALTER TABLE LogEntry ADD COLUMN holding TEXT;
-  -- When the user last changed the texts, seabed or holding; null if never. Version 1 did not store it.
-  ALTER TABLE LogEntry ADD COLUMN editedAt INTEGER;
-  UPDATE LogEntry SET editedAt = createdAt WHERE placeName IS NOT NULL OR manoeuvre IS NOT NULL OR notes <> '';
+  -- When the user last changed each field; null if never. Version 1 did not store it.
+  ALTER TABLE LogEntry ADD COLUMN placeNameEditedAt INTEGER;
+  ALTER TABLE LogEntry ADD COLUMN manoeuvreEditedAt INTEGER;
+  ALTER TABLE LogEntry ADD COLUMN notesEditedAt INTEGER;
+  ALTER TABLE LogEntry ADD COLUMN seabedEditedAt INTEGER;
+  ALTER TABLE LogEntry ADD COLUMN holdingEditedAt INTEGER;
+  UPDATE LogEntry SET
+    placeNameEditedAt = iif(placeName <> '', createdAt, NULL),
+    manoeuvreEditedAt = iif(manoeuvre <> '', createdAt, NULL),
+    notesEditedAt = iif(notes <> '', createdAt, NULL);
 
   CREATE INDEX WatchByLatitude ON Watch (centreLat);
 
