@@ -1,6 +1,6 @@
 // A gap in the observed device time may be a clock that was set ahead, so it ages no track until a day after its end.
 import { greatest } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DAY_MS } from '../time';
 import { clockSchema } from '../watch/clock';
