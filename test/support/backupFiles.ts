@@ -6,8 +6,8 @@ export const createControl = (overrides = {}) => ({
   ...overrides,
 });
 
-export async function createBackupFile(phone, control = createControl()) {
-  await phone.getServices().backup.shareBackup(control);
+export async function createBackupFile(phone) {
+  await phone.getServices().backup.shareBackup(createControl());
   return Uint8Array.from(Buffer.concat(phone.files.sharedFiles.at(-1).chunks));
 }
 

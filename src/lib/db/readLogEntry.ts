@@ -1,5 +1,6 @@
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
 import { listMarkedAlarms } from '../log/alarmLogPolicy';
+import { isInRange } from '../log/timeRange';
 import { splitPeriods } from '../log/trackWindows';
 import type { LogEntry } from '../log/types';
 import type { SqlExecutor } from './connection';
@@ -36,9 +37,7 @@ export async function readThumbnailTrack(sql: SqlExecutor, logEntryId: string): 
   if (!record) return [];
   const periods = await readAnchoredPeriods(sql, record);
   const alarmRanges = listMarkedAlarms(record.alarms).flatMap(({ timeMs }) =>
-    periods
-      .filter(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs)
-      .map(({ endMs }) => ({ startMs: timeMs, endMs })),
+    periods.filter((period) => isInRange(period, timeMs)).map(({ endMs }) => ({ startMs: timeMs, endMs })),
   );
   return readFirstPoints(sql, record.watchId, [...splitPeriods(periods, THUMBNAIL_POINT_COUNT), ...alarmRanges], 1);
 }

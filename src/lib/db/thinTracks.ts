@@ -1,12 +1,14 @@
 import { listMarkedAlarms } from '../log/alarmLogPolicy';
+import { SPIKE_MARGIN_MS } from '../log/removeSpikes';
 import { getChangeAt } from '../log/replay';
-import { getIntervalStartMs, selectSurplusPoints } from '../log/thinning';
-import type { EntryRecord } from '../log/types';
+import { getIntervalStartMs, selectSurplusPoints, type ThinningContext } from '../log/thinning';
+import type { TimeRange } from '../log/types';
 import { HOUR_MS } from '../time';
 import type { TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 import type { Database } from './database';
 import { readEntryRecord } from './logRepository';
+import { readAnchoredPeriods } from './trackQueries';
 
 /** 720 points per transaction. It is a multiple of the thinned interval, so no interval is split between batches. */
 const BATCH_DURATION_MS = HOUR_MS;
@@ -24,24 +26,31 @@ export async function thinTracks(database: Database, cutoffMs: number): Promise<
   for (const { logEntryId, fromTimeMs, untilTimeMs } of watches) {
     const entry = await readEntryRecord(database, logEntryId);
     if (!entry) continue;
+    const context: ThinningContext = {
+      getCentre: (timeMs) => getChangeAt(entry, timeMs).circle.centre,
+      alarmTimesMs: listMarkedAlarms(entry.alarms).map(({ timeMs }) => timeMs),
+      anchoredPeriods: await readAnchoredPeriods(database, entry),
+    };
     for (let fromMs = getIntervalStartMs(fromTimeMs); fromMs < untilTimeMs; fromMs += BATCH_DURATION_MS) {
-      const untilMs = Math.min(fromMs + BATCH_DURATION_MS, cutoffMs);
-      await database.runTransaction((sql) => thinBatch(sql, entry, fromMs, untilMs));
+      // The drop track and the start point are never thinned.
+      const range = {
+        startMs: Math.max(fromMs, entry.startedAtMs + 1),
+        endMs: Math.min(fromMs + BATCH_DURATION_MS, cutoffMs),
+      };
+      await database.runTransaction((sql) => thinBatch(sql, entry.watchId, range, context));
     }
   }
 }
 
-async function thinBatch(sql: SqlExecutor, entry: EntryRecord, fromMs: number, untilMs: number): Promise<void> {
-  // The drop track and the start point are never thinned.
+async function thinBatch(sql: SqlExecutor, watchId: string, range: TimeRange, context: ThinningContext): Promise<void> {
   const points = await sql.query<TimedPosition & { id: number }>(
     'SELECT id, t AS timeMs, lat, lon FROM TrackPoint WHERE watchId = ? AND t >= ? AND t < ? ORDER BY t',
-    [entry.watchId, Math.max(fromMs, entry.startedAtMs + 1), untilMs],
+    [watchId, range.startMs - SPIKE_MARGIN_MS, range.endMs + SPIKE_MARGIN_MS],
   );
-  const alarmTimesMs = listMarkedAlarms(entry.alarms).map(({ timeMs }) => timeMs);
-  const surplusPoints = selectSurplusPoints(points, (timeMs) => getChangeAt(entry, timeMs).circle.centre, alarmTimesMs);
+  const surplusPoints = selectSurplusPoints(points, range, context);
 
   await sql.run('DELETE FROM TrackPoint WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(surplusPoints.map(({ id }) => id)),
   ]);
-  await sql.run('UPDATE Watch SET thinnedUntil = ? WHERE id = ?', [untilMs, entry.watchId]);
+  await sql.run('UPDATE Watch SET thinnedUntil = ? WHERE id = ?', [range.endMs, watchId]);
 }

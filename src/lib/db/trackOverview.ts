@@ -1,18 +1,19 @@
-// Reads a track of any duration in bounded time and memory.
-import { group, sort } from 'd3-array';
+// Reads a track of any duration in bounded memory.
+import { group, max } from 'd3-array';
 
-import { computeDistanceM } from '../geo/geodesy';
-import { computeMaxDistanceM } from '../log/maxDistance';
-import { removeSpikes } from '../log/removeSpikes';
-import { computeDistanceLimitM, computeMedianPoint, splitPeriods, type BoundingBox } from '../log/trackWindows';
+import { findFarthestPair } from '../log/farthestPair';
+import { removeSpikes, SPIKE_MARGIN_MS } from '../log/removeSpikes';
+import { isInRange } from '../log/timeRange';
+import { computeMedianPoint, splitPeriods } from '../log/trackWindows';
 import type { TrackPeriod } from '../log/types';
 import { MAX_JOINED_INTERVAL_MS, sliceDisplayTrack, type DisplayTrack, type TrackVertex } from '../track/displayTrack';
 import type { TimedPosition } from '../watch/fix';
 import type { WatchState } from '../watch/types';
 import type { SqlExecutor } from './connection';
+import { readFarthestPair } from './readFarthestPair';
 import { clipPeriods, readFirstPoints, readTrack } from './trackQueries';
 
-/** A track of up to this many points is read whole. Of a longer one, about this many are read beside the samples. */
+/** A track of up to this many points is read whole. Of a longer one, up to about this many are read beside the samples. */
 const MAX_READ_POINT_COUNT = 20_000;
 const WINDOW_COUNT = 1_000;
 /** Limits the duration of one query, which delays the write of a fix. */
@@ -32,11 +33,6 @@ interface TrackPart {
   readonly points: readonly TimedPosition[];
   /** Time of the last recorded point, which `points` lacks if it is a sample. */
   readonly lastTimeMs: number;
-  readonly maxDistanceM: number;
-}
-
-interface SampledPart extends TrackPart {
-  readonly distanceLimitM: number;
 }
 
 async function isTrackLong(sql: SqlExecutor, watchId: string): Promise<boolean> {
@@ -45,65 +41,57 @@ async function isTrackLong(sql: SqlExecutor, watchId: string): Promise<boolean> 
 }
 
 async function readWholePart(sql: SqlExecutor, watchId: string, period: TrackPeriod): Promise<TrackPart> {
-  const points = removeSpikes(await readTrack(sql, watchId, period.startMs, period.endMs));
-  const lastTimeMs = points.at(-1)?.timeMs ?? -Infinity;
-  return { period, points, lastTimeMs, maxDistanceM: computeMaxDistanceM(period.centre, points) };
+  const recordedPoints = await readTrack(
+    sql,
+    watchId,
+    period.startMs - SPIKE_MARGIN_MS,
+    period.endMs + SPIKE_MARGIN_MS,
+  );
+  const points = removeSpikes(recordedPoints).filter(({ timeMs }) => isInRange(period, timeMs));
+  return { period, points, lastTimeMs: points.at(-1)?.timeMs ?? -Infinity };
 }
 
 /** Leaves out the windows that have no point. */
-async function readSampledParts(sql: SqlExecutor, watchId: string, windows: TrackPeriod[]): Promise<SampledPart[]> {
+async function readSampledParts(sql: SqlExecutor, watchId: string, windows: TrackPeriod[]): Promise<TrackPart[]> {
   const firstPoints = await readFirstPoints(sql, watchId, windows, SAMPLE_POINT_COUNT);
   const pointsByIndex = group(firstPoints, ({ rangeIndex }) => rangeIndex);
-  const rows = await sql.query<{ boxJson: string; lastTimeMs: number }>(
-    `SELECT
-       (SELECT json_object('minLat', min(lat), 'maxLat', max(lat), 'minLon', min(lon), 'maxLon', max(lon))
-        FROM TrackPoint WHERE watchId = ?1 AND t >= value ->> 0 AND t < value ->> 1) AS boxJson,
-       (SELECT max(t) FROM TrackPoint WHERE watchId = ?1 AND t < value ->> 1) AS lastTimeMs
-     FROM json_each(?2) ORDER BY key`,
-    [watchId, JSON.stringify(windows.map(({ startMs, endMs }) => [startMs, endMs]))],
+  const rows = await sql.query<{ lastTimeMs: number }>(
+    'SELECT (SELECT max(t) FROM TrackPoint WHERE watchId = ?1 AND t < value) AS lastTimeMs FROM json_each(?2) ORDER BY key',
+    [watchId, JSON.stringify(windows.map(({ endMs }) => endMs))],
   );
-  return rows.flatMap(({ boxJson, lastTimeMs }, index) => {
+  return rows.flatMap(({ lastTimeMs }, index) => {
     const period = windows[index];
     const [firstPoint, ...laterPoints] = pointsByIndex.get(index) ?? [];
     if (!period || !firstPoint) return [];
-    const sample = computeMedianPoint([firstPoint, ...laterPoints]);
-    const distanceLimitM = computeDistanceLimitM(period.centre, JSON.parse(boxJson) as BoundingBox);
-    const maxDistanceM = laterPoints.length > 0 ? computeDistanceM(period.centre, sample) : 0;
-    return { period, points: [sample], lastTimeMs, maxDistanceM, distanceLimitM };
+    return { period, points: [computeMedianPoint([firstPoint, ...laterPoints])], lastTimeMs };
   });
 }
 
-/** Reads whole the last window, those of `keyTimesMs`, and then those that can hold the farthest point. */
+/** Reads whole the last window, that of the farthest position, and those of `keyTimesMs`, latest first. */
 async function readLongTrack(
   sql: SqlExecutor,
   watchId: string,
   periods: readonly TrackPeriod[],
   keyTimesMs: readonly number[],
-): Promise<TrackPart[]> {
+): Promise<TrackOverview> {
   const windows = splitPeriods(periods, WINDOW_COUNT);
-  const samples: SampledPart[] = [];
+  const parts: TrackPart[] = [];
   for (let index = 0; index < windows.length; index += WINDOWS_PER_QUERY) {
-    samples.push(...(await readSampledParts(sql, watchId, windows.slice(index, index + WINDOWS_PER_QUERY))));
+    parts.push(...(await readSampledParts(sql, watchId, windows.slice(index, index + WINDOWS_PER_QUERY))));
   }
 
-  const isKeyPart = (part: SampledPart): boolean =>
-    part === samples.at(-1) || keyTimesMs.some((timeMs) => timeMs >= part.period.startMs && timeMs < part.period.endMs);
-  const farthestFirst = sort(samples, ({ distanceLimitM }) => -distanceLimitM);
-  const wholeParts = new Map<SampledPart, TrackPart>();
+  const farthestPair = await readFarthestPair(sql, watchId, periods);
+  const detailTimesMs = [...(farthestPair?.points.map(({ timeMs }) => timeMs) ?? []), ...[...keyTimesMs].reverse()];
+  const detailIndices = detailTimesMs.map((timeMs) => parts.findIndex(({ period }) => isInRange(period, timeMs)));
   let readPointCount = 0;
-  let maxDistanceM = 0;
-  async function readParts(parts: readonly SampledPart[], isNeeded: (part: SampledPart) => boolean): Promise<void> {
-    for (const part of parts) {
-      if (wholeParts.has(part) || !isNeeded(part)) continue;
-      const wholePart = await readWholePart(sql, watchId, part.period);
-      wholeParts.set(part, wholePart);
-      readPointCount += wholePart.points.length;
-      maxDistanceM = Math.max(maxDistanceM, wholePart.maxDistanceM);
-    }
+  for (const index of new Set([parts.length - 1, ...detailIndices])) {
+    const period = parts[index]?.period;
+    if (!period || readPointCount >= MAX_READ_POINT_COUNT) continue;
+    const wholePart = await readWholePart(sql, watchId, period);
+    parts[index] = wholePart;
+    readPointCount += wholePart.points.length;
   }
-  await readParts([...samples].reverse(), (part) => isKeyPart(part) && readPointCount < MAX_READ_POINT_COUNT / 2);
-  await readParts(farthestFirst, (part) => part.distanceLimitM > maxDistanceM && readPointCount < MAX_READ_POINT_COUNT);
-  return samples.map((part) => wholeParts.get(part) ?? part);
+  return { track: joinParts(parts), maxDistanceM: farthestPair?.distanceM ?? 0 };
 }
 
 /** The line is broken at a gap in the recorded points, and wherever `periods` leave time out. */
@@ -129,10 +117,11 @@ export async function readTrackOverview(
   periods: readonly TrackPeriod[],
   keyTimesMs: readonly number[] = [],
 ): Promise<TrackOverview> {
+  if (await isTrackLong(sql, watchId)) return readLongTrack(sql, watchId, periods, keyTimesMs);
   const parts: TrackPart[] = [];
-  if (await isTrackLong(sql, watchId)) parts.push(...(await readLongTrack(sql, watchId, periods, keyTimesMs)));
-  else for (const period of periods) parts.push(await readWholePart(sql, watchId, period));
-  return { track: joinParts(parts), maxDistanceM: Math.max(0, ...parts.map((part) => part.maxDistanceM)) };
+  for (const period of periods) parts.push(await readWholePart(sql, watchId, period));
+  const maxDistanceM = max(parts, ({ period, points }) => findFarthestPair(period.centre, points)?.distanceM) ?? 0;
+  return { track: joinParts(parts), maxDistanceM };
 }
 
 /** Every recorded position of the running watch, including those of its pauses. */

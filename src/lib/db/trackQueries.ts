@@ -2,12 +2,10 @@ import { computeDistanceM } from '../geo/geodesy';
 import { listAnchoredPeriods } from '../log/anchoredPeriods';
 import { getChangeAt } from '../log/replay';
 import type { EntryRecord, TimeRange, TrackPeriod } from '../log/types';
-import type { TimedPosition } from '../watch/fix';
+import { MIN_JUMP_M, type TimedPosition } from '../watch/fix';
 import type { SqlExecutor } from './connection';
 
 const PAGE_SIZE = 1_000;
-/** Between an alarm's position and the point of the same time. They differ only if the engine had rejected that point. */
-const MIN_JUMP_M = 100;
 
 function readTrackPage(
   sql: SqlExecutor,
@@ -103,6 +101,7 @@ async function readReturnTimeMs(sql: SqlExecutor, entry: EntryRecord, fromMs: nu
 
 export async function readAnchoredPeriods(sql: SqlExecutor, entry: EntryRecord): Promise<TrackPeriod[]> {
   // A jump that lasts is recorded from the moment of its alarm, whose own position is the one before the jump.
+  // The two differ only if the engine had rejected the recorded point.
   const rows = await sql.query<TimedPosition & { alarmLat: number; alarmLon: number }>(
     `SELECT t AS timeMs, TrackPoint.lat, TrackPoint.lon, AlarmEvent.lat AS alarmLat, AlarmEvent.lon AS alarmLon
      FROM AlarmEvent CROSS JOIN TrackPoint USING (watchId, t) WHERE watchId = ? AND sound <> 'none' ORDER BY t`,

@@ -13,6 +13,8 @@ export interface PlanePoint {
 }
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const METRES_PER_DEGREE = 111_195;
 
 /** Returns the equivalent angle in [0, 360). */
 export function normaliseBearing(bearingDeg: number): number {

@@ -2,6 +2,7 @@ import { pairs, sort } from 'd3-array';
 
 import { listInterruptions } from '../history/watchHistory';
 import { getChangeAt } from './replay';
+import { isInRange } from './timeRange';
 import type { EntryRecord, TimeRange, TrackPeriod } from './types';
 
 /**
@@ -21,6 +22,6 @@ export function listAnchoredPeriods(entry: EntryRecord, jumpRanges: readonly Tim
   const boundariesMs = new Set([startedAtMs, ...changeTimesMs, ...jumpTimesMs, (endedAtMs ?? Infinity) + 1]);
 
   return pairs(sort(boundariesMs))
-    .filter(([timeMs]) => !omittedRanges.some(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs))
+    .filter(([timeMs]) => !omittedRanges.some((range) => isInRange(range, timeMs)))
     .map(([startMs, endMs]) => ({ startMs, endMs, centre: getChangeAt(entry, startMs).circle.centre }));
 }

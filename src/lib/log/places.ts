@@ -8,7 +8,7 @@ import { isAnchorFailure } from './alarmLogPolicy';
 import { getChangeAt } from './replay';
 import type { EntryGround, EntryRecord, EntrySummary, LoggedChange } from './types';
 
-export const PLACE_RADIUS_M = 500;
+const PLACE_RADIUS_M = 500;
 export const PLACE_RADIUS_LAT_DEG = PLACE_RADIUS_M / 111_000;
 
 export interface EarlierAnchor extends Circle {

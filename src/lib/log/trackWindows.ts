@@ -1,17 +1,9 @@
 // A track that is too long to read whole is cut into windows. Most are represented by one sample.
-import { max, median, range, sum } from 'd3-array';
+import { median, range, sum } from 'd3-array';
 
-import { computeDistanceM, type LatLon } from '../geo/geodesy';
 import { unwrapLongitude } from '../track/longitude';
 import type { TimedPosition } from '../watch/fix';
 import type { TrackPeriod } from './types';
-
-export interface BoundingBox {
-  readonly minLat: number;
-  readonly maxLat: number;
-  readonly minLon: number;
-  readonly maxLon: number;
-}
 
 /** Cuts `periods` into about `windowCount` windows of equal duration. No window spans two periods. */
 export function splitPeriods(periods: readonly TrackPeriod[], windowCount: number): TrackPeriod[] {
@@ -23,13 +15,6 @@ export function splitPeriods(periods: readonly TrackPeriod[], windowCount: numbe
       centre,
     })),
   );
-}
-
-/** No point in the box lies farther from `centre`. A box across the antimeridian has no useful limit. */
-export function computeDistanceLimitM(centre: LatLon, { minLat, maxLat, minLon, maxLon }: BoundingBox): number {
-  if (maxLon - minLon > 180) return Infinity;
-  const corners = [minLat, maxLat].flatMap((lat) => [minLon, maxLon].map((lon) => ({ lat, lon })));
-  return max(corners, (corner) => computeDistanceM(centre, corner)) ?? 0;
 }
 
 /** The median position of consecutive `points`, which a spike of fewer than half of them does not move. */

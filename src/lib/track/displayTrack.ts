@@ -7,8 +7,6 @@ const MAX_OLDER_COUNT = 2_760;
 /** The recent part is cut back to these limits when it reaches twice either of them. */
 const RECENT_COUNT = 120;
 const RECENT_DURATION_MS = 5 * MINUTE_MS;
-/** A builder simplifies its vertices when it holds this many. */
-const MAX_BUFFER_COUNT = 20_000;
 export const MAX_JOINED_INTERVAL_MS = 2 * MINUTE_MS;
 
 export interface TrackVertex extends TimedPosition {
@@ -22,13 +20,6 @@ export interface DisplayTrack {
   readonly older: readonly TrackVertex[];
   /** The last few minutes. Empty only if the whole track is. */
   readonly recent: readonly TrackVertex[];
-}
-
-/** Reduces a track that is read in batches, in constant memory. */
-export interface DisplayTrackBuilder {
-  /** `points` must be in order of time, and later than those of earlier calls. */
-  addPoints(points: readonly TimedPosition[]): void;
-  getTrack(): DisplayTrack;
 }
 
 /** Appends `point` to `vertices` in place, after removing a spike from which it returns. */
@@ -54,24 +45,11 @@ function splitVertices(vertices: readonly TrackVertex[]): DisplayTrack {
   return { older: olderIndices.map((index) => older[index]!), recent: vertices.slice(startIndex) };
 }
 
-export function createDisplayTrackBuilder(): DisplayTrackBuilder {
-  let vertices: TrackVertex[] = [];
-  return {
-    addPoints(points) {
-      for (const point of points) {
-        pushVertex(vertices, point);
-        if (vertices.length >= MAX_BUFFER_COUNT) vertices = listTrackPoints(splitVertices(vertices));
-      }
-    },
-    getTrack: () => splitVertices(vertices),
-  };
-}
-
 /** `points` must be in order of time. */
 export function createDisplayTrack(points: readonly TimedPosition[]): DisplayTrack {
-  const builder = createDisplayTrackBuilder();
-  builder.addPoints(points);
-  return builder.getTrack();
+  const vertices: TrackVertex[] = [];
+  for (const point of points) pushVertex(vertices, point);
+  return splitVertices(vertices);
 }
 
 export function appendToDisplayTrack(track: DisplayTrack, point: TimedPosition): DisplayTrack {

@@ -1,8 +1,7 @@
-import { RADIANS_PER_DEGREE } from '../geo/geodesy';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/geodesy';
 import type { TimedPosition } from '../watch/fix';
 import { unwrapLongitude } from './longitude';
 
-const METRES_PER_DEGREE = 111_195;
 /** A multipath error lasts up to about 20 s. */
 const MAX_SPIKE_POINT_COUNT = 4;
 /** A step into or out of a spike exceeds both of these. */

@@ -96,7 +96,8 @@ test('an entry that is deleted while the backup reads it is saved whole', async 
   const expectedLog = dumpLog(phone);
   let deletion;
   const onProgress = () => (deletion ??= phone.getServices().log.deleteEntry('first'));
-  const file = await createBackupFile(phone, createControl({ onProgress }));
+  await phone.getServices().backup.shareBackup(createControl({ onProgress }));
+  const file = Uint8Array.from(Buffer.concat(phone.files.sharedFiles[0].chunks));
   await deletion;
   expect(dumpLog(await createRestoredPhone(file))).toEqual(expectedLog);
 });

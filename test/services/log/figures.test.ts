@@ -46,6 +46,20 @@ describe('the greatest distance', () => {
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(25);
   });
 
+  test('ignores a spike that a change of the circle divides', async () => {
+    const startedAtMs = START_TIME_MS - HOUR_MS;
+    const records = [createChangeRecord('circleEdited', startedAtMs + 20_000)];
+    await addEntry(phone, 'a', { startedAtMs, records, getDistanceM: (index) => (index >= 3 && index <= 6 ? 90 : 20) });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(20);
+  });
+
+  test('is the same after thinning', async () => {
+    const getDistanceM = (index) => Math.max(20, 62.5 - 5 * Math.abs(index - 50.5));
+    await addEntry(phone, 'a', { startedAtMs: START_TIME_MS - 3 * DAY_MS, durationMs: 10 * MINUTE_MS, getDistanceM });
+    await log.runMaintenance();
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(60);
+  });
+
   test('is measured from the centre that was armed at the time', async () => {
     await phone.startWatch();
     await phone.feedFixes(3, 30);
@@ -80,6 +94,14 @@ describe('a track that is too long to read whole', () => {
 
   test.each([11.98, 179.9999])('has the true greatest distance at longitude %d', async (lon) => {
     await addEntry(phone, 'a', { centre: { ...CENTRE, lon }, startedAtMs, durationMs, getDistanceM });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
+  });
+
+  test('has the true greatest distance among spikes that lie farther out', async () => {
+    // Each 31st fix starts a spike of two fixes, so spikes also fall on the boundaries of the windows.
+    const isSpike = (index) => index % 31 >= 29 && Math.abs(index - 9_005) > 100;
+    const getNoisyDistanceM = (index) => (isSpike(index) ? 200 : getDistanceM(index));
+    await addEntry(phone, 'a', { startedAtMs, durationMs, getDistanceM: getNoisyDistanceM });
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
   });
 

@@ -44,8 +44,12 @@ test('keeps the outermost fix', async () => {
   expect(Math.max(...points.map((point) => computeDistanceM(CENTRE, point)))).toBeCloseTo(26);
 });
 
-test('keeps no spike', async () => {
-  await addOldEntry({ getDistanceM: (index) => (index === 1_003 ? 44 : 20) });
+test.each([
+  ['within a batch', 1_003],
+  ['at the end of a batch', 719],
+  ['at the start of a batch', 720],
+])('keeps no spike %s', async (_position, spikeIndex) => {
+  await addOldEntry({ getDistanceM: (index) => (index === spikeIndex ? 44 : 20) });
   await runMaintenance();
   const points = phone.sqlite.selectRows('SELECT lat, lon FROM TrackPoint');
   expect(Math.max(...points.map((point) => computeDistanceM(CENTRE, point)))).toBeCloseTo(20);
