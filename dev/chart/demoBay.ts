@@ -30,7 +30,7 @@ function smoothRing(ring: readonly PlanePoint[], passCount: number): readonly Pl
   if (passCount === 0) return ring;
   const cutRing = ring.flatMap(({ x, y }, index) => {
     const next = ring[(index + 1) % ring.length]!;
-    return [0.25, 0.75].map((share) => ({ x: x + (next.x - x) * share, y: y + (next.y - y) * share }));
+    return [0.25, 0.75].map((fraction) => ({ x: x + (next.x - x) * fraction, y: y + (next.y - y) * fraction }));
   });
   return smoothRing(cutRing, passCount - 1);
 }

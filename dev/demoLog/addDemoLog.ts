@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { writeEntryText } from '../../src/lib/db/logRepository';
 import type { Services } from '../../src/services/createServices';
 import { DEMO_STAYS, type DemoStay } from './demoStays';
 import { drawPicture } from './drawPicture';
@@ -26,7 +27,8 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
     await database.run('UPDATE Watch SET thinnedUntil = endedAt WHERE id = ?', [id]);
 
     const { placeName = '', manoeuvre = '', notes = '', seabed = null, holding = null, skies = [] } = stay;
-    await log.saveText(id, { placeName, manoeuvre, notes });
+    // `log.saveText` would publish a change, and so reload the open screen, for every stay.
+    await writeEntryText(database, id, { placeName, manoeuvre, notes }, devices.clock.getTimeMs());
     await log.saveGround(id, { seabed, holding });
     // The phone's photo storage copies files, and a drawn picture is a data URI.
     if (Platform.OS === 'web' && skies.length > 0)

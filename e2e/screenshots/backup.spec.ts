@@ -2,7 +2,7 @@ import { chooseFile, downloadBackup } from '../support/backup';
 import { ALL_VARIANTS, defineScreenshotTest } from './screenshotTest';
 
 defineScreenshotTest('backup', ALL_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
-  await preview.selectScenario('Known bay');
+  await preview.selectScenario('Demo log');
   await press('settings.title');
   await press('settings.backup');
   await captureScreenshot('backup');
@@ -15,4 +15,8 @@ defineScreenshotTest('backup', ALL_VARIANTS, async ({ preview, t, press, capture
   await press('backup.restore');
   await preview.waitForText(t('backup.nothingNew'));
   await captureScreenshot('backup-restored');
+  await preview.toggleCondition('Full disk');
+  await press('backup.create');
+  await preview.waitForText(t('backup.createFailed'));
+  await captureScreenshot('backup-failed');
 });

@@ -1,4 +1,4 @@
-import { ALL_VARIANTS, defineScreenshotTest } from './screenshotTest';
+import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
 
 const VARIANTS = ALL_VARIANTS.filter(({ name }) =>
   ['phone', 'small', 'dark', 'night', 'contrast', 'de'].includes(name),
@@ -50,3 +50,21 @@ defineScreenshotTest('saved charts', VARIANTS, async ({ preview, t, press, captu
   await press('common.back');
   await captureScreenshot('saved-offline');
 });
+
+defineScreenshotTest(
+  'saved charts on a full disk',
+  [DEFAULT_VARIANT],
+  async ({ preview, t, press, captureScreenshot }) => {
+    await press('chart.layers');
+    await press('savedCharts.title');
+    await press('savedCharts.add');
+    await preview.tap(preview.app.getByRole('switch'));
+    await press('savedCharts.save');
+    await preview.waitForText(t('savedCharts.defaultName').replace('%{number}', '1'));
+    await preview.toggleCondition('Full disk');
+    await preview.getButton(t('savedCharts.resume')).waitFor();
+    await captureScreenshot('saved-disk-full');
+    await press('savedCharts.add');
+    await captureScreenshot('saved-frame-disk-full');
+  },
+);

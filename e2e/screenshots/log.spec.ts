@@ -2,8 +2,8 @@ import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screensho
 
 defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await preview.selectScenario('Demo log');
-  await captureScreenshot('map-known-bay');
   await press('map.log');
+  await preview.app.getByTestId('track-thumbnail').locator('path[d^=M]').first().waitFor();
   await captureScreenshot('log');
   await preview.tap(preview.app.getByRole('button', { name: /^Demo Bay/ }).first());
   await captureScreenshot('log-entry');

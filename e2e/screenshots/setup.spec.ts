@@ -63,4 +63,6 @@ defineScreenshotTest('setup in a known bay', ALL_VARIANTS, async ({ preview, t, 
   await captureScreenshot('map-known-bay');
   await press('map.setWatch');
   await captureScreenshot('setup-known-bay');
+  await press('place.useLabel');
+  await captureScreenshot('setup-known-bay-used');
 });

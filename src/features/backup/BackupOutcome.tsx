@@ -14,7 +14,7 @@ function getStopKey({ task, reason }: Extract<BackupPhase, { name: 'stopped' }>)
   return reason === 'failed' ? 'backup.openFailed' : `backup.${reason}`;
 }
 
-/** How the last task ended, if that needs saying. */
+/** The result of the last task. A created backup and a cancellation that wrote nothing have no banner. */
 export function BackupOutcome({ phase }: { readonly phase: BackupPhase }): ReactElement | null {
   const { t } = useTranslator();
   if (phase.name === 'restored') {

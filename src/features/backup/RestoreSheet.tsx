@@ -19,12 +19,13 @@ export function RestoreSheet({ preview, onRestore, onClose }: Props): ReactEleme
   const { t, formatDate, formatNumber } = useTranslator();
   const { createdAtMs, entryCount, photoCount, newEntryCount, updatedEntryCount } = preview;
   const isWatchRunning = useWatchModel((model) => model.watch !== null);
-  // A phone that lacks every entry is a new one, and has no settings worth keeping.
+  // A phone with none of the backup's entries is assumed to be new, so the settings are included by default.
   const [includesSettings, setIncludesSettings] = useState(newEntryCount === entryCount);
 
   return (
     <Sheet
       title={t('backup.previewTitle', { date: formatDate(createdAtMs, 'date') })}
+      body={t('backup.mergeHint')}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -39,7 +40,6 @@ export function RestoreSheet({ preview, onRestore, onClose }: Props): ReactEleme
         <StatTile label={t('backup.photos')} value={formatNumber(photoCount)} />
       </StatRow>
       {updatedEntryCount > 0 && <Text>{t('backup.updatedEntries', { count: updatedEntryCount })}</Text>}
-      <Text isSecondary>{t('backup.mergeHint')}</Text>
       {isWatchRunning ? (
         <ListRow icon="cog-outline" title={t('backup.settingsKept')} />
       ) : (

@@ -7,7 +7,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Chart } from '../chart/Chart';
 import type { ChartScene } from '../chart/chartScene';
 
-const BUTTON_INSET = { width: MIN_TARGET_SIZE + SPACING.sm, height: MIN_TARGET_SIZE + SPACING.sm };
+/** The button, its margin and the radius of a marker beside it. */
+const BUTTON_INSET_PX = MIN_TARGET_SIZE + SPACING.sm + SPACING.md;
+const BUTTON_INSET = { width: BUTTON_INSET_PX, height: BUTTON_INSET_PX };
 
 interface Props {
   readonly scene: ChartScene;

@@ -8,7 +8,8 @@ const WORLD_CAMERA: Camera = { centre: { lat: 30, lon: 0 }, zoom: 1 };
 const MAX_FIT_ZOOM = 20.5;
 /** The padding is this fraction of the free area's shorter side, within a range that leaves room for a label. */
 const PADDING_RATIO = 0.07;
-const PADDING_RANGE_PX = { min: 10, max: 32 };
+const MIN_PADDING_PX = 10;
+const MAX_PADDING_PX = 32;
 const MIN_FREE_HEIGHT_PX = 48;
 /** With the padding, this keeps the alarm ring and its label clear of the attribution. */
 export const BOTTOM_INSET_PX = 28;
@@ -50,7 +51,7 @@ function findMiddleLongitude(positions: readonly LatLon[]): number {
   return (west + east) / 2 - 180;
 }
 
-function fitIntoArea(positions: readonly LatLon[], area: Bounds): Camera {
+function fitIntoArea(positions: readonly LatLon[], area: Bounds, minPaddingPx: number): Camera {
   const reference: Camera = { centre: { lat: 0, lon: findMiddleLongitude(positions) }, zoom: 0 };
   const offsets = positions.map((position) => projectToOffset(reference, position));
   const [left = 0, right = 0] = extent(offsets, ({ x }) => x);
@@ -58,7 +59,7 @@ function fitIntoArea(positions: readonly LatLon[], area: Bounds): Camera {
 
   const width = area.right - area.left;
   const height = area.bottom - area.top;
-  const padding = clampToRange(PADDING_RATIO * Math.min(width, height), PADDING_RANGE_PX);
+  const padding = clampToRange(PADDING_RATIO * Math.min(width, height), { min: minPaddingPx, max: MAX_PADDING_PX });
   const scale = Math.min((width - 2 * padding) / (right - left), (height - 2 * padding) / (bottom - top));
   const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
 
@@ -68,12 +69,12 @@ function fitIntoArea(positions: readonly LatLon[], area: Bounds): Camera {
 }
 
 /** Uses the full width unless that puts a position under the buttons. */
-export function fitCamera(positions: readonly LatLon[], viewport: Viewport): Camera {
+export function fitCamera(positions: readonly LatLon[], viewport: Viewport, minPaddingPx = MIN_PADDING_PX): Camera {
   if (positions.length === 0) return WORLD_CAMERA;
   const area = getFreeArea(viewport);
-  const camera = fitIntoArea(positions, area);
+  const camera = fitIntoArea(positions, area, minPaddingPx);
   if (!positions.some((position) => isUnderCorner(projectToOffset(camera, position), viewport))) return camera;
-  return fitIntoArea(positions, { ...area, right: area.right - (viewport.cornerInset?.width ?? 0) });
+  return fitIntoArea(positions, { ...area, right: area.right - (viewport.cornerInset?.width ?? 0) }, minPaddingPx);
 }
 
 export function areAllVisible(positions: readonly LatLon[], camera: Camera, viewport: Viewport): boolean {

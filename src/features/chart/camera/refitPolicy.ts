@@ -6,6 +6,8 @@ import { projectToOffset, type Camera } from './mercator';
 /** Smaller differences from the ideal camera are ignored, because every fix changes the accuracy and the position. */
 const MAX_ZOOM_DEFICIT = 0.25;
 const MAX_CENTRE_ERROR_PX = 48;
+/** The radius of an anchorage marker plus a margin. It must stay below half of the minimum free height. */
+const ANCHORAGE_PADDING_PX = 22;
 
 /** The parts of a scene whose appearance or removal makes it a new subject for the camera. */
 const SUBJECT_FIELDS = ['circle', 'dropPosition', 'offeredCircle', 'creep', 'isAlarming', 'away'] as const;
@@ -37,7 +39,8 @@ export function updateCameraFit(current: CameraFit | null, { scene, viewport }: 
   if (current?.isOverridden && current.subjectKey === subjectKey) return current;
 
   const positions = listFitPositions(scene);
-  const next: CameraFit = { camera: fitCamera(positions, viewport), subjectKey, viewport, isOverridden: false };
+  const camera = fitCamera(positions, viewport, scene.anchorages && ANCHORAGE_PADDING_PX);
+  const next: CameraFit = { camera, subjectKey, viewport, isOverridden: false };
   if (current?.subjectKey !== subjectKey || current.viewport !== viewport) return next;
 
   const centreError = projectToOffset(current.camera, next.camera.centre);

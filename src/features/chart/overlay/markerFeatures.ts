@@ -20,7 +20,7 @@ export const MARKER_RADII_PX = {
 } as const;
 export type MarkerRole = keyof typeof MARKER_RADII_PX;
 
-/** More than this cannot be told apart within one circle, and placement costs the square of the count. */
+/** More markers are indistinguishable within one circle, and placement takes quadratic time. */
 const MAX_MARKER_COUNT = 60;
 
 interface Marker {
@@ -28,7 +28,7 @@ interface Marker {
   readonly position: LatLon;
 }
 
-/** In order of priority: a marker makes way for those before it. */
+/** In order of priority: a marker is displaced if it overlaps an earlier one. */
 function listMovableMarkers(scene: ChartScene): Marker[] {
   const { startPosition, alarmPositions = [], failedPositions = [], earlierAnchors = [], away } = scene;
   const markers: { role: MarkerRole; position: LatLon | null | undefined }[] = [

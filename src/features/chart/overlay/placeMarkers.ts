@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../lib/geo/geodesy';
 import { projectToOffset, unprojectOffset, type Camera, type PixelOffset } from '../camera/mercator';
 
-/** The outline of two markers, and some water between them. */
+/** The outlines of two markers plus a gap. */
 const CLEARANCE_PX = 4;
 const SEARCH_STEP_PX = 4;
 const MAX_DISPLACEMENT_PX = 64;

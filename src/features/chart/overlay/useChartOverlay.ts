@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import type { ThemeName } from '../../../theme/palettes';
 import type { ChartHandle } from '../chartProps';
 import type { ChartAnchorage, ChartScene } from '../chartScene';
-import { selectDrawnAnchorages } from './anchorages';
-import { createCollection, createPoint, type ChartSources } from './features';
+import { buildAnchorageFeatures, selectDrawnAnchorages } from './anchorages';
+import { createCollection, type ChartSources } from './features';
 import { buildChartLayers } from './layers';
 import type { OverlayLayer } from './layerTypes';
 import type { Footprint } from './placeMarkers';
@@ -43,14 +43,14 @@ function useChartLayers({ scene, themeName, isOverImagery }: OverlayInput): Over
 
 export function useChartOverlay(input: OverlayInput): ChartOverlay {
   const { scene, handles, zoom } = input;
-  const wholeZoom = Math.floor(zoom);
+  const steppedZoom = Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
   const drawnAnchorages = useMemo(
-    () => selectDrawnAnchorages(scene.anchorages ?? [], wholeZoom),
-    [scene.anchorages, wholeZoom],
+    () => selectDrawnAnchorages(scene.anchorages ?? [], steppedZoom),
+    [scene.anchorages, steppedZoom],
   );
   const anchorages = useMemo(
-    () => createCollection(drawnAnchorages.map(({ position }) => createPoint('anchorage', position))),
-    [drawnAnchorages],
+    () => createCollection(buildAnchorageFeatures(drawnAnchorages, scene.earlierAnchors)),
+    [drawnAnchorages, scene.earlierAnchors],
   );
   const { zones, armedZones, selectedZoneId } = scene;
   const zoneCollection = useMemo(
@@ -61,7 +61,6 @@ export function useChartOverlay(input: OverlayInput): ChartOverlay {
   const older = scene.track?.older;
   const olderTrack = useMemo(() => createCollection(buildOlderTrackFeatures(older ?? [])), [older]);
 
-  const steppedZoom = Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
   const drawing = useMemo(() => buildScene(scene, handles, steppedZoom), [scene, handles, steppedZoom]);
   const sceneCollection = useMemo(() => createCollection(drawing.features), [drawing]);
   const sources = useMemo(

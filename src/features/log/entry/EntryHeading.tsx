@@ -14,7 +14,7 @@ interface Props {
   readonly name: string;
 }
 
-/** The name stands here and not in the screen's header, which would cut a long one off. */
+/** Shows `name` in full; the screen's header would truncate it. */
 export function EntryHeading({ entry, name }: Props): ReactElement {
   const translator = useTranslator();
   const { t, formatDate } = translator;

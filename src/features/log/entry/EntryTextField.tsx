@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { ThemedTextInput } from '../../../ui/ThemedTextInput';
 import type { EntryDraft } from './useEntryDraft';
 
-/** From this share of the limit on, the counter is shown. */
+/** The counter is shown at or above this fraction of the maximum length. */
 const COUNTER_RATIO = 0.9;
 
 interface Props {

@@ -23,7 +23,7 @@ export function PlaceCard({ place, onUse }: Props): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompact();
   const { t } = translator;
-  const { title, detail } = describePlace(place, translator);
+  const { title, detail, shortDetail } = describePlace(place, translator);
   const hasDragged = place.dragCount > 0;
 
   return (
@@ -36,7 +36,7 @@ export function PlaceCard({ place, onUse }: Props): ReactElement {
           {title}
         </Text>
         <Text variant="caption" isSecondary>
-          {detail}
+          {isCompact ? shortDetail : detail}
         </Text>
       </View>
       {onUse && <LinkButton label={t('place.use')} accessibilityLabel={t('place.useLabel')} onPress={onUse} />}

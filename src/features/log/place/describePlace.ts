@@ -15,18 +15,25 @@ function describeHolding({ stayCount, dragCount }: Place, { t }: Translator): st
   return t(dragCount === 1 ? 'place.draggedOnce' : 'place.dragged', { count: dragCount });
 }
 
-export function describePlace(place: Place, translator: Translator): { title: string; detail: string } {
+interface PlaceDescription {
+  readonly title: string;
+  readonly detail: string;
+  /** `detail` without the seabed and the depth, for a narrow screen. */
+  readonly shortDetail: string;
+}
+
+export function describePlace(place: Place, translator: Translator): PlaceDescription {
   const { t, formatLength } = translator;
   const { name, stayCount, setup } = place;
-  const stays = t(stayCount === 1 ? 'place.once' : 'place.stays', { count: stayCount });
-  const room =
+  const stayCountText = t(stayCount === 1 ? 'place.once' : 'place.stays', { count: stayCount });
+  const chainOrRadius =
     setup.chainM === null
       ? t('place.radius', { radius: formatLength(setup.radiusM) })
       : t('place.chain', { length: formatLength(setup.chainM) });
+  const shortDetail = [chainOrRadius, describeHolding(place, translator)].join(SEPARATOR);
   return {
-    title: [name || t('place.unnamed'), stays].join(SEPARATOR),
-    detail: [describeSeabed(place, translator), room, describeHolding(place, translator)]
-      .filter(Boolean)
-      .join(SEPARATOR),
+    title: [name || t('place.unnamed'), stayCountText].join(SEPARATOR),
+    detail: [describeSeabed(place, translator), shortDetail].filter(Boolean).join(SEPARATOR),
+    shortDetail,
   };
 }

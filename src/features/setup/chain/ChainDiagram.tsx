@@ -28,9 +28,9 @@ export function ChainDiagram({ plan }: { readonly plan: ChainPlan | null }): Rea
   const palette = usePalette();
   const [width, setWidth] = useState(0);
 
-  const lowWaterShare = plan ? plan.lowWaterDepthM / plan.highWaterDepthM : 1;
-  const lowWaterY = SEABED_Y - (SEABED_Y - HIGH_WATER_Y) * lowWaterShare;
-  const hasTide = lowWaterShare < 1;
+  const lowWaterRatio = plan ? plan.lowWaterDepthM / plan.highWaterDepthM : 1;
+  const lowWaterY = SEABED_Y - (SEABED_Y - HIGH_WATER_Y) * lowWaterRatio;
+  const hasTide = lowWaterRatio < 1;
   const bowX = width - BOAT_WIDTH - SPACING.lg;
   const chainPath = `M${ANCHOR_X + ANCHOR_SIZE} ${SEABED_Y - 3} Q${bowX - 36} ${SEABED_Y - 3} ${bowX} ${BOW_Y}`;
   // The low-water label stays below the high-water line and above the anchor.
