@@ -23,8 +23,10 @@ test('a backup restored on a new phone equals the original, with its photos', as
   await preview.selectScenario('Demo log');
   await openBackupScreen(preview);
   const originalPath = await downloadBackup(preview, () => preview.press('Create backup'));
+  // Two open pages would compete for the software WebGL renderer.
+  await preview.page.close();
 
-  const newPreview = new Preview(await (await browser.newContext()).newPage());
+  const newPreview = new Preview(await browser.newPage());
   await newPreview.open();
   await openBackupScreen(newPreview);
   await chooseFile(newPreview, () => newPreview.press('Choose file'), originalPath);
@@ -38,4 +40,5 @@ test('a backup restored on a new phone equals the original, with its photos', as
   await newPreview.app.getByRole('searchbox').fill('lantern');
   await newPreview.press(/^Lantern Cove.*1.d/);
   await expect(newPreview.getButton('Photo 1 of 3').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await newPreview.page.close();
 });
