@@ -7,7 +7,7 @@ module.exports = {
   // These packages ship only ES modules, or a font.
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(make-plural|@mdi|@rnmapbox|d3-|internmap|suncalc|point-in-polygon-hao|robust-predicates|'),
+    pattern.replace('(?!(', '(?!(make-plural|@mdi|@rnmapbox|d3-|internmap|suncalc|'),
   ),
   // Looking up globals through Jest's sandbox dominates the simulated nights.
   sandboxInjectedGlobals: ['Math'],

@@ -1,4 +1,4 @@
-import * as cardinals from 'make-plural/cardinals';
+import * as plurals from 'make-plural';
 
 import da from './locales/da.json';
 import de from './locales/de.json';
@@ -23,24 +23,24 @@ export type Messages = typeof en;
 
 /** `name` is the language's own name. Plural rules come from make-plural, because Hermes has no `Intl.PluralRules`. */
 export const LANGUAGES = {
-  da: { name: 'Dansk', messages: da, pluralizer: cardinals.da },
-  de: { name: 'Deutsch', messages: de, pluralizer: cardinals.de },
-  en: { name: 'English', messages: en, pluralizer: cardinals.en },
-  es: { name: 'Español', messages: es, pluralizer: cardinals.es },
-  fr: { name: 'Français', messages: fr, pluralizer: cardinals.fr },
-  hr: { name: 'Hrvatski', messages: hr, pluralizer: cardinals.hr },
-  it: { name: 'Italiano', messages: it, pluralizer: cardinals.it },
-  nl: { name: 'Nederlands', messages: nl, pluralizer: cardinals.nl },
-  nb: { name: 'Norsk bokmål', messages: nb, pluralizer: cardinals.nb },
-  pl: { name: 'Polski', messages: pl, pluralizer: cardinals.pl },
-  pt: { name: 'Português', messages: pt, pluralizer: cardinals.pt },
-  fi: { name: 'Suomi', messages: fi, pluralizer: cardinals.fi },
-  sv: { name: 'Svenska', messages: sv, pluralizer: cardinals.sv },
-  tr: { name: 'Türkçe', messages: tr, pluralizer: cardinals.tr },
-  el: { name: 'Ελληνικά', messages: el, pluralizer: cardinals.el },
-  ru: { name: 'Русский', messages: ru, pluralizer: cardinals.ru },
-  zh: { name: '简体中文', messages: zh, pluralizer: cardinals.zh },
-  'zh-Hant': { name: '繁體中文', messages: zhHant, pluralizer: cardinals.zh },
+  da: { name: 'Dansk', messages: da, pluralizer: plurals.da },
+  de: { name: 'Deutsch', messages: de, pluralizer: plurals.de },
+  en: { name: 'English', messages: en, pluralizer: plurals.en },
+  es: { name: 'Español', messages: es, pluralizer: plurals.es },
+  fr: { name: 'Français', messages: fr, pluralizer: plurals.fr },
+  hr: { name: 'Hrvatski', messages: hr, pluralizer: plurals.hr },
+  it: { name: 'Italiano', messages: it, pluralizer: plurals.it },
+  nl: { name: 'Nederlands', messages: nl, pluralizer: plurals.nl },
+  nb: { name: 'Norsk bokmål', messages: nb, pluralizer: plurals.nb },
+  pl: { name: 'Polski', messages: pl, pluralizer: plurals.pl },
+  pt: { name: 'Português', messages: pt, pluralizer: plurals.pt },
+  fi: { name: 'Suomi', messages: fi, pluralizer: plurals.fi },
+  sv: { name: 'Svenska', messages: sv, pluralizer: plurals.sv },
+  tr: { name: 'Türkçe', messages: tr, pluralizer: plurals.tr },
+  el: { name: 'Ελληνικά', messages: el, pluralizer: plurals.el },
+  ru: { name: 'Русский', messages: ru, pluralizer: plurals.ru },
+  zh: { name: '简体中文', messages: zh, pluralizer: plurals.zh },
+  'zh-Hant': { name: '繁體中文', messages: zhHant, pluralizer: plurals.zh },
 } as const;
 
 export type Language = keyof typeof LANGUAGES;

@@ -11,7 +11,7 @@ import {
   returnToForeground,
   typeText,
 } from '../support/renderApp';
-import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
+import { OUTSIDE_M } from '../support/watchConstants';
 
 async function openSettings(options = {}) {
   const phone = await openApp(options);
@@ -105,9 +105,9 @@ describe('a running watch', () => {
     const phone = await openSettingsDuringWatch();
     await pressControl('Feet', 'radio');
     await pressControl('Back');
-    await feedFixes(phone, 1, INSIDE_M);
-    expect(screen.getByLabelText('Room left 131 ft')).toBeOnTheScreen();
-    expect(listPresented(phone, 'status')[0].title).toBe('Room left 131\u00a0ft');
+    await feedFixes(phone, 1, 30);
+    expect(screen.getByLabelText('Room left 66 ft')).toBeOnTheScreen();
+    expect(listPresented(phone, 'status')[0].title).toBe('Room left 66\u00a0ft');
   });
 
   test('does not restart the location task when night mode is turned on', async () => {

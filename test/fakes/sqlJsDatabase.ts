@@ -21,7 +21,14 @@ export async function createMemoryDatabase(file?: Uint8Array): Promise<MemoryDat
     const statement = database.prepare(sql, [...parameters]);
     try {
       const rows: Row[] = [];
-      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      // `getAsObject` reads the column names again for every row, which would dominate the benchmarks.
+      const columnNames = statement.getColumnNames();
+      while (statement.step()) {
+        const values = statement.get();
+        const row: Record<string, unknown> = {};
+        columnNames.forEach((name, index) => (row[name] = values[index]));
+        rows.push(row as Row);
+      }
       return rows;
     } finally {
       statement.free();

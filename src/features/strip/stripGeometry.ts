@@ -1,7 +1,6 @@
 // The strip's shapes in points, with the origin at its top left.
 import { groups, max } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, curveStepAfter, line } from 'd3-shape';
 
 import type { DistanceBin } from '../../lib/history/distanceBins';
 import { isMarkedAlarm, listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
@@ -72,21 +71,23 @@ export function computeStripGeometry(data: StripData): StripGeometry {
   const toX = createTimeScale(data);
   const toY = scaleLinear([0, topM], [BASELINE_Y, LABEL_HEIGHT]);
 
-  const createBand = area<DistanceBin>(
-    (bin) => toX(bin.timeMs),
-    (bin) => toY(bin.minDistanceM),
-    (bin) => toY(bin.maxDistanceM),
-  ).digits(1);
-  const createSteps = line<(typeof steps)[number]>(
-    (step) => toX(step.timeMs),
-    (step) => toY(step.radiusM),
-  ).curve(curveStepAfter);
+  const formatPoint = (timeMs: number, distanceM: number): string =>
+    `${toX(timeMs).toFixed(1)},${toY(distanceM).toFixed(1)}`;
+  function createBand(segment: readonly DistanceBin[]): string {
+    const upperEdge = segment.map((bin) => formatPoint(bin.timeMs, bin.maxDistanceM));
+    const lowerEdge = segment.map((bin) => formatPoint(bin.timeMs, bin.minDistanceM)).reverse();
+    return `M${[...upperEdge, ...lowerEdge].join('L')}Z`;
+  }
+  const stepPoints = steps.flatMap(({ timeMs, radiusM }, index) => [
+    formatPoint(timeMs, radiusM),
+    formatPoint(steps[index + 1]?.timeMs ?? endTimeMs + 1, radiusM),
+  ]);
 
   return {
     distancePath: groups(bins, (bin) => bin.segmentKey)
       .map(([, segment]) => createBand(segment))
       .join(''),
-    alarmPath: (lastStep && createSteps([...steps, { ...lastStep, timeMs: endTimeMs + 1 }])) ?? '',
+    alarmPath: lastStep ? `M${stepPoints.join('L')}` : '',
     alarmLabel: lastStep ? { x: toX(lastStep.timeMs), y: toY(lastStep.radiusM), radiusM: lastStep.radiusM } : null,
     interruptions: listInterruptions(history.changes).map(({ startMs, endMs }) => ({
       x: toX(startMs),

@@ -1,7 +1,6 @@
 // How much room the boat has, and to which limit. The engine and the screens both ask here.
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { least, min, pairs } from 'd3-array';
-import type { Polygon } from 'geojson';
+import { polygonContains } from 'd3-polygon';
 
 import { computeDistanceM, projectToPlane, type LatLon, type PlanePoint } from '../geo/geodesy';
 import type { Fix } from './fix';
@@ -22,7 +21,7 @@ export interface ZoneLimit extends Limit {
 /** An area on the plane around its first corner, which has no antimeridian and no distortion by latitude. */
 interface ProjectedZone {
   readonly origin: LatLon;
-  readonly polygon: Polygon;
+  readonly polygon: [x: number, y: number][];
   readonly edges: readonly [PlanePoint, PlanePoint][];
 }
 
@@ -34,7 +33,7 @@ function projectZone(zone: Zone): ProjectedZone {
   const [origin] = zone.corners;
   if (!origin) throw new RangeError(`zone ${zone.id} has no corners`);
   const ring = [...zone.corners, origin].map((corner) => projectToPlane(origin, corner));
-  const polygon: Polygon = { type: 'Polygon', coordinates: [ring.map(({ x, y }) => [x, y])] };
+  const polygon = ring.map(({ x, y }): [number, number] => [x, y]);
   const projected = { origin, polygon, edges: pairs(ring) };
   projectedZones.set(zone, projected);
   return projected;
@@ -55,7 +54,7 @@ export function computeZoneDistanceM(zone: Zone, position: LatLon): number {
   const { origin, polygon, edges } = projectZone(zone);
   const point = projectToPlane(origin, position);
   const distanceM = min(edges, (edge) => computeEdgeDistanceM(point, edge)) ?? Infinity;
-  return booleanPointInPolygon([point.x, point.y], polygon) ? -distanceM : distanceM;
+  return polygonContains(polygon, [point.x, point.y]) ? -distanceM : distanceM;
 }
 
 /** An area's limit lies half a boat length outside its edge. Returns null without areas. */
