@@ -7,13 +7,16 @@ import { parseStoredJson } from './parseStoredJson';
 
 const MIN_CENTRE_MOVE_M = 0.5;
 
-/** The nullable columns are null in rows of version 1. */
-interface ChangeRow {
+export interface CircleChangeRow {
   readonly kind: WatchChangeKind;
   readonly timeMs: number;
   readonly lat: number;
   readonly lon: number;
   readonly radiusM: number;
+}
+
+/** The nullable columns are null in rows of version 1. */
+interface ChangeRow extends CircleChangeRow {
   readonly centreSource: CentreSource | null;
   readonly chainM: number | null;
   readonly boatLengthM: number | null;

@@ -1,18 +1,10 @@
 import type { HistoryAlarm, WatchHistory } from '../history/watchHistory';
-import type { WatchChangeKind } from '../watch/types';
 import type { SqlExecutor } from './connection';
-
-interface ChangeRow {
-  readonly kind: WatchChangeKind;
-  readonly timeMs: number;
-  readonly lat: number;
-  readonly lon: number;
-  readonly radiusM: number;
-}
+import type { CircleChangeRow } from './logChanges';
 
 /** Omits the approach warnings, as `isMarkedAlarm` does. */
 export async function readWatchHistory(sql: SqlExecutor, watchId: string): Promise<WatchHistory> {
-  const changeRows = await sql.query<ChangeRow>(
+  const changeRows = await sql.query<CircleChangeRow>(
     'SELECT kind, t AS timeMs, centreLat AS lat, centreLon AS lon, radiusM FROM WatchChange WHERE watchId = ? ORDER BY t, id',
     [watchId],
   );

@@ -1,6 +1,7 @@
 // The past of one watch, running or logged, without its track.
 import { bisector } from 'd3-array';
 
+import type { TimeRange } from '../log/types';
 import { INTERRUPTION_KINDS } from '../watch/changeKinds';
 import type { TimedPosition } from '../watch/fix';
 import type { AlarmKind, Circle, WatchChangeKind, WatchRecord } from '../watch/types';
@@ -22,12 +23,6 @@ export interface WatchHistory {
   readonly alarms: readonly HistoryAlarm[];
 }
 
-/** A period in which the track is not that of a boat at anchor. `endMs` is Infinity while it lasts. */
-export interface Interruption {
-  readonly startMs: number;
-  readonly endMs: number;
-}
-
 /** A state is rebuilt without its pause. */
 const INTERRUPTION_END_KINDS: readonly WatchChangeKind[] = ['resumed', 'stateRebuilt', 'ended'];
 
@@ -41,8 +36,9 @@ export function findChangeAt<Change extends HistoryChange>(
   return changes[Math.max(0, timeBisector.right(changes, timeMs) - 1)];
 }
 
-export function listInterruptions(changes: readonly HistoryChange[]): Interruption[] {
-  const interruptions: Interruption[] = [];
+/** The periods in which the track is not that of a boat at anchor. `endMs` is Infinity while one lasts. */
+export function listInterruptions(changes: readonly HistoryChange[]): TimeRange[] {
+  const interruptions: TimeRange[] = [];
   let startMs: number | null = null;
   for (const { kind, timeMs } of changes) {
     if (INTERRUPTION_KINDS.some((interruptionKind) => interruptionKind === kind)) startMs ??= timeMs;
@@ -54,7 +50,7 @@ export function listInterruptions(changes: readonly HistoryChange[]): Interrupti
   return startMs === null ? interruptions : [...interruptions, { startMs, endMs: Infinity }];
 }
 
-export function isInterruptedAt(interruptions: readonly Interruption[], timeMs: number): boolean {
+export function isInterruptedAt(interruptions: readonly TimeRange[], timeMs: number): boolean {
   return interruptions.some(({ startMs, endMs }) => timeMs > startMs && timeMs < endMs);
 }
 

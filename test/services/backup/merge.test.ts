@@ -198,6 +198,19 @@ test('a restore that meets a full disk shows no partial entry', async () => {
   expect(await phone.getServices().log.listEntries()).toEqual([]);
 });
 
+test('a restore whose process was killed is completed by the next', async () => {
+  const oldPhone = await createPhoneWithEntries();
+  const file = await createBackupFile(oldPhone);
+  const phone = await createTestPhone();
+  await new Promise((notifyWaiting) => {
+    jest.spyOn(phone.photoStorage, 'writeFile').mockImplementationOnce(() => new Promise(() => notifyWaiting()));
+    void restoreBackupFile(phone, file);
+  });
+  phone.killProcess();
+  await restoreBackupFile(phone, file);
+  expect(dumpLog(phone)).toEqual(dumpLog(oldPhone));
+});
+
 test('a cancelled backup shares no file', async () => {
   const phone = await createPhoneWithEntries();
   await expect(phone.getServices().backup.shareBackup(createCancellingControl(1))).rejects.toThrow('cancelled');

@@ -12,6 +12,8 @@ let log;
 const sendCommand = (command) => phone.getServices().watch.sendCommand(command);
 const readLatestEntry = async () => log.readEntry((await log.listEntries())[0].id);
 const getOutermostM = (points, centre = CENTRE) => Math.max(...points.map((point) => computeDistanceM(centre, point)));
+// The boat runs out to 120 m at 1 m/s, lies there for one more fix, and returns.
+const getExcursionDistanceM = (index) => Math.max(20, 122.5 - 5 * Math.abs(index - 9_005.5));
 
 beforeEach(async () => {
   phone = await createTestPhone();
@@ -53,6 +55,12 @@ describe('the greatest distance', () => {
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(20);
   });
 
+  test('is the end of a short drag in a watch of 19 hours', async () => {
+    const times = { startedAtMs: START_TIME_MS - DAY_MS, durationMs: 19 * HOUR_MS };
+    await addEntry(phone, 'a', { ...times, getDistanceM: getExcursionDistanceM });
+    expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
+  });
+
   test('is the same after thinning', async () => {
     const getDistanceM = (index) => Math.max(20, 62.5 - 5 * Math.abs(index - 50.5));
     await addEntry(phone, 'a', { startedAtMs: START_TIME_MS - 3 * DAY_MS, durationMs: 10 * MINUTE_MS, getDistanceM });
@@ -89,24 +97,27 @@ describe('the greatest distance', () => {
 describe('a track that is too long to read whole', () => {
   const durationMs = 30 * HOUR_MS;
   const startedAtMs = START_TIME_MS - 2 * DAY_MS;
-  // The boat runs out to 120 m at 1 m/s, lies there for one more fix, and returns.
-  const getDistanceM = (index) => Math.max(20, 122.5 - 5 * Math.abs(index - 9_005.5));
 
   test.each([11.98, 179.9999])('has the true greatest distance at longitude %d', async (lon) => {
-    await addEntry(phone, 'a', { centre: { ...CENTRE, lon }, startedAtMs, durationMs, getDistanceM });
+    await addEntry(phone, 'a', {
+      centre: { ...CENTRE, lon },
+      startedAtMs,
+      durationMs,
+      getDistanceM: getExcursionDistanceM,
+    });
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
   });
 
   test('has the true greatest distance among spikes that lie farther out', async () => {
     // Each 31st fix starts a spike of two fixes, so spikes also fall on the boundaries of the windows.
     const isSpike = (index) => index % 31 >= 29 && Math.abs(index - 9_005) > 100;
-    const getNoisyDistanceM = (index) => (isSpike(index) ? 200 : getDistanceM(index));
+    const getNoisyDistanceM = (index) => (isSpike(index) ? 200 : getExcursionDistanceM(index));
     await addEntry(phone, 'a', { startedAtMs, durationMs, getDistanceM: getNoisyDistanceM });
     expect((await log.readEntry('a')).maxDistanceM).toBeCloseTo(120);
   });
 
   test('is drawn as one line to its end, through its outermost position', async () => {
-    await addEntry(phone, 'a', { startedAtMs, durationMs, getDistanceM });
+    await addEntry(phone, 'a', { startedAtMs, durationMs, getDistanceM: getExcursionDistanceM });
     const track = await readRunningTrack(phone.getServices().database, { ...(await log.readEntry('a')), id: 'a' });
     expect(track.recent.at(-1)).toMatchObject({ segmentIndex: 0, timeMs: startedAtMs + durationMs });
     expect(getOutermostM(listTrackPoints(track))).toBeCloseTo(120);
@@ -154,6 +165,16 @@ test('a clock that is set two days ahead and back adds nothing to the duration',
   await sendCommand({ type: 'stop' });
   const { startedAtMs, endedAtMs } = await readLatestEntry();
   expect(endedAtMs - startedAtMs).toBe(3 * MINUTE_MS);
+});
+
+test('a boat length that is changed during the watch leaves its setup as it was', async () => {
+  await phone.startWatch();
+  await phone.getServices().settings.updateSettings({ boatLengthM: 14 });
+  await phone.getServices().watch.applySettings();
+  expect(await readLatestEntry()).toMatchObject({
+    setup: { boatLengthM: 10 },
+    changes: [{ kind: 'started' }, { kind: 'boatLengthChanged', boatLengthM: 14 }],
+  });
 });
 
 test('a centre that the user moved is the anchor from then on', async () => {
