@@ -9,7 +9,7 @@ import type { DisplayTrack } from '../../lib/track/displayTrack';
 import { Text } from '../../ui/Text';
 import { describeMoment } from './describeMoment';
 import { StripAxis } from './StripAxis';
-import { createTimeScale, PLOT_HEIGHT } from './stripGeometry';
+import { createTimeScale, getTimeAtX, PLOT_HEIGHT } from './stripGeometry';
 import { StripPlot } from './StripPlot';
 import { useDistanceBins } from './useDistanceBins';
 
@@ -78,7 +78,7 @@ export function DistanceStrip({
     selectTime((selectedTimeMs ?? endTimeMs) + (actionName === 'increment' ? stepMs : -stepMs));
   }
 
-  const selectAtTouch = ({ x }: { x: number }): void => selectTime(toX.invert(x));
+  const selectAtTouch = ({ x }: { x: number }): void => selectTime(getTimeAtX(axis, x));
   const pan = Gesture.Pan()
     .withTestId('strip-pan')
     .runOnJS(true)

@@ -1,4 +1,4 @@
-import { scaleTime } from 'd3-scale';
+import { timeTicks } from 'd3-time';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { createTimeScale, type TimeAxis } from './stripGeometry';
 
 /** Holds "Wed 24 Sep" and "06:25 PM" at the default text size. */
 const LABEL_WIDTH = 68;
+const CANDIDATE_TICK_COUNT = 10;
 
 interface Props extends TimeAxis {
   readonly formatTick: (timeMs: number) => string;
@@ -19,7 +20,7 @@ export function StripAxis({ formatTick, endLabel, ...axis }: Props): ReactElemen
   const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
   const toX = createTimeScale(axis);
   const ticks: { x: number; label: string }[] = [];
-  for (const date of scaleTime().domain([startTimeMs, endTimeMs]).ticks()) {
+  for (const date of timeTicks(new Date(startTimeMs), new Date(endTimeMs), CANDIDATE_TICK_COUNT)) {
     const x = toX(date.getTime());
     const previous = ticks.at(-1) ?? { x: labelWidth / 3, label: formatTick(startTimeMs) };
     const hasSpace = x - previous.x >= labelWidth && width - x >= 1.3 * labelWidth;

@@ -1,9 +1,9 @@
 // The strip's shapes in points, with the origin at its top left.
 import { groups, max } from 'd3-array';
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
 import type { DistanceBin } from '../../lib/history/distanceBins';
 import { isMarkedAlarm, listInterruptions, type WatchHistory } from '../../lib/history/watchHistory';
+import { clampToRange } from '../../lib/limits';
 import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
 import { CIRCLE_CHANGE_KINDS } from '../../lib/watch/changeKinds';
 import type { Tone } from '../../theme/palettes';
@@ -56,9 +56,19 @@ function listMarks({ changes, alarms }: WatchHistory, toX: (timeMs: number) => n
   ];
 }
 
-export function createTimeScale({ startTimeMs, endTimeMs, width }: TimeAxis): ScaleLinear<number, number> {
-  const domain = [startTimeMs, Math.max(endTimeMs, startTimeMs + 1)];
-  return scaleLinear(domain, [MARK_RADIUS, width - MARK_RADIUS]).clamp(true);
+const UNIT_RANGE = { min: 0, max: 1 };
+
+export function createTimeScale({ startTimeMs, endTimeMs, width }: TimeAxis): (timeMs: number) => number {
+  const durationMs = Math.max(1, endTimeMs - startTimeMs);
+  return (timeMs) =>
+    MARK_RADIUS + clampToRange((timeMs - startTimeMs) / durationMs, UNIT_RANGE) * (width - 2 * MARK_RADIUS);
+}
+
+/** The inverse of the time scale. */
+export function getTimeAtX({ startTimeMs, endTimeMs, width }: TimeAxis, x: number): number {
+  return (
+    startTimeMs + clampToRange((x - MARK_RADIUS) / (width - 2 * MARK_RADIUS), UNIT_RANGE) * (endTimeMs - startTimeMs)
+  );
 }
 
 export function computeStripGeometry(data: StripData): StripGeometry {
@@ -69,7 +79,7 @@ export function computeStripGeometry(data: StripData): StripGeometry {
   const lastStep = steps.at(-1);
   const topM = Math.max(max(steps, (step) => step.radiusM) ?? 1, max(bins, (bin) => bin.maxDistanceM) ?? 1);
   const toX = createTimeScale(data);
-  const toY = scaleLinear([0, topM], [BASELINE_Y, LABEL_HEIGHT]);
+  const toY = (distanceM: number): number => BASELINE_Y - (distanceM / topM) * (BASELINE_Y - LABEL_HEIGHT);
 
   const formatPoint = (timeMs: number, distanceM: number): string =>
     `${toX(timeMs).toFixed(1)},${toY(distanceM).toFixed(1)}`;
