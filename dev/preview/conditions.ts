@@ -71,7 +71,11 @@ export const CONDITIONS = {
     description: 'For "Add photo" in a log entry.',
     phone: { promptAnswer: 'blocked' },
   },
-  fullDisk: { label: 'Full disk', description: 'Every write fails.', phone: { storageFault: 'write' } },
+  fullDisk: {
+    label: 'Full disk',
+    description: 'Every write fails. A watch that starts now is lost at "Restart app".',
+    phone: { storageFault: 'write' },
+  },
   databaseFailure: {
     label: 'Database failure',
     description: 'The database does not open.',

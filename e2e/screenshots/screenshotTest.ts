@@ -21,6 +21,8 @@ export const ALL_VARIANTS = [
   ...['el', 'zh'].map((language) => ({ ...DEFAULT_VARIANT, name: language, language })),
 ];
 
+export const selectVariants = (...names: string[]) => ALL_VARIANTS.filter(({ name }) => names.includes(name));
+
 interface ScreenshotSession {
   readonly preview: Preview;
   /** The message of `key` in the variant's language. */

@@ -4,9 +4,6 @@ defineScreenshotTest('settings and first run', ALL_VARIANTS, async ({ preview, t
   await preview.selectScenario('Not ready');
   await press('settings.title');
   await captureScreenshot('settings');
-  await press('readiness.title');
-  await captureScreenshot('readiness');
-  await press('common.done');
   await press('settings.language');
   await captureScreenshot('settings-language');
   await press('common.done');
@@ -89,9 +86,6 @@ defineScreenshotTest('obstacles to a watch', [DEFAULT_VARIANT], async ({ preview
   await captureScreenshot('set-readiness');
   await press('setup.startAnyway');
   await captureScreenshot('watch-not-ready');
-  await preview.selectScenario('Full disk');
-  await preview.waitForText(t('fault.storageFullWatching'));
-  await captureScreenshot('watch-storage-fault');
   await preview.selectScenario('Database failure');
   await captureScreenshot('database-failure');
 });

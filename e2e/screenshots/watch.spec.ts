@@ -1,17 +1,10 @@
-import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
+import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest, selectVariants } from './screenshotTest';
 
-const MAIN_VARIANTS = ALL_VARIANTS.filter(({ name }) => ['phone', 'small', 'dark'].includes(name));
+const MAIN_VARIANTS = selectVariants('phone', 'small', 'dark', 'night', 'de');
 
 defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await captureScreenshot('map');
   await press('map.setWatch');
-  await preview.selectRadio(t('setup.classic'));
-  await preview.typeText(t('setup.bearing'), '315');
-  await preview.typeText(t('setup.chain'), '30');
-  await preview.typeText(t('setup.depth'), '6,5');
-  await captureScreenshot('set-classic');
-  await preview.selectRadio(t('setup.simple'));
-  await captureScreenshot('set-simple');
   await press('setup.start');
 
   await preview.selectScenario('Wind shift');
@@ -38,25 +31,25 @@ defineScreenshotTest('a night at anchor', ALL_VARIANTS, async ({ preview, t, pre
   await captureScreenshot('alarm-drag');
   await press('alarm.acknowledge');
   await captureScreenshot('watch-silenced');
+  await preview.selectScenario('Re-anchoring');
+  await press('reanchor.title');
+  await preview.skipSimulatedSeconds(90);
+  await captureScreenshot('reanchor');
+  await press('map.anchorDown');
+  await preview.skipSimulatedSeconds(60);
+  await captureScreenshot('reanchor-circle');
+  await press('reanchor.confirm');
   await press('watch.stop');
   await captureScreenshot('stop');
   await press('stop.weigh');
   await captureScreenshot('weigh-anchor');
-  await press('stop.keep');
-  await press('watch.stop');
-  await press('reanchor.title');
-  await captureScreenshot('reanchor');
-  await press('map.anchorDown');
-  await captureScreenshot('reanchor-circle');
 });
 
 defineScreenshotTest('changing a watch', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {
   await preview.selectScenario('Anchoring');
   await preview.waitForSimulatedSeconds(2);
   await press('map.anchorDown');
-  await preview.setSpeed(60);
-  await preview.waitForSimulatedSeconds(150);
-  await preview.setSpeed(1);
+  await preview.skipSimulatedSeconds(150);
   await captureScreenshot('map-anchor-down');
   await press('drop.clear');
   await captureScreenshot('clear-mark');
@@ -111,7 +104,8 @@ defineScreenshotTest('the other alarms', [DEFAULT_VARIANT], async ({ preview, t,
 });
 
 defineScreenshotTest('going ashore', MAIN_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
-  await preview.startWatch();
+  await press('map.setWatch');
+  await press('setup.start');
   await press('watch.pause');
   await captureScreenshot('pause');
   await press('stop.keep');
@@ -121,7 +115,7 @@ defineScreenshotTest('going ashore', MAIN_VARIANTS, async ({ preview, t, press, 
   await preview.waitForText(t('alarm.suspendedBody'));
   await captureScreenshot('alarm-suspended');
   await preview.toggleCondition('Low battery');
-  await preview.waitForText(/Also: Phone is outside/);
+  await preview.waitForText(t('alarm.also').replace('%{title}', t('alarm.recentreTitle')));
   await captureScreenshot('alarm-two-kinds');
   await preview.toggleCondition('Low battery');
   await preview.waitForText(t('alarm.carriedQuestion'));
@@ -129,6 +123,8 @@ defineScreenshotTest('going ashore', MAIN_VARIANTS, async ({ preview, t, press, 
   await captureScreenshot('alarm-carried');
   await press('alarm.goingAshore');
   await captureScreenshot('go-ashore');
+  const decreaseButton = preview.getButton(t('common.decrease').replace(/%\{\w+\}/, t('away.duration')));
+  await decreaseButton.click({ clickCount: 5, delay: 50 });
   await press('away.confirm');
   await captureScreenshot('ashore');
   await preview.setSpeed(600);
@@ -138,7 +134,8 @@ defineScreenshotTest('going ashore', MAIN_VARIANTS, async ({ preview, t, press, 
 });
 
 defineScreenshotTest('a keep-out area', MAIN_VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
-  await preview.startWatch();
+  await press('map.setWatch');
+  await press('setup.start');
   await preview.selectScenario('Rocks');
   await captureScreenshot('watch-rocks');
   await preview.setSpeed(60);

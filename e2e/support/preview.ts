@@ -57,6 +57,13 @@ export class Preview {
     await expect.poll(readTimeMs, { timeout: 180_000, intervals: [200] }).toBeGreaterThanOrEqual(endTimeMs);
   }
 
+  /** Runs the clock fast for at least `durationS`, then at normal speed. */
+  async skipSimulatedSeconds(durationS: number) {
+    await this.setSpeed(durationS > 600 ? 600 : 60);
+    await this.waitForSimulatedSeconds(durationS);
+    await this.setSpeed(1);
+  }
+
   /** The last match is the topmost: a sheet follows the screen that it covers. */
   getButton(name: string | RegExp) {
     return this.app.getByRole('button', { name, exact: true }).last();
@@ -136,20 +143,6 @@ export class Preview {
 
   async typeText(name: string, text: string) {
     await this.app.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-
-  /** From now on, dismisses each approach warning: a swing to the far side of the circle raises several. */
-  async dismissWarnings(title = 'Near the edge', buttonLabel = "I'm on it") {
-    await this.page.addLocatorHandler(
-      this.app.getByRole('heading', { name: title }),
-      async () => {
-        await this.tap(this.getButton(buttonLabel), { timeout: 2_000 }).catch(() =>
-          console.info('the warning closed itself'),
-        );
-        await this.page.waitForTimeout(2 * TAP_GUARD_DURATION_MS);
-      },
-      { noWaitAfter: true },
-    );
   }
 
   async waitForText(text: string | RegExp, timeout = 120_000) {

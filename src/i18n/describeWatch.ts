@@ -1,6 +1,6 @@
 // The wording of the watch's state, shared by the screens and the notifications.
-import { getNearestLimit } from '../lib/watch/boundary';
-import { listAlarms } from '../lib/watch/selectors';
+import { getAlarmMarginM, getNearestLimit } from '../lib/watch/boundary';
+import { hasCurrentFix, listAlarms } from '../lib/watch/selectors';
 import type { Alarm, PauseReason, WatchState } from '../lib/watch/types';
 import { getHoldingVerdict } from '../lib/watch/verdict';
 import { formatWatchTime } from './describeTime';
@@ -59,11 +59,19 @@ export function describeNearestLimit(watch: WatchState, translator: Translator):
   return t(marginM < 0 ? 'watch.touchingZone' : 'watch.roomLeftToZone', { distance, name });
 }
 
-/** "Holding since 18:35". Null if the track supports no claim. */
+/** "Position is 40 s old". Null while the fix is current. */
+export function describePositionAge(watch: WatchState, { t, formatDuration }: Translator): string | null {
+  return hasCurrentFix(watch) ? null : t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) });
+}
+
+/**
+ * "Holding since 18:35". Null if the track supports no claim, and beyond the alarm ring, where the distance at the last
+ * detection would understate the movement.
+ */
 export function describeVerdict(watch: WatchState, translator: Translator): string | null {
   const { t, formatDirection, formatLength } = translator;
   const verdict = getHoldingVerdict(watch);
-  if (!verdict) return null;
+  if (!verdict || getAlarmMarginM(watch) < 0) return null;
   if (verdict.kind === 'tooEarly') return t('verdict.tooEarly');
   if (verdict.kind === 'holding')
     return t('verdict.holding', { time: formatWatchTime(watch, verdict.sinceMs, translator) });

@@ -11,13 +11,14 @@ import { usePalette } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { Figure, StatRow, StatTile } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
+import { describeBearing } from '../watch/describeBearing';
 import { GpsTile } from '../watch/GpsTile';
 import { BoatArrow } from './BoatArrow';
 
 /** Leads from the phone to the position at which the boat was left. */
 export function AshoreDock(): ReactElement | null {
   const translator = useTranslator();
-  const { t, formatBearing, formatLengthValue, lengthUnit } = translator;
+  const { t, formatLengthValue, lengthUnit } = translator;
   const palette = usePalette();
   const readings = useWatch((watch) => {
     const { away, fix, nowMs } = watch;
@@ -53,12 +54,7 @@ export function AshoreDock(): ReactElement | null {
         )}
       </View>
       <StatRow>
-        <StatTile
-          label={t('watch.bearing')}
-          value={bearingDeg === null ? '–' : formatBearing(bearingDeg)}
-          unit={t('units.true')}
-          color={staleColor}
-        />
+        <StatTile {...describeBearing(bearingDeg, translator)} color={staleColor} />
         <StatTile label={t('away.backBy')} value={returnTime} />
         <GpsTile />
       </StatRow>

@@ -30,10 +30,11 @@ export function VerdictLine(): ReactElement | null {
   const sendCommand = useSendCommand();
   const verdict = useWatch((watch) => {
     const result = getHoldingVerdict(watch);
-    if (!result) return null;
+    const text = describeVerdict(watch, translator);
+    if (!result || text === null) return null;
     const { tone, icon } = VERDICT_STYLES[result.kind];
     return {
-      text: describeVerdict(watch, translator),
+      text,
       icon,
       tone: tone === 'success' && !hasCurrentFix(watch) ? ('neutral' as const) : tone,
       sweepDeg: result.kind === 'holding' ? result.sweepDeg : null,

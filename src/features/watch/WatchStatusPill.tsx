@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getStatusAlarm, getStatusKey } from '../../i18n/describeWatch';
+import { describePositionAge, getStatusAlarm, getStatusKey } from '../../i18n/describeWatch';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { WatchState } from '../../lib/watch/types';
@@ -14,9 +14,11 @@ export function WatchStatusPill(): ReactElement | null {
   return pill && <StatusPill {...pill} />;
 }
 
-function formatStatus(watch: WatchState, { t, formatCountdown, formatDuration }: Translator): string {
+function formatStatus(watch: WatchState, translator: Translator): string {
+  const { t, formatCountdown, formatDuration } = translator;
   const tone = getStatusTone(watch);
-  if (tone === 'neutral') return t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) });
+  const ageText = describePositionAge(watch, translator);
+  if (tone === 'neutral' && ageText !== null) return ageText;
   const status = t(getStatusKey(watch));
   if (tone === 'success') return `${status} · ${formatDuration(watch.nowMs - watch.startedAtMs)}`;
 

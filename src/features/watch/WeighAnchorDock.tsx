@@ -3,34 +3,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatWatchTime } from '../../i18n/describeTime';
 import type { Translator } from '../../i18n/translator';
+import { describePositionAge } from '../../i18n/describeWatch';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { ALARM_POLICIES } from '../../lib/watch/alarmPolicy';
-import { getAnchorPosition, hasCurrentFix } from '../../lib/watch/selectors';
+import { getAnchorPosition } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import { useWatch, useWatchModel } from '../../store/hooks';
 import type { WatchModel } from '../../store/stores';
 import { SPACING } from '../../theme/tokens';
 import { Figure } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
+import { describeBearing } from './describeBearing';
 import { useAnchorReadings } from './useAnchorReadings';
 
 /** Guides the helm to the anchor. */
 export function WeighAnchorDock(): ReactElement | null {
   const translator = useTranslator();
-  const { t, formatDuration, lengthUnit } = translator;
   const readings = useAnchorReadings();
   const sourceText = useWatchModel(({ watch, history }) => watch && describeTarget(watch, history, translator));
-  const ageText = useWatch((watch) =>
-    hasCurrentFix(watch) ? null : t('gps.stale', { age: formatDuration(watch.nowMs - watch.intake.receivedAtMs) }),
-  );
+  const ageText = useWatch((watch) => describePositionAge(watch, translator));
   if (!readings) return null;
 
-  const { label, distance, bearing, color } = readings;
+  const { label, distance, bearingDeg, color } = readings;
   return (
     <>
       <View style={styles.row}>
-        <Figure variant="hero" label={label} value={distance} unit={lengthUnit} color={color} />
-        <Figure variant="hero" label={t('watch.bearing')} value={bearing} unit={t('units.true')} color={color} />
+        <Figure variant="hero" label={label} value={distance} unit={translator.lengthUnit} color={color} />
+        <Figure variant="hero" {...describeBearing(bearingDeg, translator)} color={color} />
       </View>
       {ageText !== null && <Text variant="strong">{ageText}</Text>}
       {sourceText !== null && (

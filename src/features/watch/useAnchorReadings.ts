@@ -11,13 +11,14 @@ export interface AnchorReadings {
   /** Names the target: the best known position of the anchor, or else the centre. */
   readonly label: string;
   readonly distance: string;
-  readonly bearing: string;
+  /** Null if the boat is too close to the target. */
+  readonly bearingDeg: number | null;
   /** Grey for a stale position. */
   readonly color: string | undefined;
 }
 
 export function useAnchorReadings(): AnchorReadings | null {
-  const { t, formatBearing, formatLengthValue } = useTranslator();
+  const { t, formatLengthValue } = useTranslator();
   const palette = usePalette();
   return useWatch((watch) => {
     const anchorPosition = getAnchorPosition(watch);
@@ -26,7 +27,7 @@ export function useAnchorReadings(): AnchorReadings | null {
     return {
       label: t(anchorPosition ? 'watch.toAnchor' : 'watch.toCentre'),
       distance: formatLengthValue(distanceM),
-      bearing: distanceM < MIN_BEARING_DISTANCE_M ? '–' : formatBearing(computeBearingDeg(watch.fix, target)),
+      bearingDeg: distanceM < MIN_BEARING_DISTANCE_M ? null : computeBearingDeg(watch.fix, target),
       color: hasCurrentFix(watch) ? undefined : palette.secondaryText,
     };
   });
