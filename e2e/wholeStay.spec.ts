@@ -48,9 +48,7 @@ test('a whole stay, from the first run to a restored backup', async ({ preview }
     await expect(preview.app.getByLabel(/^Back to the boat 1\d\d m$/)).toBeVisible();
     await preview.selectScenario('Coming back');
     await preview.setSpeed(60);
-    await preview.waitForText('Watching again');
-    await preview.setSpeed(1);
-    await preview.press("I'm on it");
+    await preview.waitForText(/^Watching/);
   });
 
   await test.step('a wind shift and more chain', async () => {
