@@ -59,7 +59,7 @@ export class Preview {
 
   /** Runs the clock fast for at least `durationS`, then at normal speed. */
   async skipSimulatedSeconds(durationS: number) {
-    await this.setSpeed(durationS > 600 ? 600 : 60);
+    await this.setSpeed(60);
     await this.waitForSimulatedSeconds(durationS);
     await this.setSpeed(1);
   }

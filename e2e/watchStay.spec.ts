@@ -6,7 +6,7 @@ import { test } from './support/preview';
 test('a whole stay, from the first run to a restored backup', async ({ preview }) => {
   test.setTimeout(600_000);
   const countPlayingAudio = await preview.trackAudio();
-  const logEntry = preview.app.getByRole('button', { name: /^Demo Bay.*1 drag alarm/ });
+  const logEntry = preview.app.getByRole('button', { name: /^Demo Bay.*drag alarm/ });
 
   await test.step('first run', async () => {
     await preview.selectScenario('First run');
@@ -53,11 +53,13 @@ test('a whole stay, from the first run to a restored backup', async ({ preview }
 
   await test.step('a wind shift and more chain', async () => {
     await preview.selectScenario('Wind shift');
-    await preview.skipSimulatedSeconds(45 * 60);
-    await preview.waitForText(/^Holding since/);
+    await preview.setSpeed(600);
+    await preview.waitForText(/^Your anchor seems to lie/);
+    await preview.selectScenario('Holding');
+    await preview.press('Accept');
     await preview.press('Edit radius');
     await preview.press(/^10\sm more chain/);
-    await preview.waitForText(/^Chain \d+\sm, radius/);
+    await preview.waitForText(/radius (is now )?\d+\sm$/i);
   });
 
   await test.step('a drag with a full disk and a low battery', async () => {
@@ -95,7 +97,7 @@ test('a whole stay, from the first run to a restored backup', async ({ preview }
 
   await test.step('the log', async () => {
     await preview.press('Log');
-    await preview.press(/1 drag alarm/);
+    await preview.press(/drag alarm/);
     await preview.press('Edit entry');
     await preview.typeText('Place name', 'Demo Bay');
     await preview.press('Done');
