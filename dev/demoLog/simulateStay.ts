@@ -10,10 +10,8 @@ import { DRAG, INCIDENTS } from './incidents';
 import { BOAT_LENGTH_M, createStayRecorder } from './stayRecorder';
 
 const SCOPE_RATIO = 5;
-/** A stay is simulated at half its duration and stretched, which halves the time that the scenario takes. */
-const TIME_STRETCH = 2;
-/** The interval of a thinned track. */
-const FIX_INTERVAL_S = 30;
+/** Stretches the simulator's 5 s fix interval to the 30 s of a thinned track, and divides the simulation time. */
+const TIME_STRETCH = 6;
 const DROP_TRACK_FIX_COUNT = 36;
 
 export interface SimulatedStay {
@@ -32,7 +30,7 @@ function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix
     weatherKind: stay.weatherKind,
     failureKind: 'none',
     durationS: (stay.durationH * 3600) / TIME_STRETCH,
-    changeTimeS: hasDrag ? DRAG.startS / TIME_STRETCH - 600 : undefined,
+    changeTimeS: hasDrag ? DRAG.startS / TIME_STRETCH - 200 : undefined,
     boat: { boatLengthM: BOAT_LENGTH_M, depthM: stay.depthM, chainM: stay.depthM * SCOPE_RATIO },
   });
   const fixes = night.fixes.map((fix) => ({ ...fix, timeS: fix.timeS * TIME_STRETCH }));
@@ -41,7 +39,7 @@ function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix
   // The receiver's outliers are left out: at this density they would dominate the picture.
   const maxPlausibleDistanceM = stay.depthM * SCOPE_RATIO + BOAT_LENGTH_M + 4;
   return fixes
-    .filter(({ timeS, x, y }) => timeS % FIX_INTERVAL_S === 0 && Math.hypot(x, y) < maxPlausibleDistanceM)
+    .filter(({ x, y }) => Math.hypot(x, y) < maxPlausibleDistanceM)
     .map(({ timeS, x, y, accuracyM, speedMps }) => {
       const dragM = hasDrag ? Math.max(0, timeS - DRAG.startS) * DRAG.speedMps : 0;
       const scale = Math.min(dragM, DRAG.distanceM) / Math.hypot(downwind.x, downwind.y);

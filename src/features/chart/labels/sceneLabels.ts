@@ -4,7 +4,7 @@ import type { Translator } from '../../../i18n/translator';
 import { computeDestination, RADIANS_PER_DEGREE, type LatLon } from '../../../lib/geo/geodesy';
 import type { Circle } from '../../../lib/watch/types';
 import { computeMetresPerPixel, projectToOffset, type Camera, type PixelOffset } from '../camera/mercator';
-import type { ChartScene } from '../chartScene';
+import type { ChartAway, ChartScene } from '../chartScene';
 import { LABEL_HEIGHT_PX, type ChartLabel } from './placeLabels';
 
 /** Bearings on a ring for its label, in order of preference. */
@@ -21,17 +21,21 @@ function projectRingPoint(camera: Camera, ring: Circle, bearingDeg: number, outs
   return { x: x + outsetPx * Math.sin(bearingRad), y: y - outsetPx * Math.cos(bearingRad) };
 }
 
+/** Lies above or below the boat, preferably on the side opposite the line to the walker. */
+function createAwayLabel({ boatLabel, walkerPosition }: ChartAway, boatPosition: LatLon, camera: Camera): ChartLabel {
+  const { x, y } = projectToOffset(camera, boatPosition);
+  const direction = walkerPosition && walkerPosition.lat > boatPosition.lat ? 1 : -1;
+  const candidates = [1, 1.6, 2.4, -1.6, -2.4].map((factor) => ({
+    x,
+    y: y + direction * factor * MARKER_LABEL_DISTANCE_PX,
+  }));
+  return { id: 'away', text: boatLabel, color: 'secondaryText', candidates };
+}
+
 function listRingLabels(scene: ChartScene, camera: Camera, { t, formatLength }: Translator): ChartLabel[] {
   const { circle, alarmRadiusM, away, isAlarming } = scene;
   if (!circle) return [];
-  if (away) {
-    const candidates = [1, 2, 3].flatMap((rowCount) =>
-      [0, 180, 315, 45, 225, 135].map((bearingDeg) =>
-        projectRingPoint(camera, circle, bearingDeg, rowCount * LABEL_HEIGHT_PX),
-      ),
-    );
-    return [{ id: 'away', text: away.boatLabel, color: 'secondaryText', candidates }];
-  }
+  if (away) return [createAwayLabel(away, scene.boat?.position ?? circle.centre, camera)];
 
   const metresPerPixel = computeMetresPerPixel(camera);
   const outerRing = { centre: circle.centre, radiusM: alarmRadiusM ?? circle.radiusM };
