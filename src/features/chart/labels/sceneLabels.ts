@@ -21,14 +21,17 @@ function projectRingPoint(camera: Camera, ring: Circle, bearingDeg: number, outs
   return { x: x + outsetPx * Math.sin(bearingRad), y: y - outsetPx * Math.cos(bearingRad) };
 }
 
-/** Lies above or below the boat, preferably on the side opposite the line to the walker. */
+/** Each of `factors` is a vertical offset in units of `MARKER_LABEL_DISTANCE_PX`; a negative one is above. */
+function listPointsBeside(camera: Camera, position: LatLon, factors: readonly number[]): PixelOffset[] {
+  const { x, y } = projectToOffset(camera, position);
+  return factors.map((factor) => ({ x, y: y + factor * MARKER_LABEL_DISTANCE_PX }));
+}
+
+/** Prefers the side of the boat opposite the line to the walker. */
 function createAwayLabel({ boatLabel, walkerPosition }: ChartAway, boatPosition: LatLon, camera: Camera): ChartLabel {
-  const { x, y } = projectToOffset(camera, boatPosition);
   const direction = walkerPosition && walkerPosition.lat > boatPosition.lat ? 1 : -1;
-  const candidates = [1, 1.6, 2.4, -1.6, -2.4].map((factor) => ({
-    x,
-    y: y + direction * factor * MARKER_LABEL_DISTANCE_PX,
-  }));
+  const factors = [1, 1.6, 2.4, -1.6, -2.4].map((factor) => direction * factor);
+  const candidates = listPointsBeside(camera, boatPosition, factors);
   return { id: 'away', text: boatLabel, color: 'secondaryText', candidates };
 }
 
@@ -86,11 +89,6 @@ function listInteriorPoints(polygon: readonly PixelOffset[]): PixelOffset[] {
   });
 }
 
-function listPointsBeside(camera: Camera, position: LatLon): PixelOffset[] {
-  const { x, y } = projectToOffset(camera, position);
-  return [-1, 1, -1.6, 1.6].map((factor) => ({ x, y: y + factor * MARKER_LABEL_DISTANCE_PX }));
-}
-
 /** Returns the labels of `scene` in order of priority. */
 export function listSceneLabels(scene: ChartScene, camera: Camera, translator: Translator): ChartLabel[] {
   const { zones = [], failedPositions = [], earlierAnchors = [] } = scene;
@@ -106,13 +104,14 @@ export function listSceneLabels(scene: ChartScene, camera: Camera, translator: T
     id: `failed-${index}`,
     text: translator.t('chart.failedAnchor'),
     color: 'danger',
-    candidates: listPointsBeside(camera, position),
+    candidates: listPointsBeside(camera, position, [-1, 1, -1.6, 1.6]),
   }));
   const earlierLabels = earlierAnchors.map<ChartLabel>(({ position, label, hasDragged }, index) => ({
     id: `earlier-${index}`,
     text: label,
     color: hasDragged ? 'danger' : 'success',
-    candidates: listPointsBeside(camera, position),
+    // At a greater distance, the label could be read as that of a neighbouring anchor.
+    candidates: listPointsBeside(camera, position, [-1, 1]),
   }));
   return [...listRingLabels(scene, camera, translator), ...zoneLabels, ...failedLabels, ...earlierLabels];
 }
