@@ -43,7 +43,7 @@ export const DEMO_STAYS: readonly DemoStay[] = [
     isClassic: true, incidents: ['boatLength', 'pause'], placeName: 'Lantern Cove', seabed: 'mud', holding: 'good', skies: ['dusk', 'day', 'dawn'],
     notes: 'Stayed two nights. Mud, excellent holding. Water at the jetty, and a bakery ten minutes up the lane.',
   },
-  { daysAgo: 11, startHour: 11.75, durationH: 4.33, offset: { x: -55, y: -150 }, weatherKind: 'steady', depthM: 4, incidents: ['gpsLoss'] },
+  { daysAgo: 11, startHour: 11.75, durationH: 4.33, offset: { x: -40, y: -190 }, weatherKind: 'steady', depthM: 4, incidents: ['gpsLoss'] },
   {
     daysAgo: 16, startHour: 20.1, durationH: 12.4, offset: { x: 8_300, y: -3_100 }, weatherKind: 'calm', depthM: 7,
     hasDrop: true, placeName: 'Sælø North', notes: 'Flat calm. Seals on the spit at dawn.', skies: ['dawn'],

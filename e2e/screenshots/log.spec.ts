@@ -8,8 +8,8 @@ defineScreenshotTest('the log', ALL_VARIANTS, async ({ preview, t, press, captur
   await preview.tap(preview.app.getByRole('button', { name: /^Demo Bay/ }).first());
   await captureScreenshot('log-entry');
   await preview.app
-    .getByRole('heading', { name: t('timeline.title') })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+    .getByText(t('timeline.started'), { exact: true })
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreenshot('log-entry-middle');
   await preview.scrollToEnd();
   await captureScreenshot('log-entry-end');

@@ -12,6 +12,11 @@ import type { Footprint } from '../overlay/placeMarkers';
 import { LABEL_HEIGHT_PX, LABEL_PADDING_PX, MAX_LABEL_WIDTH_PX, placeLabels, type Box } from './placeLabels';
 import { listSceneLabels } from './sceneLabels';
 
+/** The strip at the bottom that the attribution covers. */
+const ATTRIBUTION_HEIGHT_PX = 20;
+/** The bottom left corner that the scale's text covers. */
+const SCALE_SIZE = { width: 64, height: 30 };
+
 interface Props {
   readonly scene: ChartScene;
   readonly footprints: readonly Footprint[];
@@ -29,7 +34,11 @@ export function ChartLabels({ scene, footprints, camera, viewport }: Props): Rea
     width: 2 * radiusPx,
     height: 2 * radiusPx,
   }));
-  obstacles.push({ x: 0, y: (topInset - height) / 2, width, height: topInset });
+  obstacles.push(
+    { x: 0, y: (topInset - height) / 2, width, height: topInset },
+    { x: 0, y: (height - ATTRIBUTION_HEIGHT_PX) / 2, width, height: ATTRIBUTION_HEIGHT_PX },
+    { ...SCALE_SIZE, x: (SCALE_SIZE.width - width) / 2, y: (height - SCALE_SIZE.height) / 2 },
+  );
   if (cornerInset) {
     obstacles.push({ ...cornerInset, x: (width - cornerInset.width) / 2, y: (cornerInset.height - height) / 2 });
   }
