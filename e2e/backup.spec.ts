@@ -3,13 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { gunzipSync, strFromU8, unzipSync } from 'fflate';
 
-import { chooseFile, downloadBackup } from './support/backup';
+import { chooseFile, downloadBackup, openBackupScreen } from './support/backup';
 import { Preview, test } from './support/preview';
-
-async function openBackupScreen(preview: Preview) {
-  await preview.press('Settings');
-  await preview.press(/^Backup and restore/);
-}
 
 /** Every member of the stays, with JSON as text and photos as Base64. */
 async function readStays(path: string) {

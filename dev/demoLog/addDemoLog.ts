@@ -32,7 +32,7 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
     await log.saveGround(id, { seabed, holding });
     // The phone's photo storage copies files, and a drawn picture is a data URI.
     if (Platform.OS === 'web' && skies.length > 0)
-      await log.importPhotos({ logEntryId: id, position: null }, skies.map(drawPicture));
+      await log.importPhotos({ logEntryId: id, position: null }, await Promise.all(skies.map(drawPicture)));
   }
   log.publishChange();
 }

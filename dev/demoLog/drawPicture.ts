@@ -6,8 +6,7 @@ const SKIES = {
 
 export type SkyName = keyof typeof SKIES;
 
-/** Returns a data URI of a yacht at anchor, to stand in for a photo. */
-export function drawPicture(skyName: SkyName): string {
+function createSvgUri(skyName: SkyName): string {
   const { top, horizon, sun, hill, sea, sunX, sunY } = SKIES[skyName];
   const reflections = Array.from({ length: 9 }, (_, index) => {
     const width = 90 + index * 16 + (index % 3) * 34;
@@ -27,4 +26,14 @@ export function drawPicture(skyName: SkyName): string {
     <path d="M530 650V350M530 356L412 668M530 356L688 668M530 626H650M416 672L366 730" stroke="#14202e" stroke-width="4" fill="none"/>
   </svg>`;
   return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
+/** Resolves to the JPEG data URI of a yacht at anchor. An SVG would not decode after a restore, which keeps no MIME type. */
+export async function drawPicture(skyName: SkyName): Promise<string> {
+  const image = new Image();
+  image.src = createSvgUri(skyName);
+  await image.decode();
+  const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+  canvas.getContext('2d', { willReadFrequently: true })!.drawImage(image, 0, 0);
+  return canvas.toDataURL('image/jpeg');
 }
