@@ -1,9 +1,17 @@
 // A query is disabled while its screen is covered, and reads again when the screen regains the focus.
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { LatLon } from '../../lib/geo/geodesy';
-import type { Place } from '../../lib/log/places';
+import { isSamePlace, type Place } from '../../lib/log/places';
 import type { EntrySummary, LogEntry } from '../../lib/log/types';
 import { useServices } from '../../store/ServicesContext';
 
@@ -50,13 +58,22 @@ export function usePhotoUriQuery(path: string): UseQueryResult<string | null> {
   return useQuery({ queryKey: ['photoUri', path], queryFn: () => photoStorage.resolveUri(path) });
 }
 
+function findCachedPlace(client: QueryClient, position: LatLon): Place | null | undefined {
+  return client.getQueriesData<Place | null>({ queryKey: ['place'] }).find(([queryKey, place]) => {
+    const cachedPosition = queryKey[1] as LatLon | null;
+    return place && cachedPosition && isSamePlace(cachedPosition, position);
+  })?.[1];
+}
+
+/** Starts with the result of a covered screen, so that the place card does not appear late and shift the layout. */
 export function usePlaceQuery(position: LatLon | null): UseQueryResult<Place | null> {
+  const client = useQueryClient();
   const { log } = useServices();
   return useQuery({
     queryKey: ['place', position],
     queryFn: position ? () => log.readPlaceNear(position) : skipToken,
     enabled: useIsFocused(),
-    placeholderData: position ? keepPreviousData : undefined,
+    placeholderData: position ? (previousPlace) => previousPlace ?? findCachedPlace(client, position) : undefined,
     gcTime: 0,
   });
 }
