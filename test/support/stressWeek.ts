@@ -14,7 +14,15 @@ const SEED = 7;
 export const WEEK_S = 7 * 86_400;
 const HOUR_FIX_COUNT = 720;
 const DAY_FIX_COUNT = 24 * HOUR_FIX_COUNT;
-const MAX_FIX_COUNTS = { kill: 60, killDuringFix: 1, failedWrites: 60, gpsGap: 60, jump: 20, steps: 12, damagedState: 1 };
+const MAX_FIX_COUNTS = {
+  kill: 60,
+  killDuringFix: 1,
+  failedWrites: 60,
+  gpsGap: 60,
+  jump: 20,
+  steps: 12,
+  damagedState: 1,
+};
 const ASHORE_INDEX = 2 * DAY_FIX_COUNT;
 const ASHORE_FIX_COUNT = 2 * HOUR_FIX_COUNT;
 
@@ -25,7 +33,13 @@ function planCommands(radiusM) {
     [DAY_FIX_COUNT, [{ type: 'pause', reason: 'pause' }]],
     [ASHORE_INDEX, [{ type: 'goAshore', durationMs: 3 * HOUR_MS }]],
     [3 * DAY_FIX_COUNT, [{ type: 'addChain', lengthM: 10 }]],
-    [4 * DAY_FIX_COUNT, [{ type: 'pause', reason: 'reanchor' }, { type: 'markAnchorDrop', position: CENTRE }]],
+    [
+      4 * DAY_FIX_COUNT,
+      [
+        { type: 'pause', reason: 'reanchor' },
+        { type: 'markAnchorDrop', position: CENTRE },
+      ],
+    ],
     [4 * DAY_FIX_COUNT + 60, [{ type: 'reanchor', circle: reanchoredCircle }]],
     [5 * DAY_FIX_COUNT, [{ type: 'editZones', zones: [createZone('Rocks', 500)] }]],
   ]);
@@ -40,7 +54,8 @@ function planFaults(random, fixCount) {
     const isDuringEvent = (index + 60) % DAY_FIX_COUNT < ASHORE_FIX_COUNT + 240;
     const kind = isDuringEvent ? 'kill' : kinds[sampleInteger(0, kinds.length - 1)];
     const length = sampleInteger(1, MAX_FIX_COUNTS[kind]);
-    for (let offset = 0; offset < length; offset += 1) faults.set(index + offset, { kind, callCount: sampleInteger(0, 6) });
+    for (let offset = 0; offset < length; offset += 1)
+      faults.set(index + offset, { kind, callCount: sampleInteger(0, 6) });
   }
   // The drag is detected with a new runtime for each fix.
   for (let index = WEEK_S / 5; index < fixCount; index += 1) faults.set(index, { kind: 'kill' });
@@ -107,7 +122,8 @@ export async function runStressWeek() {
 
     // The user acknowledges every alarm but one that says that the boat has moved.
     const kinds = listDisplayedAlarms(watch).map((alarm) => alarm.kind);
-    if (kinds.length > 0 && !getMovementAlarm(watch)) await appProcess.services.watch.sendCommand({ type: 'acknowledge', kinds });
+    if (kinds.length > 0 && !getMovementAlarm(watch))
+      await appProcess.services.watch.sendCommand({ type: 'acknowledge', kinds });
   }
   return { phone, gaps, recordableTimesS, exitTimeS: findExitTimeS(night.fixes, radiusM + 10) };
 }

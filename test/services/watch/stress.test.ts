@@ -26,7 +26,9 @@ test('the drag alarm is still sounding at the end', () => {
 });
 
 test('the drag is the only repeating alarm besides those for lost positions', () => {
-  const rows = week.phone.sqlite.selectRows("SELECT kind FROM AlarmEvent WHERE sound = 'repeating' AND kind <> 'blind'");
+  const rows = week.phone.sqlite.selectRows(
+    "SELECT kind FROM AlarmEvent WHERE sound = 'repeating' AND kind <> 'blind'",
+  );
   expect(rows).toEqual([{ kind: 'drag' }]);
 });
 
@@ -46,14 +48,18 @@ test('each gap of more than 60 s is logged as one blind alarm with its true time
 });
 
 test('every interruption is followed by a resumption', () => {
-  const interruptionTimesS = selectTimesS("WatchChange WHERE kind IN ('paused', 'wentAshore', 'reanchoringStarted', 'suspended')");
+  const interruptionTimesS = selectTimesS(
+    "WatchChange WHERE kind IN ('paused', 'wentAshore', 'reanchoringStarted', 'suspended')",
+  );
   expect(interruptionTimesS.length).toBeGreaterThan(10);
   expect(selectTimesS("WatchChange WHERE kind = 'resumed'")).toHaveLength(interruptionTimesS.length);
 });
 
 test('the areas survive every rebuilt state', () => {
   expect(selectTimesS("WatchChange WHERE kind = 'stateRebuilt'").at(-1)).toBeGreaterThan(5 * 86_400);
-  expect(week.phone.sqlite.selectRows("SELECT zonesJson ->> '$[0].name' AS name FROM Watch")).toEqual([{ name: 'Rocks' }]);
+  expect(week.phone.sqlite.selectRows("SELECT zonesJson ->> '$[0].name' AS name FROM Watch")).toEqual([
+    { name: 'Rocks' },
+  ]);
 });
 
 test('only a jump, the time ashore or a fix in flight during a kill is missing from the track', () => {
