@@ -7,9 +7,9 @@ defineScreenshotTest('a wind reversal', [DEFAULT_VARIANT], async ({ preview, t, 
   await press('setup.start');
   await preview.selectScenario('Wind reversal');
   await preview.setSpeed(60);
-  await preview.waitForText(t('alarm.acknowledge'));
+  await preview.waitForText(t('alarm.approachTitle'));
   await preview.setSpeed(1);
-  await captureScreenshot('alarm-reversal');
+  await captureScreenshot('alarm-approach');
 });
 
 defineScreenshotTest(
@@ -21,8 +21,7 @@ defineScreenshotTest(
     await press('setup.start');
     await preview.selectScenario('Wind shift');
     await preview.setSpeed(600);
-    await preview.waitForText(new RegExp(`${t('alarm.acknowledge')}|${t('offer.keep')}`));
-    await preview.setSpeed(1);
+    await preview.waitForText(t('alarm.swingTitle'));
     await captureScreenshot('alarm-swing');
   },
 );

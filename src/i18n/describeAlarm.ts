@@ -111,6 +111,16 @@ function describeSuspension(watch: WatchState, { t }: Translator): AlarmDescript
   return createDescription(zone ? 'alarm.phoneInZoneTitle' : 'alarm.recentreTitle', 'alarm.carriedQuestion');
 }
 
+function describeBattery({ battery }: WatchState, { t, formatPercent }: Translator): AlarmDescription {
+  const level = formatPercent(battery.levelPct ?? 0);
+  const isPluggedIn = battery.trend !== null;
+  return {
+    title: t('alarm.batteryTitle'),
+    figure: { value: level, suffix: '' },
+    body: isPluggedIn ? t('readiness.batteryDraining', { level }) : t('alarm.batteryBody'),
+  };
+}
+
 const DESCRIBERS: Readonly<Record<AlarmKind, Describe>> = {
   drag: describeDrag,
   zone: describeZoneEntry,
@@ -119,11 +129,7 @@ const DESCRIBERS: Readonly<Record<AlarmKind, Describe>> = {
     title: t(cause === 'jump' ? 'status.jump' : 'alarm.blindTitle'),
     body: t(`alarm.${cause}`),
   }),
-  battery: ({ battery }, { t, formatPercent }) => ({
-    title: t('alarm.batteryTitle'),
-    figure: { value: formatPercent(battery.levelPct ?? 0), suffix: '' },
-    body: t('alarm.batteryBody'),
-  }),
+  battery: describeBattery,
   suspended: describeSuspension,
   overdue: (watch, translator) => ({
     title: translator.t('alarm.overdueTitle'),
