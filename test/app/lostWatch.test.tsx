@@ -12,6 +12,7 @@ const LOST_WATCH_TEXT = /^Your boat is not watched/;
 
 async function openAppAfterUnsavedWatch() {
   silenceConsole('error');
+  silenceConsole('warn');
   const phone = await createTestPhone();
   await writeSettings(phone.getServices().database, { ...DEFAULT_SETTINGS, isOnboarded: true });
   await reopenApp(phone);

@@ -6,7 +6,7 @@ import { LinkButton } from '../../ui/LinkButton';
 import { useReadinessSummary } from './useReadiness';
 
 interface Props {
-  /** False while the watch is paused, suspended or without a position: it must not say "ready" then. */
+  /** False while the watch is paused, suspended or blind, or the anchor has moved: it must not say "ready" then. */
   readonly isWatching: boolean;
   readonly onPress: () => void;
 }

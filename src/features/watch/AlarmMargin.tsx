@@ -32,13 +32,14 @@ export function AlarmMargin({ onOpenReadiness }: { readonly onOpenReadiness: () 
       drift: status === 'alarm' ? describeDrift(watch, translator) : undefined,
       tone: getMarginTone(watch),
       status,
+      hasAnchorMoved: watch.swing.movement !== null,
     };
   });
   if (!reading) return null;
 
-  const { label, value, caption, drift, tone, status } = reading;
+  const { label, value, caption, drift, tone, status, hasAnchorMoved } = reading;
   const color = tone === 'success' ? palette.text : getToneColors(palette, tone).foreground;
-  const isWatching = status === 'active' && (tone === 'success' || tone === 'warning');
+  const isWatching = status === 'active' && !hasAnchorMoved && (tone === 'success' || tone === 'warning');
   return (
     <View style={styles.row}>
       <View style={styles.figure}>

@@ -25,7 +25,8 @@ export function useWatchScene(): ChartScene {
       startPosition: watch.startPosition,
       failedPositions: watch.anchoring.failedPositions,
       creep: watch.swing.creep ?? undefined,
-      driftBearingDeg: isAlarming ? getDrift(watch)?.bearingDeg : undefined,
+      // During a creep the momentary drift is yaw, and would contradict the creep's arrow.
+      driftBearingDeg: watch.alarms.drag || watch.alarms.zone ? getDrift(watch)?.bearingDeg : undefined,
     };
   });
 
