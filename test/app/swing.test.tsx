@@ -158,6 +158,12 @@ describe('a night in steady wind', () => {
     expect(screen.getByRole('button', { name: 'Re-anchor' })).toBeOnTheScreen();
   });
 
+  test('does not say "Ready for the night" after a creep', async () => {
+    await playNight(CREEP);
+    await pressControl("I'm on it");
+    expect(screen.queryByText('Ready for the night')).toBeNull();
+  });
+
   test('says that a drag inside the circle has not left it', async () => {
     await playNight({ failureKind: 'drag', failureTimeS: 3600, failureSpeedMps: 0.4, durationS: 4200 });
     expect(screen.getByText(/^The boat is still inside the circle/)).toBeOnTheScreen();
