@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
-import { feedFixes, openApp, pressControl, waitSeconds } from '../support/renderApp';
+import { feedFixes, openApp, pressControl, returnToForeground, waitSeconds } from '../support/renderApp';
 import { openAppWithDrop } from '../support/setupActions';
 
 describe('position', () => {
@@ -26,6 +26,16 @@ describe('position', () => {
 });
 
 describe('location access', () => {
+  test.each([{ foreground: 'blocked' }, { isServiceEnabled: false }])(
+    'shows no accuracy with %o, although the last fix is current',
+    async (access) => {
+      const phone = await openApp();
+      act(() => phone.state.setState({ access: { ...FULL_ACCESS, ...access } }));
+      await returnToForeground();
+      expect(screen.getByText('No location')).toBeOnTheScreen();
+    },
+  );
+
   test.each([
     ['Swingroom needs your location', 'Continue', { foreground: 'askable' }],
     ['Swingroom needs your location', 'Open settings', { foreground: 'blocked' }],

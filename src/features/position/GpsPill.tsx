@@ -18,10 +18,10 @@ function describeSignal(
   { fix, nowMs, isSignalWeak, status }: DeviceModel,
   { t, formatLength, formatDuration }: Translator,
 ): { label: string; tone: Tone } {
-  if (fix && isFixCurrent(fix.timeMs, nowMs))
-    return { label: t('gps.accuracy', { accuracy: formatLength(fix.accuracyM) }), tone: 'success' };
   const missingAccess = status?.access && findMissingAccess(status.access);
   if (missingAccess === 'serviceOff' || missingAccess === 'foreground') return { label: t('gps.off'), tone: 'danger' };
+  if (fix && isFixCurrent(fix.timeMs, nowMs))
+    return { label: t('gps.accuracy', { accuracy: formatLength(fix.accuracyM) }), tone: 'success' };
   if (isSignalWeak) return { label: t('gps.weak'), tone: 'warning' };
   if (fix) return { label: t('gps.stale', { age: formatDuration(nowMs - fix.timeMs) }), tone: 'neutral' };
   return { label: t('gps.waiting'), tone: 'warning' };
