@@ -7,6 +7,7 @@ import {
   endCountingIfDue,
   finishIfUnanswered,
   finishNightCheck,
+  getWatchdogDueTimeMs,
   isNightCheckRunning,
   isWatchdogDue,
   nightCheckSchema,
@@ -14,6 +15,7 @@ import {
   recordWatchdogAbsence,
   type NightCheck,
 } from '../lib/nightCheck/nightCheck';
+import { FIX_INTERVAL_MS } from '../lib/watch/fix';
 import { NO_FIX_TIMEOUT_MS } from '../lib/watch/rules/blind';
 import type { DropService } from './dropService';
 import type { IdleTask } from './idleTasks';
@@ -41,6 +43,8 @@ export function createNightCheckService(
   const { clock, fixSource, notifier, system } = devices;
   /** Undefined until it is read from the database. */
   let currentCheck: NightCheck | null | undefined;
+  /** The time of the last event before the watchdog's due time at which the app was active. */
+  let lastActiveAtMs = -Infinity;
 
   function publishCheck(check: NightCheck | null): NightCheck | null {
     currentCheck = check;
@@ -84,10 +88,13 @@ export function createNightCheckService(
   }
 
   async function observeWatchdog(check: NightCheck, nowMs: number): Promise<NightCheck> {
-    if (!isWatchdogDue(check, nowMs) || check.hasWatchdogFired) return check;
+    const isDue = isWatchdogDue(check, nowMs);
+    if (!isDue && system.isAppActive()) lastActiveAtMs = nowMs;
+    if (!isDue || check.hasWatchdogFired) return check;
     if ((await notifier.listPresentedIds()).includes(CHECK_WATCHDOG_ID)) return { ...check, hasWatchdogFired: true };
-    // A tap on the notification opens the app and removes it, so its absence then proves nothing.
-    return system.isAppActive() ? check : recordWatchdogAbsence(check, nowMs);
+    // A tap on the notification removes it and opens the app, so its absence proves nothing if the app opened later.
+    const wasActiveAtDueTime = getWatchdogDueTimeMs(check) - lastActiveAtMs <= FIX_INTERVAL_MS;
+    return system.isAppActive() && !wasActiveAtDueTime ? check : recordWatchdogAbsence(check, nowMs);
   }
 
   async function advanceCheck(previousCheck: NightCheck, reduce: Reducer): Promise<NightCheck> {

@@ -143,6 +143,34 @@ test('fails the watchdog that the phone does not present', async () => {
   expect(await readScore(phone)).toMatchObject({ watchdog: 'failed', action: 'incomplete' });
 });
 
+test('fails a late watchdog while the app is open', async () => {
+  const phone = await startLockedCheck();
+  await feedMinutes(phone, 10);
+  phone.state.setState({ isLocked: false, notificationPermission: 'blocked' });
+  await feedMinutes(phone, 2);
+  phone.state.setState({ notificationPermission: 'granted' });
+  await feedMinutes(phone, 1);
+  await phone.pressAcknowledge();
+  expect(await readScore(phone)).toMatchObject({ watchdog: 'failed', action: 'passed' });
+});
+
+test('does not fail the watchdog whose notification was tapped to open the app', async () => {
+  const phone = await startLockedCheck();
+  phone.state.setState({ isLocked: false });
+  await phone.feedFixes(1, 0);
+  phone.advanceTime(110_000);
+  await phone.notifier.dismiss('nightCheck');
+  expect((await readScore(phone)).watchdog).toBe('incomplete');
+});
+
+test('ends when the clock steps back while the watchdog is pending', async () => {
+  const phone = await startLockedCheck();
+  await feedMinutes(phone, 10);
+  phone.clock.stepClock(-3_600_000);
+  await phone.feedFixes(1, 0);
+  expectNothingLeftRunning(phone);
+});
+
 test('passes the watchdog that a late action removed before the app could see it', async () => {
   const phone = await startLockedCheck();
   phone.advanceTime(110_000);

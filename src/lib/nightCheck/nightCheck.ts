@@ -109,8 +109,10 @@ export function recordWatchdogAbsence(check: NightCheck, nowMs: number): NightCh
   return { ...check, watchdogDelayMs: nowMs - getWatchdogDueTimeMs(check) };
 }
 
+/** Also finishes after a backward clock step, which would keep the action from being accepted. */
 export function finishIfUnanswered(check: NightCheck, nowMs: number): NightCheck {
-  return isWatchdogDue(check, nowMs - WATCHDOG_PHASE_TIMEOUT_MS) ? finishNightCheck(check) : check;
+  const isTimedOut = Math.abs(nowMs - getWatchdogDueTimeMs(check)) >= WATCHDOG_PHASE_TIMEOUT_MS;
+  return check.phase === 'watchdog' && isTimedOut ? finishNightCheck(check) : check;
 }
 
 /** The action also proves that the watchdog fired. Before the due time, it comes from another notification. */
