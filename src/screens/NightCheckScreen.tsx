@@ -13,12 +13,14 @@ import { ReadinessSummary } from '../features/readiness/ReadinessSummary';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { useServices } from '../store/ServicesContext';
 import { SPACING } from '../theme/tokens';
+import { useIsCovered } from '../ui/ModalLayer';
 import { Screen, ScreenContent, useContentStyle } from '../ui/Screen';
 
 export function NightCheckScreen(): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const isCovered = useIsCovered();
   const check = useStore(useServices().stores.nightCheck, (model) => model.check);
   const [isReadinessOpen, setReadinessOpen] = useState(false);
 
@@ -31,7 +33,7 @@ export function NightCheckScreen(): ReactElement {
         <ReadinessSummary isWatching={false} onPress={() => setReadinessOpen(true)} />
         <NightCheckSteps check={check} />
       </ScreenContent>
-      <View style={[contentStyle, styles.footer]}>
+      <View aria-hidden={isCovered} style={[contentStyle, styles.footer]}>
         <NightCheckActions check={check} />
       </View>
       {isReadinessOpen && <ReadinessSheet onClose={() => setReadinessOpen(false)} />}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Range } from '../lib/limits';
 import { usePalette } from '../theme/ThemeContext';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
+import { useIsTouchBlocked } from './useTapGuard';
 
 interface Props {
   readonly label: string;
@@ -18,6 +19,7 @@ interface Props {
 
 export function Slider({ label, value, valueText, range, step, onChange }: Props): ReactElement {
   const palette = usePalette();
+  const isTouchBlocked = useIsTouchBlocked();
   return (
     <NativeSlider
       // A native component that is no `View` ignores the `aria-*` spellings.
@@ -34,11 +36,13 @@ export function Slider({ label, value, valueText, range, step, onChange }: Props
       maximumTrackTintColor={`${palette.outline}66`}
       thumbTintColor={palette.primary}
       thumbSize={26}
-      style={styles.slider}
+      // The library applies `style` to a `View` around the native control.
+      style={[styles.slider, isTouchBlocked && styles.blocked]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   slider: { height: MIN_TARGET_SIZE, flexGrow: 1 },
+  blocked: { pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
 import { TAP_GUARD_DURATION_MS } from '../theme/tokens';
@@ -58,4 +58,22 @@ export function useTapGuard(actionKey?: string, isDisabled = false): TapGuard {
       return true;
     },
   };
+}
+
+/**
+ * True until `TAP_GUARD_DURATION_MS` after the caller mounts or is uncovered. It serves a native control, which reacts to
+ * a touch before JavaScript could reject it.
+ */
+export function useIsTouchBlocked(): boolean {
+  const isCovered = useIsCovered();
+  const [isBlocked, setBlocked] = useState(true);
+  useEffect(() => {
+    if (isCovered) return;
+    const timeout = setTimeout(() => setBlocked(false), TAP_GUARD_DURATION_MS);
+    return () => {
+      clearTimeout(timeout);
+      setBlocked(true);
+    };
+  }, [isCovered]);
+  return isBlocked;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   feedFixes,
@@ -11,6 +12,13 @@ import {
 } from '../support/renderApp';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
+
+const listAncestors = (element) => (element.parent ? [element.parent, ...listAncestors(element.parent)] : []);
+
+const isSliderTouchable = () =>
+  listAncestors(screen.getByLabelText('Room to swing')).every(
+    ({ props }) => StyleSheet.flatten(props.style)?.pointerEvents !== 'none',
+  );
 
 async function touchButton(name, { pageX, timestamp }) {
   fireEvent(queryButton(name), 'pressIn', { nativeEvent: { pageX, pageY: 700, timestamp } });
@@ -67,6 +75,29 @@ describe('the tap guard', () => {
     expect(queryButton('Keep watching')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['appeared', async () => undefined],
+    [
+      'was uncovered',
+      async () => {
+        await pressControl('Chart layers');
+        await pressControl('Done');
+      },
+    ],
+  ])('keeps touches from a slider that just %s', async (_name, changeScreen) => {
+    await openApp();
+    await pressControl('Set anchor watch');
+    await changeScreen();
+    expect(isSliderTouchable()).toBe(false);
+  });
+
+  test('passes touches to a slider after the guard duration', async () => {
+    await openApp();
+    await pressControl('Set anchor watch');
+    await waitForTapGuard();
+    expect(isSliderTouchable()).toBe(true);
+  });
+
   test('accepts every rapid touch on a stepper', async () => {
     await openAppWithWatch();
     await pressControl('Edit radius');
@@ -84,6 +115,17 @@ describe('TalkBack', () => {
     await openAppWithWatch();
     await pressControl('Stop');
     expect(getCoveredButton('Pause')).toHaveProp('aria-hidden', true);
+  });
+
+  test("cannot reach a screen's footer behind a sheet", async () => {
+    await openApp({ hasFix: false, phoneState: { isMuted: true } });
+    await pressControl('Settings');
+    await pressControl(/^First-night check/);
+    await pressControl('1 thing to check');
+    const hiddenAncestors = listAncestors(
+      screen.getByText(/^Waiting for GPS. The phone/, { includeHiddenElements: true }),
+    ).filter(({ props }) => props['aria-hidden']);
+    expect(hiddenAncestors).not.toHaveLength(0);
   });
 
   test('reaches the control again after the sheet closes', async () => {
