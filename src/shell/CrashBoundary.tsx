@@ -35,7 +35,10 @@ function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElemen
   const translator = useTranslator();
   const { t } = translator;
   const sendCommand = useSendCommand();
-  const isWatchRunning = useWatchModel((model) => model.watch !== null);
+  const bodyKey = useWatchModel(({ watch }) => {
+    if (!watch) return 'failure.crashNotWatching';
+    return (watch.pause ?? watch.away) ? 'failure.notWatching' : 'failure.crashWatching';
+  });
   const alarm = useWatch((watch) => {
     const kind = getDisplayedAlarm(watch)?.kind;
     return kind ? { kind, title: describeAlarm(kind, watch, translator).title } : null;
@@ -49,6 +52,8 @@ function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElemen
             <>
               <Banner tone="danger" icon="alert" text={alarm.title} />
               <Button
+                // A new key restarts the tap guard for the next alarm.
+                key={alarm.kind}
                 label={t('alarm.acknowledge')}
                 variant="destructive"
                 onPress={() => sendCommand({ type: 'acknowledge', kinds: [alarm.kind] })}
@@ -59,11 +64,7 @@ function CrashScreen({ onRetry }: { readonly onRetry: () => void }): ReactElemen
         </>
       }
     >
-      <Message
-        icon="lifebuoy"
-        title={t('failure.crashTitle')}
-        body={t(isWatchRunning ? 'failure.crashWatching' : 'failure.crashNotWatching')}
-      />
+      <Message icon="lifebuoy" title={t('failure.crashTitle')} body={t(bodyKey)} />
     </Page>
   );
 }

@@ -21,7 +21,7 @@ const FONTS = {
 
 /** Shows `children` once the stored watch and the fonts are loaded. */
 export function StartupGate({ children }: { readonly children: ReactNode }): ReactNode {
-  const { foreground, devices } = useServices();
+  const { foreground, devices, stores } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [phase, setPhase] = useState<'opening' | 'open' | 'failed' | 'newerDatabase'>('opening');
   // Without its fonts the app is still usable, in the system's.
@@ -37,6 +37,14 @@ export function StartupGate({ children }: { readonly children: ReactNode }): Rea
       },
     );
   }, [foreground, phase]);
+
+  // The location task retries the database with each fix. A watch that it restores needs its screens.
+  useEffect(() => {
+    if (phase !== 'failed') return;
+    return stores.watch.subscribe(({ watch }, previousModel) => {
+      if (watch && !previousModel.watch) setPhase('opening');
+    });
+  }, [stores, phase]);
 
   useEffect(() => {
     if (!isLoading) devices.system.hideSplashScreen();

@@ -2,7 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { FULL_ACCESS } from '../../dev/fakes/phoneState';
-import { feedFixes, launchApp, openApp, openAppWithWatch, pressControl, typeText } from '../support/renderApp';
+import {
+  feedFixes,
+  launchApp,
+  openApp,
+  openAppWithWatch,
+  pressControl,
+  pressImmediately,
+  typeText,
+  waitSeconds,
+} from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { createTestPhone, createWatchingPhone } from '../support/testPhone';
 import { OUTSIDE_M } from '../support/watchConstants';
@@ -123,6 +132,13 @@ describe('a database that does not open', () => {
     expect(screen.getByLabelText('Room left 50 m')).toBeOnTheScreen();
   });
 
+  test('shows the alarm of a watch that the location task has restored meanwhile', async () => {
+    const phone = await openFailureScreen();
+    phone.state.setState({ storageFault: 'none' });
+    await feedFixes(phone, 5, OUTSIDE_M);
+    expect(screen.getByRole('button', { name: "I'm on it" })).toBeOnTheScreen();
+  });
+
   test('lets the user stop the watchdog', async () => {
     const phone = await openFailureScreen();
     await pressControl('Stop all alarms');
@@ -156,6 +172,26 @@ describe('a crash of the screens', () => {
     await pressControl('More');
     await crashAboutScreen(phone);
     expect(screen.getByText(/The anchor watch is still running/)).toBeOnTheScreen();
+  });
+
+  test('does not say that alarms sound during a pause', async () => {
+    const phone = await openAppWithWatch();
+    await pressControl('Pause');
+    await pressControl(/^Pause for/);
+    await pressControl('More');
+    await crashAboutScreen(phone);
+    expect(screen.getByText('Nothing is watching the anchor.')).toBeOnTheScreen();
+  });
+
+  test('acknowledges only the shown alarm at a double tap', async () => {
+    const phone = await openAppWithWatch();
+    await pressControl('More');
+    await crashAboutScreen(phone);
+    await feedFixes(phone, 5, OUTSIDE_M);
+    await waitSeconds(phone, 61);
+    await pressControl("I'm on it");
+    await pressImmediately("I'm on it");
+    expect(screen.getByText('No position')).toBeOnTheScreen();
   });
 
   test('still sounds an alarm and lets the user silence it', async () => {
