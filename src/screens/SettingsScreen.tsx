@@ -41,7 +41,8 @@ export function SettingsScreen(): ReactElement {
           <NavigationRow
             icon="shield-check-outline"
             title={t('readiness.title')}
-            detail={readinessSummary?.text}
+            // Only the watch's own screen knows enough to say "ready".
+            detail={readinessSummary?.isReady ? undefined : readinessSummary?.text}
             onPress={() => setSheetName('readiness')}
           />
           <NavigationRow

@@ -11,6 +11,7 @@ import {
   returnToForeground,
   typeText,
 } from '../support/renderApp';
+import { silenceConsole } from '../support/silenceConsole';
 import { OUTSIDE_M } from '../support/watchConstants';
 
 async function openSettings(options = {}) {
@@ -186,6 +187,14 @@ test.each([
 ])('says that carried-phone detection is off when motion access is %s', async (motionPermission, text) => {
   await openSettings({ phoneState: { motionPermission } });
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('does not report a missing step counter when the motion permission cannot be read', async () => {
+  silenceConsole('error');
+  const phone = await openApp();
+  jest.spyOn(phone.stepSource, 'getPermission').mockRejectedValue(new Error('getPermission failed'));
+  await pressControl('Settings');
+  expect(screen.getByText('Could not be checked')).toBeOnTheScreen();
 });
 
 test('night mode is one tap from the chart', async () => {

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { LIMITS } from '../../lib/limits';
 import { FIX_INTERVAL_MS } from '../../lib/watch/fix';
-import { useServices } from '../../store/ServicesContext';
 import { useDeviceModel, useSettings } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { Section } from '../../ui/Card';
-import { LinkButton } from '../../ui/LinkButton';
 import { ListRow, SwitchRow } from '../../ui/ListRow';
 import { Stepper, type StepperProps } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
-import { useRunAction } from '../../ui/useRunAction';
+import { RemedyLink } from '../readiness/RemedyLink';
 import { useUpdateSettings } from './useUpdateSettings';
 
 export function AlarmRulesSection(): ReactElement {
@@ -67,16 +65,15 @@ function StepperRow({ detail, ...stepper }: StepperProps & { readonly detail: st
 
 function CarriedDetectionRow(): ReactElement {
   const { t } = useTranslator();
-  const { phoneStatus } = useServices();
-  const runAction = useRunAction();
-  const permission = useDeviceModel(({ status }) => status?.motionPermission ?? 'unavailable');
+  const permission = useDeviceModel(({ status }) => status?.motionPermission ?? null);
   const title = t('settings.carried');
 
+  if (permission === null) return <ListRow title={title} detail={t('readiness.unknown')} />;
   if (permission === 'granted') return <ListRow title={title} detail={t('settings.carriedOn')} />;
   if (permission === 'unavailable') return <ListRow title={title} detail={t('settings.carriedUnavailable')} />;
   return (
     <ListRow title={title} detail={t('settings.carriedRefused')}>
-      <LinkButton label={t('common.continue')} onPress={() => runAction(phoneStatus.applyRemedy('motionRefused'))} />
+      <RemedyLink problem="motionRefused" rowTitle={title} />
     </ListRow>
   );
 }
