@@ -88,11 +88,13 @@ export function RootNavigator(): ReactElement {
           ) : (
             <Stack.Screen name="SetWatch" component={SetWatchScreen} options={{ gestureEnabled: false }} />
           )}
-          <Stack.Screen name="LogList" component={LogListScreen} />
-          {/* From iOS 26 the swipe back starts anywhere, and would compete with the distance strip and the photos. */}
-          <Stack.Screen name="LogEntry" component={LogEntryScreen} options={{ fullScreenGestureEnabled: false }} />
+          {/* From iOS 26 the swipe back starts anywhere, and would compete with maps, the distance strip and photos. */}
+          <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="LogList" component={LogListScreen} />
+            <Stack.Screen name="LogEntry" component={LogEntryScreen} />
+            <Stack.Screen name="SavedCharts" component={SavedChartsScreen} />
+          </Stack.Group>
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="SavedCharts" component={SavedChartsScreen} />
           <Stack.Screen name="NightCheck" component={NightCheckScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
