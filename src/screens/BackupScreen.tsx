@@ -43,7 +43,7 @@ export function BackupScreen(): ReactElement {
         <RestoreSheet
           preview={phase.backup.preview}
           onRestore={(includesSettings) => flow.restoreBackup(phase.backup, includesSettings)}
-          onClose={flow.cancel}
+          onClose={flow.cancelTask}
         />
       )}
     </Screen>

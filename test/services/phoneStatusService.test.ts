@@ -3,7 +3,7 @@ import { createTestPhone, createWatchingPhone } from '../support/testPhone';
 const setLevel = (phone, levelPct) => phone.state.setState({ battery: { levelPct, isCharging: true } });
 const readBattery = async (phone) => (await phone.getServices().phoneStatus.refreshStatus()).battery;
 
-test('does not blame the charger for a level that fell between readings hours apart', async () => {
+test('reports no draining for a level that fell between readings hours apart', async () => {
   const phone = await createTestPhone();
   await readBattery(phone);
   phone.advanceTime(7_200_000);
@@ -11,7 +11,7 @@ test('does not blame the charger for a level that fell between readings hours ap
   expect(await readBattery(phone)).toMatchObject({ isDraining: false });
 });
 
-test('knows of a charger that lost ground during the watch, also in a new process', async () => {
+test('reports draining that the watch detected, also in a new process', async () => {
   const phone = await createWatchingPhone();
   await phone.feedFixes(13, 0);
   setLevel(phone, 55);

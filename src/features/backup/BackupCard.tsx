@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** While one of `tasks` runs, its progress replaces the button. */
-export function BackupCard({ icon, title, body, children, tasks, flow: { phase, cancel } }: Props): ReactElement {
+export function BackupCard({ icon, title, body, children, tasks, flow: { phase, cancelTask } }: Props): ReactElement {
   const { t, formatPercent } = useTranslator();
   return (
     <Card style={styles.card}>
@@ -31,7 +31,7 @@ export function BackupCard({ icon, title, body, children, tasks, flow: { phase, 
         <>
           <Text variant="strong">{t(`backup.${phase.task}`, { percent: formatPercent(phase.progressPct) })}</Text>
           <ProgressBar label={title} valuePct={phase.progressPct} />
-          <Button label={t('common.cancel')} onPress={cancel} />
+          <Button label={t('common.cancel')} onPress={cancelTask} />
         </>
       ) : (
         children

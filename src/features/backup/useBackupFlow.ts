@@ -19,7 +19,7 @@ export interface BackupFlow {
   readonly createBackup: () => void;
   readonly pickBackup: () => void;
   readonly restoreBackup: (backup: OpenBackup, includesSettings: boolean) => void;
-  readonly cancel: () => void;
+  readonly cancelTask: () => void;
 }
 
 const IDLE: BackupPhase = { name: 'idle' };
@@ -31,12 +31,12 @@ export function useBackupFlow(): BackupFlow {
   const runningController = useRef<AbortController | null>(null);
   const previewedBackup = useRef<OpenBackup | null>(null);
 
-  function stopWork(): void {
+  function abortAndCloseFile(): void {
     runningController.current?.abort();
     previewedBackup.current?.close();
     previewedBackup.current = null;
   }
-  useEffect(() => stopWork, []);
+  useEffect(() => abortAndCloseFile, []);
 
   async function runTask(task: BackupTask, work: (control: TaskControl) => Promise<BackupPhase>): Promise<void> {
     if (runningController.current) return;
@@ -74,8 +74,8 @@ export function useBackupFlow(): BackupFlow {
         previewedBackup.current = null;
         return { name: 'restored', result: await backup.restore(includesSettings, control).finally(backup.close) };
       }),
-    cancel() {
-      stopWork();
+    cancelTask() {
+      abortAndCloseFile();
       if (phase.name === 'preview') setPhase(IDLE);
     },
   };

@@ -8,7 +8,7 @@ import { FieldError, NumberField } from '../../ui/NumberField';
 import { BluetoothNote } from '../readiness/BluetoothNote';
 import { TestAlarmButton } from '../readiness/TestAlarmButton';
 import { UnitsControl } from '../settings/UnitsControl';
-import { useBoatLengthInput } from '../settings/useBoatLengthInput';
+import { useBoatForm } from '../settings/useBoatForm';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 import { PermissionsStep } from './PermissionsStep';
 
@@ -31,10 +31,10 @@ function WelcomeStep(props: StepProps): ReactElement {
 
 function BoatStep(props: StepProps): ReactElement {
   const { t } = useTranslator();
-  const { input, saveBoatLength } = useBoatLengthInput();
+  const { inputs, saveFields } = useBoatForm();
 
   function saveAndContinue(): void {
-    if (saveBoatLength()) props.onNext();
+    if (saveFields(['boatLengthM'])) props.onNext();
   }
 
   return (
@@ -48,9 +48,9 @@ function BoatStep(props: StepProps): ReactElement {
     >
       <UnitsControl />
       <View>
-        <NumberField input={input} />
+        <NumberField input={inputs.boatLengthM} />
       </View>
-      <FieldError input={input} />
+      <FieldError input={inputs.boatLengthM} />
     </OnboardingStep>
   );
 }

@@ -30,15 +30,17 @@ export function usePermissionPrompts(onDone: () => void): PermissionPrompts {
   const [isPromptPending, setPromptPending] = useState(true);
   const isPrompting = useRef(false);
 
-  async function showPrompts(prompted: readonly RemediableProblem[]): Promise<void> {
+  async function showPrompts(promptedProblems: readonly RemediableProblem[]): Promise<void> {
     const status = await phoneStatus.refreshStatus();
     const problems = listPermissionProblems(status);
-    const next = problems.find((problem) => hasSystemPrompt(status, problem) && !prompted.includes(problem));
-    if (next) {
-      await phoneStatus.applyRemedy(next);
-      return showPrompts([...prompted, next]);
+    const nextProblem = problems.find(
+      (problem) => hasSystemPrompt(status, problem) && !promptedProblems.includes(problem),
+    );
+    if (nextProblem) {
+      await phoneStatus.applyRemedy(nextProblem);
+      return showPrompts([...promptedProblems, nextProblem]);
     }
-    if (problems.length === 0 || prompted.length === 0) onDone();
+    if (problems.length === 0 || promptedProblems.length === 0) onDone();
   }
 
   function advanceStep(): void {
