@@ -83,6 +83,14 @@ describe('Use', () => {
     expect(radiusM).toBeCloseTo(39.85, 1);
   });
 
+  test('gives Classic the scope that was selected', async () => {
+    await openClassic();
+    await typeText('Bearing', '0');
+    await fillHelper();
+    await pressControl('Use 50 m');
+    expect(screen.getByText(/scope 5:1$/)).toBeOnTheScreen();
+  });
+
   test('on the Map still applies after the anchor is dropped', async () => {
     const phone = await openApp();
     await fillHelper();

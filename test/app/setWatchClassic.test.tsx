@@ -81,9 +81,9 @@ describe('Classic mode', () => {
     });
   });
 
-  test('shows the scope ratio', async () => {
-    await openClassic();
-    await fillClassic({ chain: '45' });
+  test('shows the scope ratio for the depth plus the bow height', async () => {
+    await openClassic({ settings: { bowHeightM: 2 } });
+    await fillClassic({ chain: '54', depth: '10' });
     expect(screen.getByText(/scope 4\.5:1/)).toBeOnTheScreen();
   });
 

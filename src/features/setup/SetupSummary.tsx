@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeDistanceM } from '../../lib/geo/geodesy';
+import { computeBowAboveSeabedM } from '../../lib/setup/chainPlan';
+import { useSettings } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 import { useLivePosition } from '../position/useLivePosition';
@@ -17,6 +19,7 @@ interface Props {
 /** The circle that the form describes, or the reason why there is none. */
 export function SetupSummary({ form, alarmRadiusM }: Props): ReactElement {
   const { t, formatDirection, formatLength, formatNumber } = useTranslator();
+  const { bowHeightM } = useSettings();
   const { currentFix } = useLivePosition();
   const missingAccess = useMissingPositionAccess();
 
@@ -35,7 +38,8 @@ export function SetupSummary({ form, alarmRadiusM }: Props): ReactElement {
     radius: formatLength(circle.radiusM),
     alarmDistance: formatLength(alarmRadiusM),
   });
-  return <Caption text={`${geometry} · ${t('setup.scope', { ratio: formatNumber(chainM / depthM) })}`} />;
+  const scopeRatio = chainM / computeBowAboveSeabedM(depthM + (form.planInput.tideRiseM ?? 0), bowHeightM);
+  return <Caption text={`${geometry} · ${t('setup.scope', { ratio: formatNumber(scopeRatio) })}`} />;
 }
 
 function Caption({ text }: { readonly text: string }): ReactElement {

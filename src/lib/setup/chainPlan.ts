@@ -42,12 +42,17 @@ export interface ChainPlan {
 
 type PlanSettings = Pick<Settings, 'boatLengthM' | 'bowHeightM' | 'draughtM' | 'chainOnBoardM' | 'units'>;
 
+/** The divisor of the scope ratio. */
+export function computeBowAboveSeabedM(highWaterDepthM: number, bowHeightM: number | null): number {
+  return highWaterDepthM + (bowHeightM ?? DEFAULT_BOW_HEIGHT_M);
+}
+
 export function computeChainPlan(input: ChainPlanInput, settings: PlanSettings): ChainPlan {
   const { depthM, tideRiseM, tideFallM, scopeRatio } = input;
   const { boatLengthM, bowHeightM, draughtM, chainOnBoardM, units } = settings;
   const highWaterDepthM = depthM + tideRiseM;
   const lowWaterDepthM = Math.max(depthM - tideFallM, 0);
-  const bowAboveSeabedM = highWaterDepthM + (bowHeightM ?? DEFAULT_BOW_HEIGHT_M);
+  const bowAboveSeabedM = computeBowAboveSeabedM(highWaterDepthM, bowHeightM);
 
   const stepM = convertToMetres(CHAIN_STEPS[units], units);
   const requiredChainM = Math.ceil((bowAboveSeabedM * scopeRatio) / stepM - EPSILON) * stepM;
