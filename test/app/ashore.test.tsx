@@ -58,6 +58,12 @@ describe('going ashore', () => {
     expect(phone.soundPlayer.getLoopingSoundId()).toBeNull();
   });
 
+  test('offers no further hour beyond the limit of 12', async () => {
+    await goAshore();
+    for (let hourCount = 3; hourCount < 12; hourCount += 1) await pressControl('One more hour');
+    expect(screen.getByRole('button', { name: 'One more hour' })).toBeDisabled();
+  });
+
   test('continues after a restart', async () => {
     await restartApp(await goAshore());
     expect(screen.getByLabelText('Back to the boat 90 m')).toBeOnTheScreen();
@@ -98,6 +104,13 @@ describe('coming back', () => {
     await pressControl("I'm back");
     await pressControl('Cancel');
     expect(phone.getWatch().away).not.toBeNull();
+  });
+
+  test('stops asking once the phone is inside the circle', async () => {
+    const phone = await goAshore();
+    await pressControl("I'm back");
+    await feedFixes(phone, 1, INSIDE_M);
+    expect(queryHeading('Are you aboard?')).toBeNull();
   });
 
   test('to a boat outside her circle is a drag alarm', async () => {
