@@ -7,6 +7,7 @@ import { isSuspensionBreached } from '../lib/watch/rules/suspension';
 import { hasCurrentFix } from '../lib/watch/selectors';
 import type { AlarmKind, WatchState } from '../lib/watch/types';
 import { formatWatchTime } from './describeTime';
+import { describeNearestLimit, getDisplayedMarginM } from './describeWatch';
 import { getZoneLabel } from './describeZoneName';
 import type { MessageKey, Translator } from './translator';
 
@@ -34,6 +35,11 @@ function createFigure(lengthM: number, label: string, translator: Translator): A
   return { value: translator.formatLengthValue(lengthM), suffix: `${translator.lengthUnit} ${label}` };
 }
 
+function createMarginFigure(marginM: number, translator: Translator): AlarmDescription['figure'] {
+  const label = translator.t(marginM < 0 ? 'alarm.outside' : 'alarm.roomLeft');
+  return createFigure(getDisplayedMarginM(marginM, translator), label, translator);
+}
+
 function describeCentreDistance(watch: WatchState, { t, formatLength }: Translator): string {
   const distance = formatLength(getCentreDistanceM(watch));
   return t(isAnchorSource(watch.anchoring.centreSource) ? 'alarm.fromAnchor' : 'alarm.fromCentre', { distance });
@@ -53,7 +59,7 @@ function describeDrag(watch: WatchState, translator: Translator): AlarmDescripti
   const marginM = getAlarmMarginM(watch);
   const common = {
     title: t(cause === 'swing' ? 'alarm.swingTitle' : 'alarm.dragTitle'),
-    figure: marginM < 0 ? createFigure(Math.max(1, -marginM), t('alarm.outside'), translator) : undefined,
+    figure: marginM < 0 ? createMarginFigure(marginM, translator) : undefined,
     drift: describeDrift(watch, translator),
     note: describeOldPosition(watch, translator),
   };
@@ -89,13 +95,13 @@ function describeCreep(watch: WatchState, translator: Translator): AlarmDescript
 }
 
 function describeApproach(watch: WatchState, translator: Translator): AlarmDescription {
-  const { t } = translator;
-  const marginM = getAlarmMarginM(watch);
+  const { marginM, zone } = getNearestLimit(watch);
+  const common = { title: translator.t('alarm.approachTitle'), note: describeOldPosition(watch, translator) };
+  if (zone) return { ...common, body: describeNearestLimit(watch, translator) };
   return {
-    title: t('alarm.approachTitle'),
-    figure: createFigure(Math.abs(marginM), t(marginM < 0 ? 'alarm.outside' : 'alarm.roomLeft'), translator),
+    ...common,
+    figure: createMarginFigure(marginM, translator),
     body: describeCentreDistance(watch, translator),
-    note: describeOldPosition(watch, translator),
   };
 }
 

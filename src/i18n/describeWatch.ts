@@ -1,4 +1,5 @@
 // The wording of the watch's state, shared by the screens and the notifications.
+import { convertToMetres } from '../lib/units';
 import { getAlarmMarginM, getNearestLimit } from '../lib/watch/boundary';
 import { hasCurrentFix, listAlarms } from '../lib/watch/selectors';
 import type { Alarm, PauseReason, WatchState } from '../lib/watch/types';
@@ -49,11 +50,16 @@ export function getStatusKey(watch: WatchState): MessageKey {
   return zone ? 'status.zone' : 'status.outside';
 }
 
+/** The magnitude of `marginM` for display. Beyond a limit it is at least one unit, so it never rounds to "0 m outside". */
+export function getDisplayedMarginM(marginM: number, { units }: Translator): number {
+  return marginM < 0 ? Math.max(-marginM, convertToMetres(1, units)) : marginM;
+}
+
 /** "Room left 19 m", with the name of the area if one is the nearest limit. */
 export function describeNearestLimit(watch: WatchState, translator: Translator): string {
   const { t, formatLength } = translator;
   const { marginM, zone } = getNearestLimit(watch);
-  const distance = formatLength(Math.abs(marginM));
+  const distance = formatLength(getDisplayedMarginM(marginM, translator));
   if (!zone) return t(marginM < 0 ? 'notification.outside' : 'notification.roomLeft', { distance });
   const name = getZoneLabel(translator, zone, watch.zones);
   return t(marginM < 0 ? 'watch.touchingZone' : 'watch.roomLeftToZone', { distance, name });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { feedFixes, pressControl, pressImmediately, waitForTapGuard, waitSeconds } from '../support/renderApp';
-import { INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
+import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
 import { carryPhone, openDragAlarm, openWatch, queryHeading, ROCKS } from '../support/watchScreens';
 
 const LOW_BATTERY = { battery: { levelPct: 9, isCharging: false } };
@@ -118,6 +118,13 @@ describe('a keep-out area', () => {
     await feedFixes(phone, 1, 12);
     expect(screen.getByLabelText('Room left 8 m')).toBeOnTheScreen();
     expect(screen.getByText('to “Rocks”')).toBeOnTheScreen();
+  });
+
+  test('gives the room left in the approach warning when it is the nearest limit', async () => {
+    const phone = await openWatch({ zones: [ROCKS], circle: { centre: CENTRE, radiusM: 20 } });
+    await feedFixes(phone, 3, 18);
+    expect(queryHeading('Near the edge')).toBeOnTheScreen();
+    expect(screen.getByText('Room left 2 m to “Rocks”')).toBeOnTheScreen();
   });
 
   test('is named by its alarm', async () => {

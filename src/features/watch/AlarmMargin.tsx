@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeDrift } from '../../i18n/describeAlarm';
 import { formatWatchTime } from '../../i18n/describeTime';
+import { getDisplayedMarginM } from '../../i18n/describeWatch';
 import { getZoneLabel } from '../../i18n/describeZoneName';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getNearestLimit, type Limit } from '../../lib/watch/boundary';
-import { getMovementAlarm, getWatchStatus } from '../../lib/watch/selectors';
+import { getWatchStatus } from '../../lib/watch/selectors';
 import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { getToneColors } from '../../theme/palettes';
@@ -27,7 +28,7 @@ export function AlarmMargin({ onOpenReadiness }: { readonly onOpenReadiness: () 
     const status = getWatchStatus(watch);
     return {
       label: formatLabel(limit, translator),
-      value: translator.formatLengthValue(Math.abs(limit.marginM)),
+      value: translator.formatLengthValue(getDisplayedMarginM(limit.marginM, translator)),
       caption: formatCaption(limit, watch, translator),
       drift: status === 'alarm' ? describeDrift(watch, translator) : undefined,
       tone: getMarginTone(watch),
@@ -74,8 +75,10 @@ function formatCaption({ marginM, zone }: Limit, watch: WatchState, translator: 
   const { t } = translator;
   if (zone) return t('watch.toZone', { name: getZoneLabel(translator, zone, watch.zones) });
   if (marginM >= 0) return t('watch.toRing');
-  const alarm = getMovementAlarm(watch);
-  return alarm ? t('alarm.since', { time: formatWatchTime(watch, alarm.raisedAtMs, translator) }) : t('watch.pastRing');
+  const { drag } = watch.alarms;
+  // An outward run raises its alarm while the boat is still inside.
+  if (!drag || drag.cause === 'outward') return t('watch.pastRing');
+  return t('alarm.since', { time: formatWatchTime(watch, drag.raisedAtMs, translator) });
 }
 
 const styles = StyleSheet.create({
