@@ -75,6 +75,32 @@ describe('the centre offer', () => {
     expect(phone.getWatch().circle.radiusM).toBe(40);
   });
 
+  describe('that is reopened after the centre was accepted', () => {
+    async function reopenAcceptedOffer() {
+      const phone = await openOffer();
+      await pressControl('Accept');
+      await pressControl('Fit the circle');
+      return phone;
+    }
+
+    test('does not offer to move the centre by 0 m', async () => {
+      await reopenAcceptedOffer();
+      expect(screen.queryByText(/seems to lie|Move the centre/)).toBeNull();
+    });
+
+    test('cannot be accepted without the new radius', async () => {
+      await reopenAcceptedOffer();
+      expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+    });
+
+    test('changes the radius', async () => {
+      const phone = await reopenAcceptedOffer();
+      await pressControl(/^Also reduce the radius/, 'switch');
+      await pressControl('Accept');
+      expect(phone.getWatch().circle.radiusM).toBe(30);
+    });
+  });
+
   test('can be undone after it was accepted', async () => {
     const phone = await openOffer();
     await pressControl('Accept');
@@ -123,6 +149,16 @@ describe('a swing out of the circle', () => {
   });
 });
 
+test('the radius advice allows for a located swing that exceeds 9 boat lengths', async () => {
+  const phone = await openWatch({ circle: { centre: CENTRE, radiusM: 90 } });
+  const anchor = computeDestination(CENTRE, 55, 0);
+  await feedPositions(phone, listArcPositions({ anchor, radiusM: 55, startDeg: 180, sweepDeg: 80, fixCount: 200 }));
+  await feedPositions(phone, listArcPositions({ anchor, radiusM: 55, startDeg: 260, sweepDeg: -140, fixCount: 280 }));
+  await pressControl('Keep current');
+  await pressControl('Edit radius');
+  expect(screen.getByText('Too small for a wind shift. Allow 120 m.')).toBeOnTheScreen();
+});
+
 describe('a night in steady wind', () => {
   /** Plays the night from `CENTRE`, in a 200 m circle, until the first alarm. */
   async function playNight(options) {
@@ -136,8 +172,10 @@ describe('a night in steady wind', () => {
       }
     });
     await flushUpdates();
+    return phone;
   }
   const CREEP = { failureKind: 'creep', failureTimeS: 1800, failureSpeedMps: 20 / 3600, durationS: 4 * 3600 };
+  const DRAG = { failureKind: 'drag', failureTimeS: 3600, failureSpeedMps: 0.4, durationS: 4200 };
 
   test('has the verdict "Holding" if the anchor holds', async () => {
     await playNight({ failureKind: 'none', durationS: 2 * 3600 });
@@ -164,8 +202,15 @@ describe('a night in steady wind', () => {
     expect(screen.queryByText('Ready for the night')).toBeNull();
   });
 
+  test('does not date an exit from the circle by the earlier alarm inside it', async () => {
+    const phone = await playNight(DRAG);
+    await pressControl("I'm on it");
+    for (const distanceM of [80, 150, 220]) await feedFixes(phone, 1, distanceM, { speedMps: 20 });
+    expect(screen.getByText('past the alarm ring')).toBeOnTheScreen();
+  });
+
   test('says that a drag inside the circle has not left it', async () => {
-    await playNight({ failureKind: 'drag', failureTimeS: 3600, failureSpeedMps: 0.4, durationS: 4200 });
+    await playNight(DRAG);
     expect(screen.getByText(/^The boat is still inside the circle/)).toBeOnTheScreen();
   });
 });

@@ -24,7 +24,13 @@ interface CircleDraft {
 /** An edit of the running watch's circle that is not applied yet. Null while no watch runs. */
 export function useCircleDraft(): CircleDraft | null {
   const watchScene = useWatchScene();
-  const watch = useWatch(({ circle, fix, settings, anchoring }) => ({ circle, fix, settings, anchoring }));
+  const watch = useWatch(({ circle, fix, settings, anchoring, swing: { estimate } }) => ({
+    circle,
+    fix,
+    settings,
+    anchoring,
+    estimate,
+  }));
   // Only the changed fields are held, so that Apply does not revert a reset of the centre made in the meantime.
   const [changes, setChanges] = useState<Partial<Circle> | null>(null);
 
@@ -41,8 +47,13 @@ export function useCircleDraft(): CircleDraft | null {
 
   const { centreSource, chainM, depthM } = watch.anchoring;
   const isCentreAnchor = isAnchorSource(centreSource) || changes?.centre !== undefined;
+  const { estimate } = watch;
+  const { boatLengthM } = watch.settings;
   const context = {
-    boatLengthM: watch.settings.boatLengthM,
+    boatLengthM,
+    locatedReachM: estimate
+      ? computeDistanceM(circle.centre, estimate.position) + estimate.fitRadiusM + boatLengthM
+      : undefined,
     anchorDistanceM: isCentreAnchor ? computeDistanceM(circle.centre, watch.fix) : null,
   };
   return {

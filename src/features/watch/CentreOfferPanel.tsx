@@ -12,6 +12,9 @@ import { SwitchRow } from '../../ui/ListRow';
 import { SheetPanel } from '../../ui/Sheet';
 import { StatRow, StatTile } from '../../ui/StatTile';
 
+/** A smaller offset is displayed as zero metres, so the offer concerns only the radius. */
+const MIN_DISPLAYED_OFFSET_M = 0.5;
+
 interface Props {
   readonly currentCircle: Circle;
   /** It has `suggestedRadiusM` only with the user's consent. */
@@ -33,25 +36,33 @@ export function CentreOfferPanel({
   const offsetM = computeDistanceM(currentCircle.centre, offeredCircle.centre);
   const bearingDeg = computeBearingDeg(currentCircle.centre, offeredCircle.centre);
   const radiusChangeM = offeredCircle.radiusM - currentCircle.radiusM;
+  const isRadiusOnly = suggestedRadiusM !== null && offsetM < MIN_DISPLAYED_OFFSET_M;
   const radiusKey = suggestedRadiusM !== null && suggestedRadiusM > currentCircle.radiusM ? 'widen' : 'tighten';
 
   return (
     <SheetPanel
-      title={t('offer.title', { distance: formatLength(offsetM) })}
-      body={t('offer.body')}
+      title={isRadiusOnly ? t('watch.reopenOffer') : t('offer.title', { distance: formatLength(offsetM) })}
+      body={isRadiusOnly ? undefined : t('offer.body')}
       onClose={() => onAnswer(false)}
       footer={
         <ButtonRow>
           <Button label={t('offer.keep')} onPress={() => onAnswer(false)} />
-          <Button label={t('offer.accept')} variant="primary" onPress={() => onAnswer(true)} />
+          <Button
+            label={t('offer.accept')}
+            variant="primary"
+            isDisabled={isRadiusOnly && radiusChangeM === 0}
+            onPress={() => onAnswer(true)}
+          />
         </ButtonRow>
       }
     >
       {wouldExcludeBoat && <Banner tone="danger" icon="alert" text={t('offer.boatOutside')} />}
-      <StatRow>
-        <MarginChangeTile bearingDeg={bearingDeg} changeM={radiusChangeM + offsetM} />
-        <MarginChangeTile bearingDeg={bearingDeg + 180} changeM={radiusChangeM - offsetM} />
-      </StatRow>
+      {!isRadiusOnly && (
+        <StatRow>
+          <MarginChangeTile bearingDeg={bearingDeg} changeM={radiusChangeM + offsetM} />
+          <MarginChangeTile bearingDeg={bearingDeg + 180} changeM={radiusChangeM - offsetM} />
+        </StatRow>
+      )}
       {suggestedRadiusM !== null && (
         <SwitchRow
           title={t(`offer.${radiusKey}`, { radius: formatLength(suggestedRadiusM) })}

@@ -15,6 +15,8 @@ export interface RadiusContext {
   readonly boatLengthM: number;
   /** The boat's distance from the anchor; null if the circle is centred on the boat. */
   readonly anchorDistanceM: number | null;
+  /** The distance from the centre to the far side of the swing, if the track has located the anchor. */
+  readonly locatedReachM?: number;
 }
 
 export type RadiusAdvice =
@@ -50,12 +52,12 @@ export function suggestRadiusM(
 
 export function getRadiusAdvice(
   radiusM: number,
-  { boatLengthM, anchorDistanceM }: RadiusContext,
+  { boatLengthM, anchorDistanceM, locatedReachM = 0 }: RadiusContext,
   rode: Rode | null,
 ): RadiusAdvice {
   const isSmallerThan = (requiredRadiusM: number): boolean => radiusM < requiredRadiusM - RADIUS_TOLERANCE_M;
   if (anchorDistanceM === null) {
-    const requiredRadiusM = computeWindShiftRadiusM(rode, boatLengthM);
+    const requiredRadiusM = Math.max(computeWindShiftRadiusM(rode, boatLengthM), locatedReachM);
     return { kind: isSmallerThan(requiredRadiusM) ? 'smallForWindShift' : 'holdsWindShift', requiredRadiusM };
   }
   if (rode) {
