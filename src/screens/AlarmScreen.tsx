@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlarmFooter } from '../features/alarm/AlarmFooter';
@@ -8,6 +8,7 @@ import { AlarmHeadline } from '../features/alarm/AlarmHeadline';
 import { useAlarmColors } from '../features/alarm/useAlarmColors';
 import { AccessButton } from '../features/readiness/AccessButton';
 import { useMissingAccess } from '../features/readiness/useReadiness';
+import { useScopedState } from '../features/watch/useScopedState';
 import { WatchChart } from '../features/watch/WatchChart';
 import { WatchPosition } from '../features/watch/WatchPosition';
 import { WatchSheet, type WatchSheetName } from '../features/watch/WatchSheet';
@@ -24,11 +25,10 @@ export function AlarmScreen(): ReactElement | null {
   const colors = useAlarmColors(leadingAlarm?.kind);
   const missingAccess = useMissingAccess();
   // A sheet belongs to the alarm under which it was opened, so it never covers a more severe one.
-  const [sheet, setSheet] = useState<{ name: WatchSheetName | null; alarmId?: string }>({ name: null });
+  const [sheetName, setSheetName] = useScopedState<WatchSheetName>(leadingAlarm?.id);
   usePreventRemove(leadingAlarm !== undefined, ignoreBack);
   if (!leadingAlarm) return null;
 
-  const setSheetName = (name: WatchSheetName | null): void => setSheet({ name, alarmId: leadingAlarm.id });
   return (
     <View style={styles.screen}>
       <StatusBar style={colors.statusBarStyle} />
@@ -47,7 +47,7 @@ export function AlarmScreen(): ReactElement | null {
         </View>
         <WatchPosition color={colors.foreground} />
       </Page>
-      {sheet.name && sheet.alarmId === leadingAlarm.id && <WatchSheet name={sheet.name} onChange={setSheetName} />}
+      {sheetName && <WatchSheet name={sheetName} onChange={setSheetName} />}
     </View>
   );
 }

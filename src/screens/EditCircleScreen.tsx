@@ -14,6 +14,7 @@ import { MoreChainButtons } from '../features/watch/MoreChainButtons';
 import { useCircleConfirmation } from '../features/watch/useCircleConfirmation';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { useTranslator } from '../i18n/TranslatorContext';
+import { useWatch } from '../store/hooks';
 import { SPACING } from '../theme/tokens';
 import { Button, ButtonRow } from '../ui/Button';
 
@@ -22,6 +23,7 @@ export function EditCircleScreen(): ReactElement | null {
   const navigation = useNavigation();
   const sendCommand = useSendCommand();
   const { requestChange, sheetProps } = useCircleConfirmation();
+  const isPaused = useWatch((watch) => watch.pause !== null);
   const draft = useCircleDraft();
   if (!draft) return null;
   const { circle, isChanged, changeCircle } = draft;
@@ -36,7 +38,9 @@ export function EditCircleScreen(): ReactElement | null {
       renderChart={(frame) => (
         <Chart {...frame} scene={draft.scene} onMoveCentre={(centre) => changeCircle({ centre })} />
       )}
-      header={<BackHeader hint={t(isChanged ? 'edit.armedHint' : 'setup.dragHint')} onBack={navigation.goBack} />}
+      header={
+        <BackHeader hint={t(isChanged && !isPaused ? 'edit.armedHint' : 'setup.dragHint')} onBack={navigation.goBack} />
+      }
       toolButton={<ZonesButton onPress={() => navigation.navigate('EditZones')} />}
       dock={
         <>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AshoreActions } from '../features/ashore/AshoreActions';
 import { AshoreDock } from '../features/ashore/AshoreDock';
@@ -10,6 +10,7 @@ import { BoatOutsideSheet } from '../features/setup/BoatOutsideSheet';
 import { ActiveChart } from '../features/watch/ActiveChart';
 import { useCircleConfirmation } from '../features/watch/useCircleConfirmation';
 import { useReplayTime } from '../features/watch/useReplayTime';
+import { useScopedState } from '../features/watch/useScopedState';
 import { useSendCommand } from '../features/watch/useSendCommand';
 import { WatchActions } from '../features/watch/WatchActions';
 import { WatchDock } from '../features/watch/WatchDock';
@@ -30,10 +31,10 @@ export function WatchActiveScreen(): ReactElement {
   const { requestChange, sheetProps } = useCircleConfirmation();
   const { edits, setEdits, reopenControls } = useReanchoring();
   const [replayTimeMs, setReplayTimeMs] = useReplayTime();
-  const isAshore = useWatch((watch) => watch.away !== null);
-  const isWeighing = useWatch((watch) => watch.pause?.reason === 'weighAnchor');
+  const interruption = useWatch((watch) => (watch.away ? 'away' : watch.pause?.reason));
   const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
-  const [sheetName, setSheetName] = useState<WatchSheetName | 'menu' | null>(null);
+  // An interruption can start on the Alarm screen or end by itself, and an open sheet then no longer applies.
+  const [sheetName, setSheetName] = useScopedState<WatchSheetName | 'menu'>(interruption);
 
   function undoChange(): void {
     if (previousCircle) requestChange(previousCircle, () => sendCommand({ type: 'undoCircleChange' }));
@@ -44,10 +45,10 @@ export function WatchActiveScreen(): ReactElement {
   }
 
   function renderControls(): { dock: ReactElement; actions: ReactElement } {
-    if (isAshore) {
+    if (interruption === 'away') {
       return { dock: <AshoreDock />, actions: <AshoreActions onConfirmReturn={() => setSheetName('return')} /> };
     }
-    if (isWeighing) {
+    if (interruption === 'weighAnchor') {
       return {
         dock: <WeighAnchorDock />,
         actions: <WeighAnchorActions onFinish={() => setSheetName('finishWeighing')} />,

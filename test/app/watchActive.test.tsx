@@ -15,7 +15,7 @@ import {
 } from '../support/renderApp';
 import { silenceConsole } from '../support/silenceConsole';
 import { CENTRE, INSIDE_M, OUTSIDE_M } from '../support/watchConstants';
-import { openDragAlarm, openWatch } from '../support/watchScreens';
+import { openDragAlarm, openWatch, queryHeading } from '../support/watchScreens';
 
 const getCentreOffsetM = (phone) => computeDistanceM(phone.getWatch().circle.centre, CENTRE);
 
@@ -32,6 +32,12 @@ describe('instruments', () => {
     const phone = await openWatch();
     await feedFixes(phone, 1, 20);
     expect(screen.getByLabelText('To centre 20 m')).toBeOnTheScreen();
+  });
+
+  test('never say that the boat is outside by 0 m', async () => {
+    const phone = await openWatch();
+    await feedFixes(phone, 1, 50.2);
+    expect(screen.getByLabelText('Outside by 1 m')).toBeOnTheScreen();
   });
 
   test('show no safe state with a stale position', async () => {
@@ -116,6 +122,23 @@ describe('Stop', () => {
     expect(phone.getWatch()).not.toBeNull();
   });
 
+  test('does not offer "Keep watching" during a pause', async () => {
+    await openWatch();
+    await pressControl('Pause');
+    await pressControl(/^Pause for 30\smin/);
+    await pressControl('Stop');
+    expect(screen.queryByRole('button', { name: 'Keep watching' })).toBeNull();
+  });
+
+  test('closes its sheet when weighing starts on an Alarm screen above it', async () => {
+    const phone = await openWatch();
+    await pressControl('Stop');
+    await feedFixes(phone, 5, OUTSIDE_M);
+    await pressControl('Stop watch');
+    await pressControl('Weigh anchor');
+    expect(queryHeading('Stop, or weigh anchor?')).toBeNull();
+  });
+
   test('ends the watch once when confirmed twice', async () => {
     const phone = await openAppWithWatch();
     await pressControl('Stop');
@@ -169,6 +192,39 @@ describe('editing the circle', () => {
 
     await pressControl('Apply anyway');
     expect(phone.getWatch().circle.radiusM).toBe(15);
+  });
+
+  test('withdraws its confirmation when the centre is reset meanwhile', async () => {
+    const phone = await openAppWithWatch();
+    await feedFixes(phone, 1, 25);
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 15);
+    await pressControl('Apply');
+    await feedFixes(phone, 5, OUTSIDE_M);
+    await pressControl('Reset centre here');
+    await pressControl('Reset centre');
+    expect(queryHeading('The boat is outside this circle')).toBeNull();
+  });
+
+  test('does not call the old circle armed during a pause', async () => {
+    await openWatch();
+    await pressControl('Pause');
+    await pressControl(/^Pause for 30\smin/);
+    await pressControl('Edit radius');
+    await setSliderValue('Room to swing', 70);
+    expect(screen.queryByText(/stays armed/)).toBeNull();
+  });
+
+  test('offers Undo for a change that follows an undo', async () => {
+    const phone = await openWatch();
+    await pressControl('Edit radius');
+    await pressControl('5 m more chain');
+    await waitSeconds(phone, 12);
+    await pressControl('More');
+    await pressControl('Undo the last change');
+    await pressControl('Edit radius');
+    await pressControl('10 m more chain');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('can be undone', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PauseReason } from '../../lib/watch/types';
+import { useWatch } from '../../store/hooks';
 import { Button, ButtonRow } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useSendCommand } from './useSendCommand';
@@ -9,6 +10,7 @@ import { useSendCommand } from './useSendCommand';
 export function StopSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { t } = useTranslator();
   const sendCommand = useSendCommand();
+  const isArmed = useWatch((watch) => !watch.pause && !watch.away);
 
   function startPause(reason: PauseReason): void {
     onClose();
@@ -19,7 +21,7 @@ export function StopSheet({ onClose }: { readonly onClose: () => void }): ReactE
     <ConfirmSheet
       title={t('stop.title')}
       body={t('stop.choices')}
-      cancelLabel={t('stop.keep')}
+      cancelLabel={t(isArmed ? 'stop.keep' : 'common.cancel')}
       confirmLabel={t('stop.confirm')}
       isDestructive
       onConfirm={() => sendCommand({ type: 'stop' })}

@@ -12,16 +12,16 @@ const VISIBLE_DURATION_MS = 12_000;
 /** Appears briefly after each change of the circle. The menu offers the same undo for as long as it is possible. */
 export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactElement | null {
   const translator = useTranslator();
-  const previousCircle = useWatch((watch) => watch.anchoring.undo?.circle);
+  const undo = useWatch((watch) => watch.anchoring.undo);
   const text = useWatch((watch) => describeChange(watch, translator));
-  const [expiredCircle, setExpiredCircle] = useState(previousCircle);
+  const [expiredUndo, setExpiredUndo] = useState(undo);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setExpiredCircle(previousCircle), VISIBLE_DURATION_MS);
+    const timeout = setTimeout(() => setExpiredUndo(undo), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [previousCircle]);
+  }, [undo]);
 
-  if (text === null || previousCircle === expiredCircle) return null;
+  if (text === null || undo === expiredUndo) return null;
   return (
     <Banner tone="neutral" text={text}>
       <LinkButton label={translator.t('watch.undo')} icon="undo" onPress={onUndo} />

@@ -1,11 +1,13 @@
-import { useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeDistanceM } from '../../lib/geo/geodesy';
 import { isOutsideCircle } from '../../lib/watch/boundary';
 import type { Circle } from '../../lib/watch/types';
+import { useWatch } from '../../store/hooks';
 import { useServices } from '../../store/ServicesContext';
 import type { BoatOutsideSheet } from '../setup/BoatOutsideSheet';
+import { useScopedState } from './useScopedState';
 
 interface CircleConfirmation {
   /** Calls `applyChange` at once, or after a confirmation if the boat would lie outside `circle`. */
@@ -17,7 +19,9 @@ interface CircleConfirmation {
 export function useCircleConfirmation(): CircleConfirmation {
   const { t } = useTranslator();
   const { watch } = useServices();
-  const [pending, setPending] = useState<{ distanceM: number; onConfirm: () => void } | null>(null);
+  // A pending change is based on the armed circle, so it must not overwrite a reset made on the Alarm screen meanwhile.
+  const armedCircle = useWatch((state) => state.circle);
+  const [pending, setPending] = useScopedState<{ distanceM: number; onConfirm: () => void }>(armedCircle);
 
   return {
     requestChange(circle, applyChange) {
