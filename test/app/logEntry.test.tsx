@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { computeDestination } from '../../src/lib/geo/geodesy';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/time';
@@ -175,29 +175,35 @@ test('draws an area only from the time at which it was added', async () => {
   expect(queryLayers(/^chart-zone/)).toHaveLength(0);
 });
 
-test('names areas, more chain, the time ashore and a re-anchoring in the timeline', async () => {
-  const circle = { centre: computeDestination(CENTRE, 80, 0), radiusM: 40 };
+describe('the timeline', () => {
   const getTimeMs = (minute) => STARTED_AT_MS + minute * MINUTE_MS;
-  await openEntry({
-    durationMs: 10 * MINUTE_MS,
-    setup: { chainM: 30 },
-    records: [
-      createChangeRecord('zonesEdited', getTimeMs(1), { zones: [createZone('Rocks')], chainM: 30 }),
-      createAlarmRecord('zone', getTimeMs(2), { zone: { id: 'Rocks', name: 'Rocks' } }),
-      createChangeRecord('chainAdded', getTimeMs(3), { chainM: 40 }),
-      createChangeRecord('wentAshore', getTimeMs(4), { chainM: 40 }),
-      createChangeRecord('resumed', getTimeMs(7), { chainM: 40 }),
-      createChangeRecord('reanchored', getTimeMs(8), { circle }),
+  const circle = { centre: computeDestination(CENTRE, 80, 0), radiusM: 40 };
+
+  test.each([
+    [
+      'Area added: Rocks',
+      [createChangeRecord('zonesEdited', getTimeMs(1), { zones: [createZone('Rocks')], chainM: 30 })],
     ],
+    ['Keep-out area: Rocks', [createAlarmRecord('zone', getTimeMs(1), { zone: { id: 'Rocks', name: 'Rocks' } })]],
+    ['Chain from 30 m to 40 m', [createChangeRecord('chainAdded', getTimeMs(1), { chainM: 40 })]],
+    [
+      'Boat not watched for 3 min',
+      [createChangeRecord('wentAshore', getTimeMs(4)), createChangeRecord('resumed', getTimeMs(7))],
+    ],
+    ['80 m N of the earlier spot', [createChangeRecord('reanchored', getTimeMs(1), { circle })]],
+  ])('states "%s"', async (expectedText, records) => {
+    await openEntry({ durationMs: 10 * MINUTE_MS, setup: { chainM: 30 }, records });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
-  const expectedTexts = [
-    'Area added: Rocks',
-    'Keep-out area: Rocks',
-    'Chain from 30 m to 40 m',
-    'Boat not watched for 3 min',
-    '80 m N of the earlier spot',
-  ];
-  for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("labels the strip's alarm line with the final boat length", async () => {
+  const phone = await openAppWithWatch();
+  await act(() => phone.getServices().settings.updateSettings({ boatLengthM: 30 }));
+  await openRunningEntry();
+  fireEvent(getStrip(), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  // A radius of 40 m, half of the boat and an accuracy of 5 m.
+  expect(within(getStrip()).getByText('60 m')).toBeOnTheScreen();
 });
 
 test('lists a changed boat length as an event, and keeps the first one in the setup', async () => {

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { toLatLon } from '../../src/features/chart/overlay/features';
+import { computeDistanceM } from '../../src/lib/geo/geodesy';
 import { feedFixes, flushUpdates, layOutChart, pressControl, waitSeconds } from '../support/renderApp';
+import { CENTRE } from '../support/watchConstants';
 import { openDragAlarm, openWatch, restartApp } from '../support/watchScreens';
 
 const STRIP_WIDTH = 300;
@@ -38,14 +41,14 @@ test('a drag states the distance at that time', async () => {
   expect(screen.getByText(/ · 10 m from the centre$/)).toBeOnTheScreen();
 });
 
-test('a drag replays the track on the chart', async () => {
+test('a drag shows the boat on the chart where it lay at that time', async () => {
   const chartView = jest.fn(() => null);
   await openShortWatch({ chartView });
   await layOutChart();
-  const getSourcesText = () => JSON.stringify(chartView.mock.lastCall[0].sources);
-  const liveSourcesText = getSourcesText();
   await dragStripTo(0.25);
-  expect(getSourcesText().length).toBeLessThan(liveSourcesText.length);
+  const { features } = chartView.mock.lastCall[0].sources.scene;
+  const boat = features.find(({ properties }) => properties.role === 'boatDot');
+  expect(computeDistanceM(CENTRE, toLatLon(boat.geometry.coordinates))).toBeCloseTo(10);
 });
 
 test('a replay ends with "Back to now"', async () => {

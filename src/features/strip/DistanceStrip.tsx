@@ -16,7 +16,7 @@ import { useDistanceBins } from './useDistanceBins';
 /** A screen reader crosses the strip in this many steps. */
 const STEP_COUNT = 24;
 /** A pan needs this horizontal movement, so that a vertical one scrolls the parent. */
-const PAN_OFFSET = 6;
+const PAN_OFFSET_PX = 6;
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
@@ -82,7 +82,7 @@ export function DistanceStrip({
   const pan = Gesture.Pan()
     .withTestId('strip-pan')
     .runOnJS(true)
-    .activeOffsetX([-PAN_OFFSET, PAN_OFFSET])
+    .activeOffsetX([-PAN_OFFSET_PX, PAN_OFFSET_PX])
     .onStart(selectAtTouch)
     .onUpdate(selectAtTouch);
   const tap = Gesture.Tap().runOnJS(true).onStart(selectAtTouch);

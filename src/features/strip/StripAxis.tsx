@@ -36,7 +36,7 @@ export function StripAxis({ formatTick, endLabel, ...axis }: Props): ReactElemen
       </Text>
       {ticks.map(({ x, label }) => (
         <Text
-          key={label}
+          key={x}
           variant="credit"
           isSecondary
           isCentred

@@ -17,7 +17,7 @@ export function describeMoment(
   const centre = findChangeAt(changes, timeMs)?.circle.centre;
   if (!vertex || !centre) return t('strip.noPosition');
 
-  const isSegmentEnd = vertices[index + 1]?.segmentIndex !== vertex.segmentIndex;
-  if (isSegmentEnd && timeMs - vertex.timeMs > MAX_JOINED_INTERVAL_MS) return t('strip.noPosition');
+  const isWithinSegment = index >= 0 && vertices[index + 1]?.segmentIndex === vertex.segmentIndex;
+  if (!isWithinSegment && Math.abs(timeMs - vertex.timeMs) > MAX_JOINED_INTERVAL_MS) return t('strip.noPosition');
   return t('alarm.fromCentre', { distance: formatLength(computeDistanceM(centre, vertex)) });
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
 import { isDisturbance } from '../../../lib/log/alarmLogPolicy';
-import { getLastTimeMs } from '../../../lib/log/replay';
+import { getChangeAt, getLastTimeMs } from '../../../lib/log/replay';
 import type { LogEntry } from '../../../lib/log/types';
 import { computeAlarmRadiusM } from '../../../lib/watch/boundary';
 import { SPACING } from '../../../theme/tokens';
@@ -57,7 +57,7 @@ export function TrackReplay({ entry, position, onEnlarge }: Props): ReactElement
           history={history}
           startTimeMs={entry.startedAtMs}
           endTimeMs={lastTimeMs}
-          ringWidthM={computeAlarmRadiusM(0, changes[0].boatLengthM, entry.meanAccuracyM)}
+          ringWidthM={computeAlarmRadiusM(0, getChangeAt(entry, lastTimeMs).boatLengthM, entry.meanAccuracyM)}
           timeZone={timeZone}
         />
       </View>
