@@ -94,6 +94,21 @@ describe('the map', () => {
     expect(getProps(MapView)).toMatchObject({ projection: 'mercator', rotateEnabled: false, pitchEnabled: false });
   });
 
+  test('disables the tap zooms, which Android does not report as gestures', async () => {
+    await renderMap();
+    const { gestureSettings, zoomEnabled } = getProps(MapView);
+    expect(gestureSettings).toMatchObject({ doubleTapToZoomInEnabled: false, doubleTouchToZoomOutEnabled: false });
+    expect(zoomEnabled).toBeUndefined();
+  });
+
+  test.each([true, false])('zooms only if it is interactive (%s)', async (isInteractive) => {
+    await renderMap({ isInteractive });
+    expect(getProps(MapView).gestureSettings).toMatchObject({
+      pinchZoomEnabled: isInteractive,
+      quickZoomEnabled: isInteractive,
+    });
+  });
+
   test('keeps the overlay precise at zoom 22', async () => {
     await renderMap();
     expect(getProps(Camera).maxZoomLevel).toBe(22);

@@ -66,7 +66,14 @@ export function MapboxChartView(props: ChartViewProps): ReactElement {
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isInteractive}
       scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
+      // Android reports the zoom of a double or two-finger tap as no gesture, so the chart would count as fitted with
+      // the boat out of view. `zoomEnabled` is not passed, because it enables both again.
+      gestureSettings={{
+        pinchZoomEnabled: isInteractive,
+        quickZoomEnabled: isInteractive,
+        doubleTapToZoomInEnabled: false,
+        doubleTouchToZoomOutEnabled: false,
+      }}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
