@@ -13,11 +13,12 @@ export function EditZonesScreen(): ReactElement | null {
   const navigation = useNavigation();
   const sendCommand = useSendCommand();
   const scene = useWatchScene();
-  const watch = useWatch(({ circle, zones, anchoring, settings }) => ({
+  const watch = useWatch(({ circle, zones, anchoring, settings, pause, away }) => ({
     circle,
     initialZones: zones,
     isCentreAnchor: isAnchorSource(anchoring.centreSource),
     boatLengthM: settings.boatLengthM,
+    isArmed: !pause && !away,
   }));
   if (!watch) return null;
 
@@ -31,7 +32,6 @@ export function EditZonesScreen(): ReactElement | null {
       {...watch}
       scene={scene}
       boatPosition={scene.boat?.position ?? null}
-      isArmed
       onApply={applyZones}
       onCancel={navigation.goBack}
     />

@@ -111,6 +111,27 @@ describe('the keep-out editor', () => {
     expect(getZones(phone)).toHaveLength(1);
   });
 
+  describe('the hint that the areas stay armed', () => {
+    const queryHint = () => screen.queryByText('The current areas stay armed until you apply.');
+
+    beforeEach(async () => {
+      await openEditorWithArea();
+      await pressControl('Apply');
+    });
+
+    test('is shown while the watch is armed', async () => {
+      await openEditor();
+      expect(queryHint()).toBeOnTheScreen();
+    });
+
+    test('is absent during a pause', async () => {
+      await pressControl('Pause');
+      await pressControl(/^Pause for/);
+      await openEditor();
+      expect(queryHint()).toBeNull();
+    });
+  });
+
   test('reopens a sector as a sector after a restart', async () => {
     const phone = await openAppWithWatch();
     await openEditor();
