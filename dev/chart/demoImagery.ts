@@ -94,11 +94,11 @@ export function createImagerySource(halfSizeM: number, isNight: boolean): Canvas
   context.resetTransform();
   if (isNight) recolourForNight(context);
 
-  const locate = (x: number, y: number): [number, number] => toPosition({ x: x * halfSizeM, y: y * halfSizeM });
+  const toCorner = (x: number, y: number): [number, number] => toPosition({ x: x * halfSizeM, y: y * halfSizeM });
   return {
     type: 'canvas',
     canvas,
     animate: false,
-    coordinates: [locate(-1, 1), locate(1, 1), locate(1, -1), locate(-1, -1)],
+    coordinates: [toCorner(-1, 1), toCorner(1, 1), toCorner(1, -1), toCorner(-1, -1)],
   };
 }

@@ -47,7 +47,6 @@ export function HandleTarget({ handle, camera, size, onGrab, onRelease }: Props)
 
   function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'activate') return handle.onPress?.();
-    handle.onMoveStart?.();
     moveBy(STEP_OFFSETS[actionName as StepName]);
     handle.onMoveEnd?.();
   }
@@ -62,7 +61,6 @@ export function HandleTarget({ handle, camera, size, onGrab, onRelease }: Props)
       setDragOrigin(handle.position);
       onGrab();
     })
-    .onStart(() => handle.onMoveStart?.())
     .onUpdate(({ translationX, translationY }) => moveBy({ x: translationX, y: translationY }))
     .onEnd(() => handle.onMoveEnd?.())
     .onFinalize(() => {

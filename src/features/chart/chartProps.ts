@@ -10,12 +10,10 @@ export interface ChartHandle {
   /** Must not change during a drag. */
   readonly id: string;
   readonly position: LatLon;
-  /** `corner` is a ring, `selected` a filled ring, `add` a small plus, `move` four arrows and `halo` a tinted disc. */
-  readonly kind: 'corner' | 'selected' | 'add' | 'move' | 'halo';
+  /** `corner` is a ring, `selected` a filled ring, `move` four arrows and `halo` a tinted disc. */
+  readonly kind: 'corner' | 'selected' | 'move' | 'halo';
   /** For screen readers, which move the handle with four actions. */
   readonly label: string;
-  /** Called before the first `onMove` of a drag or of a screen reader action. */
-  readonly onMoveStart?: () => void;
   readonly onMove?: (position: LatLon) => void;
   readonly onMoveEnd?: () => void;
   readonly onPress?: () => void;

@@ -24,8 +24,8 @@ import { PartControls } from './PartControls';
 import { ZoneNameSheet } from './ZoneNameSheet';
 import { ZoneOverview } from './ZoneOverview';
 
-/** A tap this many points from an outline hits it. */
-const TAP_TOLERANCE = 16;
+/** A tap this close to an outline hits it. */
+const TAP_TOLERANCE_PX = 16;
 
 interface Props extends Anchorage {
   /** Drawn under the draft. Its `zones` are replaced. */
@@ -102,7 +102,7 @@ export function ZoneEditor(props: Props): ReactElement {
           scene={{ ...scene, isCentreAnchor, zones, armedZones, selectedZoneId: zone?.id, fitPositions: zone?.corners }}
           handles={handles}
           onPress={(position, metresPerPixel) =>
-            dispatch({ type: 'tapChart', position, toleranceM: TAP_TOLERANCE * metresPerPixel })
+            dispatch({ type: 'tapChart', position, toleranceM: TAP_TOLERANCE_PX * metresPerPixel })
           }
         />
       )}

@@ -33,17 +33,17 @@ const HULL_OUTLINE = [
 ];
 
 function buildHull(position: LatLon, lengthM: number, headingDeg: number, metresPerPixel: number): Drawing {
-  const locate = (ahead: number, abeam: number): LatLon =>
+  const computePosition = (ahead: number, abeam: number): LatLon =>
     computeDestination(
       position,
       Math.hypot(ahead, abeam) * lengthM,
       headingDeg + Math.atan2(abeam, ahead) / RADIANS_PER_DEGREE,
     );
-  const outline = HULL_OUTLINE.map(({ ahead, abeam }) => locate(ahead, abeam));
+  const outline = HULL_OUTLINE.map(({ ahead, abeam }) => computePosition(ahead, abeam));
   const radiusPx = (HALF_BEAM * lengthM) / metresPerPixel;
   return {
     features: [createPolygon('hull', outline)],
-    footprints: FOOTPRINT_STATIONS.map((ahead) => ({ position: locate(ahead, 0), radiusPx })),
+    footprints: FOOTPRINT_STATIONS.map((ahead) => ({ position: computePosition(ahead, 0), radiusPx })),
   };
 }
 
@@ -76,10 +76,10 @@ export function buildBoat(scene: ChartScene, zoom: number): Drawing {
 
   if (driftBearingDeg !== undefined) {
     const startPx = (hasHeading ? lengthM / 2 / metresPerPixel : BOAT_DOT_RADIUS_PX) + DRIFT_ARROW_GAP_PX;
-    const locate = (fraction: number): LatLon =>
+    const computePosition = (fraction: number): LatLon =>
       computeDestination(position, (startPx + fraction * DRIFT_ARROW_LENGTH_PX) * metresPerPixel, driftBearingDeg);
-    features.push(...buildArrowFeatures('drift', locate(0), locate(1), zoom));
-    footprints.push({ position: locate(0.5), radiusPx: DRIFT_ARROW_LENGTH_PX / 2 });
+    features.push(...buildArrowFeatures('drift', computePosition(0), computePosition(1), zoom));
+    footprints.push({ position: computePosition(0.5), radiusPx: DRIFT_ARROW_LENGTH_PX / 2 });
   }
   return { features, footprints };
 }

@@ -16,7 +16,6 @@ export const SOURCE_TOLERANCE_PX = 0.02;
 
 export type FeatureRole =
   | 'accuracy'
-  | 'add'
   | 'alarmPosition'
   | 'alarmRing'
   | 'anchor'

@@ -6,7 +6,6 @@ const ICON_IMAGES: Readonly<Record<MarkerIconName, number>> = {
   flag: require('../../../../assets/chart/flag.png'),
   exclamation: require('../../../../assets/chart/exclamation.png'),
   cross: require('../../../../assets/chart/cross.png'),
-  plus: require('../../../../assets/chart/plus.png'),
   move: require('../../../../assets/chart/move.png'),
   walker: require('../../../../assets/chart/walker.png'),
 };

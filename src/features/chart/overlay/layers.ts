@@ -122,7 +122,6 @@ function buildBoatLayers({ boat, surface, water, warning, danger }: OverlayColor
 
 function buildHandleLayers({ surface, danger, onPrimary }: OverlayColors): OverlayLayer[] {
   return [
-    ...createMarker('add', 'plus', { disc: surface, icon: danger, outline: danger }),
     ...createMarker('move', 'move', { disc: danger, icon: onPrimary, outline: surface }),
     createDisc('corner', surface, MARKER_RADII_PX.corner, createOutline(danger, 2.75)),
     createDisc('selected', danger, MARKER_RADII_PX.selected, createOutline(surface, 3.5)),

@@ -15,7 +15,6 @@ export const MARKER_RADII_PX = {
   anchorage: 11,
   corner: 9,
   selected: 9,
-  add: 7,
   move: 13,
 } as const;
 export type MarkerRole = keyof typeof MARKER_RADII_PX;

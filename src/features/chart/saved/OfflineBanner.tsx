@@ -18,11 +18,11 @@ interface Props {
   readonly centreStore: StoreApi<LatLon | null>;
 }
 
-function Strip({ text, isSaved = false }: { readonly text: string; readonly isSaved?: boolean }): ReactElement {
+function StatusLine({ text, isSaved = false }: { readonly text: string; readonly isSaved?: boolean }): ReactElement {
   const { success, secondaryText, border } = usePalette();
   const color = isSaved ? success : secondaryText;
   return (
-    <View style={[styles.strip, { borderColor: border }]}>
+    <View style={[styles.line, { borderColor: border }]}>
       <Icon name={isSaved ? 'check-circle' : 'cloud-off-outline'} size={16} color={color} />
       <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {text}
@@ -31,7 +31,7 @@ function Strip({ text, isSaved = false }: { readonly text: string; readonly isSa
   );
 }
 
-function CoverageStrip({ service, centreStore }: Props & { readonly service: SavedChartService }): ReactElement {
+function CoverageLine({ service, centreStore }: Props & { readonly service: SavedChartService }): ReactElement {
   const { t } = useTranslator();
   const { chartLayer } = useSettings();
   const savedCharts = useSavedCharts(service).charts.filter(({ state }) => state.kind === 'saved');
@@ -40,21 +40,25 @@ function CoverageStrip({ service, centreStore }: Props & { readonly service: Sav
     return covering.find(({ hasImagery }) => hasImagery) ?? covering[0];
   });
 
-  if (!chart) return <Strip text={t('chart.offline')} />;
-  if (chartLayer === 'satellite' && !chart.hasImagery) return <Strip text={t('chart.offlineNoImagery')} />;
-  return <Strip text={t('chart.offlineSaved', { name: chart.name })} isSaved />;
+  if (!chart) return <StatusLine text={t('chart.offline')} />;
+  if (chartLayer === 'satellite' && !chart.hasImagery) return <StatusLine text={t('chart.offlineNoImagery')} />;
+  return <StatusLine text={t('chart.offlineSaved', { name: chart.name })} isSaved />;
 }
 
-/** A strip between the chart and the dock, so that it covers nothing on a small phone. */
+/** A line between the chart and the dock, so that it covers nothing on a small phone. */
 export function OfflineBanner({ centreStore }: Props): ReactElement | null {
   const { t } = useTranslator();
   const service = useSavedChartService();
   if (useDeviceModel((model) => model.isOnline)) return null;
-  return service ? <CoverageStrip service={service} centreStore={centreStore} /> : <Strip text={t('chart.offline')} />;
+  return service ? (
+    <CoverageLine service={service} centreStore={centreStore} />
+  ) : (
+    <StatusLine text={t('chart.offline')} />
+  );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

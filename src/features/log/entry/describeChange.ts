@@ -61,15 +61,17 @@ function describeLengths(previous: LoggedChange, change: LoggedChange, translato
 }
 
 function describeZones(previousZones: readonly Zone[], zones: readonly Zone[], translator: Translator): string[] {
-  const describe = (key: MessageKey, zone: Zone, list: readonly Zone[]): string =>
+  const describeZone = (key: MessageKey, zone: Zone, list: readonly Zone[]): string =>
     translator.t(key, { name: getZoneLabel(translator, zone, list) });
   const removedZones = previousZones.filter((zone) => !zones.some(({ id }) => id === zone.id));
   const changedLines = zones.flatMap((zone) => {
     const previousZone = previousZones.find(({ id }) => id === zone.id);
-    if (!previousZone) return describe('timeline.zoneAdded', zone, zones);
-    return JSON.stringify(previousZone) === JSON.stringify(zone) ? [] : describe('timeline.zoneAdjusted', zone, zones);
+    if (!previousZone) return describeZone('timeline.zoneAdded', zone, zones);
+    return JSON.stringify(previousZone) === JSON.stringify(zone)
+      ? []
+      : describeZone('timeline.zoneAdjusted', zone, zones);
   });
-  return [...changedLines, ...removedZones.map((zone) => describe('timeline.zoneRemoved', zone, previousZones))];
+  return [...changedLines, ...removedZones.map((zone) => describeZone('timeline.zoneRemoved', zone, previousZones))];
 }
 
 /** `previous` is `change` itself for the start of the watch. */

@@ -8,7 +8,7 @@ import { ScreenContent } from '../../../ui/Screen';
 import { PhotoImage } from './PhotoImage';
 import { NO_ZOOM, panZoom, scaleZoom } from './zoom';
 
-const SWIPE_DISTANCE = 48;
+const MIN_SWIPE_DISTANCE_PX = 48;
 const DOUBLE_TAP_SCALE = 2.5;
 /** expo-image decodes at the size of its view. Full resolution could exhaust the memory of the watch's process. */
 const OVERSAMPLING = 2;
@@ -38,7 +38,7 @@ export function ZoomablePhoto({ path, onSwipe }: Props): ReactElement {
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => setZoom((current) => panZoom(current, { x: changeX, y: changeY }, size)))
     .onEnd(({ translationX }, isComplete) => {
-      if (isComplete && !isZoomed && Math.abs(translationX) >= SWIPE_DISTANCE) onSwipe(-Math.sign(translationX));
+      if (isComplete && !isZoomed && Math.abs(translationX) >= MIN_SWIPE_DISTANCE_PX) onSwipe(-Math.sign(translationX));
     });
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
