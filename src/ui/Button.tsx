@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../theme/CompactContext';
 import type { Palette } from '../theme/palettes';
@@ -8,6 +8,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'destructive';
 
@@ -78,13 +79,10 @@ export function Button({
   );
 }
 
-/** From this system text size on, labels need the whole width. */
-const MIN_STACKED_FONT_SCALE = 1.4;
-
 /** Two buttons share a line equally; three share it by the length of their labels. */
 export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
   const buttons = Children.toArray(children);
-  const isStacked = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const cellStyle = buttons.length > 2 ? styles.fittedCell : styles.equalCell;
   return (
     <View style={[styles.group, !isStacked && styles.row]}>

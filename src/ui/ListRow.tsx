@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RowText {
   readonly title: string;
@@ -14,7 +15,11 @@ interface RowText {
   readonly iconColor?: string;
 }
 
-function RowContent({ title, detail, icon, iconColor }: RowText): ReactElement {
+interface RowProps extends RowText {
+  readonly children?: ReactNode;
+}
+
+function RowContent({ title, detail, icon, iconColor, children }: RowProps): ReactElement {
   const palette = usePalette();
   return (
     <>
@@ -26,17 +31,19 @@ function RowContent({ title, detail, icon, iconColor }: RowText): ReactElement {
             {detail}
           </Text>
         )}
+        {children && <View style={styles.stacked}>{children}</View>}
       </View>
     </>
   );
 }
 
-/** A row that only informs, or whose `children` are its controls. */
-export function ListRow({ children, ...text }: RowText & { readonly children?: ReactNode }): ReactElement {
+/** A row that only informs, or whose `children` are its controls. With large text they move below the text. */
+export function ListRow({ children, ...text }: RowProps): ReactElement {
+  const isStacked = useIsLargeText();
   return (
     <View style={styles.row}>
-      <RowContent {...text} />
-      {children}
+      <RowContent {...text}>{isStacked && children}</RowContent>
+      {!isStacked && children}
     </View>
   );
 }
@@ -118,6 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 2 },
+  stacked: { alignItems: 'flex-start' },
   value: { maxWidth: '40%', textAlign: 'right', marginRight: -SPACING.sm },
   switchTrack: { width: 50, padding: 2, borderWidth: 2, borderRadius: RADII.pill },
   switchKnob: { width: 22, height: 22, borderRadius: RADII.pill },

@@ -101,7 +101,16 @@ export function ChartLayout({
           >
             {dock}
           </ScrollView>
-          <View style={[styles.content, { paddingBottom: (isKeyboardVisible ? 0 : insets.bottom) + SPACING.md }]}>
+          <View
+            style={[
+              styles.content,
+              styles.actions,
+              {
+                backgroundColor: palette.background,
+                paddingBottom: (isKeyboardVisible ? 0 : insets.bottom) + SPACING.md,
+              },
+            ]}
+          >
             {actions}
           </View>
         </View>
@@ -135,4 +144,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   instruments: { paddingTop: 14, paddingBottom: 10 },
+  // Overlaps the bottom padding of `instruments`, so that the gap remains while they are scrolled.
+  actions: { marginTop: -SPACING.sm, paddingTop: SPACING.sm, pointerEvents: 'box-none' },
 });

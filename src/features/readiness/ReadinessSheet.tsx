@@ -7,6 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Loading } from '../../ui/Loading';
 import { Sheet } from '../../ui/Sheet';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { BluetoothNote } from './BluetoothNote';
 import { CaveatList } from './CaveatList';
 import { ReadinessList } from './ReadinessList';
@@ -22,6 +23,7 @@ interface Props {
 export function ReadinessSheet({ onClose, onStart }: Props): ReactElement {
   const { t } = useTranslator();
   const checks = useReadinessChecks();
+  const isLargeText = useIsLargeText();
   const outputFaults = useFaults().filter((kind) => kind === 'sound' || kind === 'notification');
 
   const startLabel = t(checks && countProblems(checks) === 0 ? 'setup.start' : 'setup.startAnyway');
@@ -31,7 +33,7 @@ export function ReadinessSheet({ onClose, onStart }: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          <BluetoothNote />
+          {!isLargeText && <BluetoothNote />}
           <ButtonRow>
             <TestAlarmButton />
             <Button label={onStart ? startLabel : t('common.done')} variant="primary" onPress={onStart ?? onClose} />
@@ -44,6 +46,7 @@ export function ReadinessSheet({ onClose, onStart }: Props): ReactElement {
       ))}
       {checks ? <ReadinessList checks={checks} /> : <Loading />}
       <CaveatList />
+      {isLargeText && <BluetoothNote />}
     </Sheet>
   );
 }
