@@ -115,6 +115,14 @@ describe('re-anchoring', () => {
     expect(screen.getByRole('button', { name: 'Anchor down' })).toBeDisabled();
   });
 
+  test('offers no undo of an earlier change, which would discard the mark', async () => {
+    const phone = await silenceDragAlarm();
+    await pressControl('5 m more chain');
+    await dropAnchor(phone, 30);
+    await pressControl('More');
+    expect(screen.queryAllByText(/^Undo/, { includeHiddenElements: true })).toEqual([]);
+  });
+
   test('arms the old circle again when it is abandoned', async () => {
     await letPauseExpire(await dropAnchor(await silenceDragAlarm(), 30));
     expect(queryHeading('Anchor dragging')).toBeOnTheScreen();

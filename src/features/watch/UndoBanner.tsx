@@ -6,13 +6,14 @@ import type { WatchState } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
 import { LinkButton } from '../../ui/LinkButton';
+import { getAvailableUndo } from './getAvailableUndo';
 
 const VISIBLE_DURATION_MS = 12_000;
 
 /** Appears briefly after each change of the circle. The menu offers the same undo for as long as it is possible. */
 export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactElement | null {
   const translator = useTranslator();
-  const undo = useWatch((watch) => watch.anchoring.undo);
+  const undo = useWatch(getAvailableUndo);
   const text = useWatch((watch) => describeChange(watch, translator));
   const [expiredUndo, setExpiredUndo] = useState(undo);
 
@@ -21,7 +22,7 @@ export function UndoBanner({ onUndo }: { readonly onUndo: () => void }): ReactEl
     return () => clearTimeout(timeout);
   }, [undo]);
 
-  if (text === null || undo === expiredUndo) return null;
+  if (text === null || undo === null || undo === expiredUndo) return null;
   return (
     <Banner tone="neutral" text={text}>
       <LinkButton label={translator.t('watch.undo')} icon="undo" onPress={onUndo} />

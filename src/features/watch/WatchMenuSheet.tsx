@@ -8,6 +8,7 @@ import { Section } from '../../ui/Card';
 import type { IconName } from '../../ui/Icon';
 import { NavigationRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
+import { getAvailableUndo } from './getAvailableUndo';
 import { WatchPosition } from './WatchPosition';
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
 export function WatchMenuSheet({ onUndo, onStop, onClose }: Props): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const canUndo = useWatch((watch) => watch.anchoring.undo !== null);
+  const canUndo = useWatch(getAvailableUndo) !== null;
 
   function renderRow(icon: IconName, titleKey: MessageKey, runAction: () => void): ReactElement {
     function closeAndRun(): void {
