@@ -1,10 +1,12 @@
 import { createSwingHistory } from '../swing/analyseSwing';
+import { resetAlarm } from './alarms';
 import { correctTimeMs } from './clock';
 import { updateGroup } from './draft';
 import { createIntake } from './intake';
+import { MAX_AWAY_MS } from './rules/away';
 import { INITIAL_CARRYING } from './rules/suspension';
 import { createSwing } from './rules/swing';
-import type { ClockCorrection, WatchDraft } from './types';
+import type { Away, ClockCorrection, WatchDraft } from './types';
 
 /**
  * Moves every time after the gap back with the clock. A deadline from before the gap moves too, because the gap may have
@@ -34,14 +36,7 @@ export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrect
     startedAtMs: correct(suspension.startedAtMs),
     lastOutsideAtMs: correct(suspension.lastOutsideAtMs),
   };
-  draft.away = away && {
-    ...away,
-    startedAtMs: correct(away.startedAtMs),
-    returnByMs: correct(away.returnByMs),
-    fix: { ...away.fix, timeMs: correct(away.fix.timeMs) },
-    fixReceivedAtMs: correct(away.fixReceivedAtMs),
-    insideSinceMs: null,
-  };
+  if (away) correctAway(draft, away, correction);
   draft.carrying = INITIAL_CARRYING;
   updateGroup(draft, 'clock', { gap: null });
   updateGroup(draft, 'anchoring', {
@@ -59,6 +54,24 @@ export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrect
     countStartTimeMs: correct(breaches.countStartTimeMs),
   });
   restartSwingAnalysis(draft, correction);
+}
+
+/** A time to be back that was chosen before a reversed forward step is correct as it is. */
+function correctAway(draft: WatchDraft, away: Away, correction: ClockCorrection): void {
+  const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
+  const isReturnTimeCorrect = correction.isExactReversal && away.startedAtMs <= correction.afterMs;
+  const returnByMs = isReturnTimeCorrect
+    ? Math.min(away.returnByMs, draft.nowMs + MAX_AWAY_MS)
+    : correct(away.returnByMs);
+  draft.away = {
+    ...away,
+    returnByMs,
+    startedAtMs: correct(away.startedAtMs),
+    fix: { ...away.fix, timeMs: correct(away.fix.timeMs) },
+    fixReceivedAtMs: correct(away.fixReceivedAtMs),
+    insideSinceMs: null,
+  };
+  if (returnByMs > draft.nowMs) resetAlarm(draft, 'overdue');
 }
 
 /** What the analysis has found stands, with its alarm. */

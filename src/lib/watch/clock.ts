@@ -12,6 +12,8 @@ import type { ClockCorrection, WatchDraft, WatchState } from './types';
 const MAX_CLOCK_JITTER_MS = 2_000;
 /** Smaller steps distort the log too little to be worth a correction. */
 const MIN_CORRECTED_STEP_MS = 10 * MINUTE_MS;
+/** Covers the real time that passes between the events before and after each of the two steps. */
+const REVERSAL_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export const clockSchema = z.object({
   offsetMs: z.number(),
@@ -36,7 +38,11 @@ export function findClockCorrection(state: WatchState, deviceTimeMs: number): Cl
   const { gap } = state.clock;
   const stepBackMs = state.nowMs + FIX_INTERVAL_MS - toWatchTimeMs(state, deviceTimeMs);
   if (!gap || stepBackMs < MIN_CORRECTED_STEP_MS) return null;
-  return { afterMs: gap.startMs, shiftMs: Math.min(stepBackMs, gap.durationMs - FIX_INTERVAL_MS) };
+  return {
+    afterMs: gap.startMs,
+    shiftMs: Math.min(stepBackMs, gap.durationMs - FIX_INTERVAL_MS),
+    isExactReversal: Math.abs(gap.durationMs - stepBackMs) <= REVERSAL_TOLERANCE_MS,
+  };
 }
 
 export function advanceClock(draft: WatchDraft, deviceTimeMs: number): void {

@@ -51,6 +51,8 @@ export interface WatchSetup {
 export interface ClockCorrection {
   readonly afterMs: number;
   readonly shiftMs: number;
+  /** The backward step is as long as the gap, so that gap was a forward step and not a time without events. */
+  readonly isExactReversal: boolean;
 }
 
 export type CircleChangeKind = (typeof CIRCLE_CHANGE_KINDS)[number];

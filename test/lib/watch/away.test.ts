@@ -147,3 +147,49 @@ test("an old fix from the shore does not become the boat's on return", () => {
   watch.sendEvent('resume');
   expect(getCentreDistanceM(watch.state)).toBeCloseTo(INSIDE_M);
 });
+
+describe.each([HOUR_MS, 48 * HOUR_MS])('after a forward clock step of %i ms that is reversed', (stepMs) => {
+  function stepClockAndReverse(watch, sendEvents = () => undefined) {
+    watch.moveClock(stepMs);
+    watch.feedFixes(3, SHORE_M);
+    sendEvents();
+    watch.moveClock(-stepMs);
+    watch.feedFixes(1, SHORE_M);
+  }
+
+  test('the time to be back is unchanged', () => {
+    const watch = createWatchAshore(3 * HOUR_MS);
+    const { returnByMs } = watch.state.away;
+    stepClockAndReverse(watch);
+    expect(watch.state.away.returnByMs).toBe(returnByMs);
+  });
+
+  test('the overdue alarm that the step raised has ended', () => {
+    const watch = createWatchAshore(30 * MINUTE_MS);
+    stepClockAndReverse(watch);
+    expect(watch.state.alarms.overdue).toBeUndefined();
+  });
+
+  test('more time that was counted from the stepped clock is not extended', () => {
+    const watch = createWatchAshore(30 * MINUTE_MS);
+    stepClockAndReverse(watch, () => watch.sendEvent('extendAway', { durationMs: HOUR_MS }));
+    expect(watch.state.away.returnByMs).toBe(watch.getTimeMs() - 5000 + HOUR_MS);
+  });
+
+  test('a time ashore that began on the stepped clock is not extended', () => {
+    const watch = createTestWatch();
+    stepClockAndReverse(watch, () => watch.sendEvent('goAshore', { durationMs: HOUR_MS }));
+    expect(watch.state.away.returnByMs).toBe(watch.getTimeMs() - 5000 + HOUR_MS);
+  });
+});
+
+test.each([20, 90])(
+  'a backward clock step after %i minutes without a fix does not extend the time ashore',
+  (minuteCount) => {
+    const watch = createWatchAshore(3 * HOUR_MS);
+    watch.tickAfter(minuteCount * MINUTE_MS);
+    watch.tickAfter(-HOUR_MS);
+    watch.tickAfter((180 - minuteCount) * MINUTE_MS);
+    expect(watch.state.alarms.overdue).toBeDefined();
+  },
+);

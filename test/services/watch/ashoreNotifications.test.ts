@@ -62,6 +62,16 @@ describe.each([
       expect(listSoundTimesS(phone, 'overdue')).toEqual([7210]);
     });
 
+    test('a forward clock step that was reversed leaves the chime at its time', async () => {
+      const phone = await createPhoneAshore(3 * HOUR_MS);
+      for (const stepMs of [HOUR_MS, -HOUR_MS]) {
+        phone.clock.stepClock(stepMs);
+        await phone.feedFixes(1, OUTSIDE_M);
+      }
+      phone.advanceTime(3 * HOUR_MS);
+      expect(listSoundTimesS(phone, 'overdue')).toEqual([10_810]);
+    });
+
     test('the action of the alarm silences it for 2 minutes', async () => {
       const phone = await createPhoneAshore();
       phone.advanceTime(70 * MINUTE_MS);

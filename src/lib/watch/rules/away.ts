@@ -22,6 +22,7 @@ const RETURN_DURATION_MS = 2 * MINUTE_MS;
 const REARMED_NOTICE_DURATION_MS = 2 * MINUTE_MS;
 
 export const awaySchema = z.object({
+  /** The time from which `returnByMs` was counted. An extension that comes after `returnByMs` moves it. */
   startedAtMs: z.number(),
   returnByMs: z.number(),
   /** The phone's latest usable fix, and its delivery time. */
@@ -57,7 +58,8 @@ export function goAshore(draft: WatchDraft, durationMs: number): void {
 export function extendAway(draft: WatchDraft, durationMs: number): void {
   const { away, nowMs } = draft;
   if (!away) return;
-  draft.away = { ...away, returnByMs: Math.min(Math.max(away.returnByMs, nowMs) + durationMs, nowMs + MAX_AWAY_MS) };
+  const returnByMs = Math.min(Math.max(away.returnByMs, nowMs) + durationMs, nowMs + MAX_AWAY_MS);
+  draft.away = { ...away, returnByMs, startedAtMs: nowMs > away.returnByMs ? nowMs : away.startedAtMs };
   resetAlarm(draft, 'overdue');
 }
 
