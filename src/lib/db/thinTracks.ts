@@ -2,9 +2,11 @@ import { listMarkedAlarms } from '../log/alarmLogPolicy';
 import { SPIKE_MARGIN_MS } from '../log/removeSpikes';
 import { getChangeAt } from '../log/replay';
 import { getIntervalStartMs, selectSurplusPoints, type ThinningContext } from '../log/thinning';
+import { THINNING_AGE_MS, type WatchProgress } from '../log/thinningCutoff';
 import type { TimeRange } from '../log/types';
 import { HOUR_MS } from '../time';
-import type { TimedPosition } from '../watch/fix';
+import { FIX_INTERVAL_MS, type TimedPosition } from '../watch/fix';
+import type { WatchState } from '../watch/types';
 import type { SqlExecutor } from './connection';
 import type { Database } from './database';
 import { readEntryRecord } from './logRepository';
@@ -12,6 +14,19 @@ import { readAnchoredPeriods } from './trackQueries';
 
 /** 720 points per transaction. It is a multiple of the thinned interval, so no interval is split between batches. */
 const BATCH_DURATION_MS = HOUR_MS;
+
+/** Counts one fix interval for each point of the latest `THINNING_AGE_MS` of track, which is never thinned. */
+export async function readWatchProgress(
+  sql: SqlExecutor,
+  { id, startedAtMs, nowMs }: WatchState,
+): Promise<WatchProgress> {
+  const [row] = await sql.query<{ recordedUntilMs: number | null }>(
+    `SELECT min(t) + (count(*) - 1) * ? AS recordedUntilMs
+     FROM (SELECT t FROM TrackPoint WHERE watchId = ? AND t >= ? ORDER BY t DESC LIMIT ?)`,
+    [FIX_INTERVAL_MS, id, startedAtMs, THINNING_AGE_MS / FIX_INTERVAL_MS],
+  );
+  return { startedAtMs, nowMs, recordedUntilMs: row?.recordedUntilMs ?? startedAtMs };
+}
 
 /**
  * Thins the points before `cutoffMs`, in the running watch too. An ended watch waits until its end is that old, because

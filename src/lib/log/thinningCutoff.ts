@@ -4,10 +4,9 @@ import { z } from 'zod/v3';
 
 import { DAY_MS } from '../time';
 import { clockSchema } from '../watch/clock';
-import type { WatchState } from '../watch/types';
 import { getIntervalStartMs } from './thinning';
 
-const THINNING_AGE_MS = DAY_MS;
+export const THINNING_AGE_MS = DAY_MS;
 
 export const maintenanceClockSchema = z.object({
   lastRunAtMs: z.number(),
@@ -19,6 +18,14 @@ type MaintenanceClock = Readonly<z.infer<typeof maintenanceClockSchema>>;
 
 type Gap = MaintenanceClock['gap'];
 
+/** Watch times of the running watch. */
+export interface WatchProgress {
+  readonly startedAtMs: number;
+  /** The time that its track points account for, which no clock step advances. */
+  readonly recordedUntilMs: number;
+  readonly nowMs: number;
+}
+
 function getUnconfirmedDurationMs(gap: Gap, nowMs: number): number {
   if (!gap) return 0;
   const elapsedMs = nowMs - gap.startMs;
@@ -26,17 +33,18 @@ function getUnconfirmedDurationMs(gap: Gap, nowMs: number): number {
   return elapsedMs < gap.durationMs + THINNING_AGE_MS ? Math.max(0, Math.min(elapsedMs, gap.durationMs)) : 0;
 }
 
-/** `clock` is null before the first run. From the start of the running `watch`, its events observe the time. */
+/** `clock` is null before the first run. From the start of the running `watch`, its track points measure the time. */
 export function advanceMaintenanceClock(
   clock: MaintenanceClock | null,
   deviceTimeMs: number,
-  watch: WatchState | null,
+  watch: WatchProgress | null,
 ): MaintenanceClock {
   const nowMs = Math.min(deviceTimeMs, watch?.nowMs ?? Infinity);
   const startMs = clock?.lastRunAtMs ?? nowMs;
   const durationMs = (watch?.startedAtMs ?? nowMs) - startMs;
   const idleGap = durationMs >= THINNING_AGE_MS ? { startMs, durationMs } : null;
-  const gaps = [idleGap, watch?.clock.gap ?? null, clock?.gap ?? null];
+  const watchGap = watch && { startMs: watch.recordedUntilMs, durationMs: nowMs - watch.recordedUntilMs };
+  const gaps = [idleGap, watchGap, clock?.gap ?? null];
   return { lastRunAtMs: nowMs, gap: greatest(gaps, (gap: Gap) => getUnconfirmedDurationMs(gap, nowMs)) ?? null };
 }
 

@@ -6,7 +6,7 @@ import { markEntryDeleted, purgeDeletedEntries } from '../../lib/db/logDeletion'
 import { readSummaries, writeEntryGround } from '../../lib/db/logRepository';
 import { readPlaceNear } from '../../lib/db/placeRepository';
 import { readLogEntry, readThumbnailTrack } from '../../lib/db/readLogEntry';
-import { thinTracks } from '../../lib/db/thinTracks';
+import { readWatchProgress, thinTracks } from '../../lib/db/thinTracks';
 import type { LatLon } from '../../lib/geo/geodesy';
 import type { Place } from '../../lib/log/places';
 import { advanceMaintenanceClock, computeThinningCutoffMs, maintenanceClockSchema } from '../../lib/log/thinningCutoff';
@@ -80,7 +80,9 @@ export function createLogService(dependencies: ServiceDependencies, { watch, pos
 
   async function thinOldTracks(): Promise<void> {
     const storedClock = await MAINTENANCE_CLOCK.read(database);
-    const clock = advanceMaintenanceClock(storedClock, devices.clock.getTimeMs(), watch.getState());
+    const state = watch.getState();
+    const progress = state && (await readWatchProgress(database, state));
+    const clock = advanceMaintenanceClock(storedClock, devices.clock.getTimeMs(), progress);
     // On a full disk this write can fail, and thinning frees space.
     await runBestEffort(() => MAINTENANCE_CLOCK.write(database, clock));
     await thinTracks(database, computeThinningCutoffMs(clock));

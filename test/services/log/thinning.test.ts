@@ -87,16 +87,35 @@ test('gives the same density in many small steps', async () => {
 describe('a running watch of ten minutes', () => {
   const countFirstPoints = () => countPoints(START_TIME_MS + 1, START_TIME_MS + 5 * MINUTE_MS);
 
+  /** Inserts the points directly, because passing a day of fixes through the engine is slow. */
+  async function recordTrack(durationMs) {
+    phone.sqlite.selectRows(
+      `WITH RECURSIVE Series (offsetMs) AS (SELECT 5000 UNION ALL SELECT offsetMs + 5000 FROM Series WHERE offsetMs < ?)
+       INSERT INTO TrackPoint (watchId, t, lat, lon, accuracyM)
+       SELECT watchId, t + offsetMs, lat, lon, accuracyM FROM Series, (SELECT * FROM TrackPoint ORDER BY t DESC LIMIT 1)`,
+      [durationMs],
+    );
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 5 * MINUTE_MS) {
+      phone.clock.advanceTime(5 * MINUTE_MS);
+      await phone.getServices().watch.handleTick();
+    }
+  }
+
+  async function stepClockTwice(afterStep = () => undefined) {
+    for (let stepCount = 0; stepCount < 2; stepCount += 1) {
+      phone.clock.stepClock(2 * DAY_MS);
+      await phone.feedFixes(2, 10);
+      await afterStep();
+    }
+  }
+
   beforeEach(async () => {
     await phone.startWatch();
     await phone.feedFixes(120, 10);
   });
 
   test('is thinned once it has run for a day', async () => {
-    for (let hourCount = 0; hourCount < 26; hourCount += 1) {
-      phone.clock.advanceTime(HOUR_MS);
-      await phone.feedFixes(1, 10);
-    }
+    await recordTrack(25 * HOUR_MS);
     await runMaintenance();
     expect(countFirstPoints()).toBe(10);
   });
@@ -106,6 +125,23 @@ describe('a running watch of ten minutes', () => {
     await phone.feedFixes(fixCount, 10);
     await runMaintenance();
     expect(countFirstPoints()).toBe(59);
+  });
+
+  test.each([
+    ['without maintenance', undefined],
+    ['with maintenance', runMaintenance],
+  ])('is not thinned after two forward clock steps %s between them', async (_name, afterStep) => {
+    await stepClockTwice(afterStep);
+    await runMaintenance();
+    expect(countFirstPoints()).toBe(59);
+  });
+
+  test('leaves the previous night unthinned when it is stopped after two forward clock steps', async () => {
+    await addOldEntry({ startedAtMs: START_TIME_MS - 2 * HOUR_MS, durationMs: HOUR_MS });
+    await stepClockTwice(runMaintenance);
+    await phone.getServices().watch.sendCommand({ type: 'stop' });
+    await runMaintenance();
+    expect(countPoints(START_TIME_MS - 2 * HOUR_MS, START_TIME_MS - HOUR_MS)).toBe(720);
   });
 
   test('is not thinned after it ended on a clock that was set ahead', async () => {
