@@ -23,6 +23,10 @@ export function createBrowserPhotoStorage(): PhotoStorage {
       objectUrls.set(path, objectUrl);
       return objectUrl;
     },
+    async getSizeBytes(path) {
+      const response = await (await openCache()).match(`/${path}`);
+      return response ? (await response.blob()).size : 0;
+    },
     async readFile(path) {
       const response = await (await openCache()).match(`/${path}`);
       return response ? new Uint8Array(await response.arrayBuffer()) : null;

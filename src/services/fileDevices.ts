@@ -18,6 +18,8 @@ export interface PhotoStorage {
   importFile(sourceUri: string, id: string): Promise<string>;
   /** Resolves to a URI that an image can load, or to null if the file is missing. */
   resolveUri(path: string): Promise<string | null>;
+  /** Resolves to 0 if the file is missing. */
+  getSizeBytes(path: string): Promise<number>;
   /** Resolves to null if the file is missing. */
   readFile(path: string): Promise<Uint8Array | null>;
   /** Creates or replaces the file `name`, and resolves to its path. */

@@ -54,6 +54,14 @@ test('reads back the bytes that it wrote', async () => {
   expect([...(await storage.readFile(path))]).toEqual([255, 0, 7]);
 });
 
+test('reports the size of a file', async () => {
+  expect(await storage.getSizeBytes(await storage.writeFile('a.jpg', Uint8Array.of(255, 0, 7)))).toBe(3);
+});
+
+test('reports a size of 0 for a missing file', async () => {
+  expect(await storage.getSizeBytes(`${directoryName}/missing.jpg`)).toBe(0);
+});
+
 test('replaces a longer file completely', async () => {
   await storage.writeFile('a.jpg', Uint8Array.of(1, 2, 3));
   const path = await storage.writeFile('a.jpg', Uint8Array.of(9));

@@ -37,6 +37,7 @@ export function createMemoryFiles(): MemoryFiles {
           return path;
         },
         resolveUri: async (path) => (files.storedPhotos.has(path) ? `file:///documents/${path}` : null),
+        getSizeBytes: async (path) => files.storedPhotos.get(path)?.length ?? 0,
         async readFile(path) {
           const content = files.storedPhotos.get(path);
           return content === undefined ? null : Uint8Array.from(Buffer.from(content, 'latin1'));

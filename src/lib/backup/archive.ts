@@ -11,7 +11,8 @@ import { BACKUP_VERSION, headerSchema, MANIFEST_PATH, manifestSchema, type Manif
 /** The limits of a ZIP file without the Zip64 extension. */
 export const MAX_ARCHIVE_BYTES = 4_000_000_000;
 const MAX_MEMBER_COUNT = 65_000;
-const MAX_MEMBER_BYTES = 50_000_000;
+/** A member is in memory as a whole, so this is also the largest photo. */
+export const MAX_MEMBER_BYTES = 50_000_000;
 const MAX_JSON_BYTES = 16_000_000;
 
 export type BackupProblem = 'foreign' | 'damaged' | 'newer' | 'unsafePath' | 'tooLarge';

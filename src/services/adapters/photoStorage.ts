@@ -19,6 +19,10 @@ export function createPhotoStorage(directoryName = 'photos'): PhotoStorage {
       const file = getFile(path);
       return file.exists ? file.uri : null;
     },
+    async getSizeBytes(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : 0;
+    },
     async readFile(path) {
       const file = getFile(path);
       return file.exists ? file.bytes() : null;

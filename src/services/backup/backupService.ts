@@ -14,7 +14,7 @@ import type { WatchService } from '../watch/watchService';
 import { inspectBackup, type BackupPreview } from './inspectBackup';
 import { restoreEntry } from './restoreEntry';
 import { createCheckpoint, type TaskControl } from './taskControl';
-import { writeBackup } from './writeBackup';
+import { writeBackup, type BackupResult } from './writeBackup';
 
 export interface RestoreResult {
   /** The entries that were added or updated. */
@@ -32,7 +32,7 @@ export interface OpenBackup {
 
 /** A method rejects with a `BackupError` for a refusal, and with a `CancellationError` when cancelled. */
 export interface BackupService {
-  shareBackup(control: TaskControl): Promise<void>;
+  shareBackup(control: TaskControl): Promise<BackupResult>;
   /** Opens the document picker. Resolves to null if the user picks nothing. */
   pickBackup(control: TaskControl): Promise<OpenBackup | null>;
 }
@@ -93,13 +93,18 @@ export function createBackupService(
   }
 
   return {
-    shareBackup: (control) =>
-      devices.fileSharer.shareFile({
+    async shareBackup(control) {
+      let result: BackupResult = { oversizedPhotoCount: 0 };
+      await devices.fileSharer.shareFile({
         name: `Swingroom ${formatIsoDate(devices.clock.getTimeMs(), undefined)}.zip`,
         mimeType: 'application/zip',
         uti: 'public.zip-archive',
-        writeContent: (appendChunk) => writeBackup(dependencies, log, appendChunk, createCheckpoint(control)),
-      }),
+        async writeContent(appendChunk) {
+          result = await writeBackup(dependencies, log, appendChunk, createCheckpoint(control));
+        },
+      });
+      return result;
+    },
     async pickBackup(control) {
       const file = await devices.filePicker.pickFile();
       if (!file) return null;

@@ -1,4 +1,4 @@
-import { createArchiveWriter, type ArchiveWriter } from '../../lib/backup/archive';
+import { createArchiveWriter, MAX_MEMBER_BYTES, type ArchiveWriter } from '../../lib/backup/archive';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -13,20 +13,30 @@ import type { LogService } from '../log/logService';
 import type { ServiceDependencies } from '../serviceDependencies';
 import type { Checkpoint } from './taskControl';
 
+export interface BackupResult {
+  /** The stored photos that were left out because they exceed `MAX_MEMBER_BYTES`. */
+  readonly oversizedPhotoCount: number;
+}
+
 interface EntryOutput {
   readonly archive: ArchiveWriter;
   readonly directory: string;
   readonly passCheckpoint: () => Promise<void>;
+  readonly onOversizedPhoto: () => void;
 }
 
-/** A photo whose file is missing is left out. */
+/** A photo whose file is missing or exceeds `MAX_MEMBER_BYTES` is left out. */
 async function writePhotos(
   { devices }: ServiceDependencies,
-  { archive, directory, passCheckpoint }: EntryOutput,
+  { archive, directory, passCheckpoint, onOversizedPhoto }: EntryOutput,
   storedPhotos: StoredEntry['photos'],
 ): Promise<BackupPhoto[]> {
   const photos: BackupPhoto[] = [];
   for (const { uri, ...photo } of storedPhotos) {
+    if ((await devices.photoStorage.getSizeBytes(uri)) > MAX_MEMBER_BYTES) {
+      onOversizedPhoto();
+      continue;
+    }
     const bytes = await devices.photoStorage.readFile(uri);
     if (!bytes) continue;
     const extension = /\.\w{1,8}$/.exec(uri)?.[0] ?? '';
@@ -65,7 +75,7 @@ export async function writeBackup(
   log: LogService,
   appendBytes: (bytes: Uint8Array) => void,
   checkpoint: Checkpoint,
-): Promise<void> {
+): Promise<BackupResult> {
   const { database, devices, settings } = dependencies;
   const archive = createArchiveWriter(appendBytes);
   archive.addJson(SETTINGS_PATH, {
@@ -76,9 +86,11 @@ export async function writeBackup(
 
   const logEntryIds = await readEntryIds(database);
   const entryPaths: string[] = [];
+  let oversizedPhotoCount = 0;
+  const onOversizedPhoto = (): void => void (oversizedPhotoCount += 1);
   for (const [index, logEntryId] of logEntryIds.entries()) {
     const passCheckpoint = (): Promise<void> => checkpoint(index / logEntryIds.length);
-    const output = { archive, directory: `stays/${index + 1}`, passCheckpoint };
+    const output = { archive, directory: `stays/${index + 1}`, passCheckpoint, onOversizedPhoto };
     const entryPath = await log.runWithoutMaintenance(() => writeEntry(dependencies, output, logEntryId));
     if (entryPath) entryPaths.push(entryPath);
   }
@@ -89,4 +101,5 @@ export async function writeBackup(
     createdAtMs: devices.clock.getTimeMs(),
     entryPaths,
   });
+  return { oversizedPhotoCount };
 }

@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import { z } from 'zod/v3';
 
+import { MAX_MEMBER_BYTES } from '../../lib/backup/archive';
 import { defineAppValue } from '../../lib/db/appValues';
 import { deletePhoto, insertPhoto, readPhotoPaths } from '../../lib/db/photoRepository';
 import { latLonSchema, type LatLon } from '../../lib/geo/geodesy';
@@ -22,13 +23,13 @@ const PICK_TARGET = defineAppValue(
   z.object({ logEntryId: z.string(), position: latLonSchema.nullable() }),
 );
 
+/** `unreadable`: a file was no image. `tooLarge`: a backup could not hold a photo. The other photos are added. */
+type ImportResult = 'added' | 'unreadable' | 'tooLarge';
+
 export interface PhotoLibrary {
-  /**
-   * Opens the camera or the gallery. Resolves to `unreadable` if a file was no image; the others are added. Rejects at
-   * the first photo that cannot be stored; earlier ones stay.
-   */
-  pickPhotos(logEntryId: string, source: PhotoSource): Promise<'added' | 'cancelled' | 'refused' | 'unreadable'>;
-  importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<void>;
+  /** Opens the camera or the gallery. Rejects at the first photo that cannot be stored; earlier ones stay. */
+  pickPhotos(logEntryId: string, source: PhotoSource): Promise<ImportResult | 'cancelled' | 'refused'>;
+  importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<ImportResult>;
   removePhoto(photoId: string): Promise<void>;
   recoverPendingPhotos(): Promise<void>;
   removeOrphanedFiles(): Promise<void>;
@@ -54,14 +55,21 @@ export function createPhotoLibrary(
     });
   }
 
-  async function importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<void> {
+  async function importPhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<ImportResult> {
     try {
-      await fileLock.runExclusive(async () => {
+      return await fileLock.runExclusive(async () => {
+        let result: ImportResult = 'added';
         for (const sourceUri of sourceUris) {
           const id = uuid.v4();
           const path = await photoStorage.importFile(sourceUri, id);
-          await insertPhoto(database, { ...target, id, path, takenAtMs: clock.getTimeMs() });
+          if ((await photoStorage.getSizeBytes(path)) > MAX_MEMBER_BYTES) {
+            await photoStorage.removeFile(path);
+            result = 'tooLarge';
+          } else {
+            await insertPhoto(database, { ...target, id, path, takenAtMs: clock.getTimeMs() });
+          }
         }
+        return result;
       });
     } catch (error) {
       await runBestEffort(removeOrphanedFiles);
@@ -71,14 +79,11 @@ export function createPhotoLibrary(
     }
   }
 
-  async function importReadablePhotos(
-    target: PhotoTarget,
-    sourceUris: readonly string[],
-  ): Promise<'added' | 'unreadable'> {
+  async function importReadablePhotos(target: PhotoTarget, sourceUris: readonly string[]): Promise<ImportResult> {
     const readableUris: string[] = [];
     for (const uri of sourceUris) if (await photoPicker.isReadableImage(uri)) readableUris.push(uri);
-    await importPhotos(target, readableUris);
-    return readableUris.length === sourceUris.length ? 'added' : 'unreadable';
+    const result = await importPhotos(target, readableUris);
+    return readableUris.length === sourceUris.length ? result : 'unreadable';
   }
 
   return {

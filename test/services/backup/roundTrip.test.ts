@@ -3,10 +3,18 @@ import path from 'node:path';
 
 import * as fc from 'fast-check';
 
+import { MAX_MEMBER_BYTES } from '../../../src/lib/backup/archive';
 import { HOLDINGS, SEABEDS } from '../../../src/lib/log/types';
 import { HOUR_MS, MINUTE_MS } from '../../../src/lib/time';
-import { createBackupFile, createRestoredPhone, dumpLog } from '../../support/backupFiles';
+import {
+  createBackupFile,
+  createControl,
+  createRestoredPhone,
+  dumpLog,
+  restoreBackupFile,
+} from '../../support/backupFiles';
 import { addEntry, createAlarmRecord, createChangeRecord, createZone } from '../../support/logFixtures';
+import { countRows } from '../../support/phoneQueries';
 import { createTestPhone } from '../../support/testPhone';
 import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
 
@@ -85,4 +93,29 @@ test('the settings and the language come back', async () => {
   const { settings } = (await createRestoredPhone(await createBackupFile(phone))).getServices();
   expect(settings.getSettings()).toEqual(phone.getServices().settings.getSettings());
   expect(settings.getLanguagePreference()).toBe('fi');
+});
+
+describe('with a stored photo over the size limit', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createTestPhone();
+    await addEntry(phone, 'entry', { photoCount: 2 });
+    const [photoPath] = phone.files.storedPhotos.keys();
+    phone.files.storedPhotos.set(photoPath, 'x'.repeat(MAX_MEMBER_BYTES + 1));
+  });
+
+  test('the rest of the log comes back', async () => {
+    const restoredPhone = await createRestoredPhone(await createBackupFile(phone));
+    expect([...restoredPhone.files.storedPhotos.values()]).toEqual(['file:///cache/entry-1.jpg']);
+  });
+
+  test('the backup reports the omission', async () => {
+    expect(await phone.getServices().backup.shareBackup(createControl())).toEqual({ oversizedPhotoCount: 1 });
+  });
+
+  test('a restore into the same log keeps that photo', async () => {
+    await restoreBackupFile(phone, await createBackupFile(phone));
+    expect(countRows(phone, 'Photo')).toBe(2);
+  });
 });

@@ -1,3 +1,4 @@
+import { MAX_MEMBER_BYTES } from '../../../src/lib/backup/archive';
 import { addEntry, failStatements } from '../../support/logFixtures';
 import { countRows } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
@@ -39,6 +40,25 @@ test('keeps the photos that were stored before one fails', async () => {
   await expect(log.pickPhotos('a', 'gallery')).rejects.toThrow('SQLITE_IOERR');
   expect(countRows(phone, 'Photo')).toBe(1);
   expect([...phone.files.storedPhotos.values()]).toEqual(['file:///cache/first.jpg']);
+});
+
+describe('a pick that includes a photo over the size limit of a backup', () => {
+  // The fake stores the source URI as the content of the file.
+  beforeEach(() => phone.files.pickableUris.unshift('x'.repeat(MAX_MEMBER_BYTES + 1)));
+
+  test('is reported', async () => {
+    expect(await log.pickPhotos('a', 'gallery')).toBe('tooLarge');
+  });
+
+  test('adds only the other photos', async () => {
+    await log.pickPhotos('a', 'gallery');
+    expect(countRows(phone, 'Photo')).toBe(1);
+  });
+
+  test('leaves no copy of that photo', async () => {
+    await log.pickPhotos('a', 'gallery');
+    expect(phone.files.storedPhotos.size).toBe(1);
+  });
 });
 
 test('adds a photo to its entry after the process died with the camera open', async () => {
