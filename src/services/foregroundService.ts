@@ -72,7 +72,7 @@ export function createForegroundService(
     async openApp() {
       settings.refreshLocale();
       await watch.resumeWatch();
-      await start.loadLastSetup();
+      await runAndReportFault('storage', start.loadLastSetup);
       await configureNotifications();
       // None of these delays the first screen.
       void phoneStatus.refreshStatus();

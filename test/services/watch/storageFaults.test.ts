@@ -1,3 +1,4 @@
+import { LAST_SETUP } from '../../../src/lib/db/storedValues';
 import { reopenApp, sendCommand } from '../../support/phoneFaults';
 import {
   countRows,
@@ -14,6 +15,7 @@ import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 beforeEach(() => {
   silenceConsole('error');
+  silenceConsole('warn');
 });
 
 async function createPhoneWithFault(storageFault) {
@@ -113,6 +115,13 @@ describe('once writes succeed again', () => {
     await phone.startWatch();
     expect(phone.sqlite.selectRows('SELECT state FROM Watch')).toEqual([{ state: 'ended' }, { state: 'active' }]);
   });
+});
+
+test('the app opens on its running watch if the last setup cannot be read', async () => {
+  const phone = await createWatchingPhone();
+  jest.spyOn(LAST_SETUP, 'read').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await phone.getServices().foreground.openApp();
+  expect(listFaults(phone)).toEqual(['storage']);
 });
 
 describe('while the database will not open', () => {
