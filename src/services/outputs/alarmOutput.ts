@@ -36,7 +36,8 @@ export function createAlarmOutput(dependencies: ServiceDependencies): AlarmOutpu
   ): Promise<void> {
     const key = `${id} ${title}`;
     // Half a second of tolerance keeps the period of `ALARM_PERIOD_MS` when two 5 s fixes arrive slightly early.
-    if (lastPost?.key === key && nowMs - lastPost.timeMs < ALARM_PERIOD_MS - 500) return;
+    // A clock correction moves `nowMs` back.
+    if (lastPost?.key === key && Math.abs(nowMs - lastPost.timeMs) < ALARM_PERIOD_MS - 500) return;
     const [isPosted] = await Promise.all([
       runAndReportFault('notification', () =>
         notifier.schedule(kind, body, { id: ALARM_NOTIFICATION_ID, title, sound, alarmKinds, trigger: null }),

@@ -26,7 +26,7 @@ export interface Watchdog {
   resetWatchdog(): void;
 }
 
-export function createWatchdog({ devices: { notifier }, settings, faults }: ServiceDependencies): Watchdog {
+export function createWatchdog({ devices: { notifier, clock }, settings, faults }: ServiceDependencies): Watchdog {
   /** An assumption until `isListed`, so that the watchdog is still postponed while listing fails. */
   let scheduledIds: readonly string[] = [WATCHDOG_ID];
   let isListed = false;
@@ -37,8 +37,9 @@ export function createWatchdog({ devices: { notifier }, settings, faults }: Serv
     return `${settings.getTranslator().language} ${settings.getSettings().soundId}`;
   }
 
-  function getScheduleAgeMs({ nowMs }: WatchState): number {
-    return nowMs - (lastSchedule?.timeMs ?? -Infinity);
+  /** In device time, where a clock step in either direction counts as age. Watch time would hide a backward one. */
+  function getScheduleAgeMs(): number {
+    return Math.abs(clock.getTimeMs() - (lastSchedule?.timeMs ?? -Infinity));
   }
 
   function scheduleNotification(
@@ -61,10 +62,10 @@ export function createWatchdog({ devices: { notifier }, settings, faults }: Serv
     });
     const { watchdogId, notificationsToSchedule, idsToCancel } = planWatchdog(state, scheduledIds, mode);
     const isScheduling = notificationsToSchedule.length > 0;
-    const mayHaveFired = getScheduleAgeMs(state) >= NO_FIX_TIMEOUT_MS;
+    const mayHaveFired = getScheduleAgeMs() >= NO_FIX_TIMEOUT_MS;
 
     for (const notification of notificationsToSchedule) await scheduleNotification(state, notification);
-    if (isScheduling) lastSchedule = { contentKey: getContentKey(), timeMs: state.nowMs };
+    if (isScheduling) lastSchedule = { contentKey: getContentKey(), timeMs: clock.getTimeMs() };
     // Stale ids stay known until their cancellation succeeds.
     scheduledIds = [watchdogId, ...idsToCancel];
     await Promise.all(idsToCancel.map((id) => notifier.cancel(id)));
@@ -94,7 +95,7 @@ export function createWatchdog({ devices: { notifier }, settings, faults }: Serv
       // While the app sounds an alarm itself, the watchdog is needed only once its events stop. That does not hold if
       // writes fail, because the next runtime would not know of the alarm.
       const isRedundant =
-        isAlarmSounding(state) && !findStorageFault(faults.listFaults()) && getScheduleAgeMs(state) >= FIX_INTERVAL_MS;
+        isAlarmSounding(state) && !findStorageFault(faults.listFaults()) && getScheduleAgeMs() >= FIX_INTERVAL_MS;
       return executePlan(state, shouldPostpone || isRedundant ? 'postpone' : 'keep');
     },
     ensureWatchdog: (state) => executePlan(state, lastSchedule?.contentKey === getContentKey() ? 'keep' : 'replace'),

@@ -1,4 +1,5 @@
 import { FULL_VOLUME } from '../../../src/lib/readiness';
+import { HOUR_MS } from '../../../src/lib/time';
 import { failDevice, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, listFaults, listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
@@ -18,6 +19,15 @@ test('reposts the alarm notification every 10 s on iOS, where it cannot loop', a
   const phone = await createWatchingIphone();
   await phone.feedFixes(11, OUTSIDE_M);
   expect(listSoundTimesS(phone, 'drag')).toEqual([25, 35, 45, 55]);
+});
+
+test('keeps reposting the alarm notification on iOS after a forward clock step is reversed', async () => {
+  const phone = await createWatchingIphone();
+  phone.clock.stepClock(HOUR_MS);
+  await phone.feedFixes(5, OUTSIDE_M);
+  phone.clock.stepClock(-HOUR_MS);
+  await phone.feedFixes(5, OUTSIDE_M);
+  expect(listSoundTimesS(phone, 'drag')).toEqual([25, 30, 40, 50]);
 });
 
 test('ends a sound preview', async () => {

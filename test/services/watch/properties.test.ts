@@ -13,7 +13,7 @@ const FAR_OUTSIDE_M = 1000;
 
 // Time passes in steps of at least 5 s, which is the resolution at which the service stores it.
 const createAction = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
-const actionArbitrary = fc.oneof(
+const aboardActionArbitrary = fc.oneof(
   {
     weight: 6,
     arbitrary: createAction('fixes', {
@@ -36,7 +36,14 @@ const actionArbitrary = fc.oneof(
     circle: fc.record({ centre: fc.constant(CENTRE), radiusM: fc.integer({ min: 10, max: 150 }) }),
   }),
 );
-const actionsArbitrary = fc.array(actionArbitrary, { maxLength: 25, size: 'max' });
+const actionArbitrary = fc.oneof(
+  { weight: 18, arbitrary: aboardActionArbitrary },
+  createAction('goAshore', { durationMs: fc.constant(HOUR_MS / 2) }),
+  createAction('extendAway', { durationMs: fc.constant(HOUR_MS / 2) }),
+  createAction('confirmDrag'),
+);
+const createSequence = (arbitrary) => fc.array(arbitrary, { maxLength: 25, size: 'max' });
+const actionsArbitrary = createSequence(actionArbitrary);
 
 async function applyAction(phone, { type, ...fields }) {
   switch (type) {
@@ -81,7 +88,7 @@ function readOutcome(phone) {
 
 test('five usable outside fixes in an active, unsilenced watch always sound', () =>
   fc.assert(
-    fc.asyncProperty(actionsArbitrary, async (actions) => {
+    fc.asyncProperty(createSequence(aboardActionArbitrary), async (actions) => {
       const phone = await createPhoneAfter(actions);
       phone.stepSource.stop();
       await phone.getServices().watch.handleTick();
@@ -97,16 +104,17 @@ test('five usable outside fixes in an active, unsilenced watch always sound', ()
     OPTIONS,
   ));
 
-test('a running watch always has a watchdog scheduled, due within 3 minutes unless paused or silenced', () =>
+test('a running watch always has a watchdog scheduled, due within 3 minutes unless paused, ashore or silenced', () =>
   fc.assert(
     fc.asyncProperty(actionsArbitrary, async (actions) => {
       const phone = await createWatchingPhone();
       for (const action of actions) {
         await applyAction(phone, action);
-        const { pause, silencedUntilMs } = phone.getWatch();
+        const { pause, away, silencedUntilMs, nowMs } = phone.getWatch();
         const dueTimesMs = phone.notifier.listScheduled().map(({ dueAtElapsedMs }) => dueAtElapsedMs);
         // Once the looping watchdog has fired with no JavaScript running, its backstop has a period of 3 minutes.
-        const maxDelayS = pause ? 31 * 60 : silencedUntilMs.blind ? 240 : 180;
+        const maxAboardDelayS = pause ? 31 * 60 : silencedUntilMs.blind ? 240 : 180;
+        const maxDelayS = away ? Math.max(0, away.returnByMs - nowMs) / 1000 + 16 * 60 : maxAboardDelayS;
         expect(Math.min(...dueTimesMs) - phone.clock.getElapsedMs()).toBeLessThanOrEqual(maxDelayS * 1000);
       }
     }),
@@ -115,18 +123,15 @@ test('a running watch always has a watchdog scheduled, due within 3 minutes unle
 
 test('restarting at any event changes no outcome', () =>
   fc.assert(
-    fc.asyncProperty(
-      fc.array(fc.tuple(actionArbitrary, fc.boolean()), { maxLength: 25, size: 'max' }),
-      async (steps) => {
-        const expectedPhone = await createPhoneAfter(steps.map(([action]) => action));
-        const phone = await createWatchingPhone();
-        for (const [action, shouldRestart] of steps) {
-          if (shouldRestart) phone.killProcess();
-          await applyAction(phone, action);
-        }
-        expect(readOutcome(phone)).toEqual(readOutcome(expectedPhone));
-      },
-    ),
+    fc.asyncProperty(createSequence(fc.tuple(actionArbitrary, fc.boolean())), async (steps) => {
+      const expectedPhone = await createPhoneAfter(steps.map(([action]) => action));
+      const phone = await createWatchingPhone();
+      for (const [action, shouldRestart] of steps) {
+        if (shouldRestart) phone.killProcess();
+        await applyAction(phone, action);
+      }
+      expect(readOutcome(phone)).toEqual(readOutcome(expectedPhone));
+    }),
     OPTIONS,
   ));
 

@@ -69,6 +69,19 @@ test('is removed once the open app sounds the blind alarm itself', async () => {
   expect(listPresented(phone, 'watchdog')).toEqual([]);
 });
 
+test.each([
+  ['a backward clock step', 0],
+  ['a reversed forward clock step', HOUR_MS],
+])('is removed by the first fix after a gap that includes %s', async (_name, forwardStepMs) => {
+  const phone = await createWatchingPhone();
+  phone.clock.stepClock(forwardStepMs);
+  await phone.feedFixes(1, INSIDE_M);
+  phone.advanceTime(70_000);
+  phone.clock.stepClock(-HOUR_MS);
+  await phone.feedFixes(1, INSIDE_M);
+  expect(listPresented(phone, 'watchdog')).toEqual([]);
+});
+
 describe('through a pause', () => {
   test('repeats from 60 s after its end on iOS', async () => {
     const phone = await createPausedPhone(createWatchingIphone);
