@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MAX_MEMBER_BYTES } from '../../src/lib/backup/archive';
 import { createBackupFile } from '../support/backupFiles';
 import { addEntry } from '../support/logFixtures';
 import { openApp, pressControl, pressTwice } from '../support/renderApp';
@@ -35,6 +36,15 @@ test('a full disk is named when the backup fails', async () => {
   act(() => phone.state.setState({ storageFault: 'write' }));
   await pressControl('Create backup');
   expect(screen.getByText(/could not be created/)).toBeOnTheScreen();
+});
+
+test('an omitted oversized photo is reported', async () => {
+  const phone = await openBackupScreen();
+  await act(() => addEntry(phone, 'entry', { photoCount: 1 }));
+  const [path] = phone.files.storedPhotos.keys();
+  phone.files.storedPhotos.set(path, 'x'.repeat(MAX_MEMBER_BYTES + 1));
+  await pressControl('Create backup');
+  expect(screen.getByText(/50\sMB/)).toBeOnTheScreen();
 });
 
 test('cancelling the preview restores nothing', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { MessageKey } from '../../i18n/translator';
-import { MAX_ARCHIVE_BYTES } from '../../lib/backup/archive';
+import { MAX_ARCHIVE_BYTES, MAX_MEMBER_BYTES } from '../../lib/backup/archive';
 import { Banner } from '../../ui/Banner';
 import type { BackupPhase } from './useBackupFlow';
 
@@ -14,7 +14,7 @@ function getStopKey({ task, reason }: Extract<BackupPhase, { name: 'stopped' }>)
   return reason === 'failed' ? 'backup.openFailed' : `backup.${reason}`;
 }
 
-/** The result of the last task. A created backup and a cancellation that wrote nothing have no banner. */
+/** The result of the last task. A complete backup and a cancellation that wrote nothing have no banner. */
 export function BackupOutcome({ phase }: { readonly phase: BackupPhase }): ReactElement | null {
   const { t } = useTranslator();
   if (phase.name === 'restored') {
@@ -30,6 +30,10 @@ export function BackupOutcome({ phase }: { readonly phase: BackupPhase }): React
       </>
     );
   }
+  if (phase.name === 'photosOmitted')
+    return (
+      <Banner tone="warning" icon="alert" text={t('backup.photosLeftOut', { megabytes: MAX_MEMBER_BYTES / 1e6 })} />
+    );
   if (phase.name !== 'stopped') return null;
   const key = getStopKey(phase);
   const tone = phase.reason === 'cancelled' ? 'warning' : 'danger';

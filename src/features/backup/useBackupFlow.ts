@@ -10,6 +10,7 @@ export type BackupTask = 'creating' | 'checking' | 'restoring';
 export type BackupPhase =
   | { readonly name: 'idle' }
   | { readonly name: 'running'; readonly task: BackupTask; readonly progressPct: number }
+  | { readonly name: 'photosOmitted' }
   | { readonly name: 'preview'; readonly backup: OpenBackup }
   | { readonly name: 'restored'; readonly result: RestoreResult }
   | { readonly name: 'stopped'; readonly task: BackupTask; readonly reason: BackupProblem | 'cancelled' | 'failed' };
@@ -62,7 +63,11 @@ export function useBackupFlow(): BackupFlow {
 
   return {
     phase,
-    createBackup: () => void runTask('creating', (control) => service.shareBackup(control).then(() => IDLE)),
+    createBackup: () =>
+      void runTask('creating', async (control) => {
+        const { oversizedPhotoCount } = await service.shareBackup(control);
+        return oversizedPhotoCount > 0 ? { name: 'photosOmitted' } : IDLE;
+      }),
     pickBackup: () =>
       void runTask('checking', async (control) => {
         const backup = await service.pickBackup(control);
