@@ -13,12 +13,27 @@ interface Props {
   readonly color?: string;
   readonly isCompact?: boolean;
   readonly accessibilityLabel?: string;
+  /** Positions a label that is narrower than the touch target. */
+  readonly alignment?: 'flex-start' | 'center' | 'flex-end';
 }
 
-export function LinkButton({ label, onPress, icon, color, isCompact, accessibilityLabel }: Props): ReactElement {
+export function LinkButton({
+  label,
+  onPress,
+  icon,
+  color,
+  isCompact,
+  accessibilityLabel,
+  alignment = 'center',
+}: Props): ReactElement {
   const palette = usePalette();
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} actionKey={label} onPress={onPress} style={styles.link}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      actionKey={label}
+      onPress={onPress}
+      style={[styles.link, { justifyContent: alignment }]}
+    >
       {icon && <Icon name={icon} size={isCompact ? 16 : 20} color={color ?? palette.primary} />}
       <Text variant={isCompact ? 'badge' : 'strong'} color={color ?? palette.primary}>
         {label}
@@ -28,5 +43,5 @@ export function LinkButton({ label, onPress, icon, color, isCompact, accessibili
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, maxWidth: '100%' },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });

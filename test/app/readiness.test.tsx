@@ -75,6 +75,7 @@ describe('the readiness sheet', () => {
   test.each([
     ['Alarm notifications', { isNotificationSoundEnabled: false }],
     ['Battery saving', { powerSaving: { isOptimised: false, isLowPowerMode: true } }],
+    ['Battery saving', { powerSaving: { isOptimised: true, isLowPowerMode: false } }],
     ['Alarm volume', { volume: { media: 1, alarm: 0.1 } }],
     ['Alarm volume', { volume: { media: 0.1, alarm: null } }],
     ['Silent mode', { isMuted: true }],
