@@ -25,7 +25,7 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformFiles): str
   console.log(`${platform}: ${(bundleBytes / 1e6).toFixed(2)} MB, ${sources.length} modules, ${fontCount} fonts`);
 
   const problems = sources.filter((source) => DEVELOPMENT_SOURCE.test(source)).map((source) => `contains ${source}`);
-  // Without this check, a change in the form of the paths would make the one above pass for ever.
+  // Without this check, a change in the form of the paths would make the one above always pass.
   if (!sources.some((source) => /^\/?src\//.test(source))) problems.push('has no source path that starts with src/');
   if (bundleBytes > MAX_BUNDLE_BYTES) problems.push(`has ${bundleBytes} bytes, more than ${MAX_BUNDLE_BYTES}`);
   if (fontCount !== EXPECTED_FONT_COUNT) problems.push(`has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`);

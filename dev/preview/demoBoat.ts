@@ -54,7 +54,7 @@ export interface DemoBoat {
   getPlacement(): BoatPlacement;
 }
 
-function moveTowards(value: number, target: number, maxStep: number): number {
+function approachTarget(value: number, target: number, maxStep: number): number {
   return clampToRange(target, { min: value - maxStep, max: value + maxStep });
 }
 
@@ -73,7 +73,7 @@ export function createDemoBoat(initialPlacement: BoatPlacement): DemoBoat {
       const { windSpeedKn = WIND_SPEED_KN, anchorTarget, positionErrorM = 0 } = motion;
       timeS += 1;
       windDirectionRad += (motion.windTurnDeg ?? 0) * RADIANS_PER_DEGREE;
-      rodeFraction = moveTowards(rodeFraction, motion.rodeFraction ?? 1, RODE_FRACTION_PER_S);
+      rodeFraction = approachTarget(rodeFraction, motion.rodeFraction ?? 1, RODE_FRACTION_PER_S);
       anchor = offsetPoint(anchor, windDirectionRad, motion.anchorStepM ?? 0);
       if (anchorTarget) {
         const stepM = Math.min(MOTORING_SPEED_MPS, computePlaneDistanceM(anchor, anchorTarget));
@@ -81,7 +81,7 @@ export function createDemoBoat(initialPlacement: BoatPlacement): DemoBoat {
       }
       const targetDistanceM = motion.carriedDistanceM ?? 0;
       const isWalking = motion.isWalkingAboard || carriedDistanceM !== targetDistanceM;
-      carriedDistanceM = moveTowards(carriedDistanceM, targetDistanceM, WALKING_SPEED_MPS);
+      carriedDistanceM = approachTarget(carriedDistanceM, targetDistanceM, WALKING_SPEED_MPS);
 
       const wind = addTurbulence({ speedKn: windSpeedKn, directionRad: windDirectionRad });
       const { phone } = advanceBoat(wind, 0, motion.yawFraction);

@@ -41,7 +41,7 @@ export function replayWatch(input: ReplayInput): ReplayEvent[] {
       dispatchEvent({ type: 'answerOffer', estimateId: state.swing.offer.id, isAccepted: false }, deviceTimeMs);
   }
 
-  function advanceTo(deviceTimeMs: number): void {
+  function sendTicksUntil(deviceTimeMs: number): void {
     while (toDeviceTimeMs(state, state.nowMs) + FIX_INTERVAL_MS < deviceTimeMs) {
       dispatchEvent({ type: 'tick' }, toDeviceTimeMs(state, state.nowMs) + FIX_INTERVAL_MS);
     }
@@ -49,13 +49,13 @@ export function replayWatch(input: ReplayInput): ReplayEvent[] {
 
   for (const { deviceTimeMs, fix } of deliveries) {
     if (deviceTimeMs > endTimeMs) break;
-    advanceTo(deviceTimeMs);
+    sendTicksUntil(deviceTimeMs);
     dispatchEvent({ type: 'fixes', fixes: [fix] }, deviceTimeMs);
     const recentStepCount = countRecentSteps(input, deviceTimeMs);
     if (recentStepCount > 0) dispatchEvent({ type: 'steps', recentStepCount }, deviceTimeMs);
   }
   if (Number.isFinite(endTimeMs)) {
-    advanceTo(endTimeMs);
+    sendTicksUntil(endTimeMs);
     dispatchEvent({ type: 'tick' }, endTimeMs);
   }
   return events;

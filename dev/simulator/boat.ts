@@ -73,7 +73,7 @@ export function createBoat(random: Random, parameters: BoatParameters, initialDi
     const yawRad = yawAmplitudeRad * (1 + 0.3 * sampleYawGain()) * loadFraction * yawFraction;
 
     if (anchorStepM > 0) {
-      chain.translate(directionRad, anchorStepM);
+      chain.translateLinks(directionRad, anchorStepM);
       bow = offsetPoint(bow, directionRad, anchorStepM);
     }
 

@@ -27,7 +27,7 @@ export interface Chain {
   getLink(index: number): PlanePoint;
   /** Places the links after `pivotIndex` on the ray from that link towards `directionRad`. */
   alignLinks(pivotIndex: number, directionRad: number): void;
-  translate(directionRad: number, distanceM: number): void;
+  translateLinks(directionRad: number, distanceM: number): void;
 }
 
 export function createChain(chainM: number, initialDirectionRad: number): Chain {
@@ -47,11 +47,11 @@ export function createChain(chainM: number, initialDirectionRad: number): Chain 
     }
   }
 
-  function translate(directionRad: number, distanceM: number): void {
+  function translateLinks(directionRad: number, distanceM: number): void {
     const step = offsetPoint({ x: 0, y: 0 }, directionRad, distanceM);
     links = links.map(({ x, y }) => ({ x: x + step.x, y: y + step.y }));
   }
 
   alignLinks(0, initialDirectionRad);
-  return { getLink, alignLinks, translate };
+  return { getLink, alignLinks, translateLinks };
 }

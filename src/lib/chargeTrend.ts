@@ -1,15 +1,15 @@
-// Tells a charger that loses ground from one that holds or raises the level.
+// Detects whether the battery level falls although a charger is connected.
 import { z } from 'zod/v3';
 
 import { MINUTE_MS } from './time';
 
-/** A reported level flickers by one point. */
+/** A reported level fluctuates by one point. */
 const MIN_LEVEL_CHANGE_PCT = 2;
 const STEADY_DURATION_MS = 30 * MINUTE_MS;
 
 export const chargeTrendSchema = z.object({
   isLevelFalling: z.boolean(),
-  /** The lowest level while the charger loses ground, and otherwise the highest. */
+  /** The lowest level while `isLevelFalling`, and otherwise the highest. */
   extremeLevelPct: z.number(),
   extremeAtMs: z.number(),
 });

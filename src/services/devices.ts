@@ -104,7 +104,7 @@ export interface SoundPlayer {
   /** Idempotent: starts the loop, or resumes it after an interruption. Rejects if the sound cannot play. */
   playLoop(soundId: AlarmSoundId): Promise<void>;
   stopLoop(): Promise<void>;
-  /** Plays a chime or a preview. It replaces the previous one and leaves the loop alone. */
+  /** Plays a chime or a preview. It replaces the previous one and does not affect the loop. */
   playOnce(soundId: SoundId): Promise<void>;
   stopOnce(): Promise<void>;
 }

@@ -53,9 +53,9 @@ test('registers no task on iOS', async () => {
 test.each([
   ['event', emitEvent],
   ['task', runTask],
-])('delivers a response that arrives by the %s', async (_name, deliver) => {
+])('delivers a response that arrives by the %s', async (_name, deliverResponse) => {
   setListener();
-  await deliver(createResponse());
+  await deliverResponse(createResponse());
   await flushPromises();
   expect(onAcknowledge).toHaveBeenCalledTimes(1);
 });

@@ -91,7 +91,7 @@ describe('after a playback error', () => {
   });
 });
 
-test('playOnce replaces the previous one-shot sound and leaves the loop alone', async () => {
+test('playOnce replaces the previous one-shot sound and does not pause the loop', async () => {
   await soundPlayer.playLoop('siren');
   await soundPlayer.playOnce('chime');
   await soundPlayer.playOnce('bell');

@@ -98,7 +98,7 @@ export interface ArchiveReader {
   readJson<Value>(path: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>): Promise<Value>;
 }
 
-async function failAs<Result>(problem: BackupProblem, message: string, work: () => Promise<Result>): Promise<Result> {
+async function runWithBackupError<Result>(problem: BackupProblem, message: string, work: () => Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (error) {
@@ -114,7 +114,7 @@ async function listMembers(source: ByteSource): Promise<Map<string, ZipEntry>> {
   if (source.sizeBytes > MAX_ARCHIVE_BYTES) throw new BackupError('tooLarge', `archive has ${source.sizeBytes} bytes`);
   // A truncated archive has lost its directory, and keeps its first signature.
   const signature = strFromU8(await source.readBytes(0, Math.min(2, source.sizeBytes)), true);
-  const { entries } = await failAs(signature === 'PK' ? 'damaged' : 'foreign', 'no ZIP directory', () =>
+  const { entries } = await runWithBackupError(signature === 'PK' ? 'damaged' : 'foreign', 'no ZIP directory', () =>
     unzipRaw({
       getLength: async () => source.sizeBytes,
       read(offset, length) {
@@ -135,12 +135,12 @@ async function readMember(members: ReadonlyMap<string, ZipEntry>, path: string):
 }
 
 async function readManifest(members: ReadonlyMap<string, ZipEntry>): Promise<Manifest> {
-  const { json, version } = await failAs('foreign', `no valid ${MANIFEST_PATH}`, async () => {
+  const { json, version } = await runWithBackupError('foreign', `no valid ${MANIFEST_PATH}`, async () => {
     const value: unknown = JSON.parse(strFromU8(await readMember(members, MANIFEST_PATH)));
     return { json: value, version: headerSchema.parse(value).version };
   });
   if (version > BACKUP_VERSION) throw new BackupError('newer', `version ${version} is newer than ${BACKUP_VERSION}`);
-  return failAs('damaged', `${MANIFEST_PATH} is invalid`, async () => manifestSchema.parse(json));
+  return runWithBackupError('damaged', `${MANIFEST_PATH} is invalid`, async () => manifestSchema.parse(json));
 }
 
 export async function openArchive(source: ByteSource): Promise<ArchiveReader> {
@@ -150,7 +150,7 @@ export async function openArchive(source: ByteSource): Promise<ArchiveReader> {
   const jsonBuffer = new Uint8Array(MAX_JSON_BYTES);
 
   function readBytes(path: string): Promise<Uint8Array> {
-    return failAs('damaged', `member ${path} is unreadable`, async () => {
+    return runWithBackupError('damaged', `member ${path} is unreadable`, async () => {
       const bytes = await readMember(members, path);
       if (computeCrc32(bytes) !== manifest.checksums[path]) throw new Error(`member ${path} fails its checksum`);
       return bytes;
@@ -161,7 +161,7 @@ export async function openArchive(source: ByteSource): Promise<ArchiveReader> {
     manifest,
     readBytes,
     readJson: (path, schema) =>
-      failAs('damaged', `member ${path} is invalid`, async () =>
+      runWithBackupError('damaged', `member ${path} is invalid`, async () =>
         schema.parse(JSON.parse(strFromU8(gunzipSync(await readBytes(path), { out: jsonBuffer })))),
       ),
   };

@@ -50,10 +50,10 @@ async function prepareConnection(connection: SqlConnection): Promise<SqlConnecti
 
     // With WAL, NORMAL survives a killed process without a disk sync per fix; a power cut can lose the last commits.
     await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON');
-    for (const [index, migrate] of MIGRATIONS.entries()) {
+    for (const [index, runMigration] of MIGRATIONS.entries()) {
       if (index < version) continue;
       await runInTransaction(connection, async () => {
-        await migrate(connection);
+        await runMigration(connection);
         await connection.runScript(`PRAGMA user_version = ${index + 1}`);
       });
     }

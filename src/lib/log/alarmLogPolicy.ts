@@ -2,7 +2,7 @@ import type { AlarmKind } from '../watch/types';
 import type { AlarmSummary, LoggedAlarm } from './types';
 
 interface AlarmLogPolicy {
-  /** A single chime is only a notice, and does not count against a quiet night. */
+  /** A single chime is only a notice, and is not counted as an alarm in the outcome. */
   readonly isChimeNotice: boolean;
   /** It gets a marker and a waypoint, and the track around it is never thinned. */
   readonly hasMarker: boolean;

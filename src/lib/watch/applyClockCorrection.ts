@@ -13,68 +13,68 @@ import type { Away, ClockCorrection, WatchDraft } from './types';
  * been real, and a clock step must never extend it. Short-lived observations start again.
  */
 export function applyClockCorrection(draft: WatchDraft, correction: ClockCorrection): void {
-  const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
+  const correctTime = (timeMs: number): number => correctTimeMs(timeMs, correction);
   const { alarms, silencedUntilMs, pause, suspension, away, blind, breaches } = draft;
   const { sinceMs, pendingDrop } = draft.anchoring;
 
   draft.records.push({ type: 'clockCorrection', correction });
-  draft.nowMs = correct(draft.nowMs);
-  draft.fix = { ...draft.fix, timeMs: correct(draft.fix.timeMs) };
+  draft.nowMs = correctTime(draft.nowMs);
+  draft.fix = { ...draft.fix, timeMs: correctTime(draft.fix.timeMs) };
   draft.intake = {
-    ...createIntake(correct(draft.intake.lastUsableTimeMs)),
-    receivedAtMs: correct(draft.intake.receivedAtMs),
+    ...createIntake(correctTime(draft.intake.lastUsableTimeMs)),
+    receivedAtMs: correctTime(draft.intake.receivedAtMs),
   };
   draft.alarms = Object.fromEntries(
-    Object.values(alarms).map((alarm) => [alarm.kind, { ...alarm, raisedAtMs: correct(alarm.raisedAtMs) }]),
+    Object.values(alarms).map((alarm) => [alarm.kind, { ...alarm, raisedAtMs: correctTime(alarm.raisedAtMs) }]),
   );
   draft.silencedUntilMs = Object.fromEntries(
-    Object.entries(silencedUntilMs).map(([kind, untilMs]) => [kind, correct(untilMs)]),
+    Object.entries(silencedUntilMs).map(([kind, untilMs]) => [kind, correctTime(untilMs)]),
   );
-  draft.pause = pause && { ...pause, untilMs: correct(pause.untilMs) };
+  draft.pause = pause && { ...pause, untilMs: correctTime(pause.untilMs) };
   draft.suspension = suspension && {
     ...suspension,
-    startedAtMs: correct(suspension.startedAtMs),
-    lastOutsideAtMs: correct(suspension.lastOutsideAtMs),
+    startedAtMs: correctTime(suspension.startedAtMs),
+    lastOutsideAtMs: correctTime(suspension.lastOutsideAtMs),
   };
   if (away) correctAway(draft, away, correction);
   draft.carrying = INITIAL_CARRYING;
   updateGroup(draft, 'clock', { gap: null });
   updateGroup(draft, 'anchoring', {
-    sinceMs: correct(sinceMs),
-    pendingDrop: pendingDrop && { ...pendingDrop, timeMs: correct(pendingDrop.timeMs) },
+    sinceMs: correctTime(sinceMs),
+    pendingDrop: pendingDrop && { ...pendingDrop, timeMs: correctTime(pendingDrop.timeMs) },
   });
   updateGroup(draft, 'battery', { readAtMs: null, trend: null });
   updateGroup(draft, 'blind', {
-    noFixDeadlineMs: correct(blind.noFixDeadlineMs),
-    unusableDeadlineMs: blind.unusableDeadlineMs && correct(blind.unusableDeadlineMs),
+    noFixDeadlineMs: correctTime(blind.noFixDeadlineMs),
+    unusableDeadlineMs: blind.unusableDeadlineMs && correctTime(blind.unusableDeadlineMs),
   });
   updateGroup(draft, 'breaches', {
-    ring: breaches.ring.map((sample) => ({ ...sample, timeMs: correct(sample.timeMs) })),
-    zone: breaches.zone.map((sample) => ({ ...sample, timeMs: correct(sample.timeMs) })),
-    countStartTimeMs: correct(breaches.countStartTimeMs),
+    ring: breaches.ring.map((sample) => ({ ...sample, timeMs: correctTime(sample.timeMs) })),
+    zone: breaches.zone.map((sample) => ({ ...sample, timeMs: correctTime(sample.timeMs) })),
+    countStartTimeMs: correctTime(breaches.countStartTimeMs),
   });
   restartSwingAnalysis(draft, correction);
 }
 
 /** A time to be back that was chosen before a reversed forward step is correct as it is. */
 function correctAway(draft: WatchDraft, away: Away, correction: ClockCorrection): void {
-  const correct = (timeMs: number): number => correctTimeMs(timeMs, correction);
+  const correctTime = (timeMs: number): number => correctTimeMs(timeMs, correction);
   const isReturnTimeCorrect = correction.isExactReversal && away.startedAtMs <= correction.afterMs;
   const returnByMs = isReturnTimeCorrect
     ? Math.min(away.returnByMs, draft.nowMs + MAX_AWAY_MS)
-    : correct(away.returnByMs);
+    : correctTime(away.returnByMs);
   draft.away = {
     ...away,
     returnByMs,
-    startedAtMs: correct(away.startedAtMs),
-    fix: { ...away.fix, timeMs: correct(away.fix.timeMs) },
-    fixReceivedAtMs: correct(away.fixReceivedAtMs),
+    startedAtMs: correctTime(away.startedAtMs),
+    fix: { ...away.fix, timeMs: correctTime(away.fix.timeMs) },
+    fixReceivedAtMs: correctTime(away.fixReceivedAtMs),
     insideSinceMs: null,
   };
   if (returnByMs > draft.nowMs) resetAlarm(draft, 'overdue');
 }
 
-/** What the analysis has found stands, with its alarm. */
+/** Keeps the results of the analysis and their alarm. */
 function restartSwingAnalysis(draft: WatchDraft, correction: ClockCorrection): void {
   const { estimate, creep, movement, lastOfferPosition } = draft.swing;
   draft.swingHistory = createSwingHistory(draft.nowMs);

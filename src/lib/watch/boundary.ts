@@ -1,4 +1,4 @@
-// How much room the boat has, and to which limit. The engine and the screens both ask here.
+// The boat's margin to the alarm ring and to the keep-out areas, for both the engine and the screens.
 import { least, min, pairs } from 'd3-array';
 import { polygonContains } from 'd3-polygon';
 
@@ -73,7 +73,7 @@ export function computeAlarmMarginM(circle: Circle, boatLengthM: number, fix: Fi
   return computeAlarmRadiusM(circle.radiusM, boatLengthM, fix.accuracyM) - computeDistanceM(circle.centre, fix);
 }
 
-/** "Room left", and the limit that it is measured to. */
+/** The limit with the smallest margin. */
 export function getNearestLimit(state: WatchState): Limit {
   const ringLimit = { marginM: getAlarmMarginM(state), zone: null };
   const zoneLimit = getNearestZoneLimit(state);

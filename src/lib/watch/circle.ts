@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { latLonSchema } from '../geo/geodesy';
 import { clampToRange, LIMITS } from '../limits';
 
-/** A circle around the boat must hold her on the far side of her anchor: twice a rode of 4.5 boat lengths. */
+/** A circle around the boat must include the far side of the swing: twice a rode of 4.5 boat lengths. */
 const DEFAULT_RADIUS_BOAT_LENGTHS = 9;
 
 export const circleSchema = z.object({ centre: latLonSchema, radiusM: z.number().positive() });

@@ -1,5 +1,5 @@
 // Watch time is device time plus an offset that absorbs backward steps of the device clock, so a stepped clock neither
-// extends a deadline nor makes new fixes look old. A forward step cannot be told from a gap in the events: it ends
+// extends a deadline nor makes new fixes look old. A forward step cannot be distinguished from a gap in the events: it ends
 // deadlines early, and is taken out of the record only when a backward step reverses it.
 import { z } from 'zod/v3';
 

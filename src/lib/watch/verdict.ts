@@ -1,4 +1,4 @@
-// The answer to "has the anchor moved?".
+// Derives from the swing analysis whether the anchor holds or has moved.
 import { computeVectorBearingDeg } from '../swing/plane';
 import { getWatchStatus } from './selectors';
 import type { WatchState } from './types';

@@ -25,7 +25,7 @@ export interface RestoreResult {
 /** A file that has passed every check. Close it, restored or not. */
 export interface OpenBackup {
   readonly preview: BackupPreview;
-  /** Settings are left alone while a watch runs. After a cancellation or a failure, the finished entries stay. */
+  /** Settings are unchanged while a watch runs. After a cancellation or a failure, the finished entries stay. */
   restore(includesSettings: boolean, control: TaskControl): Promise<RestoreResult>;
   close(): void;
 }
@@ -51,11 +51,11 @@ export function createBackupService(
 
   async function restoreEntries(archive: ArchiveReader, control: TaskControl): Promise<number> {
     const { entryPaths } = archive.manifest;
-    const checkpoint = createCheckpoint(control);
+    const reportProgress = createCheckpoint(control);
     let entryCount = 0;
     try {
       for (const [index, path] of entryPaths.entries()) {
-        const passCheckpoint = (): Promise<void> => checkpoint(index / entryPaths.length);
+        const passCheckpoint = (): Promise<void> => reportProgress(index / entryPaths.length);
         await passCheckpoint();
         const entry = await archive.readJson(path, entrySchema);
         if (await log.runWithoutMaintenance(() => restoreEntry(dependencies, archive, entry, passCheckpoint)))

@@ -15,7 +15,7 @@ export interface WatchOutputs {
   setTestAlarm(isSounding: boolean): void;
   applyWarnings(previousState: WatchState, state: WatchState): Promise<void>;
   applyNotifications(state: WatchState, shouldPostponeWatchdog: boolean): Promise<void>;
-  /** Schedules the watchdog if it may be missing, and otherwise leaves its deadline alone. */
+  /** Schedules the watchdog if it may be missing, and otherwise keeps its deadline. */
   ensureWatchdog(state: WatchState): Promise<void>;
   /** Removes what would claim that a watch runs, and keeps the location task and the reminder of an anchor drop. */
   stopWatchOutputs(): Promise<void>;

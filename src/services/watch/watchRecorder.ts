@@ -15,7 +15,7 @@ const BATCH_RECORD_COUNT = 200;
 export interface WatchRecorder {
   addTransition(transition: WatchTransition): void;
   /** Writes the latest state and the backlog, or a bounded part of a backlog from failed writes. Never rejects. */
-  save(): Promise<void>;
+  saveBacklog(): Promise<void>;
   /** True if the latest attempt to write the state succeeded. */
   isStateSaved(): boolean;
   /** True if the stored state would let the boat go where the latest one does not. */
@@ -81,7 +81,7 @@ export function createWatchRecorder(
       backlog.push(...transition.records);
       if (backlog.length > MAX_BACKLOG_RECORD_COUNT) backlog = thinBacklog(backlog);
     },
-    async save() {
+    async saveBacklog() {
       isStateSaved = await writeBatch(FIRST_BATCH_RECORD_COUNT);
       if (!isStateSaved) isRecovering = true;
       else if (isRecovering) faults.dismissFault('storageFull');

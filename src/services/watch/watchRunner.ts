@@ -51,7 +51,7 @@ export function createWatchRunner(
       // A new runtime measures a backward clock step from the stored time, so that time must not fall far behind.
       const isTimeStale = state.nowMs - saveAttemptTimeMs >= FIX_INTERVAL_MS;
       if (hasStoredChange(previousState, state) || isTimeStale || storage.hasBacklog()) {
-        isSaved = await storage.save();
+        isSaved = await storage.saveWatches();
         saveAttemptTimeMs = state.nowMs;
       }
 

@@ -56,7 +56,7 @@ export function createWatchSession(dependencies: ServiceDependencies, outputs: W
 
   async function saveAndStartRunner(transition: WatchTransition): Promise<void> {
     storage.addTransition(transition);
-    await storage.save();
+    await storage.saveWatches();
     startRunner(transition.state);
   }
 
@@ -101,7 +101,7 @@ export function createWatchSession(dependencies: ServiceDependencies, outputs: W
       setWatchLost(false);
     },
     async saveBacklog() {
-      if (storage.hasBacklog()) await storage.save();
+      if (storage.hasBacklog()) await storage.saveWatches();
     },
     listMarkers: storage.listMarkers,
     async loadTrack() {

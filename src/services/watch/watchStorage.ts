@@ -18,7 +18,7 @@ export interface WatchStorage {
   /** Adds `transition` to the backlog of its watch. */
   addTransition(transition: WatchTransition): void;
   /** Makes one bounded attempt to write the backlog. Resolves to whether every state is in the database. */
-  save(): Promise<boolean>;
+  saveWatches(): Promise<boolean>;
   hasBacklog(): boolean;
   discardLostWatch(): Promise<void>;
   /** The identifiers of the notifications that a clean-up must keep. */
@@ -55,7 +55,7 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
       storedWatchId = null;
     }
     for (const [watchId, recorder] of recorders) {
-      await recorder.save();
+      await recorder.saveBacklog();
       if (!recorder.isStateSaved()) return false;
       storedWatchId = watchId === runningWatchId ? watchId : null;
       if (watchId !== runningWatchId && !recorder.hasBacklog()) recorders.delete(watchId);
@@ -63,7 +63,7 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
     return true;
   }
 
-  async function save(): Promise<boolean> {
+  async function saveWatches(): Promise<boolean> {
     const isSaved = await writeBacklogs();
     await updateMarkers();
     return isSaved;
@@ -77,7 +77,7 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
   }
 
   return {
-    save,
+    saveWatches,
     hasBacklog: () => isStoredWatchOrphaned() || [...recorders.values()].some((recorder) => recorder.hasBacklog()),
     async loadWatch() {
       const watch = await readRunningWatch(
@@ -95,7 +95,7 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
       }
       isWatchLost = unstoppedWatch !== null || hasUnsavedWatch;
       if (isWatchLost) return { condition: 'lost' };
-      if (watch) await save();
+      if (watch) await saveWatches();
       return null;
     },
     addTransition(transition) {
@@ -105,7 +105,7 @@ export function createWatchStorage(dependencies: ServiceDependencies): WatchStor
     },
     async discardLostWatch() {
       isWatchLost = false;
-      await save();
+      await saveWatches();
     },
     listMarkers: markers.listMarkers,
   };

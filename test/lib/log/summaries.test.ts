@@ -37,7 +37,7 @@ test('counts the running watch up to the current time', () => {
   expect(computeTotals([createEntry({ endedAtMs: null })], getTimeMs('01', '20:00')).durationMs).toBe(2 * HOUR_MS);
 });
 
-test('counts the stays at one spot as one place, whatever their names', () => {
+test('counts the stays within 500 m as one place, whatever their names', () => {
   const createStay = (placeName, distanceM) => ({
     placeName,
     circle: { centre: computeDestination(CENTRE, distanceM, 80) },

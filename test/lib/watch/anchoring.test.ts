@@ -62,7 +62,7 @@ describe('re-anchoring', () => {
     expect(watch.listSoundingKinds()).toEqual(['drag']);
   });
 
-  test('keeps the failed spot', () => {
+  test('keeps the failed position', () => {
     expect(createReanchoredWatch().state.anchoring.failedPositions).toEqual([CENTRE]);
   });
 

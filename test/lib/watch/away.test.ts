@@ -17,7 +17,7 @@ test('the watch is suspended', () => {
   expect(createWatchAshore().getStatus()).toBe('suspended');
 });
 
-test('the boat stays where she was left', () => {
+test('the boat keeps its last position', () => {
   expect(getCentreDistanceM(createWatchAshore().state)).toBeCloseTo(INSIDE_M);
 });
 
@@ -70,7 +70,7 @@ test.each([
   expect(watch.getStatus()).toBe(expectedStatus);
 });
 
-test('being back on a boat outside her circle is a drag alarm', () => {
+test('resuming outside the circle raises the drag alarm', () => {
   const watch = createWatchAshore();
   watch.sendEvent('resume');
   expect(watch.listSoundingKinds()).toEqual(['drag']);

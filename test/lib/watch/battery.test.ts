@@ -74,19 +74,19 @@ test('keeps detecting a drag during a battery alarm', () => {
   expect(watch.listSoundingKinds()).toEqual(['drag', 'battery']);
 });
 
-test('chimes and then sounds on a charger that loses ground', () => {
+test('chimes and then sounds when the level falls on a charger', () => {
   const watch = createTestWatch();
   reportLevels(watch, [30, 25, 20, 15, 10], true);
   expect(listSounds(watch)).toEqual(['chime', 'repeating']);
 });
 
-test('stops when a charger that lost ground raises the level', () => {
+test('stops when the level rises again on a charger', () => {
   const watch = createTestWatch();
   reportLevels(watch, [12, 9, 10, 11], true);
   expect(watch.listSoundingKinds()).toEqual([]);
 });
 
-test('holds an acknowledgement on a charger that loses ground', () => {
+test('keeps an acknowledgement while the level falls on a charger', () => {
   const watch = createTestWatch();
   reportLevels(watch, [14, 10], true);
   watch.acknowledge();

@@ -7,27 +7,27 @@ import { createTestWatch } from '../../support/testWatch';
 import { CENTRE, INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const OPTIONS = { seed: 20270110, numRuns: 200 };
-/** A silence of 2 minutes, or the first 50 s span, plus the stray fixes at its edges. */
+/** A silence of 2 minutes, or the first 50 s span, plus the faulty fixes at its edges. */
 const MAX_SILENT_MS = 135_000;
 
 const outsideStepArbitrary = fc.record({
   recentStepCount: fc.constantFrom(0, 0, 1, 20),
   shouldAcknowledge: fc.boolean(),
-  strayKind: fc.constantFrom(null, null, 'cached', 'jump', 'inaccurate'),
+  faultKind: fc.constantFrom(null, null, 'cached', 'jump', 'inaccurate'),
 });
-const STRAY_FIXES = {
+const FAULTY_FIXES = {
   cached: [INSIDE_M, {}],
   jump: [5000, {}],
   inaccurate: [INSIDE_M, { accuracyM: 90 }],
 };
 
-test('a boat that stays outside is never silent for more than 135 s, with up to every third fix stray', () => {
+test('a boat that stays outside is never silent for more than 135 s, with up to every third fix faulty', () => {
   fc.assert(
     fc.property(fc.array(outsideStepArbitrary, { minLength: 150, maxLength: 150 }), (steps) => {
       const watch = createTestWatch();
       let lastSoundTimeMs = watch.getTimeMs();
-      for (const [index, { recentStepCount, shouldAcknowledge, strayKind }] of steps.entries()) {
-        const [distanceM, overrides] = (index % 3 === 0 && STRAY_FIXES[strayKind]) || [OUTSIDE_M, {}];
+      for (const [index, { recentStepCount, shouldAcknowledge, faultKind }] of steps.entries()) {
+        const [distanceM, overrides] = (index % 3 === 0 && FAULTY_FIXES[faultKind]) || [OUTSIDE_M, {}];
         watch.feedFixes(1, distanceM, overrides);
         watch.sendEvent('steps', { recentStepCount });
         expect(watch.getTimeMs() - lastSoundTimeMs).toBeLessThanOrEqual(MAX_SILENT_MS);

@@ -149,7 +149,7 @@ test.each([0, 3])('stops sounding after 2 minutes back aboard with %i steps per 
   expect(watch.listSoundingKinds()).toEqual([]);
 });
 
-test('resumes after 2 minutes with only stray steps', () => {
+test('resumes after 2 minutes with one step per window', () => {
   const watch = createSuspendedWatch();
   feedSteps(watch, 24, 1);
   expect(watch.getStatus()).toBe('active');

@@ -4,7 +4,7 @@ import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants
 
 const getFirstDragTimeS = (watch) => (watch.listAlarms('drag')[0].raisedAtMs - START_TIME_MS) / 1000;
 
-describe('stray and sparse fixes', () => {
+describe('cached and sparse fixes', () => {
   test('sound after 50 s outside when every fifth fix is a cached position inside', () => {
     const watch = createTestWatch();
     for (let index = 0; index < 4; index += 1) {

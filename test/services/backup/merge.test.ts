@@ -142,7 +142,7 @@ test('a later backup adds the acknowledgement of an alarm that was sounding in a
 });
 
 describe('during a watch', () => {
-  test('a restore leaves the settings alone', async () => {
+  test('a restore leaves the settings unchanged', async () => {
     const oldPhone = await createTestPhone();
     await oldPhone.getServices().settings.updateSettings({ boatLengthM: 30 });
     const phone = await createWatchingPhone();

@@ -63,14 +63,14 @@ test('a backup restored into an empty app equals the original', () =>
     { seed: 20270110, numRuns: 15 },
   ));
 
-test('a log of format 1 comes back equal', async () => {
+test('a log of format 1 is restored unchanged', async () => {
   const phone = await createTestPhone(readFileSync(path.join(__dirname, '../../fixtures/database-v1.sqlite')));
   await phone.getServices().watch.sendCommand({ type: 'stop' });
   for (const { uri } of phone.sqlite.selectRows('SELECT uri FROM Photo')) phone.files.storedPhotos.set(uri, uri);
   expect(dumpLog(await createRestoredPhone(await createBackupFile(phone)))).toEqual(dumpLog(phone));
 });
 
-test('a photo that contains ZIP signatures comes back whole', async () => {
+test('a photo that contains ZIP signatures is restored unchanged', async () => {
   const phone = await createTestPhone();
   await addEntry(phone, 'entry', { photoCount: 1 });
   const [photoPath] = phone.files.storedPhotos.keys();
@@ -86,7 +86,7 @@ test('a photo whose file is missing is left out', async () => {
   expect(dumpLog(await createRestoredPhone(await createBackupFile(phone))).Photo).toEqual([]);
 });
 
-test('the settings and the language come back', async () => {
+test('the settings and the language are restored', async () => {
   const phone = await createTestPhone();
   await phone.getServices().settings.updateSettings({ units: 'feet', draughtM: 1.8 });
   await phone.getServices().settings.setLanguage('fi');
@@ -105,7 +105,7 @@ describe('with a stored photo over the size limit', () => {
     phone.files.storedPhotos.set(photoPath, 'x'.repeat(MAX_MEMBER_BYTES + 1));
   });
 
-  test('the rest of the log comes back', async () => {
+  test('the rest of the log is restored', async () => {
     const restoredPhone = await createRestoredPhone(await createBackupFile(phone));
     expect([...restoredPhone.files.storedPhotos.values()]).toEqual(['file:///cache/entry-1.jpg']);
   });

@@ -80,7 +80,7 @@ describe('a watch that cannot be rebuilt', () => {
     expect(getStoredStatus(phone)).toBe('ended');
   });
 
-  test('gives way to a new watch', async () => {
+  test('is replaced by a new watch', async () => {
     const phone = await createUnreadablePhone();
     await phone.startWatch();
     await reopenApp(phone);
@@ -100,7 +100,7 @@ test('damaged form values fall back to their defaults', async () => {
   expect(phone.getServices().stores.watch.getState().lastSetup).toEqual(DEFAULT_SETUP);
 });
 
-test('a damaged setting falls back alone', async () => {
+test('only the damaged setting falls back to its default', async () => {
   const phone = await createWatchingPhone();
   await phone.getServices().settings.updateSettings({ units: 'feet', consecutiveFixes: 3 });
   phone.sqlite.selectRows("UPDATE Settings SET consecutiveFixes = 'many'");

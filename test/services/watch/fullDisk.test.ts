@@ -56,7 +56,7 @@ test('the backlog stays within its bound', async () => {
   const recorder = createWatchRecorder(phone.getServices(), state, true);
   const records = [{ type: 'trackPoint', fix: state.fix }];
   for (let index = 0; index <= MAX_BACKLOG_RECORD_COUNT; index += 1) recorder.addTransition({ state, records });
-  while (recorder.hasBacklog()) await recorder.save();
+  while (recorder.hasBacklog()) await recorder.saveBacklog();
   expect(countRows(phone, 'TrackPoint')).toBeLessThanOrEqual(MAX_BACKLOG_RECORD_COUNT);
 });
 
@@ -86,7 +86,7 @@ describe('a watch that starts on a full disk', () => {
     expect(phone.getServices().stores.watch.getState().isWatchLost).toBe(true);
   });
 
-  test('is saved whole once there is room', async () => {
+  test('is saved whole once writes succeed', async () => {
     const phone = await createPhoneStartedOnFullDisk();
     await phone.feedFixes(300, INSIDE_M);
     freeDisk(phone);
@@ -94,7 +94,7 @@ describe('a watch that starts on a full disk', () => {
     expect(countRows(phone, 'TrackPoint')).toBe(303);
   });
 
-  test('loses its warning once there is room', async () => {
+  test('has no fault once writes succeed', async () => {
     const phone = await createPhoneStartedOnFullDisk();
     freeDisk(phone);
     await phone.feedFixes(1, INSIDE_M);

@@ -45,7 +45,7 @@ describe('while writes fail', () => {
     expect(listPresented(phone, 'status')[0].body).toContain('this watch is not being saved');
   });
 
-  test.each([3, 5, 10])('a long-lived runtime that counts %i fixes keeps the watchdog quiet', async (fixCount) => {
+  test.each([3, 5, 10])('a long-lived runtime that counts %i fixes postpones the watchdog', async (fixCount) => {
     const phone = await createWatchingPhone();
     await phone.getServices().settings.updateSettings({ consecutiveFixes: fixCount });
     await reopenApp(phone);

@@ -43,7 +43,7 @@ export function goAshore(draft: WatchDraft, durationMs: number): void {
   const { fix, suspension, pause, nowMs } = draft;
   const fixReceivedAtMs = draft.intake.receivedAtMs;
   const hasLeft = isLimitBreached(draft, 'ring') || (pause !== null && isBoatOutside(draft));
-  // The phone may already be far from the boat. Without a position from before it left, the centre stands for hers.
+  // The phone may already be far from the boat. Without a position from before it left, the centre is used.
   if (suspension) {
     draft.fix = suspension.boatFix;
     updateGroup(draft, 'intake', { receivedAtMs: suspension.startedAtMs });

@@ -15,7 +15,7 @@ const samplesSchema = z.array(z.object({ timeMs: z.number(), isBeyond: z.boolean
 type Samples = z.infer<typeof samplesSchema>;
 type LimitName = 'ring' | 'zone';
 
-/** Each series starts with a sample beyond the limit, so both are empty on a quiet night. */
+/** Each series starts with a sample beyond the limit, so it is empty while the boat stays within it. */
 export const breachesSchema = z.object({
   ring: samplesSchema,
   zone: samplesSchema,
@@ -53,7 +53,7 @@ export function countFixesBeyond(state: WatchState, limitName: LimitName): numbe
 
 /**
  * True after N consecutive fixes beyond the limit, or when such fixes span the time of 2 N fixes, include the newest and
- * are the majority in that span. The second condition covers stray cached fixes and a sparse signal.
+ * are the majority in that span. The second condition covers isolated cached fixes and a sparse signal.
  */
 export function isLimitBreached(state: WatchState, limitName: LimitName): boolean {
   const samples = state.breaches[limitName];

@@ -14,7 +14,7 @@ function isPartOfJump({ intake: { jump, acceptedPositions }, away, fix: boatFix 
   return isJump(previousFix, fix) || (jump !== null && computeDistanceM(jump.position, fix) <= MIN_JUMP_M);
 }
 
-/** A jump ends when as many fixes were accepted as rejected, so that stray cached fixes cannot restart its timeout. */
+/** A jump ends when as many fixes were accepted as rejected, so that isolated cached fixes cannot restart its timeout. */
 function acceptFix(draft: WatchDraft, { lat, lon }: Fix, jump: WatchState['intake']['jump']): void {
   updateGroup(draft, 'intake', {
     acceptedPositions: [...draft.intake.acceptedPositions, { lat, lon }].slice(-REFERENCE_POSITION_COUNT),

@@ -14,7 +14,7 @@ import { raiseZoneAlarm, registerZoneBreach } from './zone';
 
 export const STEP_WINDOW_MS = 20_000;
 const MIN_STEP_COUNT = 15;
-/** Fewer steps in the window are strays, which must not keep the swing analysis suspended. */
+/** Fewer steps in the window are noise, which must not keep the swing analysis suspended. */
 const MIN_WALKING_STEP_COUNT = 3;
 const MIN_WALKING_SPEED_MPS = 0.7;
 const MAX_WALKING_SPEED_MPS = 2.5;
