@@ -19,10 +19,7 @@ export async function addDemoLog({ database, devices, log }: Services): Promise<
   for (const [index, stay] of DEMO_STAYS.entries()) {
     const id = `demo-${index}`;
     if (existingIds.has(id)) continue;
-    await insertEndedWatch(database, {
-      id,
-      ...simulateStay(stay, id, getStartTimeMs(stay, devices.clock.getTimeMs())),
-    });
+    await insertEndedWatch(database, simulateStay(stay, id, getStartTimeMs(stay, devices.clock.getTimeMs())));
     // The track is generated at the thinned density.
     await database.run('UPDATE Watch SET thinnedUntil = endedAt WHERE id = ?', [id]);
 

@@ -2,26 +2,18 @@
 import { computeBearingDeg, projectToLatLon, type LatLon } from '../../src/lib/geo/geodesy';
 import { computeScopeM } from '../../src/lib/watch/circle';
 import type { Fix } from '../../src/lib/watch/fix';
-import type { Circle, WatchRecord, WatchSetup } from '../../src/lib/watch/types';
+import type { WatchSetup } from '../../src/lib/watch/types';
 import { DEMO_ANCHOR } from '../chart/demoBay';
 import { simulateNight } from '../simulator/simulateNight';
 import type { DemoStay } from './demoStays';
 import { DRAG, INCIDENTS } from './incidents';
+import type { EndedWatch } from './insertEndedWatch';
 import { BOAT_LENGTH_M, createStayRecorder } from './stayRecorder';
 
 const SCOPE_RATIO = 5;
 /** Stretches the simulator's 5 s fix interval to the 30 s of a thinned track, and divides the simulation time. */
 const TIME_STRETCH = 6;
 const DROP_TRACK_FIX_COUNT = 36;
-
-export interface SimulatedStay {
-  readonly setup: WatchSetup;
-  readonly finalCircle: Circle;
-  /** Starts with the start of the watch. */
-  readonly fixes: readonly [Fix, ...Fix[]];
-  readonly dropTrack: readonly Fix[];
-  readonly records: readonly WatchRecord[];
-}
 
 function simulateFixes(stay: DemoStay, anchor: LatLon, startedAtMs: number): Fix[] {
   const hasDrag = stay.incidents?.includes('drag') ?? false;
@@ -57,7 +49,7 @@ function simulateDropTrack(from: LatLon, to: Fix): Fix[] {
   });
 }
 
-export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: number): SimulatedStay {
+export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: number): EndedWatch {
   const { incidents = [], isClassic, depthM } = stay;
   const anchor = projectToLatLon(DEMO_ANCHOR, stay.offset);
   const chainM = depthM * SCOPE_RATIO;
@@ -78,5 +70,5 @@ export function simulateStay(stay: DemoStay, watchId: string, startedAtMs: numbe
   if (dropTrack[0]) recorder.records.push({ type: 'anchorDrop', timeMs: dropTrack[0].timeMs, position: circle.centre });
   for (const incident of incidents) INCIDENTS[incident](recorder, anchor);
   const { circle: finalCircle } = recorder.addChange('ended', laterFixes.at(-1)?.timeMs ?? startedAtMs);
-  return { setup, finalCircle, fixes: [startFix, ...laterFixes], dropTrack, records: recorder.records };
+  return { id: watchId, setup, finalCircle, fixes: [startFix, ...laterFixes], dropTrack, records: recorder.records };
 }

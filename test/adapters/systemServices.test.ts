@@ -72,9 +72,12 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-test('keeps the splash screen until hideSplashScreen', () => {
+test('keeps the splash screen visible', () => {
   expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
   expect(SplashScreen.hide).not.toHaveBeenCalled();
+});
+
+test('hideSplashScreen hides it', () => {
   system.hideSplashScreen();
   expect(SplashScreen.hide).toHaveBeenCalled();
 });

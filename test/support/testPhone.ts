@@ -131,6 +131,13 @@ export async function createWatchingIphone(): Promise<TestPhone> {
   return phone;
 }
 
+/** A watching Android phone with a new runtime for each event. */
+export async function createHeadlessPhone(): Promise<TestPhone> {
+  const phone = await createWatchingPhone();
+  phone.enterHeadlessMode();
+  return phone;
+}
+
 export async function createWatchingPhone(): Promise<TestPhone> {
   const phone = await createTestPhone();
   await phone.startWatch();

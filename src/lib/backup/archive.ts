@@ -98,7 +98,11 @@ export interface ArchiveReader {
   readJson<Value>(path: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>): Promise<Value>;
 }
 
-async function runWithBackupError<Result>(problem: BackupProblem, message: string, work: () => Promise<Result>): Promise<Result> {
+async function runWithBackupError<Result>(
+  problem: BackupProblem,
+  message: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
   try {
     return await work();
   } catch (error) {

@@ -51,11 +51,11 @@ export function createBackupService(
 
   async function restoreEntries(archive: ArchiveReader, control: TaskControl): Promise<number> {
     const { entryPaths } = archive.manifest;
-    const reportProgress = createCheckpoint(control);
+    const passCheckpointAt = createCheckpoint(control);
     let entryCount = 0;
     try {
       for (const [index, path] of entryPaths.entries()) {
-        const passCheckpoint = (): Promise<void> => reportProgress(index / entryPaths.length);
+        const passCheckpoint = (): Promise<void> => passCheckpointAt(index / entryPaths.length);
         await passCheckpoint();
         const entry = await archive.readJson(path, entrySchema);
         if (await log.runWithoutMaintenance(() => restoreEntry(dependencies, archive, entry, passCheckpoint)))

@@ -18,7 +18,7 @@ export interface BackupPreview {
 export async function inspectBackup(
   sql: SqlExecutor,
   archive: ArchiveReader,
-  reportProgress: Checkpoint,
+  passCheckpointAt: Checkpoint,
 ): Promise<BackupPreview> {
   const { createdAtMs, entryPaths } = archive.manifest;
   const preview = { createdAtMs, entryCount: entryPaths.length, photoCount: 0, newEntryCount: 0, updatedEntryCount: 0 };
@@ -28,11 +28,11 @@ export async function inspectBackup(
     const entry = await archive.readJson(entryPath, entrySchema);
     for (const path of entry.pagePaths) {
       await archive.readJson(path, pageSchema);
-      await reportProgress(index / entryPaths.length);
+      await passCheckpointAt(index / entryPaths.length);
     }
     for (const { path } of entry.photos) {
       await archive.readBytes(path);
-      await reportProgress(index / entryPaths.length);
+      await passCheckpointAt(index / entryPaths.length);
     }
     const plan = await planMerge(sql, entry);
     preview.photoCount += entry.photos.length;

@@ -74,7 +74,7 @@ export async function writeBackup(
   dependencies: ServiceDependencies,
   log: LogService,
   appendBytes: (bytes: Uint8Array) => void,
-  reportProgress: Checkpoint,
+  passCheckpointAt: Checkpoint,
 ): Promise<BackupResult> {
   const { database, devices, settings } = dependencies;
   const archive = createArchiveWriter(appendBytes);
@@ -89,12 +89,12 @@ export async function writeBackup(
   let oversizedPhotoCount = 0;
   const onOversizedPhoto = (): void => void (oversizedPhotoCount += 1);
   for (const [index, logEntryId] of logEntryIds.entries()) {
-    const passCheckpoint = (): Promise<void> => reportProgress(index / logEntryIds.length);
+    const passCheckpoint = (): Promise<void> => passCheckpointAt(index / logEntryIds.length);
     const output = { archive, directory: `stays/${index + 1}`, passCheckpoint, onOversizedPhoto };
     const entryPath = await log.runWithoutMaintenance(() => writeEntry(dependencies, output, logEntryId));
     if (entryPath) entryPaths.push(entryPath);
   }
-  await reportProgress(1);
+  await passCheckpointAt(1);
   archive.finish({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,

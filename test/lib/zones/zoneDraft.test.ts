@@ -71,7 +71,9 @@ describe.each([
     });
 
     test('is self-intersecting once a corner is dragged across the opposite edge', () => {
-      expect(findShapeFault(editZone(square, createDragAction(0, getPosition(40, 0))).zones[0])).toBe('selfIntersecting');
+      expect(findShapeFault(editZone(square, createDragAction(0, getPosition(40, 0))).zones[0])).toBe(
+        'selfIntersecting',
+      );
     });
 
     test('may be concave', () => {
@@ -124,7 +126,12 @@ describe('the draft', () => {
 
   test('undoes only the last of two drags', () => {
     const position = getPosition(-30, 30);
-    const actions = [createDragAction(0, position), { type: 'endDrag' }, createDragAction(0, getPosition(-40, 40)), { type: 'undo' }];
+    const actions = [
+      createDragAction(0, position),
+      { type: 'endDrag' },
+      createDragAction(0, getPosition(-40, 40)),
+      { type: 'undo' },
+    ];
     expect(editZone(square, ...actions).zones[0].corners[0]).toEqual(position);
   });
 

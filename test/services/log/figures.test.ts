@@ -155,16 +155,26 @@ test('three repeating early warnings are the outcome of the night', async () => 
   expect(getOutcome(await readLatestEntry())).toEqual({ type: 'alarms', kind: 'approach', count: 3 });
 });
 
-test('a clock that is set two days ahead and back adds nothing to the duration', async () => {
-  await phone.startWatch();
-  await phone.feedFixes(12, 10);
-  phone.clock.stepClock(2 * DAY_MS);
-  await phone.feedFixes(12, 10);
-  phone.clock.stepClock(-2 * DAY_MS);
-  await phone.feedFixes(12, 10);
-  await sendCommand({ type: 'stop' });
-  const { startedAtMs, endedAtMs } = await readLatestEntry();
-  expect(endedAtMs - startedAtMs).toBe(3 * MINUTE_MS);
+describe('a clock that is set two days ahead and back', () => {
+  beforeEach(async () => {
+    await phone.startWatch();
+    for (const stepMs of [0, 2 * DAY_MS, -2 * DAY_MS]) {
+      phone.clock.stepClock(stepMs);
+      await phone.feedFixes(12, 10);
+    }
+    await sendCommand({ type: 'stop' });
+  });
+
+  test('adds nothing to the duration', async () => {
+    const { startedAtMs, endedAtMs } = await readLatestEntry();
+    expect(endedAtMs - startedAtMs).toBe(3 * MINUTE_MS);
+  });
+
+  test('leaves no track point after the end', () => {
+    expect(phone.sqlite.selectRows('SELECT max(t) AS t FROM TrackPoint')).toEqual([
+      { t: START_TIME_MS + 3 * MINUTE_MS },
+    ]);
+  });
 });
 
 test('a boat length that is changed during the watch leaves its setup as it was', async () => {

@@ -24,10 +24,10 @@ test('leaves one fix per 30 s of a track older than 24 hours', async () => {
   expect(countPoints(OLD_START_MS + 1, OLD_START_MS + 3 * HOUR_MS)).toBe(3 * 120);
 });
 
-test('leaves the last 24 hours unchanged', async () => {
+test('leaves a watch unchanged that ended in the last 24 hours', async () => {
   await addOldEntry({ startedAtMs: START_TIME_MS - DAY_MS - HOUR_MS });
   await runMaintenance();
-  expect(countPoints(START_TIME_MS - DAY_MS, START_TIME_MS - DAY_MS + HOUR_MS)).toBe(720);
+  expect(countRows(phone, 'TrackPoint')).toBe(3 * 720 + 1);
 });
 
 test('keeps the start point and the drop track', async () => {
@@ -74,16 +74,6 @@ test('does no work on a track that is already thinned', async () => {
   expect(runTransaction).not.toHaveBeenCalled();
 });
 
-test('gives the same density in many small steps', async () => {
-  const startedAtMs = START_TIME_MS - DAY_MS;
-  await addOldEntry({ startedAtMs, durationMs: HOUR_MS });
-  for (let stepCount = 0; stepCount < 12; stepCount += 1) {
-    phone.clock.advanceTime(7 * MINUTE_MS + 13_000);
-    await runMaintenance();
-  }
-  expect(countPoints(startedAtMs + 1, startedAtMs + HOUR_MS)).toBe(120);
-});
-
 describe('a running watch of ten minutes', () => {
   const countFirstPoints = () => countPoints(START_TIME_MS + 1, START_TIME_MS + 5 * MINUTE_MS);
 
@@ -95,10 +85,8 @@ describe('a running watch of ten minutes', () => {
        SELECT watchId, t + offsetMs, lat, lon, accuracyM FROM Series, (SELECT * FROM TrackPoint ORDER BY t DESC LIMIT 1)`,
       [durationMs],
     );
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 5 * MINUTE_MS) {
-      phone.clock.advanceTime(5 * MINUTE_MS);
-      await phone.getServices().watch.handleTick();
-    }
+    phone.clock.advanceTime(durationMs);
+    await phone.getServices().watch.handleTick();
   }
 
   async function stepClockTwice(afterStep = () => undefined) {
@@ -118,6 +106,23 @@ describe('a running watch of ten minutes', () => {
     await recordTrack(25 * HOUR_MS);
     await runMaintenance();
     expect(countFirstPoints()).toBe(10);
+  });
+
+  test('keeps every point of its last 24 hours', async () => {
+    await recordTrack(25 * HOUR_MS);
+    await runMaintenance();
+    const nowMs = phone.clock.getTimeMs();
+    expect(countPoints(nowMs - DAY_MS, nowMs)).toBe(24 * 720);
+  });
+
+  test('has the same density after thinning in many small steps', async () => {
+    await recordTrack(DAY_MS);
+    for (let stepCount = 0; stepCount < 12; stepCount += 1) {
+      await recordTrack(7 * MINUTE_MS + 10_000);
+      await runMaintenance();
+    }
+    // The first tick logs a blind alarm at minute 11, around which every point is kept.
+    expect(countPoints(START_TIME_MS + 30 * MINUTE_MS, START_TIME_MS + 90 * MINUTE_MS)).toBe(120);
   });
 
   test.each([0, 2])('is not thinned %i fixes after the clock was set two days ahead', async (fixCount) => {

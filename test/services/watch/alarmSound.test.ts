@@ -65,6 +65,14 @@ test('stores the acknowledgement time at the notification action', async () => {
   expect(acknowledgedAt).toBe(phone.clock.getTimeMs());
 });
 
+test('the battery alarm sounds while no fix arrives', async () => {
+  const phone = await createWatchingPhone();
+  phone.state.setState({ battery: { levelPct: 9, isCharging: false } });
+  phone.advanceTime(90_000);
+  await phone.getServices().watch.handleTick();
+  expect(phone.getWatch().alarms.battery.sound).toBe('repeating');
+});
+
 test('plays the audio when notifications are refused', async () => {
   const phone = await createWatchingPhone();
   phone.state.setState({ notificationPermission: 'blocked' });

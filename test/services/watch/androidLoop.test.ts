@@ -2,16 +2,10 @@ import { HOUR_MS } from '../../../src/lib/time';
 import { failDevice, rebootPhone, sendCommand } from '../../support/phoneFaults';
 import { getOutputs, listFaults, listSoundTimesS, NO_OUTPUTS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
-import { createWatchingPhone } from '../../support/testPhone';
+import { createHeadlessPhone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const getLoopingKind = (phone) => phone.notifier.audio.getLoopingNotification()?.kind ?? null;
-
-async function createHeadlessPhone() {
-  const phone = await createWatchingPhone();
-  phone.enterHeadlessMode();
-  return phone;
-}
 
 describe('the alarm notification', () => {
   test('sounds on the alarm stream during Do Not Disturb', async () => {

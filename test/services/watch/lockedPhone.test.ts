@@ -1,12 +1,6 @@
 import { getStoredStatus, listPresented, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone } from '../../support/testPhone';
+import { createHeadlessPhone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
-
-async function createLockedAndroid() {
-  const phone = await createWatchingPhone();
-  phone.enterHeadlessMode();
-  return phone;
-}
 
 test('acceptance check 11: a drag with the app in the background posts the alarm notification and sounds', async () => {
   const phone = await createWatchingPhone();
@@ -18,7 +12,7 @@ test('acceptance check 11: a drag with the app in the background posts the alarm
 
 describe('on a locked Android phone with a new runtime for each fix', () => {
   test('acceptance check 11: the fifth outside fix posts the alarm notification and sounds', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     const playLoop = jest.spyOn(phone.soundPlayer, 'playLoop');
     await phone.feedFixes(5, OUTSIDE_M);
 
@@ -27,26 +21,26 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
   });
 
   test('the alarm notification keeps looping', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(11, OUTSIDE_M);
     expect(phone.notifier.audio.getLoopingNotification()).toMatchObject({ kind: 'drag' });
   });
 
   test('a boat that holds makes no sound', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(40, INSIDE_M);
     expect(phone.soundedNotifications).toEqual([]);
   });
 
   test('the watchdog sounds 60 s after the last fix and then every 65 s', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(2, INSIDE_M);
     await phone.advanceTimeWithDeliveries(190_000);
     expect(listSoundTimesS(phone, 'watchdog')).toEqual([70, 135, 200]);
   });
 
   test('the next fix logs the blind alarm with its true time', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     phone.advanceTime(600_000);
     await phone.feedFixes(1, INSIDE_M);
     expect(phone.sqlite.selectRows('SELECT kind, t FROM AlarmEvent')).toEqual([
@@ -55,7 +49,7 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
   });
 
   test('the next fix removes the watchdog notification and returns to active', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     phone.advanceTime(90_000);
     await phone.feedFixes(1, INSIDE_M);
     expect(listPresented(phone, 'watchdog')).toEqual([]);
@@ -63,13 +57,13 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
   });
 
   test('inaccurate fixes sound the blind alarm after 2 minutes, and not the watchdog', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(25, INSIDE_M, { accuracyM: 80 });
     expect(phone.soundedNotifications).toMatchObject([{ kind: 'blind', elapsedMs: 125_000 }]);
   });
 
   test('the notification action silences a drag for 2 minutes', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(5, OUTSIDE_M);
     await phone.pressAcknowledge();
     await phone.feedFixes(24, OUTSIDE_M);
@@ -77,20 +71,20 @@ describe('on a locked Android phone with a new runtime for each fix', () => {
   });
 
   test('the notification action removes the alarm notification', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(5, OUTSIDE_M);
     await phone.pressAcknowledge();
     expect(listPresented(phone).map(({ kind }) => kind)).toEqual(['status']);
   });
 
   test('the approach warning chimes once', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(10, 35);
     expect(phone.soundedNotifications).toMatchObject([{ kind: 'approach', sound: 'chime' }]);
   });
 
   test('a low battery sounds', async () => {
-    const phone = await createLockedAndroid();
+    const phone = await createHeadlessPhone();
     phone.state.setState({ battery: { levelPct: 10, isCharging: false } });
     await phone.feedFixes(1, INSIDE_M);
     expect(phone.soundedNotifications).toMatchObject([{ kind: 'battery', sound: 'siren' }]);

@@ -1,7 +1,7 @@
 import { listPendingAlarms } from '../../../src/lib/watch/selectors';
 import { applyWarningOutput } from '../../../src/services/outputs/warningOutput';
 import { listPresented } from '../../support/phoneQueries';
-import { createWatchingPhone } from '../../support/testPhone';
+import { createHeadlessPhone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 const setBatteryLevel = (phone, levelPct) => phone.state.setState({ battery: { levelPct, isCharging: false } });
@@ -10,12 +10,6 @@ async function listPendingKinds(phone) {
   const { watch } = phone.getServices();
   await watch.handleTick();
   return listPendingAlarms(watch.getState()).map(({ kind }) => kind);
-}
-
-async function createHeadlessPhone() {
-  const phone = await createWatchingPhone();
-  phone.enterHeadlessMode();
-  return phone;
 }
 
 describe('with a drag and a low battery', () => {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../../src/lib/time';
 import { rebootPhone, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { countRows, getOutputs, getStoredStatus, listSoundTimesS } from '../../support/phoneQueries';
-import { createWatchingPhone } from '../../support/testPhone';
+import { createHeadlessPhone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M, START_TIME_MS } from '../../support/watchConstants';
 
 describe('a kill', () => {
@@ -110,8 +110,7 @@ test('a late batch of outside fixes sounds the alarm', async () => {
 
 describe.each([HOUR_MS, -HOUR_MS])('with a new runtime for each fix, a clock step of %i ms', (stepMs) => {
   test('does not delay a drag alarm', async () => {
-    const phone = await createWatchingPhone();
-    phone.enterHeadlessMode();
+    const phone = await createHeadlessPhone();
     await phone.feedFixes(2, OUTSIDE_M);
     phone.clock.stepClock(stepMs);
     await phone.feedFixes(3, OUTSIDE_M);
@@ -119,8 +118,7 @@ describe.each([HOUR_MS, -HOUR_MS])('with a new runtime for each fix, a clock ste
   });
 
   test('leaves a silent, running watch on a boat that holds', async () => {
-    const phone = await createWatchingPhone();
-    phone.enterHeadlessMode();
+    const phone = await createHeadlessPhone();
     phone.clock.stepClock(stepMs);
     await phone.feedFixes(20, INSIDE_M);
     expect(phone.soundedNotifications).toEqual([]);

@@ -117,6 +117,12 @@ describe('once writes succeed again', () => {
   });
 });
 
+test('an error in the engine is not reported as a storage fault', async () => {
+  const phone = await createWatchingPhone();
+  await phone.deliverFixes([null]);
+  expect(listFaults(phone)).toEqual(['internal']);
+});
+
 test('the app opens on its running watch if the last setup cannot be read', async () => {
   const phone = await createWatchingPhone();
   jest.spyOn(LAST_SETUP, 'read').mockRejectedValueOnce(new Error('SQLITE_IOERR'));

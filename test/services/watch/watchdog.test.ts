@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../../src/lib/time';
 import { failDevice, reopenApp, sendCommand } from '../../support/phoneFaults';
 import { listPresented, listSoundTimesS } from '../../support/phoneQueries';
 import { silenceConsole } from '../../support/silenceConsole';
-import { createWatchingIphone, createWatchingPhone } from '../../support/testPhone';
+import { createHeadlessPhone, createWatchingIphone, createWatchingPhone } from '../../support/testPhone';
 import { INSIDE_M, OUTSIDE_M } from '../../support/watchConstants';
 
 async function createPausedPhone(createPhone = createWatchingPhone) {
@@ -14,8 +14,7 @@ async function createPausedPhone(createPhone = createWatchingPhone) {
 }
 
 async function createPhoneWithSilencedWatchdog() {
-  const phone = await createWatchingPhone();
-  phone.enterHeadlessMode();
+  const phone = await createHeadlessPhone();
   phone.advanceTime(60_000);
   await phone.pressAcknowledge();
   return phone;
@@ -31,6 +30,11 @@ test('is postponed without being cancelled first', async () => {
   const cancel = jest.spyOn(phone.notifier, 'cancel');
   await phone.feedFixes(2, INSIDE_M);
   expect(cancel).not.toHaveBeenCalledWith('watchdog');
+});
+
+test('sounds 60 s after the last fix', async () => {
+  const phone = await createWatchingPhone();
+  await phone.feedFixes(2, INSIDE_M);
   phone.advanceTime(60_000);
   expect(listSoundTimesS(phone, 'watchdog')).toEqual([70]);
 });
@@ -50,10 +54,18 @@ test.each(['handleTick', 'refreshApp'])('is not postponed by %s', async (methodN
   expect(listSoundTimesS(phone, 'watchdog')).toEqual([60]);
 });
 
-test('is postponed even if the scheduled notifications cannot be listed', async () => {
+test('is not postponed by an event at which the engine throws', async () => {
   silenceConsole('error');
   const phone = await createWatchingPhone();
-  phone.enterHeadlessMode();
+  phone.advanceTime(50_000);
+  await phone.deliverFixes([null]);
+  phone.advanceTime(10_000);
+  expect(listSoundTimesS(phone, 'watchdog')).toEqual([60]);
+});
+
+test('is postponed even if the scheduled notifications cannot be listed', async () => {
+  silenceConsole('error');
+  const phone = await createHeadlessPhone();
   failDevice(phone.notifier, 'listScheduledIds');
   await phone.feedFixes(14, INSIDE_M);
   expect(phone.soundedNotifications).toEqual([]);
