@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { MAX_MEMBER_BYTES } from '../../src/lib/backup/archive';
 import { openEntry, openRunningEntry } from '../support/logNavigation';
 import { countRows } from '../support/phoneQueries';
 import { feedFixes, openAppWithWatch, pressControl } from '../support/renderApp';
@@ -50,6 +51,14 @@ test('refuses a file that is no image, and adds the other photos of the pick', a
   await addPhoto(phone, 'Choose from the gallery');
   expect(screen.getByText('A file could not be read as a photo and was not added.')).toBeOnTheScreen();
   expect([...phone.files.storedPhotos.values()]).toEqual(['file:///cache/picked.jpg']);
+});
+
+test('states the size limit when it refuses a large photo', async () => {
+  const phone = await openEntry();
+  // The fake stores the source URI as the content of the file.
+  phone.files.pickableUris.push('x'.repeat(MAX_MEMBER_BYTES + 1));
+  await addPhoto(phone, 'Choose from the gallery');
+  expect(screen.getByText('A photo over 50 MB was not added.')).toBeOnTheScreen();
 });
 
 test('enlarges the viewed photo with a pinch', async () => {

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { useTranslator } from '../../../i18n/TranslatorContext';
+import { MAX_MEMBER_BYTES } from '../../../lib/backup/archive';
 import { useDeferModals } from '../../../navigation/ModalDeferralContext';
 import type { PhotoSource } from '../../../services/fileDevices';
 import { useServices } from '../../../store/ServicesContext';
@@ -31,7 +32,7 @@ export function AddPhotoSheet({ logEntryId, onClose }: Props): ReactElement {
     setBusySource(source);
     const result = await log.pickPhotos(logEntryId, source).finally(() => setBusySource(null));
     if (result === 'refused') return setCameraRefused(true);
-    if (result !== 'added') showToast(t(`photo.${result}`));
+    if (result !== 'added') showToast(t(`photo.${result}`, { megabytes: MAX_MEMBER_BYTES / 1e6 }));
     onClose();
   }
 
