@@ -1,8 +1,6 @@
-import { ALL_VARIANTS, DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
+import { DEFAULT_VARIANT, defineScreenshotTest, selectVariants } from './screenshotTest';
 
-const VARIANTS = ALL_VARIANTS.filter(({ name }) =>
-  ['phone', 'small', 'dark', 'night', 'contrast', 'de'].includes(name),
-);
+const VARIANTS = selectVariants('phone', 'small', 'dark', 'night', 'contrast', 'de');
 
 defineScreenshotTest('chart layers', VARIANTS, async ({ preview, t, press, captureScreenshot }) => {
   await press('map.setWatch');

@@ -21,7 +21,7 @@ defineScreenshotTest('setup and chain helper', ALL_VARIANTS, async ({ preview, t
   await preview.typeText(t('chain.fall'), '4.5');
   await preview.selectRadio('7:1');
   await captureScreenshot('chain-warnings');
-  await preview.press(new RegExp(t('chain.useLength').replace('%{length}', '60.m')));
+  await preview.press(new RegExp(t('chain.useLength').replace('%{length}', '60.+')));
 
   await preview.selectRadio(t('setup.classic'));
   await preview.typeText(t('setup.bearing'), '112,5');
