@@ -24,7 +24,7 @@ export interface WatchHistory {
 }
 
 /** A state is rebuilt without its pause. */
-const INTERRUPTION_END_KINDS: readonly WatchChangeKind[] = ['resumed', 'stateRebuilt', 'ended'];
+export const INTERRUPTION_END_KINDS: readonly WatchChangeKind[] = ['resumed', 'stateRebuilt', 'ended'];
 
 const timeBisector = bisector((change: { readonly timeMs: number }) => change.timeMs);
 

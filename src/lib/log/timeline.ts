@@ -1,7 +1,17 @@
 import { computeDistanceM } from '../geo/geodesy';
+import { INTERRUPTION_END_KINDS } from '../history/watchHistory';
 import { isDisturbance, isGroupedAlarm } from './alarmLogPolicy';
 import { getChangeAt } from './replay';
 import type { LogEntry, LoggedAlarm, LoggedChange } from './types';
+
+export interface ChangeEvent {
+  readonly type: 'change';
+  readonly change: LoggedChange;
+  /** `change` itself for the start of the watch. */
+  readonly previousChange: LoggedChange;
+  /** Null unless the change ends a time ashore. */
+  readonly ashoreDurationMs: number | null;
+}
 
 export type TimelineEvent = { readonly timeMs: number } & (
   | {
@@ -9,7 +19,7 @@ export type TimelineEvent = { readonly timeMs: number } & (
       /** From the drop to the start of the watch. Null for the drop of a re-anchoring. */
       readonly dropTrack: { readonly distanceM: number; readonly durationMs: number } | null;
     }
-  | { readonly type: 'change'; readonly change: LoggedChange; readonly previousChange: LoggedChange }
+  | ChangeEvent
   | { readonly type: 'alarm'; readonly alarm: LoggedAlarm; readonly isCentreAnchor: boolean }
   | { readonly type: 'approaches'; readonly count: number; readonly lastTimeMs: number }
 );
@@ -17,8 +27,14 @@ export type TimelineEvent = { readonly timeMs: number } & (
 type TimelineSource = Pick<LogEntry, 'changes' | 'drops' | 'alarms' | 'startPosition' | 'startedAtMs'>;
 
 function listChangeEvents({ changes }: TimelineSource): TimelineEvent[] {
+  let ashoreSinceMs: number | null = null;
   return changes.map((change, index) => {
-    return { type: 'change', timeMs: change.timeMs, change, previousChange: changes[index - 1] ?? change };
+    const { kind, timeMs } = change;
+    const isEnd = INTERRUPTION_END_KINDS.includes(kind);
+    const ashoreDurationMs = isEnd && ashoreSinceMs !== null ? timeMs - ashoreSinceMs : null;
+    if (isEnd) ashoreSinceMs = null;
+    if (kind === 'wentAshore') ashoreSinceMs ??= timeMs;
+    return { type: 'change', timeMs, change, previousChange: changes[index - 1] ?? change, ashoreDurationMs };
   });
 }
 

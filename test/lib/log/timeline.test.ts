@@ -33,6 +33,16 @@ test.each([
   expect(selectEvents('alarm', { alarms: [{ kind: 'suspended', sound, timeMs: 200 }] })).toHaveLength(expectedCount);
 });
 
+test.each([
+  ['a return', ['wentAshore', 'resumed'], [null, 10]],
+  ['a return after another change', ['wentAshore', 'zonesEdited', 'resumed'], [null, null, 20]],
+  ['a watch that is stopped ashore', ['wentAshore', 'ended'], [null, 10]],
+  ['no later pause', ['wentAshore', 'resumed', 'paused', 'resumed'], [null, 10, null, null]],
+])('states the time ashore at %s', (_description, kinds, expectedDurationsMs) => {
+  const changes = kinds.map((kind, index) => createChange(kind, 100 + index * 10));
+  expect(buildEvents({ changes }).map((event) => event.ashoreDurationMs)).toEqual(expectedDurationsMs);
+});
+
 test('measures the drop track from the drop to the start', () => {
   const [event] = selectEvents('drop', { drops: [{ ...CENTRE, timeMs: 40 }] });
   expect(event.dropTrack).toEqual({ distanceM: expect.closeTo(28), durationMs: 60 });

@@ -1,6 +1,7 @@
 import { getZoneLabel } from '../../../i18n/describeZoneName';
 import type { MessageKey, Translator } from '../../../i18n/translator';
 import { computeBearingDeg, computeDistanceM } from '../../../lib/geo/geodesy';
+import type { ChangeEvent } from '../../../lib/log/timeline';
 import type { LoggedChange } from '../../../lib/log/types';
 import type { WatchChangeKind } from '../../../lib/watch/types';
 import type { Zone } from '../../../lib/watch/zone';
@@ -74,8 +75,8 @@ function describeZones(previousZones: readonly Zone[], zones: readonly Zone[], t
   return [...changedLines, ...removedZones.map((zone) => describeZone('timeline.zoneRemoved', zone, previousZones))];
 }
 
-/** `previous` is `change` itself for the start of the watch. */
-export function describeChange(previous: LoggedChange, change: LoggedChange, translator: Translator): EventDescription {
+export function describeChange(event: ChangeEvent, translator: Translator): EventDescription {
+  const { previousChange: previous, change, ashoreDurationMs } = event;
   const { t, formatDuration } = translator;
   const { icon, tone, titleKey } = APPEARANCES[change.kind];
   const lines = [
@@ -84,8 +85,6 @@ export function describeChange(previous: LoggedChange, change: LoggedChange, tra
     ...describeLengths(previous, change, translator),
     ...describeZones(previous === change ? [] : previous.zones, change.zones, translator),
   ];
-  if (previous.kind === 'wentAshore' && change.kind === 'resumed') {
-    lines.push(t('timeline.notWatched', { duration: formatDuration(change.timeMs - previous.timeMs) }));
-  }
+  if (ashoreDurationMs !== null) lines.push(t('timeline.notWatched', { duration: formatDuration(ashoreDurationMs) }));
   return { icon, tone, lines: lines.length > 0 ? lines : [t('watch.circleChanged')] };
 }

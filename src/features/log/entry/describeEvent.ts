@@ -15,7 +15,7 @@ export function describeEvent(
   const formatTime = (timeMs: number): string => formatDate(timeMs, 'time', timeZone);
   switch (event.type) {
     case 'change':
-      return describeChange(event.previousChange, event.change, translator);
+      return describeChange(event, translator);
     case 'alarm': {
       const { alarm, isCentreAnchor } = event;
       const lines = [getAlarmTitle(translator, alarm)];
