@@ -24,7 +24,7 @@ export function createPositionService({ devices: { clock }, stores }: ServiceDep
       if (rawFix.timeMs === latestRawTimeMs) return null;
       latestFix = fix;
       latestRawTimeMs = rawFix.timeMs;
-      stores.device.setState({ fix, isSignalWeak: false });
+      stores.device.setState({ fix, nowMs: fix.timeMs, isSignalWeak: false });
       return fix;
     },
     getCurrentFix: () => (latestFix && isFixCurrent(latestFix.timeMs, clock.getTimeMs()) ? latestFix : null),

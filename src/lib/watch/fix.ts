@@ -4,7 +4,7 @@ import { computeDistanceM, latLonSchema, type LatLon } from '../geo/geodesy';
 
 export const FIX_INTERVAL_MS = 5_000;
 const MAX_ACCURACY_M = 50;
-const MAX_FIX_AGE_MS = 15_000;
+export const MAX_FIX_AGE_MS = 15_000;
 export const MIN_JUMP_M = 100;
 const MAX_BOAT_SPEED_MPS = 10;
 
@@ -43,8 +43,9 @@ export function toUsableFix({ timeMs, lat, lon, accuracyM, speedMps }: RawFix): 
   };
 }
 
+/** A fix that is far ahead of `nowMs` precedes a backward clock step, so its age is unknown. */
 export function isFixCurrent(fixTimeMs: number, nowMs: number): boolean {
-  return nowMs - fixTimeMs <= MAX_FIX_AGE_MS;
+  return Math.abs(nowMs - fixTimeMs) <= MAX_FIX_AGE_MS;
 }
 
 /** `fix` is too far from `previousFix` for a boat, and the receiver's own speed does not explain the distance. */

@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { latLonSchema } from '../geo/geodesy';
 import { toWatchTimeMs } from './clock';
 import { updateGroup } from './draft';
-import { FIX_INTERVAL_MS, isFixCurrent, isWellFormedFix, toUsableFix, type RawFix } from './fix';
+import { FIX_INTERVAL_MS, isWellFormedFix, MAX_FIX_AGE_MS, toUsableFix, type RawFix } from './fix';
 import type { WatchDraft, WatchState } from './types';
 
 /** A fix may fill its 5 s slot this much early, so that a jittery 5 s source loses none. */
@@ -59,7 +59,7 @@ function trackReceiverLag(draft: WatchDraft, newestUsableFix: RawFix): void {
   const { lastUsableTimeMs, lastRawTimeMs, oldDelivery } = draft.intake;
   const timeMs = getReportedTimeMs(draft, newestUsableFix);
   if (newestUsableFix.timeMs === lastRawTimeMs) return;
-  if (timeMs > lastUsableTimeMs && isFixCurrent(timeMs, draft.nowMs)) {
+  if (timeMs > lastUsableTimeMs && draft.nowMs - timeMs <= MAX_FIX_AGE_MS) {
     const receiverLagMs = Math.max(0, draft.intake.receiverLagMs - Math.max(0, timeMs - draft.nowMs));
     return updateGroup(draft, 'intake', { receiverLagMs, oldDelivery: null });
   }

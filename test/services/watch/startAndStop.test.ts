@@ -56,6 +56,13 @@ describe('Start', () => {
     expect(await startWatch(phone)).toBe(expectedResult);
   });
 
+  test('refuses an old fix after a backward clock step', async () => {
+    const phone = await createPhoneWithFix();
+    phone.advanceTime(60_000);
+    phone.clock.stepClock(-3_600_000);
+    expect(await startWatch(phone)).toBe('noFix');
+  });
+
   test('accepts a fix whose timestamp lags the device clock by 16 s', async () => {
     const phone = await createTestPhone();
     phone.getServices().position.handleFix(phone.createFix(0, { timeMs: phone.clock.getTimeMs() - 16_000 }));
