@@ -21,6 +21,11 @@ test('Use on the Map opens Set Watch with room for the swing of the earlier chai
   expect(screen.getByLabelText('Room to swing 77 m')).toBeOnTheScreen();
 });
 
+test('the card does not say that the anchor held in a stay of seconds', async () => {
+  await openAppInKnownBay();
+  expect(screen.getByLabelText(/^This anchorage · here once, .*30\sm chain$/)).toBeOnTheScreen();
+});
+
 test('Use on Set Watch restores the earlier chain', async () => {
   await openAppInKnownBay();
   await pressControl('Set anchor watch');

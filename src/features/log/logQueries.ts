@@ -1,4 +1,4 @@
-// A query is disabled while its screen is covered, and reads again when the screen regains the focus.
+// A costly query is disabled while its screen is covered, and reads again when the screen regains the focus.
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
@@ -65,14 +65,16 @@ function findCachedPlace(client: QueryClient, position: LatLon): Place | null | 
   })?.[1];
 }
 
-/** Starts with the result of a covered screen, so that the place card does not appear late and shift the layout. */
+/**
+ * Starts with the result of a covered screen, so that the place card does not appear late and shift the layout. It
+ * stays enabled while covered, so that this result never describes a deleted or edited entry.
+ */
 export function usePlaceQuery(position: LatLon | null): UseQueryResult<Place | null> {
   const client = useQueryClient();
   const { log } = useServices();
   return useQuery({
     queryKey: ['place', position],
     queryFn: position ? () => log.readPlaceNear(position) : skipToken,
-    enabled: useIsFocused(),
     placeholderData: position ? (previousPlace) => previousPlace ?? findCachedPlace(client, position) : undefined,
     gcTime: 0,
   });

@@ -1,6 +1,7 @@
 import type { LatLon } from '../geo/geodesy';
 import {
   getStaySetup,
+  hasHoldingEvidence,
   hasStayDragged,
   isSamePlace,
   listEarlierAnchors,
@@ -55,11 +56,13 @@ export async function readPlaceNear(sql: SqlExecutor, position: LatLon): Promise
      ORDER BY startedAt DESC LIMIT 1`,
     [watchIdsJson],
   );
+  const undraggedStays = stays.filter((stay) => !hasStayDragged(stay, reanchoredIds.has(stay.watchId)));
   return {
     name: findLatestName(stays),
     seabed: stays.find(({ seabed }) => seabed !== null)?.seabed ?? null,
     stayCount: stays.length,
-    dragCount: stays.filter((stay) => hasStayDragged(stay, reanchoredIds.has(stay.watchId))).length,
+    dragCount: stays.length - undraggedStays.length,
+    heldCount: undraggedStays.filter((stay) => hasHoldingEvidence(stay, stay.startedAtMs)).length,
     setup,
     anchors: records.flatMap(listEarlierAnchors),
     zones: parseStoredJson('Watch.zonesJson', zonesSchema, zonesRow?.zonesJson ?? '[]') ?? [],

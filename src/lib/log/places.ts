@@ -2,6 +2,7 @@
 import { sort } from 'd3-array';
 
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
+import { MIN_ELAPSED_MS } from '../swing/analyseSwing';
 import type { Circle } from '../watch/types';
 import type { Zone } from '../watch/zone';
 import { isAnchorFailure } from './alarmLogPolicy';
@@ -30,6 +31,8 @@ export interface Place extends Pick<EntryGround, 'seabed'> {
   readonly stayCount: number;
   /** The number of stays in which the anchor did not hold. */
   readonly dragCount: number;
+  /** The number of stays that show that it held. A short stay is in neither count. */
+  readonly heldCount: number;
   /** Of the latest stay with a chain length, or else of the latest stay. */
   readonly setup: StaySetup;
   /** Of the latest stays, newest first. */
@@ -61,6 +64,11 @@ export function hasStayDragged({ holding, audibleAlarms }: EntrySummary, hasRean
   return holding === null ? hasReanchored || audibleAlarms.some(isAnchorFailure) : holding === 'dragged';
 }
 
+/** Without the user's verdict, the absence of an alarm counts only after as long as the swing analysis needs. */
+export function hasHoldingEvidence({ holding, endedAtMs }: EntrySummary, anchoredAtMs: number): boolean {
+  return holding !== null || (endedAtMs !== null && endedAtMs - anchoredAtMs >= MIN_ELAPSED_MS);
+}
+
 export function getStaySetup(entry: EntryRecord): StaySetup {
   const { chainM, circle, isCentreAnchor } = getChangeAt(entry, Infinity);
   const hasReanchored = entry.changes.some(({ kind }) => kind === 'reanchored');
@@ -68,18 +76,22 @@ export function getStaySetup(entry: EntryRecord): StaySetup {
   return { chainM, depthM, radiusM: circle.radiusM, isAnchorCentred: isCentreAnchor };
 }
 
-/** One anchor for the start and one for each re-anchoring, newest first. One that dragged is where it first lay. */
+/**
+ * One anchor for the start and one for each re-anchoring, newest first. One that dragged is where it first lay. One
+ * that is not known to have dragged or held is omitted.
+ */
 export function listEarlierAnchors(entry: EntryRecord): EarlierAnchor[] {
   const { changes, alarms, holding, startedAtMs } = entry;
   const starts = changes.filter((change, index) => index === 0 || change.kind === 'reanchored');
   const failures = holding === null || holding === 'dragged' ? alarms.filter(isAnchorFailure) : [];
 
-  function toAnchor(start: LoggedChange, index: number): EarlierAnchor {
+  function toAnchors(start: LoggedChange, index: number): EarlierAnchor[] {
     const endMs = starts[index + 1]?.timeMs ?? Infinity;
     const failure = failures.find(({ timeMs }) => timeMs >= start.timeMs && timeMs < endMs);
     const isOnlyCandidate = holding === 'dragged' && starts.length === 1;
     const hasDragged = failure !== undefined || endMs !== Infinity || isOnlyCandidate;
-    return { ...getChangeAt(entry, (failure?.timeMs ?? endMs) - 1).circle, startedAtMs, hasDragged };
+    if (!hasDragged && !hasHoldingEvidence(entry, start.timeMs)) return [];
+    return [{ ...getChangeAt(entry, (failure?.timeMs ?? endMs) - 1).circle, startedAtMs, hasDragged }];
   }
-  return starts.map(toAnchor).reverse();
+  return starts.flatMap(toAnchors).reverse();
 }

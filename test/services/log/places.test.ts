@@ -1,5 +1,5 @@
 import { computeDestination, computeDistanceM } from '../../../src/lib/geo/geodesy';
-import { DAY_MS } from '../../../src/lib/time';
+import { DAY_MS, MINUTE_MS } from '../../../src/lib/time';
 import { addEntry, createAlarmRecord, createChangeRecord, createZone } from '../../support/logFixtures';
 import { createTestPhone } from '../../support/testPhone';
 import { CENTRE, START_TIME_MS } from '../../support/watchConstants';
@@ -9,7 +9,7 @@ const getStartMs = (daysAgo) => START_TIME_MS - daysAgo * DAY_MS;
 let phone;
 let log;
 const addStay = (daysAgo, options = {}) =>
-  addEntry(phone, `stay-${daysAgo}`, { startedAtMs: getStartMs(daysAgo), ...options });
+  addEntry(phone, `stay-${daysAgo}`, { startedAtMs: getStartMs(daysAgo), durationMs: 35 * MINUTE_MS, ...options });
 const addDraggedStay = (daysAgo, fields) =>
   addStay(daysAgo, { records: [createAlarmRecord('drag', getStartMs(daysAgo) + 5_000, fields)] });
 const readPlace = () => log.readPlaceNear(CENTRE);
@@ -78,6 +78,27 @@ describe('holding', () => {
     await addStay(1);
     await log.saveGround('stay-1', { seabed: null, holding: 'dragged' });
     expect(await readPlace()).toMatchObject({ dragCount: 1, anchors: [{ hasDragged: true }] });
+  });
+
+  test('counts a stay of 30 minutes without an alarm as held', async () => {
+    await addStay(1, { durationMs: 30 * MINUTE_MS });
+    expect(await readPlace()).toMatchObject({ heldCount: 1, anchors: [{ hasDragged: false }] });
+  });
+
+  test('takes a shorter stay as evidence of neither', async () => {
+    await addStay(1, { durationMs: 29 * MINUTE_MS });
+    expect(await readPlace()).toMatchObject({ stayCount: 1, heldCount: 0, dragCount: 0, anchors: [] });
+  });
+
+  test("takes the user's verdict on a short stay", async () => {
+    await addStay(1, { durationMs: MINUTE_MS });
+    await log.saveGround('stay-1', { seabed: null, holding: 'good' });
+    expect(await readPlace()).toMatchObject({ heldCount: 1, anchors: [{ hasDragged: false }] });
+  });
+
+  test('omits an anchor that was set again shortly before the end', async () => {
+    await addStay(1, { records: [createChangeRecord('reanchored', getStartMs(1) + 30 * MINUTE_MS)] });
+    expect((await readPlace()).anchors).toMatchObject([{ hasDragged: true }]);
   });
 
   test('keeps both the failed and the later position of a re-anchoring', async () => {

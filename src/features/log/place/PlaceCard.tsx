@@ -23,7 +23,7 @@ export function PlaceCard({ place, onUse }: Props): ReactElement {
   const palette = usePalette();
   const isCompact = useIsCompact();
   const { t } = translator;
-  const { title, detail, shortDetail } = describePlace(place, translator);
+  const { title, shortTitle, detail, shortDetail } = describePlace(place, translator);
   const hasDragged = place.dragCount > 0;
 
   return (
@@ -33,7 +33,7 @@ export function PlaceCard({ place, onUse }: Props): ReactElement {
       )}
       <View accessible aria-label={`${title}, ${detail}`} style={styles.text}>
         <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
-          {title}
+          {isCompact ? shortTitle : title}
         </Text>
         <Text variant="caption" isSecondary>
           {isCompact ? shortDetail : detail}

@@ -10,13 +10,16 @@ function describeSeabed({ seabed, setup: { depthM } }: Place, { t, formatExactLe
   return seabedName ? t('place.seabedAndDepth', { seabed: seabedName, depth }) : t('place.depth', { depth });
 }
 
-function describeHolding({ stayCount, dragCount }: Place, { t }: Translator): string {
-  if (dragCount === 0) return t(stayCount === 1 ? 'place.held' : 'place.alwaysHeld');
-  return t(dragCount === 1 ? 'place.draggedOnce' : 'place.dragged', { count: dragCount });
+function describeHolding({ stayCount, dragCount, heldCount }: Place, { t }: Translator): string | null {
+  if (dragCount > 0) return t(dragCount === 1 ? 'place.draggedOnce' : 'place.dragged', { count: dragCount });
+  if (heldCount === 0) return null;
+  return t(heldCount > 1 && heldCount === stayCount ? 'place.alwaysHeld' : 'place.held');
 }
 
 interface PlaceDescription {
   readonly title: string;
+  /** `title` without the number of stays, for a narrow screen. */
+  readonly shortTitle: string;
   readonly detail: string;
   /** `detail` without the seabed and the depth, for a narrow screen. */
   readonly shortDetail: string;
@@ -30,9 +33,11 @@ export function describePlace(place: Place, translator: Translator): PlaceDescri
     setup.chainM === null
       ? t('place.radius', { radius: formatLength(setup.radiusM) })
       : t('place.chain', { length: formatLength(setup.chainM) });
-  const shortDetail = [chainOrRadius, describeHolding(place, translator)].join(SEPARATOR);
+  const shortDetail = [chainOrRadius, describeHolding(place, translator)].filter(Boolean).join(SEPARATOR);
+  const shortTitle = name || t('place.unnamed');
   return {
-    title: [name || t('place.unnamed'), stayCountText].join(SEPARATOR),
+    title: [shortTitle, stayCountText].join(SEPARATOR),
+    shortTitle,
     detail: [describeSeabed(place, translator), shortDetail].filter(Boolean).join(SEPARATOR),
     shortDetail,
   };
