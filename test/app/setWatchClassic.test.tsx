@@ -29,7 +29,7 @@ describe('Classic mode', () => {
     expect(screen.getAllByRole('alert')).toHaveLength(3);
   });
 
-  test('warns when the chain is no longer than the depth', async () => {
+  test('warns when the chain is not longer than the depth', async () => {
     await openClassic();
     await fillClassic({ chain: '8' });
     expect(screen.getByText(/the anchor lies straight below the boat/)).toBeOnTheScreen();
