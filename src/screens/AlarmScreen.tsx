@@ -54,5 +54,5 @@ export function AlarmScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  chart: { flexGrow: 1, minHeight: 140, borderRadius: RADII.sheet, overflow: 'hidden' },
+  chart: { flexGrow: 1, minHeight: 116, borderRadius: RADII.sheet, overflow: 'hidden' },
 });
