@@ -57,14 +57,14 @@ export function AlarmHeadline({ alarm: { id, kind, sound, raisedAtMs }, color }:
       <Text variant="strong" color={color} isCentred>
         {text.body}
       </Text>
+      <Text variant="caption" color={color} isCentred>
+        {text.since}
+      </Text>
       {text.note !== undefined && (
         <Text variant="heading" color={color} isCentred style={styles.note}>
           {text.note}
         </Text>
       )}
-      <Text variant="caption" color={color} isCentred>
-        {text.since}
-      </Text>
     </View>
   );
 }
