@@ -1,6 +1,5 @@
 import { getLocales } from 'expo-localization';
 
-import type { SqlConnection } from '../../src/lib/db/connection';
 import { createDatabase } from '../../src/lib/db/database';
 import { writeSettings } from '../../src/lib/db/settingsRepository';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
@@ -9,6 +8,7 @@ import { createLanguageStorage } from '../../src/services/adapters/languageStora
 import { createSoundPlayer } from '../../src/services/adapters/soundPlayer';
 import { createFakePhone } from '../fakes/fakePhone';
 import { createHostFileDevices } from '../fakes/hostFileDevices';
+import { shareConnection } from './shareConnection';
 import { startSimulation, type Simulation } from './simulation';
 import { loadSnapshot } from './snapshot';
 
@@ -18,9 +18,7 @@ const DATABASE_NAME = 'swingroom-simulated.db';
 /** Sound, SQLite and the language store are the real adapters: they work in a browser too. */
 export async function loadSimulation(): Promise<Simulation> {
   const snapshot = await loadSnapshot();
-  const connection = await openDatabase(DATABASE_NAME);
-  // A browser allows one connection, so every simulated process shares it.
-  const openSharedConnection = async (): Promise<SqlConnection> => ({ ...connection, close: async () => undefined });
+  const openSharedConnection = shareConnection(await openDatabase(DATABASE_NAME));
   if (snapshot.isFirstLaunch) {
     await writeSettings(createDatabase(openSharedConnection), { ...DEFAULT_SETTINGS, isOnboarded: true });
   }
