@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '../time';
 import type { SwingHistory } from './analyseSwing';
 import { computePlaneDistanceM, projectOntoDirection, subtractPoints } from './plane';
-import { listRunningMeans, selectAfter } from './track';
+import { computeMeanPoint, listBlockRuns, selectAfter } from './track';
 import type { KnownAnchor, SwingContext, TimedPoint } from './types';
 import { MIN_LOADED_YAW_M, measureYaw, type Yaw } from './yaw';
 
@@ -43,7 +43,7 @@ export function findHoldingStartMs(
   { timeMs, anchor }: SwingContext,
 ): number | null {
   const recentBlocks = selectAfter(blocks, timeMs - RECENT_DURATION_MS);
-  const means = listRunningMeans(blocks, MEAN_BLOCK_COUNT);
+  const means = listBlockRuns(blocks, MEAN_BLOCK_COUNT).map(computeMeanPoint);
   const earlierMeans = means.slice(0, -MEAN_BLOCK_COUNT);
   const [oldest] = earlierMeans;
   const latest = means.at(-1);

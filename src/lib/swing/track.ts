@@ -107,7 +107,7 @@ export function reduceToBlocks(points: readonly TimedPoint[]): TrackBlock[] {
     .map(createBlock);
 }
 
-/** Returns the mean of each run of `blockCount` consecutive blocks. */
-export function listRunningMeans(blocks: readonly TrackBlock[], blockCount: number): TimedPoint[] {
-  return blocks.slice(blockCount - 1).map((_, index) => computeMeanPoint(blocks.slice(index, index + blockCount)));
+/** Returns each run of `blockCount` consecutive blocks. */
+export function listBlockRuns(blocks: readonly TrackBlock[], blockCount: number): TrackBlock[][] {
+  return blocks.slice(blockCount - 1).map((_, index) => blocks.slice(index, index + blockCount));
 }

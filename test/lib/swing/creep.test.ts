@@ -77,6 +77,17 @@ describe('in steady wind', () => {
     expect(listCreeps({ getAngleDeg, getRadiusM: (minute) => 25 + 15 * getLoad(minute) }, 300)).toEqual([]);
   });
 
+  test('ignores a chain that straightens after a stronger load from the other side', () => {
+    const getAngleDeg = (minute) => (minute < 60 ? 180 + 1.5 * getYawAngleDeg(minute) : 0.6 * getYawAngleDeg(minute));
+    const getRadiusM = (minute) => 30 + 20 * computeRamp(minute, 120, 60);
+    expect(listCreeps({ getAngleDeg, getRadiusM }, 300)).toEqual([]);
+  });
+
+  test('detects a creep after a swing under the same load', () => {
+    const getAngleDeg = (minute) => (minute < 60 ? 180 : 0) + getYawAngleDeg(minute);
+    expect(listCreeps({ getAngleDeg, getAnchor: createSlip(20, 120, 60) }, 300)).toHaveLength(1);
+  });
+
   test('ignores a return to an earlier position', () => {
     const getRadiusM = (minute) => 60 - 15 * computeRamp(minute, 30, 2) + 15 * computeRamp(minute, 240, 60);
     expect(listCreeps({ getAngleDeg: getYawAngleDeg, getRadiusM }, 420)).toEqual([]);
@@ -90,6 +101,36 @@ describe('in steady wind', () => {
     const track = createTrack({ getAngleDeg: (minute) => getYawAngleDeg(minute) + (minute > 200 ? 180 : 0) });
     expect(analyseTrack((minute) => (minute <= 60 || minute > 660 ? track(minute) : null), 780).creeps).toEqual([]);
   });
+});
+
+describe('with a yaw that is too weak to show a load', () => {
+  const getWeakYawAngleDeg = (minute) => 0.25 * getYawAngleDeg(minute);
+  const listWeakYawCreeps = (motion) =>
+    analyseTrack(createTrack({ getAngleDeg: getWeakYawAngleDeg, ...motion }), 480).creeps;
+
+  test('detects a creep that lasts for hours', () => {
+    expect(listWeakYawCreeps({ getAnchor: createSlip(40, 60, 300) })).toHaveLength(1);
+  });
+
+  test('ignores a chain that straightens by 30 m in 2 hours', () => {
+    const getRadiusM = (minute) => 30 + 30 * computeRamp(minute, 180, 120);
+    const getAngleDeg = (minute) => (getWeakYawAngleDeg(minute) * 35) / getRadiusM(minute);
+    expect(listWeakYawCreeps({ getAngleDeg, getRadiusM })).toEqual([]);
+  });
+
+  test('ignores the 15 m that a falling tide adds to the scope in 6 hours', () => {
+    expect(listWeakYawCreeps({ getRadiusM: (minute) => 30 + 15 * computeRamp(minute, 60, 360) })).toEqual([]);
+  });
+
+  test('ignores a wind that veers for hours', () => {
+    const getAngleDeg = (minute) => 70 * computeRamp(minute, 60, 360) + getWeakYawAngleDeg(minute);
+    expect(listWeakYawCreeps({ getAngleDeg })).toEqual([]);
+  });
+});
+
+test.each([1, 2, 3, 4, 5])('ignores a tidal swing with GPS noise and no yaw, seed %d', (seed) => {
+  const track = addNoise(createTrack({ getAngleDeg: createSweep(120, 360) }), 1, seed);
+  expect(analyseTrack(track, 420).creeps).toEqual([]);
 });
 
 describe('while swinging', () => {
