@@ -1,4 +1,7 @@
+import { group } from 'd3-array';
+
 import type { LatLon } from '../geo/geodesy';
+import type { HistoryChange } from '../history/watchHistory';
 import {
   getStaySetup,
   hasHoldingEvidence,
@@ -12,6 +15,7 @@ import { createSearchText } from '../log/searchText';
 import type { EntryRecord, EntrySummary } from '../log/types';
 import { zonesSchema } from '../watch/zone';
 import type { SqlExecutor } from './connection';
+import type { CircleChangeRow } from './logChanges';
 import { readEntryRecord, readSummariesWhere } from './logRepository';
 import { parseStoredJson } from './parseStoredJson';
 
@@ -27,6 +31,16 @@ function getLatitudeBand({ lat }: LatLon): number[] {
 async function readStaysNear(sql: SqlExecutor, position: LatLon): Promise<EntrySummary[]> {
   const stays = await readSummariesWhere(sql, IN_LATITUDE_BAND, getLatitudeBand(position));
   return stays.filter(({ circle }) => isSamePlace(circle.centre, position));
+}
+
+async function readChangesByWatchId(sql: SqlExecutor, watchIdsJson: string): Promise<Map<string, HistoryChange[]>> {
+  const rows = await sql.query<CircleChangeRow & { watchId: string }>(
+    `SELECT watchId, kind, t AS timeMs, centreLat AS lat, centreLon AS lon, radiusM FROM WatchChange
+     WHERE watchId IN (SELECT value FROM json_each(?)) ORDER BY t, id`,
+    [watchIdsJson],
+  );
+  const changes = rows.map(({ lat, lon, radiusM, ...row }) => ({ ...row, circle: { centre: { lat, lon }, radiusM } }));
+  return group(changes, ({ watchId }) => watchId);
 }
 
 function findLatestName(stays: readonly EntrySummary[]): string {
@@ -46,23 +60,20 @@ export async function readPlaceNear(sql: SqlExecutor, position: LatLon): Promise
   if (!setup) return null;
 
   const watchIdsJson = JSON.stringify(stays.map(({ watchId }) => watchId));
-  const reanchorings = await sql.query<{ watchId: string }>(
-    "SELECT watchId FROM WatchChange WHERE kind = 'reanchored' AND watchId IN (SELECT value FROM json_each(?))",
-    [watchIdsJson],
-  );
-  const reanchoredIds = new Set(reanchorings.map(({ watchId }) => watchId));
+  const changesByWatchId = await readChangesByWatchId(sql, watchIdsJson);
+  const getChanges = ({ watchId }: EntrySummary): HistoryChange[] => changesByWatchId.get(watchId) ?? [];
   const [zonesRow] = await sql.query<{ zonesJson: string }>(
     `SELECT zonesJson FROM Watch WHERE zonesJson <> '[]' AND id IN (SELECT value FROM json_each(?))
      ORDER BY startedAt DESC LIMIT 1`,
     [watchIdsJson],
   );
-  const undraggedStays = stays.filter((stay) => !hasStayDragged(stay, reanchoredIds.has(stay.watchId)));
+  const undraggedStays = stays.filter((stay) => !hasStayDragged(stay, getChanges(stay)));
   return {
     name: findLatestName(stays),
     seabed: stays.find(({ seabed }) => seabed !== null)?.seabed ?? null,
     stayCount: stays.length,
     dragCount: stays.length - undraggedStays.length,
-    heldCount: undraggedStays.filter((stay) => hasHoldingEvidence(stay, stay.startedAtMs)).length,
+    heldCount: undraggedStays.filter((stay) => hasHoldingEvidence(stay, getChanges(stay), stay.startedAtMs)).length,
     setup,
     anchors: records.flatMap(listEarlierAnchors),
     zones: parseStoredJson('Watch.zonesJson', zonesSchema, zonesRow?.zonesJson ?? '[]') ?? [],

@@ -2,6 +2,7 @@
 import { sort } from 'd3-array';
 
 import { computeDistanceM, type LatLon } from '../geo/geodesy';
+import { listInterruptions, type HistoryChange } from '../history/watchHistory';
 import { MIN_ELAPSED_MS } from '../swing/analyseSwing';
 import type { Circle } from '../watch/types';
 import type { Zone } from '../watch/zone';
@@ -60,13 +61,25 @@ export function countPlaces(entries: readonly EntrySummary[]): number {
 }
 
 /** The user's own verdict overrides the alarms: motoring off with the watch on also raises a drag alarm. */
-export function hasStayDragged({ holding, audibleAlarms }: EntrySummary, hasReanchored: boolean): boolean {
+export function hasStayDragged({ holding, audibleAlarms }: EntrySummary, changes: readonly HistoryChange[]): boolean {
+  const hasReanchored = changes.some(({ kind }) => kind === 'reanchored');
   return holding === null ? hasReanchored || audibleAlarms.some(isAnchorFailure) : holding === 'dragged';
 }
 
-/** Without the user's verdict, the absence of an alarm counts only after as long as the swing analysis needs. */
-export function hasHoldingEvidence({ holding, endedAtMs }: EntrySummary, anchoredAtMs: number): boolean {
-  return holding !== null || (endedAtMs !== null && endedAtMs - anchoredAtMs >= MIN_ELAPSED_MS);
+/** A watch that was stopped during an interruption last saw the boat at anchor when that interruption began. */
+function findLastWatchedMs(changes: readonly HistoryChange[], endedAtMs: number): number {
+  const interruption = listInterruptions(changes).at(-1);
+  return interruption && interruption.endMs >= endedAtMs ? interruption.startMs : endedAtMs;
+}
+
+/** Unless the user says that it held, the absence of an alarm counts only after as long as the swing analysis needs. */
+export function hasHoldingEvidence(
+  { holding, endedAtMs }: EntrySummary,
+  changes: readonly HistoryChange[],
+  anchoredAtMs: number,
+): boolean {
+  if (holding !== null && holding !== 'dragged') return true;
+  return endedAtMs !== null && findLastWatchedMs(changes, endedAtMs) - anchoredAtMs >= MIN_ELAPSED_MS;
 }
 
 export function getStaySetup(entry: EntryRecord): StaySetup {
@@ -90,7 +103,7 @@ export function listEarlierAnchors(entry: EntryRecord): EarlierAnchor[] {
     const failure = failures.find(({ timeMs }) => timeMs >= start.timeMs && timeMs < endMs);
     const isOnlyCandidate = holding === 'dragged' && starts.length === 1;
     const hasDragged = failure !== undefined || endMs !== Infinity || isOnlyCandidate;
-    if (!hasDragged && !hasHoldingEvidence(entry, start.timeMs)) return [];
+    if (!hasDragged && !hasHoldingEvidence(entry, changes, start.timeMs)) return [];
     return [{ ...getChangeAt(entry, (failure?.timeMs ?? endMs) - 1).circle, startedAtMs, hasDragged }];
   }
   return starts.flatMap(toAnchors).reverse();

@@ -101,6 +101,26 @@ describe('holding', () => {
     expect((await readPlace()).anchors).toMatchObject([{ hasDragged: true }]);
   });
 
+  test('does not take the verdict "dragged" as evidence that the later anchor held', async () => {
+    await addStay(1, { records: [createChangeRecord('reanchored', getStartMs(1) + 30 * MINUTE_MS)] });
+    await log.saveGround('stay-1', { seabed: null, holding: 'dragged' });
+    expect((await readPlace()).anchors).toMatchObject([{ hasDragged: true }]);
+  });
+
+  test('does not count the time ashore of a watch that was stopped ashore', async () => {
+    await addStay(1, { records: [createChangeRecord('wentAshore', getStartMs(1) + MINUTE_MS)] });
+    expect(await readPlace()).toMatchObject({ heldCount: 0, anchors: [] });
+  });
+
+  test('counts a stay as held if the watch resumed after the time ashore', async () => {
+    const records = [
+      createChangeRecord('wentAshore', getStartMs(1) + MINUTE_MS),
+      createChangeRecord('resumed', getStartMs(1) + 33 * MINUTE_MS),
+    ];
+    await addStay(1, { records });
+    expect(await readPlace()).toMatchObject({ heldCount: 1, anchors: [{ hasDragged: false }] });
+  });
+
   test('keeps both the failed and the later position of a re-anchoring', async () => {
     const circle = { centre: computeDestination(CENTRE, 80, 0), radiusM: 40 };
     await addStay(1, { records: [createChangeRecord('reanchored', getStartMs(1) + 5_000, { circle })] });
