@@ -37,6 +37,6 @@ test('does not load Mapbox with the screens', () => {
   expect(mockLoadMapbox).not.toHaveBeenCalled();
 });
 
-test('hands the app a map and its offline packs when a token is set', () => {
+test('passes the chart view and the offline pack loader to App when a token is set', () => {
   expect(renderRoot().props).toMatchObject({ chartView: expect.anything(), loadOfflinePacks: expect.any(Function) });
 });

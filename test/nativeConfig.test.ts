@@ -128,11 +128,16 @@ describe('iOS', () => {
     });
   });
 
+  const expectedTags = readdirSync(path.join(ROOT_DIRECTORY, 'src/i18n/locales'))
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => path.basename(fileName, '.json').replace(/^zh$/, 'zh-Hans'))
+    .sort();
+
+  test('declares the language of every locale file', () => {
+    expect([...infoPlist.CFBundleLocalizations].sort()).toEqual(expectedTags);
+  });
+
   test('localises the five permission texts for every locale file', () => {
-    const expectedTags = readdirSync(path.join(ROOT_DIRECTORY, 'src/i18n/locales'))
-      .filter((fileName) => fileName.endsWith('.json'))
-      .map((fileName) => path.basename(fileName, '.json').replace(/^zh$/, 'zh-Hans'));
-    expect([...infoPlist.CFBundleLocalizations].sort()).toEqual(expectedTags.sort());
     for (const tag of expectedTags) expect(Object.values(config.locales[tag].ios).filter(Boolean)).toHaveLength(5);
   });
 });

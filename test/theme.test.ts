@@ -15,14 +15,14 @@ function computeContrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const listColourPairs = (foregrounds, backgrounds) =>
+const listColorPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 const TEXT_PAIRS = [
-  ...listColourPairs(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
-  ...listColourPairs(['onPrimary'], ['primary', 'danger']),
-  ...listColourPairs(['secondaryText'], ['water', 'land']),
-  ...listColourPairs(['track', 'success', 'danger'], ['water']),
+  ...listColorPairs(['text', 'secondaryText', 'primary', 'success', 'warning', 'danger'], ['background', 'surface']),
+  ...listColorPairs(['onPrimary'], ['primary', 'danger']),
+  ...listColorPairs(['secondaryText'], ['water', 'land']),
+  ...listColorPairs(['track', 'success', 'danger'], ['water']),
   ['success', 'successTint'],
   ['warning', 'warningTint'],
   ['danger', 'dangerTint'],
@@ -30,8 +30,8 @@ const TEXT_PAIRS = [
   ['onAlarmAmber', 'alarmAmber'],
 ];
 const GRAPHIC_PAIRS = [
-  ...listColourPairs(['outline'], ['background', 'surface']),
-  ...listColourPairs(['primary'], ['water']),
+  ...listColorPairs(['outline'], ['background', 'surface']),
+  ...listColorPairs(['primary'], ['water']),
 ];
 
 describe.each(THEME_NAMES)('the %s theme', (themeName) => {

@@ -37,7 +37,7 @@ function createMessageLookup(language: string) {
   return (key: string): string => key.split('.').reduce((tree, part) => tree[part], messages);
 }
 
-/** Defines one test that runs `runSteps` for each variant. The pictures go to `screenshots/<variant>/`. */
+/** Defines one test that runs `runSteps` for each variant. The screenshots are written to `screenshots/<variant>/`. */
 export function defineScreenshotTest(
   title: string,
   variants: typeof ALL_VARIANTS,

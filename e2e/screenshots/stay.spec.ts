@@ -1,4 +1,4 @@
-// The steps of a stay that the walks of watch.spec.ts do not reach.
+// The steps of a stay that the tests of watch.spec.ts do not reach.
 import { DEFAULT_VARIANT, defineScreenshotTest } from './screenshotTest';
 
 defineScreenshotTest('coming back aboard', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {

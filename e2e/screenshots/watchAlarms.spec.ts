@@ -1,4 +1,4 @@
-// The alarms and faults that the walks of watch.spec.ts do not reach.
+// The alarms and faults that the tests of watch.spec.ts do not reach.
 import { DEFAULT_VARIANT, defineScreenshotTest, selectVariants } from './screenshotTest';
 
 defineScreenshotTest('a wind reversal', [DEFAULT_VARIANT], async ({ preview, t, press, captureScreenshot }) => {

@@ -7,7 +7,7 @@ import { TAP_GUARD_DURATION_MS } from '../../src/theme/tokens';
 const FIRST_BUNDLE_TIMEOUT_MS = 150_000;
 const DOUBLE_TAP_INTERVAL_MS = 200;
 
-/** The running preview: the app, and the panel that steers its simulation. */
+/** The running preview: the app, and the panel that controls its simulation. */
 export class Preview {
   readonly app;
   readonly panel;

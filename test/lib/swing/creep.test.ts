@@ -19,9 +19,9 @@ const getSwingAngleDeg = createOscillation(150, 10);
 const listCreeps = (motion, endMinute) => analyseTrack(addNoise(createTrack(motion), 1), endMinute).creeps;
 
 describe('in steady wind', () => {
-  test.each([8, 15, 25])('detects a creep of %d m/h within 20 m', (speedMh) => {
-    const [creep] = listCreeps({ getAngleDeg: getYawAngleDeg, getAnchor: createSlip(5 * speedMh, 60, 300) }, 360);
-    expect(((creep.minute - 60) * speedMh) / 60).toBeLessThan(20);
+  test.each([8, 15, 25])('detects a creep of %d m/h within 20 m', (speedMPerHour) => {
+    const [creep] = listCreeps({ getAngleDeg: getYawAngleDeg, getAnchor: createSlip(5 * speedMPerHour, 60, 300) }, 360);
+    expect(((creep.minute - 60) * speedMPerHour) / 60).toBeLessThan(20);
   });
 
   test('detects a creep of 80 m/h within 45 m', () => {

@@ -59,17 +59,17 @@ describe('an outward run inside a wide circle', () => {
   });
 
   describe('once acknowledged', () => {
-    function runAcknowledged(track, minutes) {
+    function runAcknowledged(track, durationMinutes) {
       const watch = createTrackWatch(track).runUntilAlarm(60);
       watch.acknowledge();
-      return watch.runUntil(watch.getMinute(watch.getTimeMs()) + minutes);
+      return watch.runUntil(watch.getMinute(watch.getTimeMs()) + durationMinutes);
     }
 
-    test('returns after 2 minutes if it goes on', () => {
+    test('returns after 2 minutes if it continues', () => {
       expect(runAcknowledged(createDrag(), 2.1).listSoundingKinds()).toEqual(['drag']);
     });
 
-    test('is one episode while it goes on', () => {
+    test('is one episode while it continues', () => {
       expect(runAcknowledged(createDrag(), 6).listMovementAlarms()).toHaveLength(1);
     });
 

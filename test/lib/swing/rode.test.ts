@@ -2,22 +2,22 @@ import { RADIANS_PER_DEGREE } from '../../../src/lib/geo/geodesy';
 import { estimateRode } from '../../../src/lib/swing/rode';
 import { addNoise, addSwell, analyseTrack, createTrack, createWindShift, getYawAngleDeg } from './tracks';
 
-const estimateRodeOf = (track, endMinute = 60) => estimateRode(analyseTrack(track, endMinute).history.blocks);
+const estimateTrackRode = (track, endMinute = 60) => estimateRode(analyseTrack(track, endMinute).history.blocks);
 
 const getDirectionErrorDeg = ({ directionRad }, expectedDeg) =>
   Math.acos(Math.cos(directionRad - expectedDeg * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 
 test.each([0, 75, 180, 290])('points away from the anchor for a boat at %i°', (angleDeg) => {
   const track = addNoise(createTrack({ getAngleDeg: (minute) => angleDeg + getYawAngleDeg(minute) }), 1);
-  expect(getDirectionErrorDeg(estimateRodeOf(track), angleDeg)).toBeLessThan(10);
+  expect(getDirectionErrorDeg(estimateTrackRode(track), angleDeg)).toBeLessThan(10);
 });
 
 test('gives the radius of the arc', () => {
-  expect(estimateRodeOf(createTrack({ getAngleDeg: getYawAngleDeg })).radiusM).toBeCloseTo(35, -1);
+  expect(estimateTrackRode(createTrack({ getAngleDeg: getYawAngleDeg })).radiusM).toBeCloseTo(35, -1);
 });
 
 test('follows a wind shift', () => {
-  const rode = estimateRodeOf(createTrack({ getAngleDeg: createWindShift(150, 30, 20) }), 70);
+  const rode = estimateTrackRode(createTrack({ getAngleDeg: createWindShift(150, 30, 20) }), 70);
   expect(getDirectionErrorDeg(rode, 150)).toBeLessThan(10);
 });
 
@@ -26,5 +26,5 @@ test.each([
   ['noise', addNoise(() => ({ x: 20, y: 5 }), 2)],
   ['identical points', () => ({ x: 20, y: 5 })],
 ])('finds no rode in %s', (_name, track) => {
-  expect(estimateRodeOf(track)).toBeNull();
+  expect(estimateTrackRode(track)).toBeNull();
 });

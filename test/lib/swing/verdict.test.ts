@@ -33,7 +33,7 @@ describe('the verdict', () => {
     expect(verdict).toEqual({ kind: 'holding', sinceMs: START_TIME_MS, sweepDeg: expect.closeTo(140, -1) });
   });
 
-  test('does not reach back past an undetected drag to a position inside the located circle', () => {
+  test('does not extend back past an undetected drag to a position inside the located circle', () => {
     const getAngleDeg = (minute) => 170 * computeRamp(minute, 50, 50);
     const watch = startWatch({ getAngleDeg, getAnchor: createSlip(30, 40, 2) });
     expect(watch.getMinute(getVerdictAt(watch, 120).sinceMs)).toBeGreaterThan(40);
@@ -84,7 +84,7 @@ describe('the verdict', () => {
     ['paused', (watch) => watch.sendEvent('pause', { reason: 'pause' })],
     ['blind', (watch) => watch.tickAfter(90_000)],
     ['in a drag alarm', (watch) => watch.feedFixes(5, -70)],
-  ])('claims nothing while the watch is %s', (_name, interruptWatch) => {
+  ])('is null while the watch is %s', (_name, interruptWatch) => {
     const watch = startWatch({}, { radiusM: 50 }).runUntil(36);
     interruptWatch(watch);
     expect(getHoldingVerdict(watch.state)).toBeNull();
