@@ -59,7 +59,7 @@ defineScreenshotTest('setup in a known bay', ALL_VARIANTS, async ({ preview, t, 
   await press('common.cancel');
   await press('watch.stop');
   await press('stop.confirm');
-  await preview.waitForText(t('place.once'));
+  await preview.waitForText(t('place.unnamed'));
   await captureScreenshot('map-known-bay');
   await press('map.setWatch');
   await captureScreenshot('setup-known-bay');

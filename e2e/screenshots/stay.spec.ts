@@ -49,7 +49,8 @@ defineScreenshotTest('an area over the boat', [DEFAULT_VARIANT], async ({ previe
   await preview.startWatch();
   await press('common.more');
   await press('zones.title');
-  await press('zones.addSector');
+  await press('zones.addArea');
+  await preview.dragHandle('zone', 95, -95);
   await press('edit.apply');
   await captureScreenshot('zones-boat-inside');
   await press('common.cancel');
