@@ -31,6 +31,7 @@ const MIN_REVERSED_YAW_RATIO = 1.5;
 
 /** Four hours. */
 const MIN_SUSTAINED_BLOCK_COUNT = 48;
+/** In that time a falling tide lengthens the scope by more than `MIN_DISPLACEMENT_M`. */
 const MIN_SUSTAINED_DISPLACEMENT_M = 16;
 
 /** The movement between the first and the last third of a window. */
@@ -154,11 +155,7 @@ function isChainStraight(trend: Trend, blocks: readonly TrackBlock[]): boolean {
  * The window itself must show the rode, because a slow swing without yaw is just as steady.
  */
 function isSustained(trend: Trend): boolean {
-  return (
-    trend.window.length >= MIN_SUSTAINED_BLOCK_COUNT &&
-    exceedsNoise(trend, MIN_SUSTAINED_DISPLACEMENT_M) &&
-    isAlongRode(trend, measureRode(trend.window))
-  );
+  return exceedsNoise(trend, MIN_SUSTAINED_DISPLACEMENT_M) && isAlongRode(trend, measureRode(trend.window));
 }
 
 /** Movement towards a known anchor, or within the circle that located it, needs no movement of the anchor. */
@@ -181,7 +178,7 @@ function isCreep(trend: Trend, blocks: readonly TrackBlock[], anchor: KnownAncho
     isOutward(trend, blocks) &&
     endsBeyondEarlierTrack(trend, blocks) &&
     !isLoadRising(trend) &&
-    (isSustained(trend) || isChainStraight(trend, blocks)) &&
+    (trend.window.length >= MIN_SUSTAINED_BLOCK_COUNT ? isSustained(trend) : isChainStraight(trend, blocks)) &&
     !(anchor && isExplainedByAnchor(trend, anchor))
   );
 }

@@ -88,6 +88,11 @@ describe('in steady wind', () => {
     expect(listCreeps({ getAngleDeg, getAnchor: createSlip(20, 120, 60) }, 300)).toHaveLength(1);
   });
 
+  test('ignores the 20 m that a falling tide adds to the scope in 6 hours', () => {
+    const getRadiusM = (minute) => 30 + 20 * computeRamp(minute, 60, 360);
+    expect(listCreeps({ getAngleDeg: getYawAngleDeg, getRadiusM }, 480)).toEqual([]);
+  });
+
   test('ignores a return to an earlier position', () => {
     const getRadiusM = (minute) => 60 - 15 * computeRamp(minute, 30, 2) + 15 * computeRamp(minute, 240, 60);
     expect(listCreeps({ getAngleDeg: getYawAngleDeg, getRadiusM }, 420)).toEqual([]);
