@@ -1,5 +1,3 @@
-import { group } from 'd3-array';
-
 import type { LatLon } from '../geo/geodesy';
 import type { HistoryChange } from '../history/watchHistory';
 import {
@@ -15,9 +13,9 @@ import { createSearchText } from '../log/searchText';
 import type { EntryRecord, EntrySummary } from '../log/types';
 import { zonesSchema } from '../watch/zone';
 import type { SqlExecutor } from './connection';
-import type { CircleChangeRow } from './logChanges';
 import { readEntryRecord, readSummariesWhere } from './logRepository';
 import { parseStoredJson } from './parseStoredJson';
+import { readChangesByWatchId } from './readWatchHistory';
 
 /** The anchors of more stays would crowd the chart. */
 const MAX_DETAILED_STAY_COUNT = 5;
@@ -31,16 +29,6 @@ function getLatitudeBand({ lat }: LatLon): number[] {
 async function readStaysNear(sql: SqlExecutor, position: LatLon): Promise<EntrySummary[]> {
   const stays = await readSummariesWhere(sql, IN_LATITUDE_BAND, getLatitudeBand(position));
   return stays.filter(({ circle }) => isSamePlace(circle.centre, position));
-}
-
-async function readChangesByWatchId(sql: SqlExecutor, watchIdsJson: string): Promise<Map<string, HistoryChange[]>> {
-  const rows = await sql.query<CircleChangeRow & { watchId: string }>(
-    `SELECT watchId, kind, t AS timeMs, centreLat AS lat, centreLon AS lon, radiusM FROM WatchChange
-     WHERE watchId IN (SELECT value FROM json_each(?)) ORDER BY t, id`,
-    [watchIdsJson],
-  );
-  const changes = rows.map(({ lat, lon, radiusM, ...row }) => ({ ...row, circle: { centre: { lat, lon }, radiusM } }));
-  return group(changes, ({ watchId }) => watchId);
 }
 
 function findLatestName(stays: readonly EntrySummary[]): string {
@@ -59,13 +47,13 @@ export async function readPlaceNear(sql: SqlExecutor, position: LatLon): Promise
   const setup = setups.find(({ chainM }) => chainM !== null) ?? setups[0];
   if (!setup) return null;
 
-  const watchIdsJson = JSON.stringify(stays.map(({ watchId }) => watchId));
-  const changesByWatchId = await readChangesByWatchId(sql, watchIdsJson);
+  const watchIds = stays.map(({ watchId }) => watchId);
+  const changesByWatchId = await readChangesByWatchId(sql, watchIds);
   const getChanges = ({ watchId }: EntrySummary): HistoryChange[] => changesByWatchId.get(watchId) ?? [];
   const [zonesRow] = await sql.query<{ zonesJson: string }>(
     `SELECT zonesJson FROM Watch WHERE zonesJson <> '[]' AND id IN (SELECT value FROM json_each(?))
      ORDER BY startedAt DESC LIMIT 1`,
-    [watchIdsJson],
+    [JSON.stringify(watchIds)],
   );
   const undraggedStays = stays.filter((stay) => !hasStayDragged(stay, getChanges(stay)));
   return {
