@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { computeBearingDeg, computeDistanceM } from '../../lib/geo/geodesy';
 import { isOutsideCircle } from '../../lib/watch/boundary';
+import { MIN_CENTRE_MOVE_M } from '../../lib/watch/circle';
 import type { Circle } from '../../lib/watch/types';
 import { useWatch } from '../../store/hooks';
 import { usePalette } from '../../theme/ThemeContext';
@@ -11,9 +12,6 @@ import { Button, ButtonRow } from '../../ui/Button';
 import { SwitchRow } from '../../ui/ListRow';
 import { SheetPanel } from '../../ui/Sheet';
 import { StatRow, StatTile } from '../../ui/StatTile';
-
-/** A smaller offset is displayed as zero metres, so the offer concerns only the radius. */
-const MIN_DISPLAYED_OFFSET_M = 0.5;
 
 interface Props {
   readonly currentCircle: Circle;
@@ -36,7 +34,7 @@ export function CentreOfferPanel({
   const offsetM = computeDistanceM(currentCircle.centre, offeredCircle.centre);
   const bearingDeg = computeBearingDeg(currentCircle.centre, offeredCircle.centre);
   const radiusChangeM = offeredCircle.radiusM - currentCircle.radiusM;
-  const isRadiusOnly = suggestedRadiusM !== null && offsetM < MIN_DISPLAYED_OFFSET_M;
+  const isRadiusOnly = suggestedRadiusM !== null && offsetM < MIN_CENTRE_MOVE_M;
   const radiusKey = suggestedRadiusM !== null && suggestedRadiusM > currentCircle.radiusM ? 'widen' : 'tighten';
 
   return (

@@ -1,11 +1,10 @@
 import { computeDistanceM } from '../geo/geodesy';
 import type { EntryRecord, EntrySetup, EntrySummary, LoggedChange } from '../log/types';
+import { MIN_CENTRE_MOVE_M } from '../watch/circle';
 import type { CentreSource, WatchChangeKind } from '../watch/types';
 import { zonesSchema } from '../watch/zone';
 import type { SqlExecutor } from './connection';
 import { parseStoredJson } from './parseStoredJson';
-
-const MIN_CENTRE_MOVE_M = 0.5;
 
 export interface CircleChangeRow {
   readonly kind: WatchChangeKind;

@@ -6,6 +6,9 @@ import { clampToRange, LIMITS } from '../limits';
 /** A circle around the boat must include the far side of the swing: twice a rode of 4.5 boat lengths. */
 const DEFAULT_RADIUS_BOAT_LENGTHS = 9;
 
+/** A smaller move of the centre counts as none, and would be displayed as 0 m. */
+export const MIN_CENTRE_MOVE_M = 0.5;
+
 export const circleSchema = z.object({ centre: latLonSchema, radiusM: z.number().positive() });
 
 /** Where the centre came from. */

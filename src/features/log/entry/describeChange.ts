@@ -3,13 +3,11 @@ import type { MessageKey, Translator } from '../../../i18n/translator';
 import { computeBearingDeg, computeDistanceM } from '../../../lib/geo/geodesy';
 import type { ChangeEvent } from '../../../lib/log/timeline';
 import type { LoggedChange } from '../../../lib/log/types';
+import { MIN_CENTRE_MOVE_M } from '../../../lib/watch/circle';
 import type { WatchChangeKind } from '../../../lib/watch/types';
 import type { Zone } from '../../../lib/watch/zone';
 import type { Tone } from '../../../theme/palettes';
 import type { IconName } from '../../../ui/Icon';
-
-/** A smaller move would be shown as 0 m. */
-const MIN_CENTRE_MOVE_M = 0.5;
 
 export interface EventDescription {
   readonly icon: IconName;
